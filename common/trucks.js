@@ -1,0 +1,16 @@
+/** Height and weight decide which roads a truck may use. */
+export const TRUCKS = {
+	flatbed: { label: "Flatbed", height_m: 3.2, weight_t: 7.5, canTow: true },
+	wheel_lift: { label: "Wheel-lift", height_m: 3.2, weight_t: 7.5, canTow: true },
+	carrier: { label: "Car carrier", height_m: 4, weight_t: 18, canTow: true },
+	service_van: { label: "Service van", height_m: 2.6, weight_t: 3.5, canTow: false },
+};
+
+export const TRUCK_TYPES = Object.keys(TRUCKS);
+
+export const VEHICLE_TYPES = {
+	car: "Car",
+	suv: "SUV",
+	van: "Van",
+	motorbike: "Motorbike",
+};

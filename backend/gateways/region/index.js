@@ -1,0 +1,27 @@
+import { readFile } from "node:fs/promises";
+import { Refusal } from "@towtruck/common";
+import { openBaseMap } from "../baseMap/index.js";
+import { openPlaces } from "../places/index.js";
+import { openRoads } from "../roads/index.js";
+import { manifestPath } from "./prepare.js";
+
+export { prepareRegion } from "./prepare.js";
+
+/** Opens a folder that `prepareRegion` built. */
+export const openRegion = async dir => {
+	const { name } = JSON.parse(await readFile(manifestPath(dir), "utf8"));
+	const places = await openPlaces(dir);
+	const roads = await openRoads({ dir, covers: places.covers });
+
+	// With its graph missing, the engine would only ever say that no road is nearby.
+	const knownRoute = { from: places.start, to: places.start, truckType: "service_van" };
+	await roads.route(knownRoute).catch(() => {
+		throw new Refusal(
+			"region_damaged",
+			`The road network in ${dir} gives no routes; delete that folder to build it again.`,
+		);
+	});
+
+	const baseMap = openBaseMap(dir);
+	return { name, roads, places, baseMap, close: () => baseMap.close() };
+};

@@ -1,0 +1,40 @@
+import { MAX_ROAD_GAP_M, Refusal } from "@towtruck/common";
+import { openEngine } from "./engine.js";
+import { nearestRoad } from "./locate.js";
+import { findRoute } from "./route.js";
+import { snapPoints } from "./snap.js";
+
+const ENDS = ["from", "to"];
+
+const MESSAGES = {
+	outside_region: "That place is outside the area that we serve.",
+	no_road_nearby: `There is no road within ${MAX_ROAD_GAP_M} m of that place. Move the pin onto a road.`,
+	no_route: "No road that a truck can use joins those two places. We do not use ferries.",
+};
+
+const refuse = (code, end) => new Refusal(code, MESSAGES[code], end && { end });
+
+/** The roads of the region built in `dir`. `covers(point)` says what lies inside it. */
+export const openRoads = async ({ dir, covers }) => {
+	const ask = await openEngine(dir);
+
+	const route = async ({ from, to, truckType }) => {
+		const ends = [from, to];
+		const outside = ends.findIndex(end => !covers(end));
+		if (outside >= 0) throw refuse("outside_region", ENDS[outside]);
+
+		const found = await findRoute(ask, ends, truckType);
+		if (found) return found;
+		const offRoad = (await snapPoints(ask, ends, truckType)).indexOf(null);
+		throw offRoad >= 0 ? refuse("no_road_nearby", ENDS[offRoad]) : refuse("no_route");
+	};
+
+	const locate = async point => {
+		if (!covers(point)) throw refuse("outside_region");
+		const road = await nearestRoad(ask, point);
+		if (!road) throw refuse("no_road_nearby");
+		return road;
+	};
+
+	return { route, locate };
+};

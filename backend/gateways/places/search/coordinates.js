@@ -1,0 +1,72 @@
+const DECIMAL = String.raw`[-+]?\d{1,3}(?:\.\d+)?`;
+const FRACTION = String.raw`[-+]?\d{1,3}\.\d+`;
+
+/** Where map links keep a point, with a dropped pin before the centre of the view. */
+const LINK_FORMS = [
+	`!3d(?<lat>${DECIMAL})!4d(?<lng>${DECIMAL})`,
+	`[?&]mlat=(?<lat>${DECIMAL})&mlon=(?<lng>${DECIMAL})`,
+	`[?&](?:q|query|destination|daddr|coordinate|to)=(?:loc:|ll\\.)?(?<lat>${DECIMAL}),[ +]*(?<lng>${DECIMAL})`,
+	`/(?:place|search)/(?<lat>${FRACTION}),[ +]*(?<lng>${FRACTION})`,
+	`[?&](?:ll|sll|center|cp)=(?<lat>${DECIMAL})[,~](?<lng>${DECIMAL})`,
+	`[?&]lat=(?<lat>${DECIMAL})&(?:lon|lng)=(?<lng>${DECIMAL})`,
+	`[#&]map=[\\d.]+/(?<lat>${DECIMAL})/(?<lng>${DECIMAL})`,
+	`[@/=](?<lat>${FRACTION}),(?<lng>${FRACTION})`,
+	// "geo:0,0?q=…" is how Android says that the point is not given.
+	`geo:(?!0,0\\?)(?<lat>${DECIMAL}), ?(?<lng>${DECIMAL})`,
+].map(form => new RegExp(form, "i"));
+
+const NUMBER = String.raw`\d{1,3}(?:[.,]\d+)?`;
+const ANGLE = String.raw`([-+]?)(${NUMBER})(?:(?: ?° ?| )(${NUMBER})(?:(?: ?' ?| )(${NUMBER})(?: ?")?| ?')?| ?°)?`;
+const GAP = " ?[,;/ ] ?";
+const TYPED_FORMS = [
+	`^([NSEW]) ?${ANGLE}()(?:${GAP})?([NSEW]) ?${ANGLE}()$`,
+	`^()${ANGLE} ?([NSEW])(?:${GAP})?()${ANGLE} ?([NSEW])$`,
+	`^()${ANGLE}()${GAP}()${ANGLE}()$`,
+].map(form => new RegExp(form));
+
+export const isLink = text => /\bhttps?:\/\/|\bgeo:|\bwww\.|\.[a-z]{2,3}\/\S/i.test(text);
+
+const readLink = text => {
+	const plain = text.replace(/%(2C|20|2B|3A|40|7E)/gi, decodeURIComponent);
+	const found = LINK_FORMS.map(form => form.exec(plain)).find(Boolean);
+	return found && { lat: Number(found.groups.lat), lng: Number(found.groups.lng) };
+};
+
+const readAngle = ([before, sign, ...rest]) => {
+	const side = before || rest[3];
+	const [degrees, minutes, seconds] = rest.map(part =>
+		Number(part?.replace(",", ".") ?? 0),
+	);
+	const size =
+		minutes < 60 && seconds < 60 ? degrees + minutes / 60 + seconds / 3600 : NaN;
+	return { side, value: sign === "-" || side === "S" || side === "W" ? -size : size };
+};
+
+const readTyped = text => {
+	const plain = text
+		.toUpperCase()
+		.replace(/[º˚]/g, "°")
+		.replace(/[′’‘´]/g, "'")
+		.replace(/[″”“]|''/g, '"')
+		.replace(/[−–]/g, "-")
+		.replace(/\b(LAT(ITUDE)?|LO?NG?(ITUDE)?)\b[:=]?|[()[\]]/g, " ")
+		.replace(/，/g, ",")
+		.replace(/\s+/g, " ")
+		.trim();
+	// Two bare whole numbers are more likely a house number and a postcode.
+	if (!/°|\d\.\d|\d,\d{3}|[NS].*[EW]/.test(plain)) return null;
+	const parts = TYPED_FORMS.map(form => form.exec(plain)).find(Boolean);
+	if (!parts) return null;
+	const angles = [readAngle(parts.slice(1, 7)), readAngle(parts.slice(7))];
+	if (/[EW]/.test(angles[0].side)) angles.reverse();
+	const [lat, lng] = angles;
+	return /[EW]/.test(lat.side) || /[NS]/.test(lng.side)
+		? null
+		: { lat: lat.value, lng: lng.value };
+};
+
+/** The point in pasted coordinates, a geo: URI or a map link, or null. Fetches nothing. */
+export const readCoordinates = text => {
+	const point = isLink(text) ? readLink(text) : readTyped(text);
+	return point && Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 180 ? point : null;
+};

@@ -1,0 +1,79 @@
+import { wordsOf } from "../words.js";
+
+const COMPASS = [
+	"north n nord",
+	"south s sud",
+	"east e ost est",
+	"west w ovest",
+	"northeast ne",
+	"northwest nw",
+	"southeast se",
+	"southwest sw",
+];
+
+const SAME_MEANING = [
+	...COMPASS,
+	"street st str",
+	"strasse str",
+	"saint sankt st",
+	"san santa santo sao s",
+	"road rd",
+	"avenue avenida ave av",
+	"boulevard blvd",
+	"drive dr",
+	"doctor doktor doutor dr",
+	"lane ln",
+	"court ct",
+	"close cl",
+	"crescent cres",
+	"terrace ter",
+	"place platz pl",
+	"square sq",
+	"highway hwy",
+	"parkway pkwy",
+	"mount mt",
+	"junction jct j exit",
+	"rua r",
+	"via v",
+	"viale vle",
+	"piazza pza",
+	"corso cso",
+].map(wordsOf);
+
+/** Street words that are written as the end of the name, as in "Dorfstr.". */
+const ENDINGS = [
+	["str", "strasse"],
+	["str", "strat"],
+	["pl", "platz"],
+	["g", "gasse"],
+	["g", "gota"],
+	["v", "vegur"],
+];
+
+/** Words that people add to an address, and that a result need not have. */
+const FILLERS = new Set([
+	...COMPASS.flatMap(wordsOf),
+	...wordsOf("no nr number the near in at 号 市 县 区 省 镇 村"),
+]);
+
+export const isFiller = word => FILLERS.has(word);
+
+export const isCompassLetter = word => /^[nsew]$/.test(word);
+
+/** The word itself, then what it may be short or long for. */
+export const spellingsOf = word => [
+	...new Set([
+		word,
+		...SAME_MEANING.filter(group => group.includes(word)).flat(),
+		...ENDINGS.filter(
+			([short]) => word.length > short.length + 2 && word.endsWith(short),
+		).map(([short, full]) => word.slice(0, -short.length) + full),
+	]),
+];
+
+/** Edit distance counts two swapped letters as two slips, but a thumb makes it as one. */
+export const swapsOf = word =>
+	Array.from(
+		{ length: word.length - 1 },
+		(_, at) => word.slice(0, at) + word[at + 1] + word[at] + word.slice(at + 2),
+	);

@@ -1,0 +1,100 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+import axe from "axe-core";
+import { chromium } from "playwright-core";
+import { afterAll, afterEach, expect } from "vitest";
+import { describeNeeding } from "../../backend/tests/support/needs.js";
+
+const SCREENSHOT_DIR = path.resolve(import.meta.dirname, "../screenshots");
+const PHONE = { width: 390, height: 844 };
+const REDRAW_MS = 1500;
+
+const executablePath =
+	process.env.CHROMIUM_PATH ??
+	process.env.PATH.split(path.delimiter)
+		.flatMap(folder =>
+			["chromium", "chromium-browser", "google-chrome"].map(name =>
+				path.join(folder, name),
+			),
+		)
+		.find(existsSync);
+
+const ARGUMENTS = [
+	"--use-angle=swiftshader",
+	"--enable-unsafe-swiftshader",
+	"--use-fake-device-for-media-stream",
+	"--use-fake-ui-for-media-stream",
+	"--disable-background-networking",
+];
+
+let launching = null;
+const pageErrors = [];
+
+/** A suite that needs Chromium. Pages close after each test, which an uncaught error fails. */
+export const describeInBrowser = (name, suite) =>
+	describeNeeding("Chromium on PATH or in CHROMIUM_PATH", Boolean(executablePath))(
+		name,
+		() => {
+			afterEach(async () => {
+				const errors = pageErrors.splice(0);
+				const contexts = (await launching)?.contexts() ?? [];
+				await Promise.all(contexts.map(context => context.close()));
+				expect(errors).toEqual([]);
+			});
+			afterAll(async () => {
+				await (await launching)?.close();
+				launching = null;
+			});
+			return suite();
+		},
+	);
+
+/** Opens `url` with storage of its own. `options` are those of a Playwright context. */
+export const openPage = async (url, options) => {
+	launching ??= chromium.launch({ executablePath, args: ARGUMENTS });
+	const context = await (await launching).newContext({ locale: "en-GB", ...options });
+	const page = await context.newPage();
+	page.on("pageerror", error => pageErrors.push(error.stack ?? error.message));
+	await page.goto(url);
+	return page;
+};
+
+/** The same at a phone's size. Location is allowed only when there is a `position`. */
+export const openPhone = (url, { position, ...options } = {}) =>
+	openPage(url, {
+		viewport: PHONE,
+		// Endless pulses are costly to draw without a graphics card.
+		reducedMotion: "reduce",
+		...(position && {
+			permissions: ["geolocation"],
+			geolocation: {
+				latitude: position.lat,
+				longitude: position.lng,
+				accuracy: position.accuracy_m ?? 10,
+			},
+		}),
+		...options,
+	});
+
+export const expectAccessible = async page => {
+	await page.evaluate(axe.source);
+	const { violations } = await page.evaluate(() => window.axe.run());
+	const faults = violations
+		.filter(({ impact }) => impact === "serious" || impact === "critical")
+		.flatMap(({ id, nodes }) =>
+			nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`),
+		);
+	expect(faults).toEqual([]);
+};
+
+/** With SCREENSHOTS set, saves the page in both themes to e2e/screenshots/. */
+export const capture = async (page, name) => {
+	if (!process.env.SCREENSHOTS) return;
+	for (const colorScheme of ["dark", "light"]) {
+		await page.emulateMedia({ colorScheme });
+		await page.waitForTimeout(REDRAW_MS);
+		await page.screenshot({
+			path: path.join(SCREENSHOT_DIR, `${name}-${colorScheme}.png`),
+		});
+	}
+};

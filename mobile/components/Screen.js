@@ -1,0 +1,72 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { COLUMN, SPACE, useTheme } from "../theme";
+import { Header } from "./Header";
+
+/**
+ * The shell of a screen: a header if it has a `title`, a body, and a sticky `footer`.
+ * `body` is "scroll", "fixed" for a list that scrolls itself, or "full" for a map.
+ */
+export const Screen = ({ body = "scroll", footer, scrollRef, children, ...header }) => {
+	const { colours } = useTheme();
+	const insets = useSafeAreaInsets();
+	const clearance = {
+		paddingTop: header.title ? 0 : insets.top,
+		paddingBottom: footer ? 0 : insets.bottom,
+	};
+	const footerLook = {
+		backgroundColor: colours.card,
+		borderColor: colours.border,
+		paddingBottom: insets.bottom,
+	};
+
+	return (
+		<KeyboardAvoidingView
+			behavior="padding"
+			style={[styles.fill, { backgroundColor: colours.page }]}
+		>
+			{Boolean(header.title) && <Header {...header} />}
+			<View
+				style={[styles.fill, body !== "full" && clearance, body === "fixed" && COLUMN]}
+			>
+				{body === "scroll" ? (
+					<ScrollView
+						ref={scrollRef}
+						tabIndex={0}
+						keyboardShouldPersistTaps="handled"
+						contentContainerStyle={[COLUMN, styles.content]}
+					>
+						{children}
+					</ScrollView>
+				) : (
+					children
+				)}
+			</View>
+			{Boolean(footer) && (
+				<View style={[styles.footer, footerLook]}>
+					<View style={[COLUMN, styles.footerContent]}>{footer}</View>
+				</View>
+			)}
+		</KeyboardAvoidingView>
+	);
+};
+
+/** Floats controls over the top of a map, clear of the status bar. */
+export const TopOverlay = ({ style, ...props }) => (
+	<View style={[styles.overlay, { top: useSafeAreaInsets().top }]}>
+		<View style={[COLUMN, styles.overlayContent, style]} {...props} />
+	</View>
+);
+
+const styles = StyleSheet.create({
+	fill: { flex: 1 },
+	content: { flexGrow: 1, gap: SPACE.lg, padding: SPACE.lg },
+	footer: { borderTopWidth: 1 },
+	footerContent: {
+		gap: SPACE.sm,
+		paddingHorizontal: SPACE.lg,
+		paddingVertical: SPACE.md,
+	},
+	overlay: { position: "absolute", left: 0, right: 0, pointerEvents: "box-none" },
+	overlayContent: { gap: SPACE.sm, padding: SPACE.lg, pointerEvents: "box-none" },
+});

@@ -1,0 +1,28 @@
+// The shared kit. The map's parts are in ./map.
+export { Badge } from "./Badge";
+export { Button, IconButton } from "./Button";
+export { Card, Divider } from "./Card";
+export { Chips } from "./Chips";
+export { CodeInput } from "./CodeInput";
+export { askToConfirm } from "./ConfirmDialog";
+export { Dialog } from "./Dialog";
+export { Field } from "./Field";
+export { Figures } from "./Figures";
+export { formatCountdown, formatEta, formatKm, vehicleName } from "./format";
+export { Icon, IconTile } from "./Icon";
+export { Input } from "./Input";
+export { Inline, Section, Stack } from "./Layout";
+export { ErrorNotice, Notice } from "./Notice";
+export { Avatar, Photo } from "./Photo";
+export { PhotoPicker } from "./PhotoPicker";
+export { Fact, PriceLines } from "./PriceLines";
+export { Row, RowGroup, ToggleRow } from "./Row";
+export { Screen, TopOverlay } from "./Screen";
+export { Sheet } from "./Sheet";
+export { RatingSummary, Stars } from "./Stars";
+export { EmptyState, ErrorState, QueryView, Skeleton } from "./States";
+export { Text } from "./Text";
+export { Touchable } from "./Touchable";
+export { useAction } from "./useAction";
+export { useForm } from "./useForm";
+export { useVehicleForm, VehicleFields, VehicleForm } from "./VehicleForm";

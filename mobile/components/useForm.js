@@ -1,0 +1,48 @@
+import { checkForm } from "@towtruck/common";
+import { useState } from "react";
+import { useAction } from "./useAction";
+
+/**
+ * A form checked by one of the shared schemas. A refusal from the server shows beside the
+ * field that it names, and otherwise is `error`.
+ */
+export const useForm = ({ schema, initial, onSubmit }) => {
+	const [values, setValues] = useState(initial);
+	const [errors, setErrors] = useState({});
+	const fieldOf = refusal => {
+		const name = refusal?.details.field?.split(".")[0];
+		return name in initial ? name : null;
+	};
+	const saving = useAction(onSubmit, {
+		onError: refusal =>
+			fieldOf(refusal) && setErrors({ [fieldOf(refusal)]: refusal.message }),
+	});
+
+	const set = changes => {
+		setValues(old => ({ ...old, ...changes }));
+		setErrors(old =>
+			Object.fromEntries(Object.entries(old).filter(([name]) => !(name in changes))),
+		);
+	};
+
+	const submit = () => {
+		const checked = checkForm(schema, values);
+		setErrors(checked.errors);
+		return checked.values && saving.run(checked.values);
+	};
+
+	return {
+		values,
+		errors,
+		set,
+		submit,
+		isBusy: saving.isBusy,
+		isDirty: Object.keys(values).some(name => values[name] !== initial[name]),
+		error: fieldOf(saving.error) ? null : saving.error,
+		field: name => ({
+			value: values[name],
+			error: errors[name],
+			onChange: value => set({ [name]: value }),
+		}),
+	};
+};

@@ -1,0 +1,33 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { ChatScreen } from "../screens/account/ChatScreen";
+import { SettingsScreen } from "../screens/account/SettingsScreen";
+import { JobDetailScreen } from "../screens/customer/JobDetailScreen";
+import { DriverHomeScreen } from "../screens/driver/DriverHomeScreen";
+import { DriverJobScreen } from "../screens/driver/DriverJobScreen";
+import { DriverOnboardingScreen } from "../screens/driver/DriverOnboardingScreen";
+import { EarningsScreen } from "../screens/driver/EarningsScreen";
+import { useJob } from "../stores/currentJob";
+import { FollowJob } from "./FollowJob";
+import { STACK_OPTIONS } from "./stackOptions";
+
+const Stack = createNativeStackNavigator();
+
+const DriverJobRoute = props => {
+	const job = useJob();
+	return job && <DriverJobScreen job={job} {...props} />;
+};
+
+export const DriverStack = () => (
+	<Stack.Navigator
+		screenOptions={STACK_OPTIONS}
+		layout={props => <FollowJob route="DriverJob" {...props} />}
+	>
+		<Stack.Screen name="DriverHome" component={DriverHomeScreen} />
+		<Stack.Screen name="DriverOnboarding" component={DriverOnboardingScreen} />
+		<Stack.Screen name="DriverJob" component={DriverJobRoute} />
+		<Stack.Screen name="Chat" component={ChatScreen} />
+		<Stack.Screen name="Earnings" component={EarningsScreen} />
+		<Stack.Screen name="JobDetail" component={JobDetailScreen} />
+		<Stack.Screen name="Settings" component={SettingsScreen} />
+	</Stack.Navigator>
+);

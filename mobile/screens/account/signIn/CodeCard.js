@@ -1,0 +1,68 @@
+import { CODE_LENGTH } from "@towtruck/common";
+import { useState } from "react";
+import {
+	Button,
+	Card,
+	CodeInput,
+	ErrorNotice,
+	Inline,
+	Notice,
+	Stack,
+	Text,
+	useAction,
+} from "../../../components";
+import { isRetryable } from "../../../stores/connection";
+import { requestCode, verifyCode } from "../../../stores/session";
+import { showToast } from "../../../stores/toast";
+
+export const CodeCard = ({ sent: { contact, demo_code }, onSent, onBack }) => {
+	const [code, setCode] = useState("");
+	// A refused code is cleared for the next try. One that never got through is kept.
+	const verifying = useAction(digits => verifyCode(contact, digits), {
+		onError: error => isRetryable(error) || setCode(""),
+	});
+	const isRefused = verifying.error && !isRetryable(verifying.error);
+
+	const handleChange = digits => {
+		setCode(digits);
+		verifying.clearError();
+		if (digits.length === CODE_LENGTH) verifying.run(digits);
+	};
+
+	const resending = useAction(async () => {
+		onSent({ contact, ...(await requestCode(contact)) });
+		handleChange("");
+		showToast("A new code is on its way.");
+	});
+
+	return (
+		<Card>
+			<Stack gap="xs">
+				<Text variant="heading">Enter your code</Text>
+				<Text colour="quiet">Sent to {contact}</Text>
+			</Stack>
+			{demo_code && (
+				<Notice message={`The demo sends nothing. Your code is ${demo_code}.`} />
+			)}
+			<CodeInput
+				value={code}
+				onChange={handleChange}
+				error={isRefused && verifying.error.message}
+			/>
+			{!isRefused && (
+				<ErrorNotice error={verifying.error} onRetry={() => verifying.run(code)} />
+			)}
+			<ErrorNotice error={resending.error} />
+			<Inline isSpread isWrapping gap="xs">
+				<Button label="Back" kind="link" isCompact onPress={onBack} />
+				<Button
+					label="Resend code"
+					kind="link"
+					isCompact
+					isBusy={resending.isBusy || verifying.isBusy}
+					onPress={resending.run}
+				/>
+			</Inline>
+		</Card>
+	);
+};

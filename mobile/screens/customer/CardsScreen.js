@@ -1,0 +1,3 @@
+import { Screen } from "../../components";
+
+export const CardsScreen = () => <Screen title="Cards" />;

@@ -1,0 +1,3 @@
+import { Screen } from "../../components";
+
+export const JobDetailScreen = () => <Screen title="JobDetail" />;

@@ -1,0 +1,3 @@
+import { Screen } from "../../components";
+
+export const EarningsScreen = () => <Screen title="Earnings" />;

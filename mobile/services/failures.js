@@ -1,0 +1,17 @@
+import { Refusal } from "@towtruck/common";
+
+/** Status 0: the server gave no verdict, so the request may or may not have been done. */
+const unanswered = (code, message) => new Refusal(code, message, { status: 0 });
+
+export const offline = () => unanswered("offline", "No connection.");
+export const timedOut = () =>
+	unanswered("timeout", "The server took too long to answer. Try again.");
+export const unreachable = () =>
+	unanswered("unreachable", "The server could not be reached. Try again.");
+
+export const refusalFrom = ({ code, message, ...details }, status) =>
+	new Refusal(code, message, { ...details, status });
+
+/** Whether the same request could succeed later. */
+export const isRetryable = ({ status }) =>
+	status === 0 || status === 429 || status >= 500;

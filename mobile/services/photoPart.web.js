@@ -1,0 +1,1 @@
+export const photoPart = async uri => (await fetch(uri)).blob();

@@ -1,0 +1,36 @@
+import { createListeners } from "./listeners";
+import { enableAlerts, showAlert } from "./localAlerts";
+import { PUSH_MESSAGES } from "./pushMessages";
+import { onSocketEvent } from "./socket";
+
+const messages = createListeners();
+const delivered = new Set();
+let recipient = null;
+
+/** Raises the notification for an event, once, however often and by whatever way it came. */
+export const deliverPush = (event, payload) => {
+	const message = recipient && PUSH_MESSAGES[event](payload, recipient);
+	if (!message || delivered.has(message.id)) return;
+	delivered.add(message.id);
+	messages.call({ ...message, event, payload });
+	// The screen shows the same news, so an alert that cannot be raised loses nothing.
+	showAlert(message).catch(() => {});
+};
+
+for (const event of Object.keys(PUSH_MESSAGES)) {
+	onSocketEvent(event, payload => deliverPush(event, payload));
+}
+
+/** The local gateway: no vendor, so the token that names the recipient is the Profile id. */
+export const PushGateway = {
+	/** Resolves to whether alerts are allowed, and never rejects. */
+	register: token => {
+		recipient = token;
+		return enableAlerts().catch(() => false);
+	},
+	onMessage: messages.add,
+	unregister: () => {
+		recipient = null;
+		delivered.clear();
+	},
+};

@@ -1,0 +1,38 @@
+import { EVENTS, formatMoney, SERVICES } from "@towtruck/common";
+
+const CUSTOMER_NEWS = {
+	assigned: "A driver has taken your job",
+	arrived: "Your driver has arrived",
+	completed: "Your job is complete",
+	no_driver: "No driver was found",
+};
+
+const newsOf = (job, profileId) => {
+	if (job.status === "cancelled") {
+		const role = job.customer_id === profileId ? "customer" : "driver";
+		return job.cancelled_by !== role && "The job was cancelled";
+	}
+	return job.customer_id === profileId && CUSTOMER_NEWS[job.status];
+};
+
+/** For each event, the `{ id, title, body }` that it is worth to a user, or nothing. */
+export const PUSH_MESSAGES = {
+	[EVENTS.offer]: offer =>
+		offer.response === "pending" && {
+			id: offer.id,
+			title: `New offer: ${SERVICES[offer.service].label}`,
+			body: `${formatMoney(offer.payout, offer.currency)}, ${offer.pickup_distance_km} km away`,
+		},
+	[EVENTS.jobStatus]: (job, profileId) => {
+		const title = newsOf(job, profileId);
+		const id = `${job.id} ${job.status} ${job.assigned_at ?? job.ended_at}`;
+		return title && { id, title, body: job.pickup_address };
+	},
+	[EVENTS.message]: ({ id, sender_id, body }, profileId) =>
+		sender_id !== profileId && { id, title: "New message", body },
+	[EVENTS.rating]: ({ job_id, stars }) => ({
+		id: `${job_id} rating`,
+		title: "New rating",
+		body: `A customer gave you ${stars} out of 5.`,
+	}),
+};

@@ -1,0 +1,1 @@
+export { default as secretStorage } from "@react-native-async-storage/async-storage";

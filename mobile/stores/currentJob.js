@@ -1,0 +1,68 @@
+import { hasDriver, isActive } from "@towtruck/common";
+import { api } from "../services/api";
+import { createUserStore } from "./createStore";
+import { useSession } from "./session";
+
+/**
+ * The job that is open, kept after it ends until it is dismissed, and its truck's last
+ * position. `dismissed` stops a late reply from bringing a closed job back.
+ */
+export const useCurrentJob = createUserStore(
+	{ job: null, truck: null, dismissed: null },
+	{ saveAs: "currentJob" },
+);
+
+export const useJob = () => useCurrentJob(state => state.job);
+
+const isNews = (incoming, { job, dismissed }) => {
+	if (incoming.id === job?.id) return incoming.version >= job.version;
+	if (incoming.id === dismissed?.id && incoming.version <= dismissed.version)
+		return false;
+	const me = useSession.getState().profile?.id;
+	return isActive(incoming) && [incoming.customer_id, incoming.driver_id].includes(me);
+};
+
+/** Takes a Job from any event or reply, in any order: the highest version wins. */
+export const receiveJob = incoming => {
+	const state = useCurrentJob.getState();
+	if (!isNews(incoming, state)) return;
+	const known = incoming.id === state.job?.id ? state.job : null;
+	const job = { ...known, ...incoming };
+	const isSameTruck = hasDriver(job) && job.driver_id === known?.driver_id;
+	useCurrentJob.setState({ job, truck: isSameTruck ? state.truck : null });
+};
+
+/** Takes `{ job_id, lat, lng, heading, at, eta_s }`. An older one never replaces a newer. */
+export const receiveTruck = position => {
+	const { job, truck } = useCurrentJob.getState();
+	if (position.job_id !== job?.id || !hasDriver(job)) return;
+	if (truck && Date.parse(position.at) < Date.parse(truck.at)) return;
+	useCurrentJob.setState({ truck: position });
+};
+
+export const dismissJob = () => {
+	const { job } = useCurrentJob.getState();
+	if (!job) return;
+	const dismissed = { id: job.id, version: job.version };
+	useCurrentJob.setState({ job: null, truck: null, dismissed });
+};
+
+const rereadJob = async held => {
+	try {
+		receiveJob(await api.get(`/jobs/${held.id}`));
+	} catch (error) {
+		if (error.status !== 404) throw error;
+		if (useCurrentJob.getState().job !== held) return;
+		// A driver can no longer read a job that was taken from them.
+		if (useSession.getState().profile.role === "customer") dismissJob();
+		else receiveJob({ ...held, status: "searching", driver_id: null });
+	}
+};
+
+/** Catches up on the held job, which may have ended meanwhile, and on any newer one. */
+export const refreshJob = async () => {
+	const { job } = useCurrentJob.getState();
+	if (job) await rereadJob(job);
+	const { items } = await api.get("/jobs", { status: "active" });
+	items.forEach(receiveJob);
+};

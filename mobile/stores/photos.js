@@ -1,0 +1,19 @@
+import { useQuery } from "@tanstack/react-query";
+import { isRetryable } from "../services/failures";
+import { downloadPhoto } from "../services/photos";
+
+export { pickFromLibrary } from "../services/photoLibrary";
+export { shrinkPhoto, uploadPhoto } from "../services/photos";
+
+/** What an image view can show for a photo on the server, or for a local one. */
+export const usePhotoUri = url => {
+	const isStored = Boolean(url?.startsWith("/photos/"));
+	const { data } = useQuery({
+		queryKey: ["photo", isStored && url],
+		queryFn: () => downloadPhoto(url),
+		enabled: isStored,
+		staleTime: Infinity,
+		retry: (failures, error) => failures < 3 && isRetryable(error),
+	});
+	return isStored ? data : url;
+};

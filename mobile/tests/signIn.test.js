@@ -1,0 +1,88 @@
+import { screen } from "@testing-library/react-native";
+import { readTokens } from "../services/tokens";
+import { useSession } from "../stores/session";
+import {
+	BROKEN_LINK,
+	CODE,
+	CONFIG,
+	CUSTOMER,
+	phone,
+	realtime,
+	refuse,
+	renderApp,
+	server,
+	tap,
+	TOKENS,
+	type,
+} from "./support";
+
+const askForCode = async (contact = "someone@example.org") => {
+	await renderApp();
+	await type("Phone number or e-mail", contact);
+	await tap("Send code");
+};
+
+test("a pasted code submits itself, and signs in though notifications fail", async () => {
+	phone.allowsNotifications = false;
+	await askForCode();
+	await type("Code", "Your code: 123 456");
+
+	expect(await readTokens()).toEqual(TOKENS);
+	expect(screen.queryByText("Enter your code")).toBeNull();
+	expect(realtime.isConnected()).toBe(true);
+});
+
+test("a wrong code is refused beside the boxes, and a new one can be sent", async () => {
+	await askForCode();
+	await type("Code", "000000");
+	expect(screen.getByText("That code is not right.")).toBeOnTheScreen();
+
+	await tap("Resend code");
+	expect(server.requestsTo("POST /auth/code")).toHaveLength(2);
+	expect(await readTokens()).toBeNull();
+});
+
+test("a newcomer sets up a profile, and a refusal shows beside its field", async () => {
+	server.profile = null;
+	await askForCode("+1 202 555");
+	await type("Code", CODE);
+	await tap("Save profile");
+	expect(screen.getByText("Name is required.")).toBeOnTheScreen();
+
+	server.on("PUT /me", refuse(400, "invalid_input", "Too short.", { field: "phone" }));
+	await type("Name", " Test customer ");
+	await tap("Save profile");
+	expect(screen.getByText("Too short.")).toBeOnTheScreen();
+
+	server.on("PUT /me", CUSTOMER);
+	await type("Phone number", CUSTOMER.phone);
+	await tap("Save profile");
+	const { id, ...sent } = CUSTOMER;
+	expect(server.requestsTo("PUT /me").at(-1).body).toEqual(sent);
+	expect(useSession.getState().profile.id).toBe(id);
+});
+
+test("the demo signs in with one tap", async () => {
+	server.on("GET /config", { ...CONFIG, demo: { customer_contact: "demo@example.org" } });
+	server.on("POST /auth/code", { demo_code: CODE });
+	await renderApp();
+	await tap(/^Demo customer/);
+	expect(useSession.getState().profile).toEqual(CUSTOMER);
+});
+
+test("an unreachable server at first launch offers a retry", async () => {
+	server.on("GET /config", BROKEN_LINK);
+	await renderApp();
+	server.on("GET /config", { ...CONFIG, sign_in_channels: ["email"] });
+	await tap("Try again");
+	expect(screen.getByLabelText("E-mail")).toBeOnTheScreen();
+});
+
+test("a refused refresh returns to Sign-in", async () => {
+	const refusal = refuse(401, "unauthorised", "Sign in again.");
+	server.on("GET /me", refusal);
+	server.on("POST /auth/refresh", refusal);
+	await renderApp({ profile: CUSTOMER });
+	expect(await screen.findByRole("button", { name: "Send code" })).toBeOnTheScreen();
+	expect(realtime.isConnected()).toBe(false);
+});

@@ -1,0 +1,30 @@
+import { act, cleanup, configure } from "@testing-library/react-native";
+import { http } from "../../services/api";
+import { useConfigStore } from "../../stores/config";
+import { clearUserData } from "../../stores/createStore";
+import { usePreferences } from "../../stores/preferences";
+import { useStartUp } from "../../stores/startApp";
+import { resetPhone } from "./fakePhone";
+import { adapter, server } from "./fakeServer";
+import { realtime } from "./fakeSocket";
+
+http.defaults.adapter = adapter;
+configure({ asyncUtilTimeout: 5000 });
+
+// The clock is the test's to move: `findBy…`, `waitFor` and `passTime` do, and nothing sleeps.
+beforeEach(() => {
+	jest.useFakeTimers();
+	server.reset();
+	realtime.reset();
+	resetPhone();
+});
+
+afterEach(async () => {
+	cleanup();
+	await act(() => jest.advanceTimersByTimeAsync(0));
+	clearUserData();
+	for (const store of [useConfigStore, usePreferences, useStartUp]) {
+		store.setState(store.getInitialState(), true);
+	}
+	jest.clearAllTimers();
+});

@@ -11,7 +11,7 @@ const ICONS = {
 	red: "alert-circle-outline",
 };
 
-/** A tinted message, opaque so that it can lie over a map. `action` holds Button props. */
+/** A tinted message. `action` holds Button props. */
 export const Notice = ({
 	tone = "blue",
 	icon,
@@ -21,30 +21,25 @@ export const Notice = ({
 	style,
 	children,
 }) => {
-	const { colours, tint } = useTheme();
+	const { tint } = useTheme();
 	return (
-		<View style={[styles.ground, { backgroundColor: colours.card }, style]}>
-			<View
-				role={tone === "red" ? "alert" : "status"}
-				style={[styles.notice, tint(tone)]}
-			>
-				<Inline gap="sm" style={styles.head}>
-					<Icon
-						name={icon ?? ICONS[tone] ?? "information-circle-outline"}
-						colour={tone}
-					/>
-					<View style={styles.words}>
-						{Boolean(title) && (
-							<Text variant="strong" colour={tone}>
-								{title}
-							</Text>
-						)}
-						{Boolean(message) && <Text>{message}</Text>}
-					</View>
-				</Inline>
-				{children}
-				{action && <Button kind="secondary" isCompact {...action} />}
-			</View>
+		<View
+			role={tone === "red" ? "alert" : "status"}
+			style={[styles.notice, tint(tone), style]}
+		>
+			<Inline gap="sm" style={styles.head}>
+				<Icon name={icon ?? ICONS[tone] ?? "information-circle-outline"} colour={tone} />
+				<View style={styles.words}>
+					{Boolean(title) && (
+						<Text variant="strong" colour={tone}>
+							{title}
+						</Text>
+					)}
+					{Boolean(message) && <Text>{message}</Text>}
+				</View>
+			</Inline>
+			{children}
+			{action && <Button kind="secondary" isCompact {...action} />}
 		</View>
 	);
 };
@@ -60,7 +55,6 @@ export const ErrorNotice = ({ error, onRetry }) =>
 	) : null;
 
 const styles = StyleSheet.create({
-	ground: { borderRadius: RADIUS.input },
 	notice: {
 		gap: SPACE.md,
 		padding: SPACE.md,

@@ -30,14 +30,26 @@ export const COLUMN = { width: "100%", maxWidth: SIZE.content, alignSelf: "cente
 /** What dims the screen behind a dialog. */
 export const SCRIM = { backgroundColor: PALETTES.dark.page, opacity: 0.6 };
 
+const channelsOf = hex => hex.match(/\w\w/g).map(pair => parseInt(pair, 16));
+
+/** The solid colour that a translucent one makes over `ground`. */
+const flatten = (translucent, ground) => {
+	const over = channelsOf(translucent);
+	const alpha = over[3] / 255;
+	const mixed = channelsOf(ground).map((under, index) =>
+		Math.round(under + (over[index] - under) * alpha),
+	);
+	return `rgb(${mixed.join(", ")})`;
+};
+
 const themeOf = (scheme, colours) => ({
 	scheme,
 	colours,
 	/** A tone's ink, such as "red", or a palette role, such as "quiet". */
 	ink: name => colours.tones[name]?.ink ?? colours[name],
-	/** A tone's faint fill and edge. */
+	/** A tone's fill and edge. It is solid, so its ink stays readable on the page or a map. */
 	tint: tone => ({
-		backgroundColor: colours.tones[tone].fill,
+		backgroundColor: flatten(colours.tones[tone].fill, colours.card),
 		borderColor: colours.tones[tone].edge,
 	}),
 	/** What cards, sheets and floating controls are made of. */

@@ -23,8 +23,8 @@ const ROAD_ZOOMS = {
 	trunk: 5,
 	primary: 6,
 	secondary: 8,
-	tertiary: 9,
-	street: 11,
+	tertiary: 8,
+	street: 12,
 	service: 13,
 	path: 14,
 };

@@ -127,7 +127,7 @@ export const labelLayers = colours => {
 			paint: { "text-halo-width": 2.4 },
 		}),
 		label("towns", "towns", {
-			maxzoom: 16,
+			maxzoom: 15,
 			size: byZoom({ 7: isTown(14, 11.5, 10), 14: isTown(22, 18, 15) }),
 			colour: colours.townText,
 			layout: {

@@ -11,7 +11,7 @@ const ROAD_WIDTHS = {
 	trunk: [0.9, 1.8, 3.2, 6.4, 14, 48],
 	motorway: [1.1, 2, 3.4, 6.8, 15, 52],
 };
-const CASING_WIDTHS = [0.4, 0.9, 1.2, 1.6, 2, 3];
+const CASING_WIDTHS = [0.8, 1.3, 1.4, 1.7, 2, 3];
 const SLIP_ROAD_SHARE = 0.6;
 
 const roadWidth = hasCasing => {

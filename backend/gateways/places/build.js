@@ -10,16 +10,27 @@ import { streetsOf } from "./import/streets.js";
 import { isDrivable, isFast, isYes, valuesOf } from "./import/tags.js";
 import { placeTowns } from "./import/towns.js";
 import { indexNames } from "./search/nameIndex.js";
-import { boxOf, leastBy, middleOf, packLine } from "./shapes.js";
+import { boxOf, groupBy, leastBy, middleOf, packLine } from "./shapes.js";
 
 /** Built regions are cached under this number. Raise it whenever the files change. */
-export const PLACES_FORMAT = 1;
+export const PLACES_FORMAT = 2;
 
-/** The middle of the street nearest the centre of the town with the most main-network road. */
+const LEAST_TOWN_SHARE = 0.01;
+const BLOCKS_PER_DEGREE = 50;
+
+const busiestBlockOf = stretches => {
+	const blockOf = ({ lat, lng }) =>
+		String([lat, lng].map(degrees => Math.round(degrees * BLOCKS_PER_DEGREE)));
+	return middleOf(leastBy(groupBy(stretches, blockOf).values(), block => -block.length));
+};
+
+/** A street at the centre of the largest town on the main network, or where roads are densest. */
 const startOf = (stretches, towns) => {
 	const main = stretches.filter(({ network }) => network === 0);
-	const served = new Set(main.filter(each => !each.isOutOfTown).map(({ town }) => town));
-	const centre = towns.find((_, index) => served.has(index)) ?? middleOf(main);
+	const byTown = groupBy(main, ({ town, isOutOfTown }) => (isOutOfTown ? null : town));
+	const isServed = (_, index) =>
+		byTown.get(index)?.length > main.length * LEAST_TOWN_SHARE;
+	const centre = towns.find(isServed) ?? busiestBlockOf(main);
 	const { lat, lng } = leastBy(main, stretch => metresBetween(stretch, centre));
 	return { lat, lng };
 };

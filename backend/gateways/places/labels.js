@@ -16,3 +16,9 @@ export const whereabouts = ({ town, isOutOfTown }, towns) =>
 	towns[town] && `${isOutOfTown ? "near " : ""}${towns[town].name}`;
 
 export const coordinatesLabel = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+
+export const addressLabel = (street, number, towns) =>
+	listed(addressLine(street.name, number), towns[street.town]?.name);
+
+export const roadTitle = ({ name, ref }) =>
+	name && ref && name !== ref ? `${name} (${ref})` : (name ?? ref);

@@ -1,5 +1,11 @@
 import { measurePath, metresBetween, projectOnPath } from "@towtruck/common";
-import { addressLine, coordinatesLabel, listed, whereabouts } from "./labels.js";
+import {
+	addressLabel,
+	coordinatesLabel,
+	listed,
+	roadTitle,
+	whereabouts,
+} from "./labels.js";
 import { indexByPlace, leastBy, unpackLine } from "./shapes.js";
 
 const HOUSE_M = 60;
@@ -9,8 +15,6 @@ const ROAD_M = 300;
 const LANDMARK_TOWN_M = 20_000;
 // A fix above a tunnel is more likely to be on the street than under it.
 const TUNNEL_HANDICAP_M = 15;
-
-const titleOf = ({ name, ref }) => (name && ref ? `${name} (${ref})` : (name ?? ref));
 
 /** Gives `describe(point)`: words that a driver can find the point by. */
 export const createDescriber = ({ entries, towns, nearestRoads, nearestTowns }) => {
@@ -31,12 +35,12 @@ export const createDescriber = ({ entries, towns, nearestRoads, nearestTowns }) 
 		);
 
 	const roadTitleAt = (point, road) => {
-		if (titleOf(road)) return titleOf(road);
-		const where = other => titleOf(other) && other.isFast === road.isFast;
+		if (roadTitle(road)) return roadTitle(road);
+		const where = other => roadTitle(other) && other.isFast === road.isFast;
 		const named = roadAt(point, road.isFast ? ROAD_M : BORROWED_NAME_M, where);
 		if (!named) return `Unnamed road at ${coordinatesLabel(point)}`;
-		if (road.isFast) return `Slip road of ${titleOf(named)}`;
-		return named.gap < ON_ROAD_M ? titleOf(named) : `Off ${titleOf(named)}`;
+		if (road.isFast) return `Slip road of ${roadTitle(named)}`;
+		return named.gap < ON_ROAD_M ? roadTitle(named) : `Off ${roadTitle(named)}`;
 	};
 
 	return point => {
@@ -44,15 +48,14 @@ export const createDescriber = ({ entries, towns, nearestRoads, nearestTowns }) 
 		const [house] = nearestHouses(point, { count: 1, withinM: HOUSE_M });
 		const isOnFastRoad =
 			road?.isFast &&
+			!road.isTunnel &&
 			road.gap < Math.min(ON_ROAD_M, house ? metresBetween(house, point) : ROAD_M);
-		if (house && !isOnFastRoad) {
-			const { street, number } = house;
-			return listed(addressLine(street.name, number), towns[street.town]?.name);
-		}
+		if (house && !isOnFastRoad) return addressLabel(house.street, house.number, towns);
 		const [town] = nearestTowns(point, { count: 1, withinM: LANDMARK_TOWN_M });
 		return listed(
 			road ? roadTitleAt(point, road) : coordinatesLabel(point),
-			(road && whereabouts(road, towns)) || (town && `near ${town.name}`),
+			(road && whereabouts(road, towns)) ||
+				(town && `${Math.ceil(metresBetween(town, point) / 1000)} km from ${town.name}`),
 		);
 	};
 };

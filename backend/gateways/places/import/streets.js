@@ -1,6 +1,8 @@
 import { addTo, groupBy, indexByPlace, middleOf, pointOf } from "../shapes.js";
-import { houseKeyOf, keyOf } from "../words.js";
-import { isDrivable, namesOf, valuesOf } from "./tags.js";
+import { streetKeyOf } from "../search/spellings.js";
+import { houseKeyOf } from "../words.js";
+import { joinLines } from "./rings.js";
+import { isDrivable, isFast, namesOf, valuesOf } from "./tags.js";
 import { postcodesOf } from "./towns.js";
 
 const CELLS_PER_DEGREE = 100;
@@ -50,7 +52,8 @@ const streetOf = parts => {
 	return {
 		kind: "street",
 		name,
-		names: [...new Set([name, ...otherNames])],
+		names: [...new Set([...parts.map(({ street }) => street), ...otherNames])],
+		ref: valuesOf(stretches.find(({ tags }) => isFast(tags))?.tags.ref)[0],
 		lat,
 		lng,
 		town,
@@ -62,11 +65,25 @@ const streetOf = parts => {
 	};
 };
 
+/** Streets meet at a roundabout without sharing a point, so one point stands for it all. */
+const roundaboutPointsOf = stretches =>
+	new Map(
+		joinLines(
+			stretches
+				.filter(({ tags }) => tags.junction === "roundabout")
+				.map(({ line }) => line),
+		).flatMap(ring => ring.map(pair => [String(pair), String(ring[0])])),
+	);
+
 /** Notes on each street the points where it meets another, as indexes into the result. */
-const markCrossings = streets => {
+const markCrossings = (streets, roundaboutPoints) => {
 	const meetings = new Map();
 	for (const street of streets) {
-		const points = new Set(street.stretches.flatMap(({ line }) => line.map(String)));
+		const points = new Set(
+			street.stretches
+				.flatMap(({ line }) => line.map(String))
+				.map(point => roundaboutPoints.get(point) ?? point),
+		);
 		for (const point of points) addTo(meetings, point, street);
 		delete street.stretches;
 	}
@@ -94,8 +111,8 @@ export const streetsOf = (stretches, houses) => {
 	}
 	const groups = groupBy(
 		[...named, ...houses],
-		part => `${keyOf(part.street)} ${part.town}`,
+		part => `${streetKeyOf(part.street)} ${part.town}`,
 	);
 	const streets = [...groups.values()].flatMap(clustersOf).map(streetOf);
-	return { streets, crossings: markCrossings(streets) };
+	return { streets, crossings: markCrossings(streets, roundaboutPointsOf(stretches)) };
 };

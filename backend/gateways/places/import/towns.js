@@ -11,7 +11,8 @@ import {
 import { keyOf } from "../words.js";
 import { namesOf, SETTLEMENTS } from "./tags.js";
 
-const SAME_TOWN_M = 3000;
+const POSTAL_REACH_M = 1500;
+const FEWEST_POSTAL_HOUSES = 3;
 const POSTAL_TOWN_M = 12_000;
 const NEIGHBOUR_HOUSE_M = 200;
 const NEAR_TOWN_M = 8000;
@@ -51,11 +52,17 @@ const listTowns = ({ settlements, houses }) => {
 		const { lat, lng, city: name } = house;
 		const town =
 			findTown(name, house, POSTAL_TOWN_M) ??
-			addTown({ lat, lng, name, names: [name], reachM: SAME_TOWN_M / 2, population: 0 });
+			addTown({ lat, lng, name, names: [name], reachM: POSTAL_REACH_M, population: 0 });
 		addTo(housesByTown, town, house);
 	}
 	for (const [town, own] of housesByTown) {
 		if (town.population === 0) {
+			// A town that only a house or two name is a slip of the mapper's.
+			if (own.length < FEWEST_POSTAL_HOUSES) {
+				towns.splice(towns.indexOf(town), 1);
+				housesByTown.delete(town);
+				continue;
+			}
 			const { lat, lng } = middleOf(own);
 			Object.assign(town, { lat, lng });
 		}
@@ -89,6 +96,16 @@ export const placeTowns = found => {
 		home: municipalityAt(town),
 	}));
 	const nearestSeats = indexByPlace(seats);
+
+	// Towns that share a name are told apart by a larger neighbour.
+	for (const twins of groupBy(seats, ({ name }) => name).values()) {
+		for (const twin of twins.length > 1 ? twins : []) {
+			const where = ({ name, population }) =>
+				name !== twin.name && population > twin.population;
+			const [larger] = nearestSeats(twin, { count: 1, where });
+			Object.assign(towns[twin.index], { town: larger?.index, isOutOfTown: true });
+		}
+	}
 
 	const townAt = point => {
 		const [neighbour] = nearestHouses(point, { count: 1, withinM: NEIGHBOUR_HOUSE_M });

@@ -32,6 +32,14 @@ const readLink = text => {
 	return found && { lat: Number(found.groups.lat), lng: Number(found.groups.lng) };
 };
 
+/** A precise pair inside a message, such as "I am at 62.0107, -6.7741". */
+const EMBEDDED = /(?<![\d.])(-?\d{1,2}\.\d{4,})[,; ]+(-?\d{1,3}\.\d{4,})/;
+
+const readEmbedded = text => {
+	const found = EMBEDDED.exec(text);
+	return found && { lat: Number(found[1]), lng: Number(found[2]) };
+};
+
 const readAngle = ([before, sign, ...rest]) => {
 	const side = before || rest[3];
 	const [degrees, minutes, seconds] = rest.map(part =>
@@ -67,6 +75,6 @@ const readTyped = text => {
 
 /** The point in pasted coordinates, a geo: URI or a map link, or null. Fetches nothing. */
 export const readCoordinates = text => {
-	const point = isLink(text) ? readLink(text) : readTyped(text);
+	const point = isLink(text) ? readLink(text) : (readTyped(text) ?? readEmbedded(text));
 	return point && Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 180 ? point : null;
 };

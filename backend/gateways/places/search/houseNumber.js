@@ -1,8 +1,7 @@
-import { houseKeyOf, isNumber, joinWords } from "../words.js";
+import { houseKeyOf, isNumber, joinWords, maskOf } from "../words.js";
 import { isCompassLetter } from "./spellings.js";
 
-const LONGEST_NUMBER = 4;
-const maskOf = (start, size) => ((1 << size) - 1) << start;
+const looksLikePostcode = word => /^\d{5}/.test(word);
 
 /** The runs of up to two free words from `start`, longest first. */
 const runsFrom = (words, start, used) =>
@@ -26,10 +25,10 @@ const findNumber = (words, used, nameMask) => {
 	const starts = [...words.keys()].filter(
 		at => isNumber(words[at]) && !(used & (1 << at)),
 	);
-	const isShort = at => words[at].length <= LONGEST_NUMBER;
+	const isShort = at => !looksLikePostcode(words[at]);
 	return (
 		starts.find(at => isShort(at) && nameMask & ((1 << at) >> 1)) ??
-		starts.find(at => isShort(at) && nameMask & (2 << at)) ??
+		starts.find(at => nameMask & (2 << at)) ??
 		starts[0]
 	);
 };
@@ -39,8 +38,8 @@ const readHouse = (words, used, nameMask, street) => {
 	if (start === undefined) return { mask: 0 };
 	const runs = runsFrom(words, start, used);
 	const [longest] = runs;
-	// 23b is not 23, but "23 N" may be 23 with a compass point after it.
-	const hasLetter = /^[a-z]$/.test(longest.last) && !isCompassLetter(longest.last);
+	// "23 B" is not 23, but "23 N" may be 23 with a compass point after it.
+	const hasLetter = /^\d+[a-z]$/.test(longest.key) && !isCompassLetter(longest.last);
 	const readings = hasLetter ? [longest] : runs;
 	for (const { key, mask } of readings) {
 		const wanted = houseKeyOf(key);
@@ -48,7 +47,8 @@ const readHouse = (words, used, nameMask, street) => {
 		if (house) return { mask, house };
 	}
 	const { key, mask } = readings.at(-1);
-	return words[start].length > LONGEST_NUMBER
+	const isBeforeName = nameMask >> start > 0;
+	return looksLikePostcode(key) && !isBeforeName
 		? { mask: 0 }
 		: { mask, unknownNumber: key };
 };

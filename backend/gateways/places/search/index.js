@@ -1,5 +1,11 @@
 import { metresBetween } from "@towtruck/common";
-import { addressLine, coordinatesLabel, listed, whereabouts } from "../labels.js";
+import {
+	addressLabel,
+	coordinatesLabel,
+	listed,
+	roadTitle,
+	whereabouts,
+} from "../labels.js";
 import { pointOf } from "../shapes.js";
 import { isLink, readCoordinates } from "./coordinates.js";
 import { createRanker } from "./rank.js";
@@ -19,7 +25,7 @@ export const createSearch = ({ entries, towns, names, crossings, start }) => {
 	const rank = createRanker({ entries, towns, names });
 
 	const addressResult = (street, [, number, lat, lng]) => ({
-		label: listed(addressLine(street.name, number), towns[street.town]?.name),
+		label: addressLabel(street, number, towns),
 		lat,
 		lng,
 		kind: "address",
@@ -32,7 +38,7 @@ export const createSearch = ({ entries, towns, names, crossings, start }) => {
 			);
 			return [house, ...lettered.sort()].map(each => addressResult(entry, each));
 		}
-		const label = listed(entry.name, whereabouts(entry, towns));
+		const label = listed(roadTitle(entry), whereabouts(entry, towns));
 		return {
 			label: unknownNumber ? `${label} (number ${unknownNumber} not found)` : label,
 			lat: point.lat,
@@ -56,7 +62,7 @@ export const createSearch = ({ entries, towns, names, crossings, start }) => {
 				const point = crossings[a.crossings.find(index => b.crossings.includes(index))];
 				if (!point || a.name === b.name) return [];
 				return {
-					entry: { ...b, kind: "junction", name: `${a.name} & ${b.name}` },
+					entry: { ...b, kind: "junction", ref: null, name: `${a.name} & ${b.name}` },
 					point,
 					score: first.score + second.score,
 					metres: metresBetween(point, near),
@@ -65,7 +71,8 @@ export const createSearch = ({ entries, towns, names, crossings, start }) => {
 		);
 	};
 
-	return (query, near = start) => {
+	return (query, from) => {
+		const near = [from?.lat, from?.lng].every(Number.isFinite) ? from : start;
 		const point = readCoordinates(query);
 		if (point) {
 			const { lat, lng } = pointOf([point.lat, point.lng]);

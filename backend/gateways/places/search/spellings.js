@@ -1,4 +1,4 @@
-import { wordsOf } from "../words.js";
+import { joinWords, withoutDigraphs, wordsOf } from "../words.js";
 
 const COMPASS = [
 	"north n nord",
@@ -11,23 +11,27 @@ const COMPASS = [
 	"southwest sw",
 ];
 
+/** Each row has a word, its usual short form, then any others. */
 const SAME_MEANING = [
 	...COMPASS,
 	"street st str",
 	"strasse str",
-	"saint sankt st",
-	"san santa santo sao s",
+	"saint st sankt",
+	"san s",
+	"santa s",
+	"santo s",
+	"sao s",
 	"road rd",
-	"avenue avenida ave av",
+	"avenue ave avenida av",
 	"boulevard blvd",
 	"drive dr",
-	"doctor doktor doutor dr",
+	"doctor dr doktor doutor",
 	"lane ln",
 	"court ct",
 	"close cl",
 	"crescent cres",
 	"terrace ter",
-	"place platz pl",
+	"place pl platz",
 	"square sq",
 	"highway hwy",
 	"parkway pkwy",
@@ -64,12 +68,20 @@ export const isCompassLetter = word => /^[nsew]$/.test(word);
 export const spellingsOf = word => [
 	...new Set([
 		word,
+		withoutDigraphs(word),
 		...SAME_MEANING.filter(group => group.includes(word)).flat(),
 		...ENDINGS.filter(
 			([short]) => word.length > short.length + 2 && word.endsWith(short),
 		).map(([short, full]) => word.slice(0, -short.length) + full),
 	]),
 ];
+
+const shortFormOf = word =>
+	SAME_MEANING.find(group => group.includes(word))?.[1] ??
+	word.replace(/strasse$/, "str");
+
+/** The same for "St. Martins Str." and "Sankt Martinsstrasse", which are one street. */
+export const streetKeyOf = name => joinWords(wordsOf(name).map(shortFormOf));
 
 /** Edit distance counts two swapped letters as two slips, but a thumb makes it as one. */
 export const swapsOf = word =>

@@ -79,7 +79,7 @@ export const MAP_COLOURS = {
 		path: "#C4B9A8",
 		railway: "#BFB8AE",
 		roads: { motorway: "#F9CB7B", main: "#FEF0C3", street: "#FFFFFF" },
-		casings: { motorway: "#D9A24C", main: "#D5B772", street: "#D6CFC3" },
+		casings: { motorway: "#D9A24C", main: "#D5B772", street: "#CFC7B9" },
 		halo: withAlpha("#FFFFFF", 0.9),
 		townText: "#2E2A25",
 		roadText: "#544C44",

@@ -13,7 +13,7 @@ import { indexNames } from "./search/nameIndex.js";
 import { boxOf, groupBy, leastBy, middleOf, packLine } from "./shapes.js";
 
 /** Built regions are cached under this number. Raise it whenever the files change. */
-export const PLACES_FORMAT = 2;
+export const PLACES_FORMAT = 3;
 
 const LEAST_TOWN_SHARE = 0.01;
 const BLOCKS_PER_DEGREE = 50;

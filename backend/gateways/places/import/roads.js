@@ -5,6 +5,18 @@ import { isDrivable, isOrdinary } from "./tags.js";
 const STRETCH_M = 300;
 const SMALLEST_NETWORK_M = 5000;
 
+/** A long straight may be mapped with just its two ends. */
+const withWaypoints = line =>
+	line.flatMap((pair, index) => {
+		if (index === 0) return [pair];
+		const leg = measurePath([line[index - 1], pair]);
+		const steps = Math.floor(leg.length / (2 * STRETCH_M)) + 1;
+		const between = Array.from({ length: steps - 1 }, (_, step) =>
+			pointAlong(leg, (leg.length * (step + 1)) / steps),
+		);
+		return [...between.map(({ lat, lng }) => [lat, lng]), pair];
+	});
+
 /** Short stretches have tight boxes to search, and each lies in one town. */
 const cutUp = line => {
 	const path = measurePath(line);
@@ -45,7 +57,7 @@ const connect = ways => {
 export const stretchesOf = (ways, townAt) => {
 	const roots = connect(ways);
 	const stretches = ways.flatMap(({ tags, line }, index) =>
-		cutUp(line).map(stretch => ({
+		cutUp(withWaypoints(line)).map(stretch => ({
 			...stretch,
 			...townAt(stretch),
 			tags,

@@ -17,8 +17,11 @@ const LINK_FORMS = [
 
 const NUMBER = String.raw`\d{1,3}(?:[.,]\d+)?`;
 const ANGLE = String.raw`([-+]?)(${NUMBER})(?:(?: ?° ?| )(${NUMBER})(?:(?: ?' ?| )(${NUMBER})(?: ?")?| ?')?| ?°)?`;
+const DEGREES_ONLY = `([-+]?)(${NUMBER})()()`;
 const GAP = " ?[,;/ ] ?";
+// Each form captures, twice: a side, a sign, degrees, minutes, seconds and a side again.
 const TYPED_FORMS = [
+	`^()${DEGREES_ONLY}()${GAP}()${DEGREES_ONLY}()$`,
 	`^([NSEW]) ?${ANGLE}()(?:${GAP})?([NSEW]) ?${ANGLE}()$`,
 	`^()${ANGLE} ?([NSEW])(?:${GAP})?()${ANGLE} ?([NSEW])$`,
 	`^()${ANGLE}()${GAP}()${ANGLE}()$`,
@@ -62,7 +65,7 @@ const readTyped = text => {
 		.replace(/\s+/g, " ")
 		.trim();
 	// Two bare whole numbers are more likely a house number and a postcode.
-	if (!/°|\d\.\d|\d,\d{3}|[NS].*[EW]/.test(plain)) return null;
+	if (!/°|\d\.\d|\d,\d+\D+\d+,\d|[NS].*[EW]/.test(plain)) return null;
 	const parts = TYPED_FORMS.map(form => form.exec(plain)).find(Boolean);
 	if (!parts) return null;
 	const angles = [readAngle(parts.slice(1, 7)), readAngle(parts.slice(7))];

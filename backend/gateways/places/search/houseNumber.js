@@ -41,7 +41,9 @@ const readHouse = (words, used, nameMask, street) => {
 	// "23 B" is not 23, but "23 N" may be 23 with a compass point after it.
 	const hasLetter = /^\d+[a-z]$/.test(longest.key) && !isCompassLetter(longest.last);
 	const readings = hasLetter ? [longest] : runs;
-	for (const { key, mask } of readings) {
+	// In "4-10 Main Street", the number starts a word earlier.
+	const range = start > 0 ? runsFrom(words, start - 1, used).slice(0, -1) : [];
+	for (const { key, mask } of [...range, ...readings]) {
 		const wanted = houseKeyOf(key);
 		const house = street.houses.find(([each]) => each === wanted);
 		if (house) return { mask, house };

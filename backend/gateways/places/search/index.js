@@ -8,7 +8,7 @@ import {
 } from "../labels.js";
 import { pointOf } from "../shapes.js";
 import { isLink, readCoordinates } from "./coordinates.js";
-import { createRanker } from "./rank.js";
+import { bestFirst, createRanker } from "./rank.js";
 
 const MOST_RESULTS = 8;
 const LONGEST_TEXT = 160;
@@ -81,9 +81,7 @@ export const createSearch = ({ entries, towns, names, crossings, start }) => {
 		if (isLink(query)) return [];
 
 		const text = query.replace(/\s+/g, " ").trim().slice(0, LONGEST_TEXT);
-		const ranked = [...rankCrossings(text, near), ...rank(text, near)].sort(
-			(a, b) => b.score - a.score || a.metres - b.metres,
-		);
+		const ranked = [...rankCrossings(text, near), ...rank(text, near)].sort(bestFirst);
 		const [best] = ranked;
 		const results = [];
 		for (const each of ranked) {

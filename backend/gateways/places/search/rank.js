@@ -1,60 +1,20 @@
 import { metresBetween } from "@towtruck/common";
-import { hasHan, isNumber, maskOf, wordsOf } from "../words.js";
+import { maskOf, wordsOf } from "../words.js";
+import { fitName, sumOver, weightOf } from "./fit.js";
 import { readNumbers } from "./houseNumber.js";
 import { createMatcher } from "./nameIndex.js";
-import { isFiller } from "./spellings.js";
+import { readSurroundings } from "./surroundings.js";
 
-// A score counts the typed words that a place explains: about 1 for each.
-const UNTYPED_NAME_COST = 0.7;
-const BROKEN_NAME_COST = 0.02;
-const INTERRUPTION_COST = 0.3;
+// Bonuses only break ties: together they are worth less than one slip of the thumb.
 const HOUSE_BONUS = 0.05;
 const SAME_SPELLING_BONUS = 0.03;
 const KIND_BONUS = { town: 0.02, street: 0.01, junction: 0.005, business: 0 };
 const SETTLEMENT_BONUS = 0.02;
-const WIDER_TOWN_QUALITY = 0.7;
-const NEXT_TOWN = { quality: 0.5, metres: 2500 };
-const SETTING_QUALITY = 0.7;
-const LEAST_COVER = { town: 0.3, area: 0.6 };
+/** How much of what was typed a result must explain. */
 const LEAST_SHARE = 0.45;
 const SHORTLIST = 150;
-const MOST_TOWNS = 12;
 
-const weightOf = word => {
-	if (isFiller(word)) return 0.25;
-	if (isNumber(word)) return 1;
-	return hasHan(word) || word.length < 3 ? 0.5 : 1;
-};
-
-const sumOver = (mask, values, offset = 0) => {
-	let sum = 0;
-	for (let rest = mask, at = offset; rest; rest >>= 1, at += 1)
-		if (rest & 1) sum += values[at];
-	return sum;
-};
-
-/** The clear bits between a mask's lowest and highest set bits. */
-const gapsIn = mask => maskOf(0, 32 - Math.clz32(mask)) & -(mask & -mask) & ~mask;
-
-/** Takes the best hits on a name that use no word twice, on either side. */
-const fitName = (name, hits, weights, used = 0) => {
-	let [typed, named, gain, pieces] = [0, 0, 0, 0];
-	for (const hit of hits) {
-		if (hit.typed & (typed | used) || hit.named & named) continue;
-		typed |= hit.typed;
-		named |= hit.named;
-		gain += hit.quality * sumOver(hit.typed, weights);
-		pieces += 1;
-	}
-	const cover = sumOver(named, name, 1) / sumOver(maskOf(0, name.length - 1), name, 1);
-
-	const score =
-		gain -
-		UNTYPED_NAME_COST * (1 - cover) -
-		BROKEN_NAME_COST * (pieces - 1) -
-		INTERRUPTION_COST * sumOver(gapsIn(typed), weights);
-	return { typed, gain, cover, score };
-};
+export const bestFirst = (a, b) => b.score - a.score || a.metres - b.metres;
 
 const plainly = text => text.normalize("NFKC").toLowerCase();
 
@@ -81,51 +41,12 @@ export const createRanker = ({ entries, towns, names: { names, terms } }) => {
 		const words = wordsOf(text);
 		const weights = words.map(weightOf);
 		const matches = matchNames(words, weights);
-		const byScore = (a, b) => b.fit.score - a.fit.score;
-		const namedTowns = matches
-			.filter(({ index, fit }) => index < towns.length && fit.cover >= LEAST_COVER.town)
-			.sort(byScore);
-		const townsByIndex = new Map(namedTowns.toReversed().map(town => [town.index, town]));
-		const surelyNamed = namedTowns
-			.filter(({ fit }) => fit.cover === 1)
-			.slice(0, MOST_TOWNS);
-		const areas = matches
-			.filter(({ entry, fit }) => entry.kind === "area" && fit.cover >= LEAST_COVER.area)
-			.sort(byScore)
-			.slice(0, MOST_TOWNS);
-
-		/** The place's own town, or failing that one next to it, among the words not `used`. */
-		const fitTown = (entry, used) => {
-			const own = townsByIndex.get(entry.town);
-			const fit = own && fitName(own.name, own.hits, weights, used);
-			if (fit?.cover >= LEAST_COVER.town) return { typed: fit.typed, gain: fit.score };
-			const next = surelyNamed.find(
-				town =>
-					!(town.fit.typed & used) &&
-					town.entry !== entry &&
-					metresBetween(town.entry, entry) < town.entry.reachM + NEXT_TOWN.metres,
-			);
-			if (!next) return { typed: 0, gain: 0 };
-			const isWithin = metresBetween(next.entry, entry) < next.entry.reachM;
-			const quality = isWithin ? WIDER_TOWN_QUALITY : NEXT_TOWN.quality;
-			return { typed: next.fit.typed, gain: next.fit.gain * quality };
-		};
-
-		/** Words after the town that name the country, or the street that a business is on. */
-		const settingGain = (entry, used) => {
-			let [typed, gain] = [used, 0];
-			for (const { name, hits } of areas) {
-				const fit = fitName(name, hits, weights, typed);
-				if (fit.cover < LEAST_COVER.area) continue;
-				typed |= fit.typed;
-				gain += fit.gain;
-			}
-			for (const word of entry.street ? wordsOf(entry.street) : []) {
-				const at = words.indexOf(word);
-				if (at >= 0 && !(typed & (1 << at))) gain += weights[at];
-			}
-			return gain * SETTING_QUALITY;
-		};
+		const { townsByIndex, fitTown, settingGain } = readSurroundings({
+			words,
+			weights,
+			matches,
+			towns,
+		});
 
 		const explain = (entry, fit, town) => {
 			if (!fit.typed) return { score: -Infinity };
@@ -174,6 +95,6 @@ export const createRanker = ({ entries, towns, names: { names, terms } }) => {
 			.slice(0, SHORTLIST)
 			.map(judge)
 			.filter(({ gain }) => gain >= needed)
-			.sort((a, b) => b.score - a.score || a.metres - b.metres);
+			.sort(bestFirst);
 	};
 };

@@ -14,8 +14,8 @@ const COMPASS = [
 /** Each row has a word, its usual short form, then any others. */
 const SAME_MEANING = [
 	...COMPASS,
-	"street st str",
 	"strasse str",
+	"street st str",
 	"saint st sankt",
 	"san s",
 	"santa s",

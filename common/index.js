@@ -16,4 +16,4 @@ export * from "./schemas/geo.js";
 export * from "./schemas/jobs.js";
 export * from "./schemas/operator.js";
 export * from "./schemas/parse.js";
-export { pageSchema } from "./schemas/fields.js";
+export { idParamsSchema, pageSchema } from "./schemas/fields.js";

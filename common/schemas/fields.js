@@ -75,6 +75,8 @@ export const photoUrl = label =>
 export const record = shape => z.object(shape, { error: "Expected a JSON object." });
 
 export const pageSchema = record({
-	cursor: text("Cursor", 200).optional(),
+	cursor: typed(integer("Cursor", 1, Number.MAX_SAFE_INTEGER)).optional(),
 	limit: typed(integer("Limit", 1, MAX_PAGE_SIZE)).default(20),
 });
+
+export const idParamsSchema = record({ id: id("Id") });

@@ -3,6 +3,7 @@ import {
 	choice,
 	heading,
 	id,
+	integer,
 	latitude,
 	longitude,
 	record,
@@ -30,3 +31,13 @@ export const routeSchema = record({
 	to: point,
 	truck_type: choice("Truck type", TRUCK_TYPES).default("flatbed"),
 });
+
+export const mapStyleSchema = record({
+	theme: choice("Theme", ["light", "dark"]).default("light"),
+});
+
+export const tileParamsSchema = record({
+	z: typed(integer("Zoom", 0, 22)),
+	x: typed(integer("Column", 0, 2 ** 22)),
+	y: typed(integer("Row", 0, 2 ** 22)),
+}).refine(({ z, x, y }) => Math.max(x, y) < 2 ** z, { error: "There is no such tile." });

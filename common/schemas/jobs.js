@@ -113,3 +113,5 @@ export const messageSchema = record({
 });
 
 export const disputeSchema = record({ reason: text("Description", 1000) });
+
+export const cardParamsSchema = record({ id: text("Card", 100) });

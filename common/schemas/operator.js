@@ -1,3 +1,4 @@
+import { SERVICE_NAMES } from "../services.js";
 import { choice, integer, money, optionalText, record, text } from "./fields.js";
 
 export const verificationSchema = record({
@@ -18,3 +19,5 @@ export const tariffSchema = record({
 	currency: text("Currency", 3, 3).toUpperCase(),
 	reason: optionalText("Reason", 500),
 });
+
+export const serviceParamsSchema = record({ service: choice("Service", SERVICE_NAMES) });

@@ -1,0 +1,70 @@
+import { createServer } from "node:net";
+import path from "node:path";
+import { createLog } from "../config/log.js";
+import { openEmbedded } from "../gateways/database/embedded.js";
+import { connectEmbedded, connectPostgres } from "../gateways/database/index.js";
+import { openRegion } from "../gateways/region/index.js";
+import { startChores } from "../scheduler.js";
+import { assembleServer, listen } from "../server.js";
+import { listChores } from "../services/chores.js";
+import { systemClock } from "../services/support/time.js";
+
+export const openDatabase = async ({ databaseUrl, dataDir }) =>
+	databaseUrl
+		? connectPostgres(databaseUrl)
+		: connectEmbedded(await openEmbedded(path.join(dataDir, "database")));
+
+/** The options that prepareRegion and prepareSampleRegion share. */
+export const regionOptions = settings => ({
+	cacheDir: path.join(settings.dataDir, "regions"),
+	onProgress: ({ step, steps, label }) =>
+		console.error(`Building the region [${step}/${steps}] ${label}`),
+});
+
+// Building a region can take minutes, so a busy port is found out first.
+const assertPortFree = async address => {
+	const probe = createServer();
+	await listen(probe, address);
+	await new Promise(resolve => probe.close(resolve));
+};
+
+/**
+ * Runs the service until SIGINT or SIGTERM, and then closes what it opened, last first.
+ * `equip` adds the mode's gateways to the world, and `onListening` may give a closer.
+ */
+export const runService = async ({
+	settings,
+	host,
+	prepareRoads,
+	equip,
+	beforeListening,
+	onListening,
+}) => {
+	const address = { port: settings.port, host };
+	await assertPortFree(address);
+	const log = createLog(settings.logLevel);
+	const closers = [];
+	const keep = resource => {
+		closers.unshift(() => resource.close());
+		return resource;
+	};
+
+	try {
+		const regionDir = await prepareRoads();
+		const db = keep(await openDatabase(settings));
+		const region = keep(await openRegion(regionDir));
+		const basics = { db, region, settings, log, clock: systemClock };
+		const world = { ...basics, ...(await equip(basics)) };
+		const { services, http } = keep(await assembleServer(world));
+		const stopped = new Promise(resolve =>
+			process.on("SIGINT", resolve).on("SIGTERM", resolve),
+		);
+		await beforeListening?.({ ...world, services });
+		const port = await listen(http, address);
+		closers.unshift(startChores(listChores(services), log));
+		closers.unshift(await onListening({ ...world, services, port }));
+		await stopped;
+	} finally {
+		for (const close of closers) await close?.();
+	}
+};

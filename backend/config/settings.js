@@ -1,0 +1,78 @@
+import path from "node:path";
+import { Refusal } from "@towtruck/common";
+import envPaths from "env-paths";
+import { isSupportedCountry } from "libphonenumber-js";
+import { z } from "zod";
+
+const PACKAGE_DIR = path.resolve(import.meta.dirname, "../..");
+
+const setting = (schema, rule) => ({ schema, rule });
+const wholeNumber = max => z.coerce.number().int().min(0).max(max);
+const folder = z.string().transform(dir => path.resolve(dir));
+const upperCase = z.string().toUpperCase();
+
+const describeSettings = mode => {
+	const inDemo = (schema, value) => (mode === "demo" ? schema.prefault(value) : schema);
+	return {
+		PORT: setting(wholeNumber(65535).default(4000), "a port number"),
+		DATA_DIR: setting(
+			folder.default(path.join(envPaths("towtruck", { suffix: "" }).data, mode)),
+			"a folder",
+		),
+		DATABASE_URL: setting(
+			z.url({ protocol: /^postgres(ql)?$/ }).optional(),
+			"a postgres:// address",
+		),
+		REGION: setting(
+			mode === "demo" ? z.string().optional() : z.string(),
+			"the path or URL of an .osm.pbf extract",
+		),
+		CURRENCY: setting(
+			inDemo(
+				upperCase.refine(code => Intl.supportedValuesOf("currency").includes(code)),
+				"EUR",
+			),
+			"a currency code such as EUR",
+		),
+		COUNTRY: setting(
+			upperCase.refine(isSupportedCountry).optional(),
+			"a two-letter country code such as IT",
+		),
+		EMERGENCY_NUMBER: setting(
+			z
+				.string()
+				.regex(/^\+?\d{2,15}$/)
+				.default("112"),
+			"a phone number such as 112",
+		),
+		DEMO_TRUCKS: setting(wholeNumber(500).default(12), "a number from 0 to 500"),
+		LOG_LEVEL: setting(
+			z
+				.enum(["debug", "info", "warn", "error", "silent"])
+				.default(mode === "demo" ? "warn" : "info"),
+			"debug, info, warn, error or silent",
+		),
+		APP_DIR: setting(folder.default(path.join(PACKAGE_DIR, "mobile/dist")), "a folder"),
+		CONSOLE_DIR: setting(
+			folder.default(path.join(PACKAGE_DIR, "console/dist")),
+			"a folder",
+		),
+	};
+};
+
+const camelCase = name =>
+	name.toLowerCase().replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+
+/** The settings for a mode ("demo" or "serve"), in camel case. Each fault names its setting. */
+export const readSettings = (mode, env) => {
+	const settings = { mode };
+	const faults = [];
+	for (const [name, { schema, rule }] of Object.entries(describeSettings(mode))) {
+		const given = env[name]?.trim() || undefined;
+		const { data, success } = schema.safeParse(given);
+		if (success) settings[camelCase(name)] = data;
+		else faults.push(`${name} must be ${given ? "" : "set to "}${rule}.`);
+	}
+	if (faults.length > 0) throw new Refusal("bad_settings", faults.join("\n"));
+	return settings;
+};

@@ -1,0 +1,3 @@
+export const handleHealth = () => ({ status: "ok" });
+
+export const handleReadConfig = ({ services }) => services.clientConfig.read();

@@ -1,0 +1,9 @@
+import { DataTypes } from "sequelize";
+
+// The migrations own constraints and defaults. A model only says how to send each value.
+export const { BOOLEAN, BLOB, DATE, DOUBLE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
+export const MONEY = DataTypes.BIGINT;
+export const SEQ = DataTypes.BIGINT;
+export const TEXTS = DataTypes.ARRAY(TEXT);
+export const UUIDS = DataTypes.ARRAY(UUID);
+export const key = type => ({ type, primaryKey: true });

@@ -1,0 +1,78 @@
+import { BOOLEAN, DATE, INTEGER, JSONB, MONEY, SEQ, TEXT, UUID, key } from "./columns.js";
+
+export const Tariff = {
+	tableName: "tariffs",
+	columns: {
+		service: key(TEXT),
+		base_fee: MONEY,
+		per_km: MONEY,
+		intercity_per_km: MONEY,
+		night_surcharge_pct: INTEGER,
+		cancel_fee: MONEY,
+		commission_pct: INTEGER,
+		currency: TEXT,
+	},
+};
+
+export const Payment = {
+	tableName: "payments",
+	columns: {
+		id: key(UUID),
+		seq: SEQ,
+		job_id: UUID,
+		provider_ref: TEXT,
+		status: TEXT,
+		is_open: BOOLEAN,
+		amount: MONEY,
+		captured: MONEY,
+		refunded: MONEY,
+		created_at: DATE,
+	},
+};
+
+export const PaymentCall = {
+	tableName: "payment_calls",
+	columns: {
+		id: key(UUID),
+		seq: SEQ,
+		payment_id: UUID,
+		kind: TEXT,
+		amount: MONEY,
+		request: JSONB,
+		attempts: INTEGER,
+		due_at: DATE,
+		is_approved: BOOLEAN,
+	},
+};
+
+export const Debt = {
+	tableName: "debts",
+	columns: {
+		id: key(UUID),
+		seq: SEQ,
+		job_id: UUID,
+		customer_id: UUID,
+		driver_id: UUID,
+		cause: TEXT,
+		amount: MONEY,
+		driver_share: MONEY,
+		status: TEXT,
+		created_at: DATE,
+	},
+};
+
+export const LedgerEntry = {
+	tableName: "ledger_entries",
+	columns: {
+		id: key(UUID),
+		seq: SEQ,
+		driver_id: UUID,
+		job_id: UUID,
+		service: TEXT,
+		kind: TEXT,
+		earned: MONEY,
+		cash_held: MONEY,
+		amount: MONEY,
+		at: DATE,
+	},
+};

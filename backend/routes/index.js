@@ -1,0 +1,51 @@
+import { parseOrRefuse } from "@towtruck/common";
+import express from "express";
+import { requireAccess } from "../middleware/access.js";
+import { accountRoutes } from "./accountRoutes.js";
+import { customerRoutes } from "./customerRoutes.js";
+import { driverRoutes } from "./driverRoutes.js";
+import { geoRoutes } from "./geoRoutes.js";
+import { jobRoutes } from "./jobRoutes.js";
+import { operatorRoutes } from "./operatorRoutes.js";
+import { systemRoutes } from "./systemRoutes.js";
+
+export const ROUTES = [
+	...jobRoutes,
+	...driverRoutes,
+	...customerRoutes,
+	...geoRoutes,
+	...accountRoutes,
+	...operatorRoutes,
+	...systemRoutes,
+];
+
+const readJson = express.json({ limit: "64kb" });
+
+/** A controller returns its reply, nothing for a 204, or sends bytes by itself. */
+const callController = (route, services) => async (request, response) => {
+	const given = route.method === "GET" ? request.query : (request.body ?? {});
+	const reply = await route.handle({
+		services,
+		request,
+		response,
+		user: request.user,
+		params: route.params && parseOrRefuse(route.params, request.params),
+		input: route.input && parseOrRefuse(route.input, given),
+	});
+	if (response.headersSent) return;
+	if (reply === undefined) response.status(204).end();
+	else response.status(route.status).json(reply);
+};
+
+export const createRouter = services => {
+	const router = express.Router();
+	for (const route of ROUTES) {
+		const steps = [
+			route.access && requireAccess(services, route.access),
+			route.method !== "GET" && (route.receive ?? readJson),
+			callController(route, services),
+		];
+		router[route.method.toLowerCase()](route.path, steps.filter(Boolean));
+	}
+	return router;
+};

@@ -1,0 +1,39 @@
+import {
+	cancelSchema,
+	confirmSchema,
+	disputeSchema,
+	jobListSchema,
+	jobPhotoSchema,
+	messageSchema,
+	pageSchema,
+	ratingSchema,
+	requestSchema,
+	statusTapSchema,
+} from "@towtruck/common";
+import * as jobs from "../controllers/jobController.js";
+import { ACCESS } from "../middleware/access.js";
+import { CREATED, route } from "./route.js";
+
+const { member, party, customer, driver } = ACCESS;
+const messageBodySchema = messageSchema.omit({ job_id: true });
+
+export const jobRoutes = [
+	route("POST /jobs", customer, requestSchema, jobs.handleQuote, CREATED),
+	route("GET /jobs", member, jobListSchema, jobs.handleListJobs),
+	route("GET /jobs/:id", member, null, jobs.handleReadJob),
+	route("POST /jobs/:id/confirm", customer, confirmSchema, jobs.handleConfirm),
+	route("POST /jobs/:id/cancel", party, cancelSchema, jobs.handleCancel),
+	route("POST /jobs/:id/status", driver, statusTapSchema, jobs.handleStatusTap),
+	route("POST /jobs/:id/photos", party, jobPhotoSchema, jobs.handleAttachPhoto),
+	route("GET /jobs/:id/tracking", member, null, jobs.handleReadTracking),
+	route("POST /jobs/:id/rating", customer, ratingSchema, jobs.handleRate, CREATED),
+	route("GET /jobs/:id/messages", member, pageSchema, jobs.handleListMessages),
+	route(
+		"POST /jobs/:id/messages",
+		party,
+		messageBodySchema,
+		jobs.handleSendMessage,
+		CREATED,
+	),
+	route("POST /jobs/:id/disputes", party, disputeSchema, jobs.handleOpenDispute, CREATED),
+];

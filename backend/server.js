@@ -1,0 +1,51 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+import { Refusal } from "@towtruck/common";
+import { createApp } from "./app.js";
+import { createServices } from "./services/index.js";
+import { openInstallation } from "./services/installation.js";
+import { joinCluster } from "./sockets/cluster.js";
+import { acceptSockets, createSocketServer } from "./sockets/index.js";
+import { createPublisher } from "./sockets/publisher.js";
+
+const LISTEN_FAULTS = {
+	EADDRINUSE: "is already in use; stop the program that has it, or set PORT to another",
+	EACCES: "needs more privileges; set PORT to 1024 or above",
+};
+
+export const listen = async (server, { port, host }) => {
+	try {
+		await once(server.listen(port, host), "listening");
+	} catch (error) {
+		if (!LISTEN_FAULTS[error.code]) throw error;
+		throw new Refusal("port_unavailable", `Port ${port} ${LISTEN_FAULTS[error.code]}.`);
+	}
+	return server.address().port;
+};
+
+/**
+ * Puts the services behind HTTP and the socket. `world` holds db, region, clock, log,
+ * settings, processor and codeSenders. The caller owns those, and starts the chores.
+ */
+export const assembleServer = async world => {
+	const { db, settings, log } = world;
+	const { secretKey } = await openInstallation(db, settings);
+	const io = createSocketServer();
+	const leaveCluster = db.isShared ? joinCluster(io, { ...settings, log }) : null;
+	const services = createServices({ ...world, secretKey, events: createPublisher(io) });
+	const http = createServer(createApp({ ...world, services }));
+	acceptSockets(io, { services, log });
+	io.attach(http);
+
+	return {
+		services,
+		http,
+		async close() {
+			await io.close();
+			await services.matching.runDue.settled();
+			await services.settlement.runDue.settled();
+			await services.positions.flush();
+			await leaveCluster?.();
+		},
+	};
+};

@@ -1,0 +1,89 @@
+import { ACTIVE_STATUSES, DAY_MS, conflict } from "@towtruck/common";
+import { Op } from "sequelize";
+import { pick } from "../support/pick.js";
+import { after } from "../support/time.js";
+
+// Long enough for a last dispute or payout, and well inside the promised 30 days.
+const PURGE_AFTER_MS = 7 * DAY_MS;
+
+const THEIR_JOBS = "SELECT id FROM jobs WHERE customer_id = $1";
+
+// What the account's own removal does not cascade to. Amounts, dates and services stay.
+const PURGES = [
+	`DELETE FROM location_pings WHERE driver_id = $1 OR job_id IN (${THEIR_JOBS})`,
+	`DELETE FROM messages WHERE job_id IN (${THEIR_JOBS})`,
+	`DELETE FROM photos WHERE id IN (
+		SELECT right(unnest(pickup_photo_urls || drop_photo_urls), 36)::uuid
+		FROM jobs WHERE customer_id = $1
+	)`,
+	`UPDATE offers SET polyline = NULL, considered = '[]'
+	WHERE driver_id = $1 OR job_id IN (${THEIR_JOBS})`,
+	`UPDATE ratings SET comment = NULL WHERE driver_id = $1 OR job_id IN (${THEIR_JOBS})`,
+	`UPDATE disputes SET reason = NULL, resolution = NULL
+	WHERE opened_by = $1 OR job_id IN (SELECT id FROM jobs WHERE $1 IN (customer_id, driver_id))`,
+	`UPDATE operator_actions SET reason = NULL
+	WHERE subject_id IN (
+		SELECT $1::uuid::text UNION SELECT id::text FROM jobs WHERE $1 IN (customer_id, driver_id)
+	)`,
+	`UPDATE debts SET status = 'written_off' WHERE customer_id = $1 AND status = 'open'`,
+	`UPDATE jobs SET driver = NULL, pickup_photo_urls = '{}', drop_photo_urls = '{}'
+	WHERE driver_id = $1`,
+	`UPDATE jobs SET customer = NULL, vehicle = NULL, vehicle_id = NULL, note = NULL,
+		anyone_hurt = NULL, polyline = NULL,
+		photo_urls = '{}', pickup_photo_urls = '{}', drop_photo_urls = '{}',
+		pickup_lat = NULL, pickup_lng = NULL, pickup_heading = NULL, pickup_address = NULL,
+		drop_lat = NULL, drop_lng = NULL, drop_address = NULL
+	WHERE customer_id = $1`,
+];
+
+export const createDeletion = ({ db, clock, processor }, { sessions, duty }) => {
+	const purge = async request => {
+		await processor?.removeCustomer(request.profile_id);
+		await db.transaction(async () => {
+			for (const sql of PURGES) await db.query(sql, [request.profile_id]);
+			await db.Account.remove(request.profile_id);
+			await db.DeletionRequest.patch(request.id, { status: "done" });
+		});
+	};
+
+	return {
+		/** Detaches the sign-in at once, and leaves the rest to the purge. */
+		request: user =>
+			db.transaction(async () => {
+				const now = clock.now();
+				// Both steps take the locks that a racing confirm or accept would need.
+				if (user.role === "driver") await duty.standDown(user.id);
+				await db.Job.patchAll(
+					{ customer_id: user.id, status: ["quoted", "no_driver"] },
+					{ expires_at: now },
+				);
+				if (await db.Job.row({ [`${user.role}_id`]: user.id, status: ACTIVE_STATUSES })) {
+					throw conflict("job_active", "Finish or cancel your current job first.");
+				}
+
+				const isFirst = await db.Profile.patch(
+					{ id: user.id, deleted_at: null },
+					{ deleted_at: now },
+				);
+				await db.Account.patch(user.id, { contact: null });
+				await sessions.endAll(user.id);
+				const ofUser = { profile_id: user.id };
+				const request = isFirst
+					? await db.DeletionRequest.insert({
+							...ofUser,
+							requested_at: now,
+							status: "open",
+						})
+					: await db.DeletionRequest.row(ofUser);
+				return pick(request, ["id", "profile_id", "requested_at", "status"]);
+			}),
+
+		async purgeDue() {
+			const due = await db.DeletionRequest.rows({
+				status: "open",
+				requested_at: { [Op.lte]: after(clock.now(), -PURGE_AFTER_MS) },
+			});
+			for (const request of due) await purge(request);
+		},
+	};
+};

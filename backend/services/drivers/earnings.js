@@ -1,0 +1,51 @@
+import { HOUR_MS, Refusal } from "@towtruck/common";
+import { Op } from "sequelize";
+import { timeZoneAt } from "../geo/timeZones.js";
+import { mapPage } from "../support/pick.js";
+import { after } from "../support/time.js";
+
+const LONGEST_DAY_MS = 26 * HOUR_MS;
+
+const dayFormatIn = timeZone => {
+	try {
+		return new Intl.DateTimeFormat("en", { timeZone });
+	} catch {
+		throw new Refusal("invalid_input", "Time zone must be a name such as Europe/Rome.", {
+			status: 400,
+			field: "time_zone",
+		});
+	}
+};
+
+export const createEarnings = ({ db, clock, settings, region }) => {
+	const { currency } = settings;
+
+	const balanceOf = async driver_id =>
+		(await db.LedgerEntry.sum("amount", { where: { driver_id } })) ?? 0;
+
+	return {
+		balanceOf,
+
+		async summarise(driver, timeZone = timeZoneAt(region.places.start)) {
+			const day = dayFormatIn(timeZone);
+			const now = clock.now();
+			const recent = await db.LedgerEntry.rows({
+				driver_id: driver.id,
+				at: { [Op.gt]: after(now, -LONGEST_DAY_MS) },
+			});
+			const today = recent.filter(entry => day.format(entry.at) === day.format(now));
+			return {
+				today: today.reduce((sum, entry) => sum + entry.earned, 0),
+				today_jobs: today.filter(entry => entry.kind === "job").length,
+				balance: await balanceOf(driver.id),
+				currency,
+			};
+		},
+
+		listEntries: async (driverId, paging) =>
+			mapPage(
+				await db.LedgerEntry.page({ driver_id: driverId }, paging),
+				({ seq, driver_id, ...entry }) => ({ ...entry, currency }),
+			),
+	};
+};

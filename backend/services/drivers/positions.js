@@ -1,0 +1,62 @@
+import { serialise } from "../support/serialise.js";
+
+const SAVE_POSITIONS = `
+	UPDATE driver_accounts d SET last_lat = p.lat, last_lng = p.lng, last_heading = p.heading,
+		last_ping_at = to_timestamp(p.at / 1000),
+		last_seen = greatest(d.last_seen, to_timestamp(p.last_seen / 1000))
+	FROM json_to_recordset($1::json)
+		AS p (id uuid, lat float8, lng float8, heading int, at float8, last_seen float8)
+	WHERE d.profile_id = p.id AND d.last_ping_at <= to_timestamp(p.at / 1000)`;
+
+const SAVE_TRAIL = `
+	INSERT INTO location_pings (job_id, driver_id, lat, lng, heading, at)
+	SELECT job_id, id, lat, lng, heading, to_timestamp(at / 1000)
+	FROM json_to_recordset($1::json)
+		AS p (job_id uuid, id uuid, lat float8, lng float8, heading int, at float8)`;
+
+/** Pings are relayed from memory, and written in batches. */
+export const createPositions = ({ db, clock }, { fleet, tracking }) => {
+	const unsavedTrucks = new Set();
+	const unsavedTrail = [];
+
+	const findTruck = async id => {
+		await fleet.catchUp();
+		// The driver may have gone online through another process a moment ago.
+		if (!fleet.trucks.has(id)) await fleet.refresh();
+		return fleet.trucks.get(id);
+	};
+
+	const save = (sql, rows) => rows.length > 0 && db.query(sql, [JSON.stringify(rows)]);
+
+	return {
+		async report(driver, { lat, lng, heading = null, at }) {
+			const truck = await findTruck(driver.id);
+			if (!truck) return;
+			const now = clock.now().getTime();
+			const position = { lat, lng, heading, at: Math.min(Date.parse(at), now) };
+			const from = fleet.moveTo(truck, position, now);
+			unsavedTrucks.add(truck);
+			if (!from || !truck.job) return;
+			unsavedTrail.push({ job_id: truck.job.id, id: truck.id, ...position });
+			await tracking.follow(truck, from);
+		},
+
+		// A failed batch is dropped: the next pings replace it within seconds.
+		flush: serialise(async () => {
+			const latest = [...unsavedTrucks].map(
+				({ id, lat, lng, heading, at, last_seen }) => ({
+					id,
+					lat,
+					lng,
+					heading,
+					at,
+					last_seen,
+				}),
+			);
+			const trail = unsavedTrail.splice(0);
+			unsavedTrucks.clear();
+			await save(SAVE_POSITIONS, latest);
+			await save(SAVE_TRAIL, trail);
+		}),
+	};
+};

@@ -1,0 +1,84 @@
+import { decode } from "@googlemaps/polyline-codec";
+import {
+	SECOND_MS,
+	destinationOf,
+	measurePath,
+	metresBetween,
+	projectOnPath,
+} from "@towtruck/common";
+import { LRUCache } from "lru-cache";
+
+const ON_ROUTE_M = 60;
+const REROUTE_AFTER_MS = 5 * SECOND_MS;
+const MAX_REROUTES_AT_ONCE = 2;
+// Used only when the roads give no answer: about 30 km/h as the crow flies.
+const BLIND_SECONDS_PER_METRE = 0.12;
+
+/**
+ * The route that each truck is driving, and its ETA. A ping on the route costs only
+ * arithmetic; the road engine is asked again when the truck leaves it.
+ */
+export const createLegs = ({ clock, log, region: { roads } }) => {
+	const legs = new LRUCache({ max: 20_000 });
+	let reroutes = 0;
+
+	const plan = async (leg, truck, to) => {
+		const from = { lat: truck.lat, lng: truck.lng, heading: truck.heading };
+		leg.plannedAt = clock.now();
+		reroutes += 1;
+		try {
+			const route = await roads.route({ from, to, truckType: truck.truck_type });
+			leg.route = { ...route, path: measurePath(decode(route.polyline)) };
+		} catch (error) {
+			log.debug({ err: error }, "a truck's leg could not be routed");
+		} finally {
+			reroutes -= 1;
+		}
+	};
+
+	const measure = ({ route }, truck, to) => {
+		if (!route) {
+			return {
+				isOnRoute: false,
+				seconds: metresBetween(truck, to) * BLIND_SECONDS_PER_METRE,
+			};
+		}
+		const { along, gap } = projectOnPath(route.path, truck);
+		const isOnRoute = gap <= ON_ROUTE_M;
+		const shareLeft = 1 - along / route.path.length || 0;
+		const detour = isOnRoute ? 0 : gap * BLIND_SECONDS_PER_METRE;
+		return { isOnRoute, seconds: route.duration_s * shareLeft + detour };
+	};
+
+	const legOf = (truck, to) => {
+		const key = `${truck.id} ${truck.job.id} ${to.lat} ${to.lng}`;
+		if (!legs.has(key)) {
+			const leg = {};
+			leg.firstPlan = plan(leg, truck, to);
+			legs.set(key, leg);
+		}
+		return legs.get(key);
+	};
+
+	return {
+		/** The `eta_s` and `polyline` of a truck on a job; both null while it stands. */
+		async progressOf(truck) {
+			const to = destinationOf(truck.job);
+			if (!to) return { eta_s: null, polyline: null };
+			const leg = legOf(truck, to);
+			await leg.firstPlan;
+			let progress = measure(leg, truck, to);
+			const mayReroute =
+				clock.now() - leg.plannedAt >= REROUTE_AFTER_MS &&
+				reroutes < MAX_REROUTES_AT_ONCE;
+			if (!progress.isOnRoute && mayReroute) {
+				await plan(leg, truck, to);
+				progress = measure(leg, truck, to);
+			}
+			return {
+				eta_s: Math.round(progress.seconds),
+				polyline: leg.route?.polyline ?? null,
+			};
+		},
+	};
+};

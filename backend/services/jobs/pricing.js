@@ -1,0 +1,98 @@
+import {
+	INTERCITY_MIN_KM,
+	MAX_ROAD_GAP_M,
+	Refusal,
+	SERVICES,
+	dropOffOf,
+	isNight,
+	pickupOf,
+	priceFor,
+	roundedKm,
+} from "@towtruck/common";
+import { orIfRefused } from "../geo/geo.js";
+import { timeZoneAt } from "../geo/timeZones.js";
+
+const ON_THE_SPOT = { distance_km: 0, duration_s: 0, polyline: null };
+
+const ROAD_FAULTS = {
+	outside_region: place => `The ${place} is outside the area that we serve.`,
+	no_road_nearby: place =>
+		`The ${place} is more than ${MAX_ROAD_GAP_M} m from a road. Move its pin closer to one.`,
+	no_route: () => "No road that a truck can use links the pickup and the drop-off.",
+};
+
+const explainRoadFault = (error, { isAtDropOff }) => {
+	if (!(error instanceof Refusal)) return error;
+	const [place, field] = isAtDropOff
+		? ["drop-off", "drop_lat"]
+		: ["pickup", "pickup_lat"];
+	return new Refusal(error.code, ROAD_FAULTS[error.code](place), { field });
+};
+
+export const createPricing = ({ db, clock, region: { roads } }) => {
+	const isNightAt = point => isNight(clock.now(), timeZoneAt(point));
+
+	const planTrip = async request => {
+		const [from, to] = [pickupOf(request), dropOffOf(request)];
+		try {
+			if (!to) return await roads.locate(from).then(() => ON_THE_SPOT);
+			const truckType = SERVICES[request.service].pricedAs;
+			const { distance_m, duration_s, polyline } = await roads.route({
+				from,
+				to,
+				truckType,
+			});
+			return { distance_km: roundedKm(distance_m), duration_s, polyline };
+		} catch (error) {
+			throw explainRoadFault(error, { isAtDropOff: to && error.details?.end !== "from" });
+		}
+	};
+
+	const priceTrip = async (request, tariff) => {
+		const trip = await planTrip(request);
+		if (request.service === "intercity" && trip.distance_km < INTERCITY_MIN_KM) {
+			throw new Refusal(
+				"intercity_too_short",
+				`Intercity starts at ${INTERCITY_MIN_KM} km by road, and this trip is ${trip.distance_km} km. Choose Transport instead.`,
+				{ field: "drop_lat", distance_km: trip.distance_km },
+			);
+		}
+		const isAtNight = isNightAt(pickupOf(request));
+		const { price, lines } = priceFor({
+			tariff,
+			distanceKm: trip.distance_km,
+			isAtNight,
+		});
+		return { ...trip, price, price_lines: lines };
+	};
+
+	const findCheaperIntercity = async (request, { distance_km, price }) => {
+		if (request.service !== "transport" || distance_km < INTERCITY_MIN_KM) return null;
+		const tariff = await db.Tariff.row("intercity");
+		const asIntercity = { ...request, service: "intercity" };
+		const other = tariff && (await orIfRefused(priceTrip(asIntercity, tariff), null));
+		return other?.price < price ? other.price : null;
+	};
+
+	return {
+		/** The route, the price and the terms that a quote freezes. */
+		async price(request, tariff) {
+			const priced = await priceTrip(request, tariff);
+			return {
+				...priced,
+				currency: tariff.currency,
+				commission_pct: tariff.commission_pct,
+				late_cancel_fee: Math.min(tariff.cancel_fee, priced.price),
+				intercity_price: await findCheaperIntercity(request, priced),
+			};
+		},
+
+		/** The least that a service can cost at this place and hour. */
+		lowestPrice: (tariff, point) =>
+			priceFor({
+				tariff,
+				distanceKm: tariff.service === "intercity" ? INTERCITY_MIN_KM : 0,
+				isAtNight: isNightAt(point),
+			}).price,
+	};
+};

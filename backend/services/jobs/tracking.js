@@ -1,0 +1,59 @@
+import { EN_ROUTE_AFTER_M, EVENTS, metresBetween, notFound } from "@towtruck/common";
+
+const pingOf = ({ lat, lng, heading, at }, job, eta_s) => ({
+	job_id: job.id,
+	lat,
+	lng,
+	heading,
+	at: new Date(at).toISOString(),
+	eta_s,
+});
+
+export const createTracking = (
+	{ events, signals, log },
+	{ fleet, legs, jobRecords, progress },
+) => {
+	// Where each truck was when it accepted its job.
+	const origins = new WeakMap();
+
+	/** Every process relays to its own sockets, from its own copy of the fleet. */
+	const relay = async truck => {
+		const { job, lat, lng, heading, at } = truck;
+		const { eta_s } = await legs.progressOf(truck);
+		const isStillCurrent = truck.job?.id === job.id && truck.at === at;
+		if (!isStillCurrent) return;
+		const ping = pingOf({ lat, lng, heading, at }, job, eta_s);
+		events.toWatchersHere(job.customer_id, EVENTS.driverPing, ping);
+	};
+
+	const hasDeparted = (truck, from) => {
+		if (truck.job.status !== "assigned") return false;
+		if (origins.get(truck)?.jobId !== truck.job.id) {
+			origins.set(truck, { ...from, jobId: truck.job.id });
+		}
+		return metresBetween(origins.get(truck), truck) >= EN_ROUTE_AFTER_M;
+	};
+
+	signals.on("movedElsewhere", truck => {
+		if (truck.job)
+			relay(truck).catch(err => log.error({ err }, "relaying a ping failed"));
+	});
+
+	return {
+		/** A truck with a job has reported a new position to this process. */
+		follow: (truck, from) =>
+			Promise.all([
+				relay(truck),
+				hasDeparted(truck, from) && progress.noteDeparture(truck.id, truck.job.id),
+			]),
+
+		async read(user, jobId) {
+			const job = await jobRecords.read(user, jobId);
+			await fleet.refresh();
+			const truck = fleet.trucks.get(job.driver_id);
+			if (truck?.job?.id !== jobId) throw notFound("truck");
+			const { eta_s, polyline } = await legs.progressOf(truck);
+			return { ...pingOf(truck, job, eta_s), polyline };
+		},
+	};
+};

@@ -1,0 +1,115 @@
+import {
+	NEAR_RADIUS_KM,
+	PING_STALE_MS,
+	WIDE_RADIUS_KM,
+	metresBetween,
+	pickupOf,
+	roundedKm,
+	trucksThatFit,
+} from "@towtruck/common";
+
+const MIN_KM_PER_DEGREE = 110;
+const PASSED_OVER_KEPT = 8;
+const NO_OFFERS = new Map();
+
+/** How often each driver has been asked in this search; a decline counts as for ever. */
+const countAsks = offers => {
+	const asks = new Map();
+	for (const { driver_id, response } of offers) {
+		asks.set(
+			driver_id,
+			response === "declined" ? Infinity : (asks.get(driver_id) ?? 0) + 1,
+		);
+	}
+	return asks;
+};
+
+/** Decides who is eligible for a job, and leaves the order among them to the ranking. */
+export const createCandidates = ({ clock, log }, { fleet, ranking }) => {
+	/** Sorts the online trucks in range into those who may be asked and those who may not. */
+	const survey = (job, { radiusKm, asks, timesAsked, taken }) => {
+		const pickup = pickupOf(job);
+		const fittingTypes = trucksThatFit(job);
+		const staleBefore = clock.now() - PING_STALE_MS;
+
+		const objectionTo = truck => {
+			if (!truck.services_offered.includes(job.service)) return "service_not_offered";
+			if (!fittingTypes.includes(truck.truck_type)) return "wrong_truck";
+			if (job.barred_driver_ids?.includes(truck.id)) return "left_this_job";
+			const asked = asks.get(truck.id) ?? 0;
+			if (asked === Infinity) return "declined";
+			if (asked > timesAsked) return "no_answer";
+			if (truck.job_id || taken?.has(truck.id)) return "busy";
+			return truck.last_seen <= staleBefore ? "position_stale" : null;
+		};
+
+		const trucks = [];
+		const passedOver = [];
+		for (const truck of fleet.trucks.values()) {
+			if (!truck.online) continue;
+			if (Math.abs(truck.lat - pickup.lat) * MIN_KM_PER_DEGREE > radiusKm) continue;
+			const metres = metresBetween(truck, pickup);
+			if (metres > radiusKm * 1000) continue;
+			const outcome = objectionTo(truck);
+			if (outcome) passedOver.push({ id: truck.id, metres, outcome });
+			else trucks.push(truck);
+		}
+		return { pickup, trucks, passedOver };
+	};
+
+	const recordOf = (considered, passedOver) => [
+		...considered,
+		...passedOver
+			.sort((a, b) => a.metres - b.metres)
+			.slice(0, PASSED_OVER_KEPT)
+			.map(({ id, metres, outcome }) => ({
+				id,
+				straight_km: roundedKm(metres),
+				eta_s: null,
+				outcome,
+			})),
+	];
+
+	/** Untried drivers nearby, then untried ones further out, then those who did not answer. */
+	const findBest = async (job, { startRadiusKm, asks, taken }) => {
+		const rounds = [
+			{ radiusKm: NEAR_RADIUS_KM, timesAsked: 0 },
+			{ radiusKm: WIDE_RADIUS_KM, timesAsked: 0 },
+			{ radiusKm: WIDE_RADIUS_KM, timesAsked: 1 },
+		].filter(round => round.radiusKm >= startRadiusKm && round.timesAsked <= asks.size);
+
+		let result;
+		for (const round of rounds) {
+			const { pickup, trucks, passedOver } = survey(job, { ...round, asks, taken });
+			const { best, considered } = await ranking.findFastest({ pickup, trucks });
+			result = {
+				best,
+				radiusKm: round.radiusKm,
+				record: () => recordOf(considered, passedOver),
+			};
+			if (best) break;
+		}
+		return result;
+	};
+
+	return {
+		/** The driver to ask next, if any, with the radius that it took and why. */
+		choose: (job, { startRadiusKm, pastOffers, taken }) =>
+			findBest(job, { startRadiusKm, asks: countAsks(pastOffers), taken }),
+
+		/** How soon a truck could come. A price is still given when this cannot be known. */
+		async etaFor(job) {
+			try {
+				await fleet.refresh();
+				const { best } = await findBest(job, {
+					startRadiusKm: NEAR_RADIUS_KM,
+					asks: NO_OFFERS,
+				});
+				return best?.eta_s ?? null;
+			} catch (err) {
+				log.error({ err }, "ranking trucks for a quote failed");
+				return null;
+			}
+		},
+	};
+};

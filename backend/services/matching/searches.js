@@ -1,0 +1,44 @@
+import { NEAR_RADIUS_KM } from "@towtruck/common";
+import { SYSTEM } from "../jobs/jobRecords.js";
+
+/** Starts and ends searches. Each function takes a job that the caller has locked. */
+export const createSearches = ({ db, clock, signals }, { jobRecords, billing }) => {
+	const wakeMatching = () => db.afterCommit(() => signals.emit("match"));
+
+	const start = (job, actor, changes) => {
+		wakeMatching();
+		return jobRecords.move(job, "searching", actor, {
+			search_number: job.search_number + 1,
+			search_started_at: clock.now(),
+			search_radius_km: NEAR_RADIUS_KM,
+			barred_driver_ids: [],
+			...changes,
+		});
+	};
+
+	return {
+		start,
+
+		/** A fresh five minutes, without the driver who had the job. */
+		restart: (job, actor) =>
+			start(job, actor, {
+				barred_driver_ids: [...job.barred_driver_ids, job.driver_id],
+				driver_id: null,
+				driver: null,
+				assigned_at: null,
+				pickup_photo_urls: [],
+				drop_photo_urls: [],
+			}),
+
+		/** The open offer is gone, so the next driver can be asked at once. */
+		resume(job) {
+			wakeMatching();
+			return db.Job.patch(job.id, { due_at: clock.now(), version: job.version + 1 });
+		},
+
+		async giveUp(job, considered) {
+			const amounts = await billing.settleUnfinished(job, 0);
+			return jobRecords.move(job, "no_driver", SYSTEM, amounts, { considered });
+		},
+	};
+};

@@ -1,0 +1,66 @@
+import { EVENTS, SECOND_MS, parseOrRefuse } from "@towtruck/common";
+import { Server } from "socket.io";
+import { ACCESS, assertAccess } from "../middleware/access.js";
+import { describeError } from "../middleware/errors.js";
+import { CLIENT_EVENTS } from "./clientEvents.js";
+import { roomsOf } from "./publisher.js";
+
+export const createSocketServer = () =>
+	new Server({
+		transports: ["websocket"],
+		serveClient: false,
+		maxHttpBufferSize: 64 * 1024,
+		// A dead socket is noticed within the life of one offer.
+		pingInterval: 15 * SECOND_MS,
+		pingTimeout: 10 * SECOND_MS,
+	});
+
+export const acceptSockets = (io, { services, log }) => {
+	const authenticate = async (socket, next) => {
+		try {
+			socket.user = await services.sessions.identify(socket.handshake.auth.token);
+			assertAccess(socket.user, ACCESS.member);
+			next();
+		} catch (thrown) {
+			const { error } = describeError(thrown, log);
+			next(Object.assign(new Error(error.message), { data: error }));
+		}
+	};
+
+	const answer = async ({ access, input, handle }, user, payload) => {
+		try {
+			assertAccess(user, access);
+			await handle({ services, user, input: parseOrRefuse(input, payload) });
+			return { ok: true };
+		} catch (thrown) {
+			return { error: describeError(thrown, log).error };
+		}
+	};
+
+	/** Events are not queued for an absent client; it is told the present state instead. */
+	const greet = async socket => {
+		const { user } = socket;
+		if (user.role === "operator") return;
+		const jobs = await services.history.list(user, { status: "active", limit: 1 });
+		for (const job of jobs.items) socket.emit(EVENTS.jobStatus, job);
+		if (user.role !== "driver") return;
+		const offers = await services.responses.listPending(user);
+		for (const offer of offers.items) socket.emit(EVENTS.offer, offer);
+	};
+
+	io.use(authenticate).on("connection", socket => {
+		socket.join(roomsOf(socket.user));
+		for (const event of CLIENT_EVENTS) {
+			socket.on(event.name, async (...args) => {
+				const acknowledge = typeof args.at(-1) === "function" ? args.pop() : null;
+				const reply = await answer(event, socket.user, args[0]);
+				acknowledge?.(reply);
+			});
+		}
+		greet(socket).catch(err => {
+			log.error({ err }, "greeting a socket failed");
+			// Dropping the transport makes the client reconnect and be greeted again.
+			socket.conn.close();
+		});
+	});
+};

@@ -1,0 +1,68 @@
+import { createHash, randomUUID } from "node:crypto";
+import { existsSync } from "node:fs";
+import { readFile, readdir, rename, writeFile } from "node:fs/promises";
+import os from "node:os";
+import path from "node:path";
+import { PGlite } from "@electric-sql/pglite";
+import pg from "pg";
+import { describe } from "vitest";
+import { connectEmbedded, connectPostgres } from "../../gateways/database/index.js";
+import { describeOnPostgres } from "./needs.js";
+
+const MIGRATIONS_DIR = path.resolve(import.meta.dirname, "../../migrations");
+
+/** A fresh PGlite takes seconds, so one migrated copy is kept for each schema. */
+const loadSnapshot = async () => {
+	const hash = createHash("sha256");
+	for (const name of await readdir(MIGRATIONS_DIR)) {
+		hash.update(await readFile(path.join(MIGRATIONS_DIR, name)));
+	}
+	const file = path.join(
+		os.tmpdir(),
+		`towtruck-test-${hash.digest("hex").slice(0, 16)}.tar`,
+	);
+	if (!existsSync(file)) {
+		const pglite = await PGlite.create();
+		const db = await connectEmbedded({ pglite, close: () => pglite.close() });
+		const dump = await pglite.dumpDataDir("none");
+		await db.close();
+		await writeFile(`${file}.${process.pid}`, dump.stream());
+		await rename(`${file}.${process.pid}`, file);
+	}
+	return new Blob([await readFile(file)]);
+};
+
+const administer = async sql => {
+	const client = new pg.Client(process.env.TEST_DATABASE_URL);
+	await client.connect();
+	await client.query(sql).finally(() => client.end());
+};
+
+const ENGINES = {
+	async embedded() {
+		const pglite = await PGlite.create({ loadDataDir: await loadSnapshot() });
+		return { connect: () => connectEmbedded({ pglite }), drop: () => pglite.close() };
+	},
+
+	async postgres() {
+		const name = `towtruck_${randomUUID().replaceAll("-", "")}`;
+		await administer(`CREATE DATABASE ${name}`);
+		const url = Object.assign(new URL(process.env.TEST_DATABASE_URL), {
+			pathname: name,
+		}).href;
+		return {
+			url,
+			connect: () => connectPostgres(url),
+			drop: () => administer(`DROP DATABASE ${name} WITH (FORCE)`),
+		};
+	},
+};
+
+/** An empty database: `{ connect, drop }`, and on PostgreSQL its `url`. */
+export const createTestDatabase = engine => ENGINES[engine]();
+
+/** Runs `suite(engine)` on the embedded database, and again on PostgreSQL. */
+export const describeOnEachDatabase = (name, suite) => {
+	describe(`${name} (embedded)`, () => suite("embedded"));
+	describeOnPostgres(`${name} (PostgreSQL)`, () => suite("postgres"));
+};

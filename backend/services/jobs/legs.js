@@ -1,4 +1,4 @@
-import { decode } from "@googlemaps/polyline-codec";
+import polylineCodec from "@googlemaps/polyline-codec";
 import {
 	SECOND_MS,
 	destinationOf,
@@ -28,7 +28,7 @@ export const createLegs = ({ clock, log, region: { roads } }) => {
 		reroutes += 1;
 		try {
 			const route = await roads.route({ from, to, truckType: truck.truck_type });
-			leg.route = { ...route, path: measurePath(decode(route.polyline)) };
+			leg.route = { ...route, path: measurePath(polylineCodec.decode(route.polyline)) };
 		} catch (error) {
 			log.debug({ err: error }, "a truck's leg could not be routed");
 		} finally {

@@ -9,13 +9,6 @@ const { tenKmFrom, tenKmTo, threeKmAway, eightKmAway } = SAMPLE_PLACES;
 describeOnEachDatabase("the specification, through the API", engine => {
 	const service = useService({ engine, nodes: engine === "postgres" ? 2 : 1 });
 
-	const assignedJob = async request => {
-		const [customer, driver] = [await service.addCustomer(), await service.addDriver()];
-		const job = await customer.request(request);
-		expect(await driver.accept(job)).toEqual({ ok: true });
-		return { customer, driver, job };
-	};
-
 	const paymentOf = job => service.db.Payment.row({ job_id: job.id });
 
 	test("acceptance check 1: no quote is made without a saved vehicle", async () => {
@@ -93,7 +86,7 @@ describeOnEachDatabase("the specification, through the API", engine => {
 	});
 
 	test("acceptance check 8: the customer hears the truck move", async () => {
-		const { customer, driver, job } = await assignedJob();
+		const { customer, driver, job } = await service.assignJob();
 		await Promise.all(service.nodes.map(node => node.services.fleet.refresh()));
 		await service.advance(5 * SECOND_MS);
 		await driver.ping(tenKmFrom);
@@ -109,7 +102,7 @@ describeOnEachDatabase("the specification, through the API", engine => {
 	});
 
 	test("acceptance check 9: cancelling 5 minutes after assignment shows and charges the fee", async () => {
-		const { customer, job } = await assignedJob({ payment_method: "card" });
+		const { customer, job } = await service.assignJob({ payment_method: "card" });
 		await service.advance(5 * MINUTE_MS);
 		expect(await customer.get(`/jobs/${job.id}`)).toMatchObject({
 			cancel_fee_now: 1500,
@@ -134,7 +127,7 @@ describeOnEachDatabase("the specification, through the API", engine => {
 	});
 
 	test("acceptance check 11: a job is rated once, and the average follows", async () => {
-		const { customer, driver, job } = await assignedJob();
+		const { customer, driver, job } = await service.assignJob();
 		await driver.finish(job);
 		await customer.post(`/jobs/${job.id}/rating`, { stars: 4 });
 		expect(await driver.get("/driver/account")).toMatchObject({

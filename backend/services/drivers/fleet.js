@@ -15,8 +15,6 @@ const CHANGES = `
 	FROM pg_snapshot_xmin(pg_current_snapshot()) AS horizon
 	LEFT JOIN driver_accounts d ON d.changed_xid >= $1::xid8`;
 
-const positionOf = ({ lat, lng, heading, at }) => ({ lat, lng, heading, at });
-
 /**
  * This process's copy of the drivers who are online or on a job, so that matching and
  * pings need no query. It only proposes: the database has the last word on every offer.
@@ -27,14 +25,6 @@ export const createFleet = ({ db, signals }) => {
 	let horizon = "0";
 	let changesMade = 1;
 	let changesRead = 0;
-
-	const moveTo = (truck, position, lastSeen) => {
-		truck.last_seen = Math.max(truck.last_seen, lastSeen);
-		if (position.at < truck.at) return undefined;
-		const from = positionOf(truck);
-		Object.assign(truck, position);
-		return from;
-	};
 
 	const absorb = ({ horizon: _horizon, lat, lng, heading, at, last_seen, ...state }) => {
 		if (!state.online && !state.job_id) {
@@ -48,8 +38,9 @@ export const createFleet = ({ db, signals }) => {
 			return;
 		}
 		Object.assign(truck, state);
-		const from = moveTo(truck, position, last_seen.getTime());
-		if (from?.at < truck.at) signals.emit("movedElsewhere", truck, from);
+		truck.last_seen = Math.max(truck.last_seen, last_seen.getTime());
+		if (position.at > truck.at)
+			signals.emit("movedElsewhere", Object.assign(truck, position));
 	};
 
 	const sync = serialise(async () => {
@@ -69,9 +60,6 @@ export const createFleet = ({ db, signals }) => {
 
 		/** Takes in what any process has changed. */
 		refresh: () => (db.isShared ? sync() : catchUp()),
-
-		/** Gives where the truck was before, or undefined if a newer position is known. */
-		moveTo,
 
 		/** Every write to a driver's row calls this. */
 		noteChange: () =>

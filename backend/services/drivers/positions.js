@@ -34,9 +34,12 @@ export const createPositions = ({ db, clock }, { fleet, tracking }) => {
 			if (!truck) return;
 			const now = clock.now().getTime();
 			const position = { lat, lng, heading, at: Math.min(Date.parse(at), now) };
-			const from = fleet.moveTo(truck, position, now);
+			truck.last_seen = now;
 			unsavedTrucks.add(truck);
-			if (!from || !truck.job) return;
+			if (position.at < truck.at) return;
+			const from = { lat: truck.lat, lng: truck.lng };
+			Object.assign(truck, position);
+			if (!truck.job) return;
 			unsavedTrail.push({ job_id: truck.job.id, id: truck.id, ...position });
 			await tracking.follow(truck, from);
 		},

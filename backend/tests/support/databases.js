@@ -1,13 +1,13 @@
-import { createHash, randomUUID } from "node:crypto";
+import { createHash } from "node:crypto";
 import { existsSync } from "node:fs";
 import { readFile, readdir, rename, writeFile } from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
 import { PGlite } from "@electric-sql/pglite";
-import pg from "pg";
 import { describe } from "vitest";
 import { connectEmbedded, connectPostgres } from "../../gateways/database/index.js";
 import { describeOnPostgres } from "./needs.js";
+import { createScratchPostgres } from "./scratchPostgres.js";
 
 const MIGRATIONS_DIR = path.resolve(import.meta.dirname, "../../migrations");
 
@@ -32,12 +32,6 @@ const loadSnapshot = async () => {
 	return new Blob([await readFile(file)]);
 };
 
-const administer = async sql => {
-	const client = new pg.Client(process.env.TEST_DATABASE_URL);
-	await client.connect();
-	await client.query(sql).finally(() => client.end());
-};
-
 const ENGINES = {
 	async embedded() {
 		const pglite = await PGlite.create({ loadDataDir: await loadSnapshot() });
@@ -45,16 +39,8 @@ const ENGINES = {
 	},
 
 	async postgres() {
-		const name = `towtruck_${randomUUID().replaceAll("-", "")}`;
-		await administer(`CREATE DATABASE ${name}`);
-		const url = Object.assign(new URL(process.env.TEST_DATABASE_URL), {
-			pathname: name,
-		}).href;
-		return {
-			url,
-			connect: () => connectPostgres(url),
-			drop: () => administer(`DROP DATABASE ${name} WITH (FORCE)`),
-		};
+		const database = await createScratchPostgres(process.env.TEST_DATABASE_URL);
+		return { ...database, connect: () => connectPostgres(database.url) };
 	},
 };
 

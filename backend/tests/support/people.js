@@ -1,10 +1,14 @@
 import { randomUUID } from "node:crypto";
+import { EventEmitter, once } from "node:events";
 import { EVENTS, servicesAllowedFor } from "@towtruck/common";
-import { vi } from "vitest";
 import { DEMO_PHONE } from "../../demo/cast.js";
 import { createClient } from "../../demo/client.js";
 import { drawPortrait } from "../../demo/pictures.js";
 import { SAMPLE_PLACES } from "../../demo/sampleRegion/index.js";
+
+const HEARING_LIMIT_MS = 20_000;
+
+let portrait;
 
 export const VEHICLE = {
 	make: "Fiat",
@@ -36,6 +40,7 @@ export const tripFields = (from, to) => ({
 export const createPerson = (origin, contact = `${randomUUID()}@example.com`) => {
 	const client = createClient(origin, contact);
 	const events = [];
+	const arrivals = new EventEmitter();
 	const person = {
 		...client,
 		contact,
@@ -46,7 +51,10 @@ export const createPerson = (origin, contact = `${randomUUID()}@example.com`) =>
 
 		async connect() {
 			person.socket = client.openSocket({ reconnection: false });
-			person.socket.onAny((name, payload) => events.push({ name, payload }));
+			person.socket.onAny((name, payload) => {
+				events.push({ name, payload });
+				arrivals.emit(name);
+			});
 			await new Promise((resolve, reject) => {
 				person.socket.on("connect", resolve).on("connect_error", reject);
 			});
@@ -60,18 +68,19 @@ export const createPerson = (origin, contact = `${randomUUID()}@example.com`) =>
 			events.filter(event => event.name === name).map(event => event.payload),
 
 		/** Waits for an event with these fields, and gives the latest such payload. */
-		hears: (name, fields = {}) =>
-			vi.waitUntil(
-				() =>
-					person
-						.heard(name)
-						.findLast(payload =>
-							Object.entries(fields).every(([k, v]) => payload[k] === v),
-						),
-				{ timeout: 20_000, interval: 5 },
-			),
+		async hears(name, fields = {}) {
+			const isMatch = payload =>
+				Object.entries(fields).every(([field, value]) => payload[field] === value);
+			const signal = AbortSignal.timeout(HEARING_LIMIT_MS);
+			while (!person.heard(name).some(isMatch)) {
+				await once(arrivals, name, { signal }).catch(() => {
+					throw new Error(`Never heard ${name} with ${JSON.stringify(fields)}.`);
+				});
+			}
+			return person.heard(name).findLast(isMatch);
+		},
 
-		async upload(bytes = drawPortrait()) {
+		async upload(bytes = (portrait ??= drawPortrait())) {
 			const form = new FormData();
 			form.append("photo", new Blob([await bytes]), "photo.jpg");
 			return (await client.call("POST", "/photos", form)).url;

@@ -1,14 +1,9 @@
-import os from "node:os";
-import path from "node:path";
 import { prepareSampleRegion } from "../../demo/sampleRegion/index.js";
 import { openRegion, prepareRegion } from "../../gateways/region/index.js";
 import { extractPath } from "./needs.js";
+import { REGION_CACHE_DIR } from "./regionCache.js";
 
-/** Shared by every test process, so that each region is built once. */
-export const REGION_CACHE_DIR = path.join(
-	os.tmpdir(),
-	`towtruck-test-regions-${os.userInfo().uid}`,
-);
+export { REGION_CACHE_DIR };
 
 export const openSampleRegion = async () =>
 	openRegion(await prepareSampleRegion({ cacheDir: REGION_CACHE_DIR }));

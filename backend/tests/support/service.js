@@ -1,5 +1,5 @@
 import { SERVICE_NAMES } from "@towtruck/common";
-import { afterAll, beforeAll, beforeEach } from "vitest";
+import { afterAll, beforeAll, beforeEach, expect } from "vitest";
 import { createLog } from "../../config/log.js";
 import { readSettings } from "../../config/settings.js";
 import { OPERATOR_CONTACT, describeDemo } from "../../demo/cast.js";
@@ -107,6 +107,14 @@ export const startService = async (options = {}) => {
 			await service.setVerification(driver, "approved");
 			if (at) await driver.goOnline(at);
 			return driver;
+		},
+
+		/** A new customer's request, which a new driver has accepted. */
+		async assignJob(request) {
+			const [customer, driver] = [await service.addCustomer(), await service.addDriver()];
+			const job = await customer.request(request);
+			expect(await driver.accept(job)).toEqual({ ok: true });
+			return { customer, driver, job };
 		},
 
 		/** Runs matching and payments until nothing more is due at this moment. */

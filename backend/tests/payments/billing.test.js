@@ -1,0 +1,175 @@
+import { HOUR_MS, MINUTE_MS } from "@towtruck/common";
+import { afterEach, describe, expect, test } from "vitest";
+import { submitTestCard, withFaults } from "../support/cards.js";
+import { findUnsettledMoney } from "../support/invariants.js";
+import { useService } from "../support/service.js";
+
+describe("with a card processor", () => {
+	let faults = {};
+	const service = useService({
+		equip: ({ processor }) => ({
+			processor: withFaults(processor, kind => faults[kind]),
+		}),
+	});
+
+	afterEach(async () => {
+		faults = {};
+		await service.advance(HOUR_MS);
+		await service.services.holds.releaseUnclaimed();
+		await service.settle();
+		expect(await findUnsettledMoney(service.db)).toEqual([]);
+	});
+
+	const addCustomerWhoseCard = async behaviour => {
+		const customer = await service.addCustomer();
+		await submitTestCard(
+			service.origin + (await customer.post("/cards/setup")).url,
+			behaviour,
+		);
+		return customer;
+	};
+
+	const doJob = async (customer, driver, request, completion) => {
+		const job = await customer.request(request);
+		await driver.accept(job);
+		await driver.finish(job, completion);
+		await service.settle();
+		return customer.get(`/jobs/${job.id}`);
+	};
+
+	const balanceOf = async driver => (await driver.get("/driver/earnings")).balance;
+	const paymentsOf = job =>
+		service.db.Payment.rows({ job_id: job.id }, { order: ["seq"] });
+
+	test("a card job pays the driver, and a cash job leaves them owing the commission", async () => {
+		const [customer, driver] = [await service.addCustomer(), await service.addDriver()];
+		expect(await doJob(customer, driver, { payment_method: "card" })).toMatchObject({
+			amount_charged: 5000,
+		});
+		expect(await balanceOf(driver)).toBe(4000);
+		await doJob(customer, driver, { payment_method: "cash" });
+		expect(await driver.get("/driver/earnings")).toMatchObject({
+			today: 8000,
+			today_jobs: 2,
+			balance: 3000,
+		});
+	});
+
+	test("a declined card blocks matching, and cash then works", async () => {
+		const customer = await addCustomerWhoseCard("declines");
+		const quote = await customer.quote();
+		await expect(customer.confirm(quote, "card")).rejects.toMatchObject({
+			status: 402,
+			code: "card_declined",
+		});
+		expect(await customer.get(`/jobs/${quote.id}`)).toMatchObject({ status: "quoted" });
+		expect(await customer.confirm(quote, "cash")).toMatchObject({ status: "searching" });
+	});
+
+	test.each([
+		["a failed capture", "fails_at_capture", { payment_method: "card" }, {}],
+		["cash that was not collected", "succeeds", {}, { cash_collected: false }],
+	])(
+		"%s is owed, shown on the next quote and collected with it",
+		async (_name, card, request, completion) => {
+			const [customer, unpaid] = [
+				await addCustomerWhoseCard(card),
+				await service.addDriver(),
+			];
+			const first = await doJob(customer, unpaid, request, completion);
+			expect(first).toMatchObject({ amount_charged: 0, amount_unpaid: 5000 });
+			expect(await balanceOf(unpaid)).toBe(0);
+			await unpaid.put("/driver/online", { online: false });
+
+			const collector = await service.addDriver();
+			expect(await doJob(customer, collector)).toMatchObject({
+				price: 5000,
+				amount_owed: 5000,
+				amount_charged: 10_000,
+			});
+			expect([await balanceOf(unpaid), await balanceOf(collector)]).toEqual([
+				4000,
+				4000 - 10_000,
+			]);
+			expect(await customer.quote()).toMatchObject({ amount_owed: 0 });
+		},
+	);
+
+	test("a cash job's cancel fee stays owed until a job completes", async () => {
+		const { customer, driver, job } = await service.assignJob();
+		await service.advance(3 * MINUTE_MS, { pinging: [driver] });
+		await customer.post(`/jobs/${job.id}/cancel`, { expected_fee: 1500 });
+
+		const abandoned = await customer.request({ payment_method: "card" });
+		expect(await paymentsOf(abandoned)).toMatchObject([{ amount: 6500 }]);
+		await customer.post(`/jobs/${abandoned.id}/cancel`);
+		expect(await doJob(customer, driver, { payment_method: "card" })).toMatchObject({
+			amount_charged: 6500,
+		});
+		expect(await balanceOf(driver)).toBe(4000 + 1200);
+	});
+
+	test.each(["unsent", "unanswered"])(
+		"an %s authorisation is made once when the customer retries",
+		async fault => {
+			const customer = await service.addCustomer();
+			const quote = await customer.quote();
+			faults.authorise = fault;
+			await expect(customer.confirm(quote, "card")).rejects.toMatchObject({
+				code: "card_unconfirmed",
+			});
+			faults = {};
+			expect(await customer.confirm(quote, "card")).toMatchObject({
+				status: "searching",
+			});
+			expect(await paymentsOf(quote)).toMatchObject([{ status: "authorised" }]);
+		},
+	);
+
+	test("an authorisation that lands after the customer chose cash is released", async () => {
+		const customer = await service.addCustomer();
+		const quote = await customer.quote();
+		faults.authorise = "unanswered";
+		await expect(customer.confirm(quote, "card")).rejects.toMatchObject({
+			code: "card_unconfirmed",
+		});
+		await customer.confirm(quote, "cash");
+		faults = {};
+		await service.advance(MINUTE_MS);
+		await service.services.holds.releaseUnclaimed();
+		await service.settle();
+		expect(await paymentsOf(quote)).toMatchObject([{ status: "released" }]);
+	});
+
+	test.each(["unsent", "unanswered"])(
+		"an %s capture is retried, and charges once",
+		async fault => {
+			const [customer, driver] = [await service.addCustomer(), await service.addDriver()];
+			faults.capture = fault;
+			const job = await doJob(customer, driver, { payment_method: "card" });
+			expect(job).toMatchObject({
+				status: "completed",
+				amount_charged: 0,
+				amount_unpaid: 0,
+			});
+			faults = {};
+			await service.advance(MINUTE_MS);
+			expect(await paymentsOf(job)).toMatchObject([
+				{ status: "captured", captured: 5000 },
+			]);
+			expect(await balanceOf(driver)).toBe(4000);
+		},
+	);
+});
+
+describe("with no card processor", () => {
+	const service = useService({ equip: () => ({ processor: null }) });
+
+	test("only cash is offered, and nothing pretends to charge", async () => {
+		const customer = await service.addCustomer();
+		expect(await customer.get("/config")).toMatchObject({ payment_methods: ["cash"] });
+		await expect(customer.request({ payment_method: "card" })).rejects.toMatchObject({
+			code: "cards_unavailable",
+		});
+	});
+});

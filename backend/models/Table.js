@@ -1,47 +1,65 @@
 import { randomUUID } from "node:crypto";
 import { Model, Op } from "sequelize";
+import { isSimple, statementsFor } from "./statements.js";
 
 /**
  * A model that deals in plain rows. Wherever it takes `where`, a string stands for the
- * primary key.
+ * primary key. Simple conditions run as prepared statements, and the rest through Sequelize.
  */
 export class Table extends Model {
+	/** `query(sql, values)` runs a prepared statement. */
+	static prepareWith(query) {
+		const statements = statementsFor(this);
+		this.run = (kind, ...parts) => query(...statements[kind](...parts));
+		return this;
+	}
+
 	static whereOf(where) {
 		return typeof where === "string" ? { [this.primaryKeyAttribute]: where } : where;
 	}
 
-	static rows(where, options) {
-		return this.findAll({ where: this.whereOf(where), raw: true, ...options });
+	static rows(given, options) {
+		const where = this.whereOf(given);
+		return isSimple(where) && !options
+			? this.run("select", where, "")
+			: this.findAll({ where, raw: true, ...options });
 	}
 
-	static row(where, options) {
-		return this.findOne({ where: this.whereOf(where), raw: true, ...options });
+	static async row(given, options) {
+		const where = this.whereOf(given);
+		if (options || !isSimple(where))
+			return this.findOne({ where, raw: true, ...options });
+		const [row = null] = await this.run("select", where, "LIMIT 1");
+		return row;
 	}
 
-	/** Reads a row and holds it until the transaction ends. */
-	static lock(where) {
-		return this.row(where, { lock: "NO KEY UPDATE" });
+	/** Reads a row by a simple condition, and holds it until the transaction ends. */
+	static async lock(where) {
+		const [row = null] = await this.run(
+			"select",
+			this.whereOf(where),
+			"FOR NO KEY UPDATE",
+		);
+		return row;
 	}
 
 	static async insert(values) {
-		const id = "id" in this.getAttributes() ? { id: values.id ?? randomUUID() } : {};
-		const created = await this.create({ ...values, ...id }, { validate: false });
-		return created.dataValues;
+		const [row] = await this.run("insert", { ...values, id: values.id ?? randomUUID() });
+		return row;
 	}
 
 	/** Changes the rows that match, and gives them as they now are. */
-	static async patchAll(where, changes) {
-		const options = { returning: true, raw: true, validate: false };
-		const [, rows] = await this.update(changes, {
-			where: this.whereOf(where),
-			...options,
-		});
+	static async patchAll(given, changes) {
+		const where = this.whereOf(given);
+		if (isSimple(where)) return this.run("update", where, changes);
+		const options = { where, returning: true, raw: true, validate: false };
+		const [, rows] = await this.update(changes, options);
 		return rows;
 	}
 
 	static async patch(where, changes) {
-		const [row] = await this.patchAll(where, changes);
-		return row ?? null;
+		const [row = null] = await this.patchAll(where, changes);
+		return row;
 	}
 
 	static remove(where) {
@@ -52,11 +70,7 @@ export class Table extends Model {
 	static async page(where, { cursor, limit }, options) {
 		const rows = await this.rows(
 			cursor ? { ...where, seq: { [Op.lt]: cursor } } : where,
-			{
-				order: [["seq", "DESC"]],
-				limit: limit + 1,
-				...options,
-			},
+			{ order: [["seq", "DESC"]], limit: limit + 1, ...options },
 		);
 		const items = rows.slice(0, limit);
 		return { items, next_cursor: rows.length > limit ? String(items.at(-1).seq) : null };

@@ -11,12 +11,12 @@ Sequelize.useCLS({
 	bind: work => work,
 });
 
-const isInTransaction = () => Boolean(scope.getStore()?.get("transaction"));
+export const currentTransaction = () => scope.getStore()?.get("transaction");
 
 export const createTransactions = sequelize => ({
 	/** Runs `work` in a transaction, or as part of the one that is already open. */
 	async transaction(work) {
-		if (isInTransaction()) return work();
+		if (currentTransaction()) return work();
 		// Sequelize's own afterCommit also fires when the commit fails.
 		const followUps = [];
 		const result = await sequelize.transaction(() => {
@@ -29,7 +29,7 @@ export const createTransactions = sequelize => ({
 
 	/** Runs `followUp` once what has been written so far is committed, and never otherwise. */
 	afterCommit(followUp) {
-		if (isInTransaction()) scope.getStore().get("followUps").push(followUp);
+		if (currentTransaction()) scope.getStore().get("followUps").push(followUp);
 		else followUp();
 	},
 });

@@ -5,7 +5,7 @@ import {
 	payoutOf,
 	roundedKm,
 } from "@towtruck/common";
-import { Op, literal } from "sequelize";
+import { literal } from "sequelize";
 import { WORK_FIELDS } from "../jobs/jobView.js";
 import { pick } from "../support/pick.js";
 import { after } from "../support/time.js";
@@ -45,12 +45,7 @@ export const createOffers = ({ db, clock, events }, { driverRecords }) => {
 
 		/** Gives null if the driver turns out to be no longer free. */
 		async open(job, { id, eta_s, distance_m, polyline }, considered) {
-			const isFree = {
-				profile_id: id,
-				online: true,
-				job_id: null,
-				services_offered: { [Op.contains]: [job.service] },
-			};
+			const isFree = { profile_id: id, online: true, job_id: null };
 			if (!(await driverRecords.engage(isFree, { job_id: job.id }))) return null;
 			const offer = await db.Offer.insert({
 				job_id: job.id,

@@ -42,7 +42,7 @@ export const createResponses = (
 		respond: (driver, { offer_id, response }) =>
 			db.transaction(async () => {
 				const theirs = { id: offer_id, driver_id: driver.id };
-				const seen = await db.Offer.row(theirs, { attributes: ["job_id"] });
+				const seen = await db.Offer.row(theirs);
 				if (!seen) throw notFound("offer");
 				// Offers change only under their job's lock, so read this one again behind it.
 				const job = await db.Job.lock(seen.job_id);

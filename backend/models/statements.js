@@ -1,0 +1,64 @@
+import { DataTypes, Utils } from "sequelize";
+
+/** Whether `where` only asks for equal values: a value, one of a list, or null. */
+export const isSimple = where =>
+	Object.getOwnPropertySymbols(where).length === 0 &&
+	Object.values(where).every(value => value?.constructor !== Object);
+
+/**
+ * The SQL for reading, inserting and changing a model's rows by simple conditions. Every
+ * value is a parameter, so each shape of statement is prepared once. Sequelize's builder
+ * would cost more than running the query does.
+ */
+export const statementsFor = model => {
+	const attributes = model.getAttributes();
+	const table = model.tableName;
+	const columns = Object.keys(attributes).join(", ");
+
+	const build = write => {
+		const values = [];
+		const bind = (column, value) => {
+			if (!Object.hasOwn(attributes, column))
+				throw new Error(`${table} has no ${column}.`);
+			if (value instanceof Utils.Literal) return value.val;
+			const isJson = value !== null && attributes[column].type instanceof DataTypes.JSONB;
+			return `$${values.push(isJson ? JSON.stringify(value) : value)}`;
+		};
+		const condition = ([column, value]) => {
+			if (value === undefined)
+				throw new Error(`${table}.${column} is compared with nothing.`);
+			if (value === null) return `${column} IS NULL`;
+			return `${column} = ${Array.isArray(value) ? "ANY " : ""}(${bind(column, value)})`;
+		};
+		const filter = where => Object.entries(where).map(condition).join(" AND ") || "true";
+		return [write({ bind, filter }), values];
+	};
+
+	const given = record =>
+		Object.entries(record).filter(([, value]) => value !== undefined);
+
+	return {
+		select: (where, ending) =>
+			build(
+				({ filter }) =>
+					`SELECT ${columns} FROM ${table} WHERE ${filter(where)} ${ending}`,
+			),
+
+		insert: record =>
+			build(({ bind }) => {
+				const names = Object.keys(attributes).filter(
+					column => record[column] !== undefined,
+				);
+				const values = names.map(column => bind(column, record[column]));
+				return `INSERT INTO ${table} (${names}) VALUES (${values}) RETURNING ${columns}`;
+			}),
+
+		update: (where, changes) =>
+			build(({ bind, filter }) => {
+				const sets = given(changes).map(
+					([column, value]) => `${column} = ${bind(column, value)}`,
+				);
+				return `UPDATE ${table} SET ${sets} WHERE ${filter(where)} RETURNING ${columns}`;
+			}),
+	};
+};

@@ -1,0 +1,130 @@
+import assert from "node:assert/strict";
+import {
+	EVENTS,
+	HOUR_MS,
+	Refusal,
+	SEARCH_LIFE_MS,
+	canMove,
+	isActive,
+} from "@towtruck/common";
+import seedrandom from "seedrandom";
+import { findBrokenInvariants, findUnsettledMoney } from "../support/invariants.js";
+import { listActions } from "./actions.js";
+import { createWorld } from "./world.js";
+
+// The tables are emptied between rounds, so that checking all of them stays cheap.
+const JOBS_PER_ROUND = 40;
+const MOST_STEPS_PER_ROUND = 100 * JOBS_PER_ROUND;
+const ACTIONS_AT_ONCE = [1, 1, 2, 3];
+
+const EMPTY_TABLES = [
+	"debts",
+	"ledger_entries",
+	"jobs",
+	"location_pings",
+	"operator_actions",
+	"sandbox.charges",
+	"sandbox.answers",
+];
+
+const HEARD_AS = {
+	[EVENTS.jobStatus]: "job",
+	[EVENTS.offer]: "offer",
+	[EVENTS.driverAccount]: "account",
+};
+
+/**
+ * Plays random confirms, answers, silences, cancels, pings and restarts until `jobs` have
+ * ended. It throws at the first broken invariant, and otherwise gives counts.
+ */
+export const simulate = async ({ db, region, seed, jobs }) => {
+	const random = seedrandom(seed);
+	const pick = items => items[Math.floor(random() * items.length)];
+	const world = await createWorld({ db, region, pick });
+	const people = new Map(
+		[...world.customers, ...world.drivers].map(person => [person.id, person]),
+	);
+	const counts = {};
+	const count = name => (counts[name] = (counts[name] ?? 0) + 1);
+	const confirmed = new Set();
+
+	world.onEvent = (id, name, payload) => {
+		const [person, kind] = [people.get(id), HEARD_AS[name]];
+		const known = person[kind];
+		if (known && known.id === payload.id && known.version > payload.version) return;
+		if (kind !== "job") person[kind] = payload;
+		else if (!known || known.id === payload.id || isActive(payload)) person.job = payload;
+		if (kind === "job" && payload.confirmed_at) confirmed.add(payload.id);
+	};
+
+	const perform = async ({ name, people: actors, act }) => {
+		try {
+			await act(pick(actors));
+			count(name);
+		} catch (error) {
+			if (!(error instanceof Refusal)) throw error;
+			count("refused");
+		}
+	};
+
+	const takeStep = async isOpenForRequests => {
+		const actions = listActions(world, { pick, isOpenForRequests }).flatMap(action =>
+			Array(action.weight).fill(action),
+		);
+		const chosen = Array.from({ length: pick(ACTIONS_AT_ONCE) }, () => pick(actions));
+		const alone = chosen.find(action => action.isAlone);
+		await Promise.all((alone ? [alone] : chosen).map(perform));
+		await world.settled();
+		count("steps");
+
+		assert.deepEqual([...world.faults, ...(await findBrokenInvariants(db))], []);
+		for (const { job } of world.customers) {
+			const isOverdue = job?.status === "searching" && job.search_ends_at <= world.now;
+			assert.ok(!isOverdue, `A search outlived its ${SEARCH_LIFE_MS} ms.`);
+		}
+	};
+
+	const closeRound = async () => {
+		world.isProcessorFlaky = false;
+		world.now += HOUR_MS;
+		await world.services.settlement.runDue();
+		await world.services.holds.releaseUnclaimed();
+		await world.settled();
+		assert.deepEqual(await findUnsettledMoney(db), []);
+
+		const stored = await db.query(
+			"SELECT status, timeline FROM jobs WHERE status <> 'quoted'",
+		);
+		assert.equal(
+			stored.length,
+			confirmed.size,
+			"Customers heard of exactly the stored jobs.",
+		);
+		for (const { status, timeline } of stored) {
+			assert.ok(!isActive({ status }), "Every job came to an end.");
+			assert.ok(
+				timeline
+					.slice(1)
+					.every((move, index) => canMove(timeline[index].status, move.status, move.by)),
+			);
+			count("jobs");
+			count(status);
+		}
+		for (const table of EMPTY_TABLES) await db.query(`DELETE FROM ${table}`);
+		await db.sequelize.query("VACUUM");
+		confirmed.clear();
+		for (const person of people.values()) person.job = person.offer = null;
+	};
+
+	while ((counts.jobs ?? 0) < jobs) {
+		world.isProcessorFlaky = true;
+		const isOpen = () => confirmed.size < JOBS_PER_ROUND;
+		const isUnderWay = () => world.customers.some(({ job }) => job && isActive(job));
+		for (let step = 0; isOpen() || isUnderWay(); step += 1) {
+			assert.ok(step < MOST_STEPS_PER_ROUND, "A job is stuck.");
+			await takeStep(isOpen());
+		}
+		await closeRound();
+	}
+	return counts;
+};

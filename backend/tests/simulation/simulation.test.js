@@ -1,0 +1,30 @@
+import { expect, onTestFinished, test } from "vitest";
+import { createTestDatabase, describeOnEachDatabase } from "../support/databases.js";
+import { openSampleRegion } from "../support/regions.js";
+import { simulate } from "./simulate.js";
+
+describeOnEachDatabase("a simulated shift", engine => {
+	test("keeps every invariant, whatever people do", { timeout: 240_000 }, async () => {
+		const [database, region] = [
+			await createTestDatabase(engine),
+			await openSampleRegion(),
+		];
+		const db = await database.connect();
+		onTestFinished(async () => {
+			await db.close();
+			await Promise.all([database.drop(), region.close()]);
+		});
+
+		const counts = await simulate({ db, region, seed: engine, jobs: 160 });
+		for (const name of [
+			"completed",
+			"cancelled",
+			"no_driver",
+			"decline",
+			"restart",
+			"refused",
+		]) {
+			expect(counts[name], name).toBeGreaterThan(0);
+		}
+	});
+});

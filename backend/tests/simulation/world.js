@@ -1,0 +1,117 @@
+import { createSecretKey, randomBytes } from "node:crypto";
+import { SERVICE_NAMES, TRUCK_TYPES } from "@towtruck/common";
+import { LRUCache } from "lru-cache";
+import { enrol, enrolDriver } from "../../demo/seed.js";
+import { openSandbox } from "../../gateways/cards/sandbox.js";
+import { TEST_CARDS } from "../../gateways/cards/sandboxPage.js";
+import { createServices } from "../../services/index.js";
+import { withFaults } from "../support/cards.js";
+import { TARIFF, VEHICLE } from "../support/people.js";
+
+const CUSTOMERS = 8;
+const DRIVERS = 6;
+const PROCESSOR_FAULTS = ["unsent", "unanswered", ...Array(18).fill(null)];
+const CARD_BEHAVIOURS = ["declines", "fails_at_capture"];
+
+/** The real engine, asked each question once: the simulation uses only a few places. */
+const remembering = ask => {
+	const answers = new LRUCache({
+		max: 50_000,
+		memoMethod: (_key, _old, { context }) => ask(context),
+	});
+	return question => answers.memo(JSON.stringify(question), { context: question });
+};
+
+/** The real services on a real database, with a clock that is moved by hand. */
+export const createWorld = async ({ db, region, pick }) => {
+	const sandbox = await openSandbox(db);
+	const { roads } = region;
+	const record = (details, message) =>
+		world.faults.push(`${message}: ${details.err?.stack}`);
+	const unheard = () => {};
+
+	const outside = {
+		db,
+		region: {
+			...region,
+			roads: {
+				...roads,
+				...Object.fromEntries(
+					["route", "estimate", "locate"].map(name => [name, remembering(roads[name])]),
+				),
+			},
+		},
+		clock: { now: () => new Date(world.now) },
+		log: { debug: unheard, warn: unheard, error: record },
+		settings: { mode: "demo", currency: "EUR" },
+		secretKey: createSecretKey(randomBytes(32)),
+		processor: withFaults(
+			sandbox,
+			() => world.isProcessorFlaky && pick(PROCESSOR_FAULTS),
+		),
+		events: {
+			toUser: (id, name, payload) => world.onEvent(id, name, payload),
+			toOperators: unheard,
+			toWatchersHere: unheard,
+			isConnected: async () => pick([true, true, false]),
+		},
+	};
+
+	const world = {
+		db,
+		now: Date.parse("2027-01-12T11:00:00Z"),
+		faults: [],
+		isProcessorFlaky: false,
+		onEvent: unheard,
+		customers: [],
+		drivers: [],
+
+		/** Forgets all that is not in the database, as a new process would. */
+		restart() {
+			world.services = createServices(outside);
+		},
+
+		/** Waits for the work that the last action set off. */
+		async settled() {
+			await world.services.matching.runDue.settled();
+			await world.services.settlement.runDue.settled();
+		},
+	};
+	world.restart();
+
+	world.operator = await world.services.profiles.addOperator("operator@example.com");
+	for (const service of SERVICE_NAMES) {
+		await world.services.tariffs.save(world.operator, service, {
+			...TARIFF,
+			commission_pct: 20,
+		});
+	}
+	for (let number = 0; number < CUSTOMERS; number += 1) {
+		const details = {
+			contact: `customer-${number}@example.com`,
+			name: `Customer ${number}`,
+			role: "customer",
+		};
+		const customer = await enrol(world, details);
+		const vehicle = await world.services.vehicles.add(customer, {
+			...VEHICLE,
+			needs_flatbed: number % 3 === 0,
+		});
+		await db.query("UPDATE sandbox.cards SET behaviour = $2 WHERE customer_id = $1", [
+			customer.id,
+			CARD_BEHAVIOURS[number] ?? TEST_CARDS[0].behaviour,
+		]);
+		world.customers.push({ ...customer, vehicle_id: vehicle.id });
+	}
+	for (let number = 0; number < DRIVERS; number += 1) {
+		const { id } = await enrolDriver(world, {
+			contact: `driver-${number}@example.com`,
+			name: `Driver ${number}`,
+			truckType: TRUCK_TYPES[number] ?? "flatbed",
+			plate: `SIM ${number}`,
+			approver: world.operator,
+		});
+		world.drivers.push({ id, role: "driver" });
+	}
+	return world;
+};

@@ -24,7 +24,7 @@ export const toLocation = ({ lat, lng }, options) => ({
 	...options,
 });
 
-export const costingFor = (truckType, overrides) => {
+export const costingFor = truckType => {
 	const { height_m, weight_t } = TRUCKS[truckType];
 	const truck = {
 		height: height_m,
@@ -42,7 +42,6 @@ export const costingFor = (truckType, overrides) => {
 		hgv_no_access_penalty: 600,
 		// A tow truck takes a side street when that is quicker.
 		low_class_factor: 0.1,
-		...overrides,
 	};
 	return { costing: "truck", costing_options: { truck } };
 };

@@ -1,5 +1,6 @@
 import { MAX_ROAD_GAP_M, Refusal } from "@towtruck/common";
-import { openEngine } from "./engine.js";
+import { openEngine, TOP_SPEED_KPH } from "./engine.js";
+import { estimateTrips } from "./estimate.js";
 import { nearestRoad } from "./locate.js";
 import { findRoute } from "./route.js";
 import { snapPoints } from "./snap.js";
@@ -36,5 +37,10 @@ export const openRoads = async ({ dir, covers }) => {
 		return road;
 	};
 
-	return { route, locate };
+	return {
+		route,
+		locate,
+		estimate: request => estimateTrips(ask, request),
+		topSpeedMps: TOP_SPEED_KPH / 3.6,
+	};
 };

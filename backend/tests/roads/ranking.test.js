@@ -1,0 +1,178 @@
+import { metresBetween } from "@towtruck/common";
+import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from "vitest";
+import { makeRequests, routeEveryTruck } from "../../../bench/rankingWorkload.js";
+import { SAMPLE_PLACES as AT } from "../../demo/sampleRegion/index.js";
+import { createRanking } from "../../services/matching/ranking.js";
+import { openSampleRegion } from "../support/regions.js";
+
+let region, roads, findFastest;
+beforeAll(async () => {
+	region = await openSampleRegion();
+});
+afterAll(() => region.close());
+beforeEach(() => {
+	const { route, estimate } = region.roads;
+	roads = { ...region.roads, route: vi.fn(route), estimate: vi.fn(estimate) };
+	({ findFastest } = createRanking({ roads }));
+});
+
+const truckAt = (place, more) => ({
+	id: place,
+	truck_type: "flatbed",
+	heading: null,
+	...AT[place],
+	...more,
+});
+const trucksAt = (...places) => places.map(place => truckAt(place));
+const crowdAt = (place, count) =>
+	Array.from({ length: count }, (_, index) =>
+		truckAt(place, { id: `${place} ${index}` }),
+	);
+
+const winner = async (pickup, trucks) =>
+	(await findFastest({ pickup: AT[pickup], trucks })).best?.id;
+const engineCalls = () =>
+	roads.route.mock.calls.length + roads.estimate.mock.calls.length;
+
+describe("the fastest truck", () => {
+	test("comes with its own route, and a record of those that it beat", async () => {
+		const places = ["fifteenKmAway", "sameBank", "acrossRiver"];
+		const trucks = Object.freeze(trucksAt(...places).map(Object.freeze));
+		const { best, considered } = await findFastest({ pickup: AT.riverPickup, trucks });
+
+		const trip = { from: AT.sameBank, to: AT.riverPickup, truckType: "flatbed" };
+		const { duration_s, ...line } = await region.roads.route(trip);
+		expect(best).toEqual({ id: "sameBank", eta_s: duration_s, ...line });
+		expect(considered).toEqual([
+			{ id: "sameBank", straight_km: 2, eta_s: duration_s, outcome: "fastest" },
+			{
+				id: "acrossRiver",
+				straight_km: 0.7,
+				eta_s: expect.any(Number),
+				outcome: "slower",
+			},
+			{
+				id: "fifteenKmAway",
+				straight_km: expect.any(Number),
+				eta_s: null,
+				outcome: "too_far",
+			},
+		]);
+	});
+
+	test("is 4 km behind on the motorway, not 300 m past", async () => {
+		const trucks = trucksAt("pastOnMotorway", "behindOnMotorway");
+		expect(await winner("motorwayPickup", trucks)).toBe("behindOnMotorway");
+	});
+
+	test("is on the carriageway that its heading says", async () => {
+		const wrongWay = truckAt("behindOnMotorway", { id: "wrong way", heading: 265 });
+		const trucks = [truckAt("pastOnMotorway"), wrongWay, truckAt("behindOnMotorway")];
+		expect(await winner("motorwayPickup", trucks)).toBe("behindOnMotorway");
+	});
+
+	test("is found behind a crowd of nearer trucks across the river", async () => {
+		const trucks = [...crowdAt("acrossRiver", 100), truckAt("sameBank")];
+		const { best, considered } = await findFastest({ pickup: AT.riverPickup, trucks });
+		expect(best.id).toBe("sameBank");
+		expect(considered).toHaveLength(10);
+	});
+
+	test("is judged by its own height", async () => {
+		const trucks = [
+			...crowdAt("southOfLowBridge", 3).map(each => ({ ...each, truck_type: "carrier" })),
+			truckAt("threeKmAway", { truck_type: "service_van" }),
+		];
+		expect(await winner("northOfLowBridge", trucks)).toBe("threeKmAway");
+	});
+
+	test("is the one that routing every truck finds", async () => {
+		const { places } = region;
+		for (const request of makeRequests({
+			places,
+			truckCount: 150,
+			count: 30,
+			seed: "test",
+		})) {
+			const { best_s } = await routeEveryTruck(region.roads, request);
+			expect((await findFastest(request)).best.eta_s).toBeLessThanOrEqual(best_s + 5);
+		}
+	});
+});
+
+describe("bad positions", () => {
+	test("at sea, on the island or outside the region do not spoil the rest", async () => {
+		const trucks = trucksAt("outside", "atSea", "island", "fifteenKmAway", "eightKmAway");
+		expect(metresBetween(AT.island, AT.pickup)).toBeLessThan(8000);
+		const { best, considered } = await findFastest({ pickup: AT.pickup, trucks });
+		expect(best.id).toBe("eightKmAway");
+		expect(considered.slice(1, 3)).toMatchObject([
+			{ id: "atSea", eta_s: null, outcome: "no_route" },
+			{ id: "island", eta_s: null, outcome: "no_route" },
+		]);
+	});
+
+	test.each(["island", "atSea", "outside"])(
+		"leave a pickup at %s with nobody",
+		async place => {
+			const trucks = trucksAt("townCentre", "threeKmAway", "eightKmAway");
+			const { best, considered } = await findFastest({ pickup: AT[place], trucks });
+			expect(best).toBeNull();
+			expect(considered.map(({ outcome }) => outcome)).toEqual(Array(3).fill("no_route"));
+		},
+	);
+});
+
+test("no trucks gives no winner", async () => {
+	const result = await findFastest({ pickup: AT.pickup, trucks: [] });
+	expect(result).toEqual({ best: null, considered: [] });
+});
+
+test.each(["route", "estimate"])(
+	"a failed %s throws, and is not remembered",
+	async call => {
+		const trucks = trucksAt("acrossRiver", "sameBank");
+		roads[call].mockRejectedValueOnce(new Error("engine failed"));
+		await expect(winner("riverPickup", trucks)).rejects.toThrow("engine failed");
+		expect(await winner("riverPickup", trucks)).toBe("sameBank");
+	},
+);
+
+describe("ranking again", () => {
+	test.each(["riverPickup", "island"])("for %s asks the engine nothing", async place => {
+		const fleet = () => [...crowdAt("acrossRiver", 30), ...trucksAt("sameBank", "atSea")];
+		const first = await findFastest({ pickup: AT[place], trucks: fleet() });
+		const calls = engineCalls();
+		expect(await findFastest({ pickup: { ...AT[place] }, trucks: fleet() })).toEqual(
+			first,
+		);
+		expect(engineCalls()).toBe(calls);
+	});
+
+	test("sees a truck that came online, moved or left", async () => {
+		const [far, near] = trucksAt("eightKmAway", "threeKmAway");
+		expect(await winner("pickup", [far])).toBe(far.id);
+		expect(await winner("pickup", [far, near])).toBe(near.id);
+		expect(await winner("pickup", [far])).toBe(far.id);
+		Object.assign(far, AT.townCentre);
+		expect(await winner("pickup", [far, near])).toBe(far.id);
+	});
+
+	test.each([
+		["turned round", "motorwayPickup", "behindOnMotorway", { heading: 265 }],
+		["was swapped", "northOfLowBridge", "southOfLowBridge", { truck_type: "carrier" }],
+	])("sees a truck that %s", async (_, pickup, place, change) => {
+		const etaOf = async truck =>
+			(await findFastest({ pickup: AT[pickup], trucks: [truck] })).best.eta_s;
+		const before = await etaOf(truckAt(place));
+		expect(await etaOf(truckAt(place, change))).toBeGreaterThan(2 * before);
+	});
+
+	test("sees a truck that moved while it was being routed", async () => {
+		const trucks = trucksAt("eightKmAway");
+		const ranking = findFastest({ pickup: AT.pickup, trucks });
+		Object.assign(trucks[0], AT.threeKmAway);
+		await ranking;
+		expect((await findFastest({ pickup: AT.pickup, trucks })).best.distance_m).toBe(3000);
+	});
+});

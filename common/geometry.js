@@ -67,3 +67,15 @@ export const projectOnPath = ({ points, marks }, point) => {
 		gap: metresBetween(point, between(points[index], points[next], share)),
 	};
 };
+
+/** A quick `metresTo(point)` for many points within some tens of kilometres of `origin`. */
+export const measureFrom = origin => {
+	const perDegree = EARTH_RADIUS_M * RADIANS;
+	const squeeze = Math.cos(origin.lat * RADIANS);
+	const squeezePerDegree = (Math.sin(origin.lat * RADIANS) * RADIANS) / 2;
+	return ({ lat, lng }) => {
+		const north = lat - origin.lat;
+		const east = (lng - origin.lng) * (squeeze - north * squeezePerDegree);
+		return perDegree * Math.sqrt(north * north + east * east);
+	};
+};

@@ -3,7 +3,6 @@ import { MINUTE_MS, SECOND_MS } from "@towtruck/common";
 /** The work that no request starts, and how often to look for it. */
 export const listChores = services => [
 	{ name: "matching", everyMs: 250, run: services.matching.runDue },
-	{ name: "fleet", everyMs: 500, run: services.fleet.refresh },
 	{ name: "positions", everyMs: SECOND_MS, run: services.positions.flush },
 	{ name: "payments", everyMs: SECOND_MS, run: services.settlement.runDue },
 	{ name: "holds", everyMs: 30 * SECOND_MS, run: services.holds.releaseUnclaimed },

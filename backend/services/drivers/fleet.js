@@ -15,6 +15,21 @@ const CHANGES = `
 	FROM pg_snapshot_xmin(pg_current_snapshot()) AS horizon
 	LEFT JOIN driver_accounts d ON d.changed_xid >= $1::xid8`;
 
+// One literal gives every truck the same shape, which makes scanning thousands much quicker.
+const newTruck = (id, { lat, lng, heading, at }) => ({
+	id,
+	online: false,
+	truck_type: null,
+	services_offered: [],
+	job_id: null,
+	job: null,
+	lat,
+	lng,
+	heading,
+	at,
+	last_seen: at,
+});
+
 /**
  * This process's copy of the drivers who are online or on a job, so that matching and
  * pings need no query. It only proposes: the database has the last word on every offer.
@@ -32,11 +47,8 @@ export const createFleet = ({ db, signals }) => {
 			return;
 		}
 		const position = { lat, lng, heading, at: at.getTime() };
+		if (!trucks.has(state.id)) trucks.set(state.id, newTruck(state.id, position));
 		const truck = trucks.get(state.id);
-		if (!truck) {
-			trucks.set(state.id, { ...state, ...position, last_seen: last_seen.getTime() });
-			return;
-		}
 		Object.assign(truck, state);
 		truck.last_seen = Math.max(truck.last_seen, last_seen.getTime());
 		if (position.at > truck.at)

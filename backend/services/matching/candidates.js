@@ -2,13 +2,12 @@ import {
 	NEAR_RADIUS_KM,
 	PING_STALE_MS,
 	WIDE_RADIUS_KM,
-	metresBetween,
+	measureFrom,
 	pickupOf,
 	roundedKm,
 	trucksThatFit,
 } from "@towtruck/common";
 
-const MIN_KM_PER_DEGREE = 110;
 const PASSED_OVER_KEPT = 8;
 const NO_OFFERS = new Map();
 
@@ -29,6 +28,7 @@ export const createCandidates = ({ clock, log }, { fleet, ranking }) => {
 	/** Sorts the online trucks in range into those who may be asked and those who may not. */
 	const survey = (job, { radiusKm, asks, timesAsked, taken }) => {
 		const pickup = pickupOf(job);
+		const metresTo = measureFrom(pickup);
 		const fittingTypes = trucksThatFit(job);
 		const staleBefore = clock.now() - PING_STALE_MS;
 
@@ -47,8 +47,7 @@ export const createCandidates = ({ clock, log }, { fleet, ranking }) => {
 		const passedOver = [];
 		for (const truck of fleet.trucks.values()) {
 			if (!truck.online) continue;
-			if (Math.abs(truck.lat - pickup.lat) * MIN_KM_PER_DEGREE > radiusKm) continue;
-			const metres = metresBetween(truck, pickup);
+			const metres = metresTo(truck);
 			if (metres > radiusKm * 1000) continue;
 			const outcome = objectionTo(truck);
 			if (outcome) passedOver.push({ id: truck.id, metres, outcome });

@@ -24,11 +24,15 @@ const searchOf = ({ offers, ...job }) => ({
 export const createMatching = ({ db, clock, signals, log }, { fleet, step }) => {
 	const report = err => log.error({ err }, "a matching step failed and will be retried");
 
-	/** Searches choose their drivers in order of urgency, and then write side by side. */
+	/**
+	 * Searches choose their drivers in order of urgency, and then write side by side. A pass
+	 * also takes in other processes' positions, which is how their pings get relayed here.
+	 */
 	const runDue = serialise(async () => {
-		const due = await db.query(DUE_SEARCHES, [clock.now()]);
-		if (due.length === 0) return;
-		await fleet.refresh();
+		const [due] = await Promise.all([
+			db.query(DUE_SEARCHES, [clock.now()]),
+			fleet.refresh(),
+		]);
 		const taken = new Set();
 		const writes = [];
 		for (const row of due) {

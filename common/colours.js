@@ -109,3 +109,15 @@ export const MAP_COLOURS = {
 		waterText: "#6FA3DC",
 	},
 };
+
+const channelsOf = hex => hex.match(/\w\w/g).map(pair => parseInt(pair, 16));
+
+/** The solid colour that a translucent one makes over `ground`. */
+export const flatten = (translucent, ground) => {
+	const over = channelsOf(translucent);
+	const alpha = over[3] / 255;
+	const mixed = channelsOf(ground).map((under, index) =>
+		Math.round(under + (over[index] - under) * alpha),
+	);
+	return `rgb(${mixed.join(", ")})`;
+};

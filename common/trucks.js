@@ -14,3 +14,10 @@ export const VEHICLE_TYPES = {
 	van: "Van",
 	motorbike: "Motorbike",
 };
+
+/** Why a driver cannot go online, for each verification but "approved". */
+export const NOT_APPROVED_REASONS = {
+	pending: "You can go online once your documents have been approved.",
+	rejected: "Your application was rejected. Submit it again to go online.",
+	suspended: "Your account is suspended, so you cannot go online.",
+};

@@ -1,5 +1,12 @@
 -- Every paged table has a `seq`, which orders it and serves as the cursor.
 
+-- Text as an operator searches it: without case, accents, spaces or punctuation.
+CREATE FUNCTION searchable(words text) RETURNS text LANGUAGE sql IMMUTABLE
+RETURN translate(
+	lower(regexp_replace(normalize(words, NFKD), '[\s\u0300-\u036f\u2010-\u2019.,+()/''-]', '', 'g')),
+	'øØđĐðÐłŁı', 'ooddddlli'
+);
+
 CREATE TABLE installation (
 	name text PRIMARY KEY,
 	value text NOT NULL
@@ -181,6 +188,7 @@ CREATE TABLE jobs (
 	cash_collected boolean,
 	amount_charged bigint NOT NULL DEFAULT 0,
 	amount_unpaid bigint NOT NULL DEFAULT 0,
+	is_debt_closed boolean NOT NULL DEFAULT false,
 	amount_refunded bigint NOT NULL DEFAULT 0,
 	cancel_fee bigint NOT NULL DEFAULT 0,
 	cancelled_by text CHECK (cancelled_by IN ('customer', 'operator')),
@@ -199,6 +207,13 @@ CREATE TABLE jobs (
 	completed_at timestamptz,
 	ended_at timestamptz,
 
+	search_text text GENERATED ALWAYS AS (searchable(
+		coalesce(customer ->> 'name', '') || '|' || coalesce(customer ->> 'phone', '') || '|'
+		|| coalesce(vehicle ->> 'plate', '') || '|' || coalesce(driver ->> 'name', '') || '|'
+		|| coalesce(driver ->> 'truck_plate', '') || '|'
+		|| coalesce(pickup_address, '') || '|' || coalesce(drop_address, '')
+	)) STORED,
+
 	CONSTRAINT search_has_a_deadline CHECK ((status = 'searching') = (due_at IS NOT NULL)),
 	CONSTRAINT driven_job_has_a_driver CHECK (
 		driver_id IS NOT NULL
@@ -216,6 +231,8 @@ CREATE INDEX ON jobs (customer_id, seq);
 CREATE INDEX ON jobs (driver_id, seq) WHERE driver_id IS NOT NULL;
 CREATE INDEX ON jobs (due_at) WHERE due_at IS NOT NULL;
 CREATE INDEX ON jobs (created_at) WHERE status = 'quoted';
+CREATE INDEX ON jobs (ended_at) WHERE status = 'no_driver';
+CREATE INDEX ON jobs (status, seq);
 
 CREATE TABLE offers (
 	id uuid PRIMARY KEY,

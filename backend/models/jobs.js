@@ -63,6 +63,7 @@ export const Job = {
 		cash_collected: BOOLEAN,
 		amount_charged: MONEY,
 		amount_unpaid: MONEY,
+		is_debt_closed: BOOLEAN,
 		amount_refunded: MONEY,
 		cancel_fee: MONEY,
 		cancelled_by: TEXT,

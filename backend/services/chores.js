@@ -5,6 +5,7 @@ export const listChores = services => [
 	{ name: "matching", everyMs: 250, run: services.matching.runDue },
 	{ name: "positions", everyMs: SECOND_MS, run: services.positions.flush },
 	{ name: "payments", everyMs: SECOND_MS, run: services.settlement.runDue },
+	{ name: "fleet", everyMs: 2 * SECOND_MS, run: services.fleetFeed.publish },
 	{ name: "holds", everyMs: 30 * SECOND_MS, run: services.holds.releaseUnclaimed },
 	{ name: "deletions", everyMs: 10 * MINUTE_MS, run: services.deletion.purgeDue },
 	{ name: "quotes", everyMs: 10 * MINUTE_MS, run: services.quotes.purgeUnconfirmed },

@@ -34,6 +34,11 @@ import { createResponses } from "./matching/responses.js";
 import { createSearches } from "./matching/searches.js";
 import { createStep } from "./matching/step.js";
 import { createAudit } from "./operator/audit.js";
+import { createClaims } from "./operator/claims.js";
+import { createDriverDesk } from "./operator/driverDesk.js";
+import { createFleetFeed } from "./operator/fleetFeed.js";
+import { createJobDesk } from "./operator/jobDesk.js";
+import { createJobFiles } from "./operator/jobFiles.js";
 import { createOverview } from "./operator/overview.js";
 import { createBilling } from "./payments/billing.js";
 import { createCards } from "./payments/cards.js";
@@ -94,6 +99,11 @@ const FACTORIES = {
 	deletion: createDeletion,
 
 	overview: createOverview,
+	fleetFeed: createFleetFeed,
+	claims: createClaims,
+	jobFiles: createJobFiles,
+	jobDesk: createJobDesk,
+	driverDesk: createDriverDesk,
 };
 
 /**

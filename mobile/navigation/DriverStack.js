@@ -6,21 +6,26 @@ import { DriverHomeScreen } from "../screens/driver/DriverHomeScreen";
 import { DriverJobScreen } from "../screens/driver/DriverJobScreen";
 import { DriverOnboardingScreen } from "../screens/driver/DriverOnboardingScreen";
 import { EarningsScreen } from "../screens/driver/EarningsScreen";
-import { useJob } from "../stores/currentJob";
+import { OfferHost } from "../screens/driver/offer/OfferHost";
+import { useTappedJob } from "../stores/tapQueue";
 import { FollowJob } from "./FollowJob";
 import { STACK_OPTIONS } from "./stackOptions";
 
 const Stack = createNativeStackNavigator();
 
 const DriverJobRoute = props => {
-	const job = useJob();
+	const job = useTappedJob();
 	return job && <DriverJobScreen job={job} {...props} />;
 };
 
 export const DriverStack = () => (
 	<Stack.Navigator
 		screenOptions={STACK_OPTIONS}
-		layout={props => <FollowJob route="DriverJob" {...props} />}
+		layout={props => (
+			<OfferHost>
+				<FollowJob route="DriverJob" {...props} />
+			</OfferHost>
+		)}
 	>
 		<Stack.Screen name="DriverHome" component={DriverHomeScreen} />
 		<Stack.Screen name="DriverOnboarding" component={DriverOnboardingScreen} />

@@ -23,3 +23,6 @@ export const refreshDriverAccount = async () => {
 		);
 	}
 };
+
+export const submitApplication = async application =>
+	receiveDriverAccount(await api.put("/driver/account", application));

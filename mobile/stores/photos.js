@@ -5,9 +5,11 @@ import { downloadPhoto } from "../services/photos";
 export { pickFromLibrary } from "../services/photoLibrary";
 export { shrinkPhoto, uploadPhoto } from "../services/photos";
 
+export const isStoredPhoto = url => Boolean(url?.startsWith("/photos/"));
+
 /** What an image view can show for a photo on the server, or for a local one. */
 export const usePhotoUri = url => {
-	const isStored = Boolean(url?.startsWith("/photos/"));
+	const isStored = isStoredPhoto(url);
 	const { data } = useQuery({
 		queryKey: ["photo", isStored && url],
 		queryFn: () => downloadPhoto(url),

@@ -50,3 +50,9 @@ export const signOut = async () => {
 	if (!tokens) return;
 	api.post("/auth/sign-out", { refresh_token: tokens.refresh_token }).catch(() => {});
 };
+
+export const deleteAccount = async () => {
+	await api.delete("/me");
+	await forgetTokens();
+	clearUserData();
+};

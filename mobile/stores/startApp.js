@@ -7,6 +7,7 @@ import { closeSocket, reconnectSocket } from "../services/socket";
 import { loadConfig } from "./config";
 import { useConnection } from "./connection";
 import { clearUserData, createDeviceStore, storesRestored } from "./createStore";
+import { followDuty } from "./duty";
 import { catchUp, goLiveAs } from "./live";
 import { usePreferences } from "./preferences";
 import { restoreSession, useSession } from "./session";
@@ -57,6 +58,7 @@ const connectStores = () => [
 		() => usePreferences.getState().wantsNotifications && profileId(),
 		id => (id ? PushGateway.register(id) : PushGateway.unregister()),
 	),
+	followDuty(),
 	closeSocket,
 ];
 

@@ -1,4 +1,4 @@
-import { PALETTES } from "@towtruck/common";
+import { PALETTES, flatten } from "@towtruck/common";
 import { useColorScheme } from "react-native";
 import { usePreferences } from "../stores/preferences";
 
@@ -29,18 +29,6 @@ export const COLUMN = { width: "100%", maxWidth: SIZE.content, alignSelf: "cente
 
 /** What dims the screen behind a dialog. */
 export const SCRIM = { backgroundColor: PALETTES.dark.page, opacity: 0.6 };
-
-const channelsOf = hex => hex.match(/\w\w/g).map(pair => parseInt(pair, 16));
-
-/** The solid colour that a translucent one makes over `ground`. */
-const flatten = (translucent, ground) => {
-	const over = channelsOf(translucent);
-	const alpha = over[3] / 255;
-	const mixed = channelsOf(ground).map((under, index) =>
-		Math.round(under + (over[index] - under) * alpha),
-	);
-	return `rgb(${mixed.join(", ")})`;
-};
 
 const themeOf = (scheme, colours) => ({
 	scheme,

@@ -4,7 +4,7 @@ import { pick } from "../support/pick.js";
 import { after } from "../support/time.js";
 
 // Long enough for a last dispute or payout, and well inside the promised 30 days.
-const PURGE_AFTER_MS = 7 * DAY_MS;
+export const PURGE_AFTER_MS = 7 * DAY_MS;
 
 const THEIR_JOBS = "SELECT id FROM jobs WHERE customer_id = $1";
 

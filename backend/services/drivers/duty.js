@@ -1,11 +1,5 @@
-import { Refusal, canMove, notFound } from "@towtruck/common";
+import { NOT_APPROVED_REASONS, Refusal, canMove, notFound } from "@towtruck/common";
 import { driverView } from "./driverRecords.js";
-
-const NOT_APPROVED = {
-	pending: "You can go online once your documents have been approved.",
-	rejected: "Your application was rejected. Submit it again to go online.",
-	suspended: "Your account is suspended, so you cannot go online.",
-};
 
 export const createDuty = ({ db, clock }, { driverRecords, offers, searches, audit }) => {
 	/** Takes a driver offline, and withdraws any offer. Gives the job that they still have. */
@@ -22,7 +16,7 @@ export const createDuty = ({ db, clock }, { driverRecords, offers, searches, aud
 	const goOnline = async (driverId, { lat, lng, heading = null }) => {
 		const account = await db.DriverAccount.lock(driverId);
 		if (account?.verification !== "approved") {
-			const reason = NOT_APPROVED[account?.verification ?? "pending"];
+			const reason = NOT_APPROVED_REASONS[account?.verification ?? "pending"];
 			throw new Refusal("not_approved", reason, { status: 403 });
 		}
 		return driverRecords.change(driverId, {

@@ -32,7 +32,7 @@ const JOB_FIELDS = [
 	...["customer", "driver", "vehicle", "note", "polyline", "eta_s", "needs_tow"],
 	...["photo_urls", "pickup_photo_urls", "drop_photo_urls"],
 	...["price", "price_lines", "intercity_price", "amount_owed", "cash_collected"],
-	...["amount_charged", "amount_unpaid", "amount_refunded"],
+	...["amount_charged", "amount_unpaid", "is_debt_closed", "amount_refunded"],
 	...["late_cancel_fee", "cancel_fee", "cancelled_by"],
 	...[
 		"created_at",
@@ -51,6 +51,7 @@ export const jobView = (job, role, now) => {
 	return Object.assign(pick(job, JOB_FIELDS), {
 		search_radius_km: isSearching ? job.search_radius_km : null,
 		search_ends_at: isSearching ? searchEndOf(job) : null,
+		has_lost_driver: isSearching && job.barred_driver_ids.length > 0,
 		free_cancel_until: freeCancelUntil(job),
 		cancel_fee_now: role === "driver" ? 0 : cancelFeeAt(job, now),
 		payout: role === "customer" ? undefined : payoutOf(job.price, job.commission_pct),

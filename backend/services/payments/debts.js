@@ -11,7 +11,10 @@ export const createDebts = ({ db, clock }) => {
 	const markPaid = async (ids, from) => {
 		const paid = await restate(ids, from, "paid");
 		for (const debt of paid) {
-			const { service } = await db.Job.patch(debt.job_id, { amount_unpaid: 0 });
+			const { service } = await db.Job.patch(debt.job_id, {
+				amount_unpaid: 0,
+				is_debt_closed: true,
+			});
 			await db.LedgerEntry.insert({
 				driver_id: debt.driver_id,
 				job_id: debt.job_id,

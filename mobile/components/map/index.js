@@ -4,3 +4,4 @@ export { DropOffMarker, PickupMarker, TruckMarker } from "./Markers";
 export { RegionMap } from "./RegionMap";
 export { pointsOf, squareAround } from "./shapes";
 export { RadiusCircle, RouteLine } from "./Lines";
+export { TripMap } from "./TripMap";

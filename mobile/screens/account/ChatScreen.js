@@ -1,3 +1,105 @@
-import { Screen } from "../../components";
+import { MAX_MESSAGE_LENGTH, hasDriver } from "@towtruck/common";
+import { useEffect, useRef } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import {
+	EmptyState,
+	ErrorNotice,
+	IconButton,
+	Inline,
+	Input,
+	Screen,
+	Skeleton,
+	Text,
+	useAction,
+} from "../../components";
+import { loadChat, markChatRead, sendTyped, setTyped, useChat } from "../../stores/chat";
+import { useJob } from "../../stores/currentJob";
+import { useProfile } from "../../stores/session";
+import { SPACE } from "../../theme";
+import { Bubble } from "./chat/Bubble";
 
-export const ChatScreen = () => <Screen title="Chat" />;
+const NEARLY_FULL = MAX_MESSAGE_LENGTH - 50;
+
+const Composer = () => {
+	const typed = useChat(chat => chat.typed);
+	const sending = useAction(sendTyped);
+	const { length } = [...typed];
+	return (
+		<Inline gap="sm">
+			<Input
+				label="Your message"
+				isLabelHidden
+				placeholder="Write a message"
+				enterKeyHint="send"
+				submitBehavior="submit"
+				value={typed}
+				hint={length > NEARLY_FULL && `${length} of ${MAX_MESSAGE_LENGTH} characters`}
+				error={sending.error?.message}
+				onChange={setTyped}
+				onSubmitEditing={() => typed.trim() && sending.run()}
+				style={styles.input}
+			/>
+			<IconButton
+				icon="send"
+				colour="blue"
+				label="Send"
+				isDisabled={!typed.trim()}
+				onPress={() => sending.run()}
+			/>
+		</Inline>
+	);
+};
+
+export const ChatScreen = () => {
+	const [job, profile] = [useJob(), useProfile()];
+	const { messages, unsent, isLoaded, error } = useChat();
+	const scrollRef = useRef(null);
+	useEffect(() => void loadChat(), []);
+	useEffect(() => markChatRead(), [messages]);
+	if (!job || !profile) return null;
+
+	const other = profile.role === "driver" ? job.customer : job.driver;
+	const isEmpty = messages.length + unsent.length === 0;
+	const closed = (
+		<Text variant="caption" isCentred>
+			Messages can be sent while a driver has the job.
+		</Text>
+	);
+	return (
+		<Screen
+			title={other?.name ?? "Chat"}
+			body="fixed"
+			footer={hasDriver(job) ? <Composer /> : closed}
+		>
+			<ScrollView
+				ref={scrollRef}
+				tabIndex={0}
+				role="log"
+				contentContainerStyle={styles.list}
+				onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+			>
+				{isEmpty && !isLoaded && !error && <Skeleton height={48} />}
+				{isEmpty && isLoaded && (
+					<EmptyState
+						icon="chatbubbles-outline"
+						title="No messages yet"
+						message="Say anything that makes the pickup easier to find."
+					/>
+				)}
+				{[...messages, ...unsent].map(message => (
+					<Bubble
+						key={message.id}
+						message={message}
+						isMine={!message.at || message.sender_id === profile.id}
+					/>
+				))}
+				<ErrorNotice error={error} onRetry={loadChat} />
+			</ScrollView>
+		</Screen>
+	);
+};
+
+const styles = StyleSheet.create({
+	list: { flexGrow: 1, justifyContent: "flex-end", gap: SPACE.sm, padding: SPACE.lg },
+	input: { flex: 1 },
+});

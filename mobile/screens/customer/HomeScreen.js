@@ -1,3 +1,90 @@
-import { Screen } from "../../components";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+import {
+	IconButton,
+	Inline,
+	OfflineNotice,
+	Screen,
+	Sheet,
+	Text,
+	TopOverlay,
+} from "../../components";
+import { MapCamera, PickupMarker, RegionMap } from "../../components/map";
+import { useConfig } from "../../stores/config";
+import { discardStaleDraft } from "../../stores/draft";
+import { locateMe, useHere } from "../../stores/here";
+import { onCatchUp } from "../../stores/live";
+import { HereNotice } from "./HereNotice";
+import { HereLabel } from "./home/HereLabel";
+import { ResumeBanner } from "./home/ResumeBanner";
+import { ServiceTiles } from "./home/ServiceTiles";
 
-export const HomeScreen = () => <Screen title="Home" />;
+const CONTROLS_HEIGHT = 64;
+
+export const HomeScreen = ({ navigation }) => {
+	const here = useHere();
+	const start = useConfig()?.region.start;
+	const [sheetHeight, setSheetHeight] = useState(0);
+	const [recentres, setRecentres] = useState(0);
+	const centre = here.point ?? start;
+
+	useFocusEffect(
+		useCallback(() => {
+			discardStaleDraft();
+			locateMe();
+			return onCatchUp(locateMe);
+		}, []),
+	);
+
+	const handleRecentre = () => {
+		locateMe();
+		setRecentres(recentres + 1);
+	};
+
+	return (
+		<Screen body="full">
+			<RegionMap label="Map of where you are" bottomInset={sheetHeight}>
+				<MapCamera
+					points={[centre]}
+					padding={{ top: CONTROLS_HEIGHT, bottom: sheetHeight }}
+					moveKey={[centre?.lat, centre?.lng, recentres]}
+				/>
+				{here.point && <PickupMarker point={here.point} label="You" />}
+			</RegionMap>
+			<TopOverlay>
+				<Inline gap="sm" isSpread style={{ pointerEvents: "box-none" }}>
+					<Inline gap="sm">
+						<IconButton
+							isFloating
+							icon="person-outline"
+							label="Settings"
+							onPress={() => navigation.navigate("Settings")}
+						/>
+						<IconButton
+							isFloating
+							icon="time-outline"
+							label="History"
+							onPress={() => navigation.navigate("History")}
+						/>
+					</Inline>
+					<IconButton
+						isFloating
+						icon="locate-outline"
+						colour="blue"
+						label="Find my location"
+						onPress={handleRecentre}
+					/>
+				</Inline>
+				<ResumeBanner />
+			</TopOverlay>
+			<Sheet label="Services" onHeightChange={setSheetHeight}>
+				<Text variant="heading" role="heading">
+					What do you need?
+				</Text>
+				<OfflineNotice />
+				{here.problem ? <HereNotice here={here} /> : <HereLabel point={here.point} />}
+				<ServiceTiles near={here.point} />
+			</Sheet>
+		</Screen>
+	);
+};

@@ -1,3 +1,110 @@
-import { Screen } from "../../components";
+import { useState } from "react";
+import { useDebounce } from "use-debounce";
+import {
+	EmptyState,
+	Input,
+	QueryView,
+	Row,
+	RowGroup,
+	Screen,
+	Section,
+	formatKm,
+} from "../../components";
+import { changeDraft } from "../../stores/draft";
+import { usePlaceSearch, useServiceCentres } from "../../stores/geo";
 
-export const PlaceSearchScreen = () => <Screen title="PlaceSearch" />;
+const TYPING_PAUSE_MS = 250;
+
+const ICONS = {
+	address: "home-outline",
+	street: "trail-sign-outline",
+	town: "business-outline",
+	junction: "git-branch-outline",
+	business: "storefront-outline",
+	coordinates: "locate-outline",
+};
+
+const PROMPT = {
+	icon: "search-outline",
+	title: "Type an address or a place",
+	message: "A street, a junction or a business works. So do coordinates, or a map link.",
+};
+
+const NOTHING_FOUND = {
+	icon: "search-outline",
+	title: "Nothing found",
+	message: "Check the spelling, or go back and place the pin on the map.",
+};
+
+const PlaceRows = ({ places, onChoose }) => (
+	<RowGroup>
+		{places.map(place => {
+			const [name, ...rest] = place.label.split(", ");
+			return (
+				<Row
+					key={`${place.label} ${place.lat} ${place.lng}`}
+					icon={ICONS[place.kind] ?? "construct-outline"}
+					tone={place.kind ? "blue" : "green"}
+					title={place.kind === "coordinates" ? place.label : name}
+					detail={place.kind !== "coordinates" && rest.join(", ")}
+					value={place.distance_km == null ? null : formatKm(place.distance_km)}
+					onPress={() => onChoose(place)}
+				/>
+			);
+		})}
+	</RowGroup>
+);
+
+const ServiceCentres = ({ near, onChoose }) => (
+	<QueryView query={useServiceCentres(near)} empty={PROMPT}>
+		{places => (
+			<Section title="Service centres, nearest by road">
+				<PlaceRows places={places} onChoose={onChoose} />
+			</Section>
+		)}
+	</QueryView>
+);
+
+export const PlaceSearchScreen = ({ navigation, route }) => {
+	const { end, near } = route.params;
+	const [text, setText] = useState("");
+	const [query] = useDebounce(text.trim(), TYPING_PAUSE_MS);
+	const results = usePlaceSearch(query, near);
+
+	const handleChoose = ({ lat, lng, label, kind }) => {
+		// A street or a town is only roughly the place, so its pin gets its own address.
+		const isExact = !["street", "town", "coordinates"].includes(kind);
+		changeDraft({ [end]: { lat, lng, address: isExact ? label : undefined } });
+		navigation.goBack();
+	};
+
+	const renderIdle = () =>
+		end === "drop" && near ? (
+			<ServiceCentres near={near} onChoose={handleChoose} />
+		) : (
+			<EmptyState {...PROMPT} />
+		);
+
+	return (
+		<Screen title={end === "drop" ? "Drop-off" : "Pickup"}>
+			<Input
+				label="Search for a place"
+				isLabelHidden
+				icon="search-outline"
+				placeholder="Address, place or coordinates"
+				autoFocus={end === "pickup"}
+				autoCorrect={false}
+				enterKeyHint="search"
+				value={text}
+				onChange={setText}
+			/>
+			{query ? (
+				<QueryView query={results} empty={NOTHING_FOUND}>
+					{places => <PlaceRows places={places} onChoose={handleChoose} />}
+				</QueryView>
+			) : (
+				renderIdle()
+			)}
+		</Screen>
+	);
+};

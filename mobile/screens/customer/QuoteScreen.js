@@ -1,3 +1,66 @@
-import { Screen } from "../../components";
+import {
+	FREE_CANCEL_MS,
+	MINUTE_MS,
+	SERVICES,
+	chargeLinesOf,
+	formatMoney,
+} from "@towtruck/common";
+import {
+	Card,
+	ErrorNotice,
+	PriceLines,
+	Screen,
+	Stops,
+	Text,
+	useAction,
+} from "../../components";
+import { TripMap } from "../../components/map";
+import { renewQuote, useQuote } from "../../stores/quote";
+import { ConfirmFooter } from "./quote/ConfirmFooter";
+import { PaymentChoice, usePayment } from "./quote/PaymentChoice";
+import { QuoteNotices, Timings } from "./quote/QuoteFacts";
 
-export const QuoteScreen = () => <Screen title="Quote" />;
+const cancellationTerms = ({ late_cancel_fee, currency }) =>
+	late_cancel_fee > 0
+		? `Cancelling is free until ${FREE_CANCEL_MS / MINUTE_MS} minutes after a driver accepts. After that it costs ${formatMoney(late_cancel_fee, currency)}.`
+		: "Cancelling is free until the work begins.";
+
+const QuoteView = ({ quote }) => {
+	const payment = usePayment();
+	const renewal = useAction(renewQuote);
+	return (
+		<Screen
+			title="Your fixed price"
+			subtitle={SERVICES[quote.service].label}
+			footer={
+				<>
+					<ErrorNotice error={renewal.error} />
+					<ConfirmFooter
+						key={quote.id}
+						quote={quote}
+						payment={payment}
+						renewal={renewal}
+					/>
+				</>
+			}
+		>
+			<TripMap job={quote} height={150} />
+			<Card>
+				<PriceLines {...chargeLinesOf(quote)} currency={quote.currency} />
+				<Timings quote={quote} />
+			</Card>
+			<QuoteNotices quote={quote} renewal={renewal} />
+			<PaymentChoice payment={payment} />
+			<Card>
+				<Stops work={quote} />
+			</Card>
+			<Text variant="caption">{cancellationTerms(quote)}</Text>
+		</Screen>
+	);
+};
+
+/** The quote is gone a moment before this screen is, once it has become a job. */
+export const QuoteScreen = () => {
+	const quote = useQuote(state => state.quote);
+	return quote && <QuoteView quote={quote} />;
+};

@@ -1,3 +1,74 @@
-import { Screen } from "../../components";
+import { canMove, chargeLinesOf, formatMoney } from "@towtruck/common";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import {
+	Button,
+	Divider,
+	Fact,
+	IconButton,
+	Inline,
+	OfflineNotice,
+	Screen,
+	Sheet,
+	TopOverlay,
+} from "../../components";
+import { useUnreadCount } from "../../stores/chat";
+import { CancelButton } from "./job/CancelButton";
+import { DriverSummary } from "./job/DriverSummary";
+import { StatusCard } from "./tracking/StatusCard";
+import { TrackingMap } from "./tracking/TrackingMap";
 
-export const TrackingScreen = () => <Screen title="Tracking" />;
+const MessageButton = ({ onPress }) => {
+	const unread = useUnreadCount();
+	return (
+		<Button
+			label={unread > 0 ? `Message, ${unread} new` : "Message"}
+			icon="chatbubble-outline"
+			kind={unread > 0 ? "main" : "secondary"}
+			isCompact
+			onPress={onPress}
+			style={styles.action}
+		/>
+	);
+};
+
+/** A ping renders the marker and the status card, and never this screen. */
+export const TrackingScreen = ({ job, navigation }) => {
+	const [sheetHeight, setSheetHeight] = useState(0);
+	return (
+		<Screen body="full">
+			<TrackingMap job={job} bottomInset={sheetHeight} />
+			<TopOverlay>
+				<Inline gap="sm" style={styles.top}>
+					<IconButton
+						isFloating
+						icon="chevron-back"
+						label="Back"
+						onPress={() => navigation.goBack()}
+					/>
+					<StatusCard job={job} />
+				</Inline>
+				<OfflineNotice message="This is where the truck was last seen." />
+			</TopOverlay>
+			<Sheet label="Your driver" maxShare={0.5} onHeightChange={setSheetHeight}>
+				<DriverSummary driver={job.driver} />
+				<Divider />
+				<Fact
+					label={`Fixed price, by ${job.payment_method}`}
+					value={formatMoney(chargeLinesOf(job).total, job.currency)}
+				/>
+				<Inline gap="sm" isWrapping>
+					<MessageButton onPress={() => navigation.navigate("Chat")} />
+					{canMove(job.status, "cancelled", "customer") && (
+						<CancelButton job={job} label="Cancel job" isCompact style={styles.action} />
+					)}
+				</Inline>
+			</Sheet>
+		</Screen>
+	);
+};
+
+const styles = StyleSheet.create({
+	top: { alignItems: "flex-start" },
+	action: { flexGrow: 1, flexBasis: 130 },
+});

@@ -1,3 +1,7 @@
-import { Screen } from "../../components";
+import { isWorking } from "../../stores/reporting";
+import { JobEnding } from "./job/JobEnding";
+import { JobUnderway } from "./job/JobUnderway";
 
-export const DriverJobScreen = () => <Screen title="DriverJob" />;
+/** `job` already shows the taps that are still on their way to the server. */
+export const DriverJobScreen = props =>
+	isWorking(props.job) ? <JobUnderway {...props} /> : <JobEnding {...props} />;

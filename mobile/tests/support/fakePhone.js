@@ -7,6 +7,7 @@ const defaults = () => ({
 	coords: { latitude: 62.01, longitude: -6.77, accuracy: 10, heading: -1, speed: 0 },
 	allowsNotifications: true,
 	alerts: [],
+	locationTask: null,
 });
 
 /** The phone's state, for a test to set and read. */
@@ -50,11 +51,27 @@ export const location = {
 	// With no `coords`, the GPS never answers.
 	getCurrentPositionAsync: () =>
 		new Promise(resolve => phone.coords && resolve({ coords: phone.coords })),
+	startLocationUpdatesAsync: async (name, options) => {
+		if (phone.locationPermission !== "granted") throw new Error("Not authorized.");
+		phone.locationTask = { name, options };
+	},
+	stopLocationUpdatesAsync: async () => void (phone.locationTask = null),
 	watchPositionAsync: async (_options, listener) => {
 		if (phone.coords) listener({ coords: phone.coords });
 		return { remove: () => {} };
 	},
 };
+
+const tasks = new Map();
+
+export const taskManager = {
+	defineTask: (name, run) => tasks.set(name, run),
+	isTaskRegisteredAsync: async name => phone.locationTask?.name === name,
+};
+
+/** The OS runs the location task with a fix, whether or not the app is open. */
+export const wakeLocationTask = () =>
+	tasks.get(phone.locationTask.name)({ data: { locations: [{ coords: phone.coords }] } });
 
 export const notifications = {
 	AndroidImportance: { MAX: 7 },

@@ -1,4 +1,4 @@
-export { phone, setConnected } from "./fakePhone";
+export { phone, setConnected, wakeLocationTask } from "./fakePhone";
 export { BROKEN_LINK, listOf, refuse, server, SILENCE } from "./fakeServer";
 export { realtime } from "./fakeSocket";
 export * from "./records";

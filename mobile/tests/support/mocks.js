@@ -20,6 +20,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("@react-native-community/netinfo", () => require("./fakePhone").netInfo);
 jest.mock("expo-secure-store", () => require("./fakePhone").secureStore);
 jest.mock("expo-location", () => require("./fakePhone").location);
+jest.mock("expo-task-manager", () => require("./fakePhone").taskManager);
 jest.mock("expo-notifications", () => require("./fakePhone").notifications);
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("socket.io-client", () => ({ io: require("./fakeSocket").io }));

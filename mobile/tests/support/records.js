@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 const id = last => `00000000-0000-4000-8000-${String(last).padStart(12, "0")}`;
 
 export const inSeconds = seconds => new Date(Date.now() + seconds * 1000).toISOString();
@@ -117,5 +119,18 @@ export const aJob = changes => ({
 	assigned_at: inSeconds(0),
 	completed_at: null,
 	ended_at: null,
+	...changes,
+});
+
+/** The same job as its driver was offered it, with the full 30 seconds left. */
+export const anOffer = changes => ({
+	...aJob(),
+	id: randomUUID(),
+	job_id: aJob().id,
+	response: "pending",
+	expires_at: inSeconds(30),
+	pickup_distance_km: 3.2,
+	tow_polyline: null,
+	vehicle: { ...VEHICLE, plate: undefined },
 	...changes,
 });

@@ -1,0 +1,53 @@
+import { MINUTE_MS, PING_STALE_MS, SEARCH_LIFE_MS, WIDEN_AFTER_MS } from "./limits.js";
+import { hasDriver, isActive } from "./statuses.js";
+
+/** How long a job that found no driver stays before the operator. */
+export const UNSERVED_SHOWN_MS = 30 * MINUTE_MS;
+
+export const isOnLiveBoard = (job, now) =>
+	isActive(job) ||
+	(job.status === "no_driver" && now - new Date(job.ended_at) < UNSERVED_SHOWN_MS);
+
+export const isPositionDelayed = (truck, now) =>
+	now - new Date(truck.last_seen) >= PING_STALE_MS;
+
+// The most pressing first.
+const CONCERNS = [
+	{
+		label: "Unsafe location",
+		tone: "red",
+		icon: "warning-outline",
+		applies: ({ job }) => job.unsafe_location && job.status !== "in_progress",
+	},
+	{
+		label: "Nobody came",
+		tone: "red",
+		icon: "alert-circle-outline",
+		applies: ({ job }) => job.status === "no_driver",
+	},
+	{
+		label: "Long search",
+		tone: "amber",
+		icon: "time-outline",
+		applies: ({ job, now }) =>
+			job.status === "searching" &&
+			new Date(job.search_ends_at) - now <= SEARCH_LIFE_MS - WIDEN_AFTER_MS,
+	},
+	{
+		label: "Position delayed",
+		tone: "amber",
+		icon: "cloud-offline-outline",
+		applies: ({ job, truck, now }) => hasDriver(job) && truck && isPositionDelayed(truck, now),
+	},
+];
+
+/** Each job with its `concerns`: those that need a person first, then the longest wait. */
+export const triage = (jobs, trucksById, now) =>
+	jobs
+		.map(job => {
+			const truck = trucksById.get(job.driver_id);
+			const concerns = CONCERNS.filter(({ applies }) => applies({ job, truck, now }));
+			const rank = concerns.length > 0 ? CONCERNS.indexOf(concerns[0]) : CONCERNS.length;
+			return { job, concerns, rank, since: Date.parse(job.confirmed_at) };
+		})
+		.sort((a, b) => a.rank - b.rank || a.since - b.since);

@@ -1,0 +1,59 @@
+import { openPhone } from "./browser.js";
+
+export const button = (page, name) =>
+	page.getByRole("button", { name, exact: typeof name === "string" });
+
+export const onlineSwitch = page => page.getByRole("switch", { name: /^Online/ });
+export const offerSheet = page => page.getByRole("dialog", { name: "Offer" });
+
+/** The Demo driver at Driver home. Their position is simulated. */
+export const openDemoDriver = async (product, options) => {
+	const page = await openPhone(`${product.origin}/app/`, options);
+	await button(page, /Demo driver/).click();
+	await onlineSwitch(page).waitFor();
+	return page;
+};
+
+/** Signs in with the code that the demo gives out. */
+export const openAs = async (product, contact, options) => {
+	const page = await openPhone(`${product.origin}/app/`, options);
+	await page.getByLabel("Phone number or e-mail").fill(contact);
+	const reply = page.waitForResponse("**/auth/code");
+	await button(page, "Send code").click();
+	const { demo_code } = await (await reply).json();
+	await page.getByLabel("Code", { exact: true }).fill(demo_code);
+	return page;
+};
+
+export const goOnline = async page => {
+	await onlineSwitch(page).click();
+	await page.getByText(/^Waiting for offers/).waitFor();
+};
+
+/** A new approved driver, online in a browser whose GPS says `position`. */
+export const openDriverAt = async (product, position, { truckType, ...options } = {}) => {
+	const driver = await product.addDriver({ at: null, truckType });
+	const page = await openAs(product, driver.contact, { position, ...options });
+	await goOnline(page);
+	return { driver, page };
+};
+
+export const acceptOffer = async page => {
+	await button(offerSheet(page), "Accept").click();
+	await button(page, "Arrived").waitFor();
+};
+
+/** Taps each named button in turn, and waits for the job to be complete. */
+export const finishWith = async (page, ...names) => {
+	for (const name of names) await button(page, name).click();
+	await page.getByRole("heading", { name: "Job complete" }).waitFor();
+};
+
+export const takePhoto = async (page, label) => {
+	await button(page, `${label}: Camera`).click();
+	await button(page, "Take photo").click();
+	await page
+		.getByRole("img", { name: `${label} 1` })
+		.first()
+		.waitFor();
+};

@@ -1,0 +1,87 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { SERVICES, SERVICE_NAMES, formatMoney, isActive } from "@towtruck/common";
+import { StyleSheet, View } from "react-native";
+import { Card, IconTile, Inline, Notice, Text, formatEta } from "../../../components";
+import { dismissJob, useJob } from "../../../stores/currentJob";
+import { startDraft } from "../../../stores/draft";
+import { useServiceOffers } from "../../../stores/geo";
+import { useVehicles } from "../../../stores/vehicles";
+import { SPACE } from "../../../theme";
+
+const Tile = ({ service, offer, isPlaced, onPress }) => {
+	const { label, blurb, icon, tone } = SERVICES[service];
+	const price =
+		offer && `From ${formatMoney(offer.from_price, offer.currency, { isCompact: true })}`;
+	const noTruck = offer && isPlaced ? "No truck near" : null;
+	const wait = offer?.eta_s == null ? noTruck : `${formatEta(offer.eta_s)} away`;
+	return (
+		<Card
+			label={[label, blurb, price, wait].filter(Boolean).join(", ")}
+			onPress={onPress}
+			style={styles.tile}
+		>
+			<IconTile name={icon} tone={tone} />
+			<View style={styles.words}>
+				<Text variant="row">{label}</Text>
+				<Text variant="caption">{price ?? blurb}</Text>
+				{wait && (
+					<Text variant="tag" colour={offer.eta_s == null ? "quiet" : "green"}>
+						{wait}
+					</Text>
+				)}
+			</View>
+		</Card>
+	);
+};
+
+/** The tiles work at once. Their prices and ETAs fill in when the server answers. */
+export const ServiceTiles = ({ near }) => {
+	const navigation = useNavigation();
+	const job = useJob();
+	const vehicle = useVehicles().data?.[0];
+	const { data: offers, isPlaceholderData } = useServiceOffers(near, vehicle, {
+		isWatched: useIsFocused(),
+	});
+	const offerOf = service => offers?.find(offer => offer.service === service);
+
+	const handlePress = service => {
+		if (job && isActive(job)) return navigation.navigate("Job");
+		dismissJob();
+		startDraft(service);
+		navigation.navigate("NewRequest");
+	};
+
+	if (offers?.length === 0) {
+		return (
+			<Notice tone="amber" message="No service is on offer here yet. Try again later." />
+		);
+	}
+	return (
+		<Inline gap="sm" isWrapping style={styles.grid}>
+			{SERVICE_NAMES.filter(service => !offers || offerOf(service)).map(service => (
+				<Tile
+					key={service}
+					service={service}
+					offer={offerOf(service)}
+					isPlaced={near && !isPlaceholderData}
+					onPress={() => handlePress(service)}
+				/>
+			))}
+		</Inline>
+	);
+};
+
+const styles = StyleSheet.create({
+	grid: { alignItems: "stretch" },
+	tile: {
+		flexGrow: 1,
+		flexBasis: 160,
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		gap: SPACE.sm,
+		padding: SPACE.md,
+		minHeight: 80,
+	},
+	words: { flexGrow: 1, flexBasis: 80 },
+});

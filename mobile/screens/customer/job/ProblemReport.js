@@ -1,0 +1,52 @@
+import { disputeSchema, formatMoney } from "@towtruck/common";
+import { useState } from "react";
+import { Button, Card, ErrorNotice, Input, Notice, useForm } from "../../../components";
+import { reportProblem } from "../../../stores/jobs";
+
+const Outcome = ({ job: { dispute, currency } }) => {
+	if (dispute.status === "open") {
+		return <Notice title="Your report is being looked at" message={dispute.reason} />;
+	}
+	const refund =
+		dispute.refund > 0 ? ` Refund: ${formatMoney(dispute.refund, currency)}.` : "";
+	return (
+		<Notice
+			tone="green"
+			title="Your report was resolved"
+			message={(dispute.resolution ?? "") + refund}
+		/>
+	);
+};
+
+const ReportForm = ({ job, onClose }) => {
+	const form = useForm({
+		schema: disputeSchema,
+		initial: { reason: "" },
+		onSubmit: report => reportProblem(job, report).then(onClose),
+	});
+	return (
+		<Card>
+			<Input label="What went wrong?" multiline autoFocus {...form.field("reason")} />
+			<ErrorNotice error={form.error} />
+			<Button label="Send report" isBusy={form.isBusy} onPress={form.submit} />
+		</Card>
+	);
+};
+
+export const ProblemReport = ({ job }) => {
+	const [isWriting, setIsWriting] = useState(false);
+	if (isWriting) return <ReportForm job={job} onClose={() => setIsWriting(false)} />;
+	return (
+		<>
+			{job.dispute && <Outcome job={job} />}
+			{job.dispute?.status !== "open" && (
+				<Button
+					kind="secondary"
+					icon="flag-outline"
+					label="Report a problem"
+					onPress={() => setIsWriting(true)}
+				/>
+			)}
+		</>
+	);
+};

@@ -1,0 +1,84 @@
+import { useNavigation } from "@react-navigation/native";
+import { Button, Chips, Field, Notice, Row, RowGroup, Stack } from "../../../components";
+import { changeDraft } from "../../../stores/draft";
+import { usePlace } from "../../../stores/geo";
+import { locateMe } from "../../../stores/here";
+import { HereNotice } from "../HereNotice";
+import { PinMap } from "./PinMap";
+
+const labelOf = (point, place) =>
+	point && (point.address ?? place.data?.label ?? "The pin on the map");
+
+const setPickup = ({ lat, lng, heading }) =>
+	changeDraft({ pickup: { lat, lng, heading } });
+
+const Carriageways = ({ sides, side }) => (
+	<Chips
+		label="Which way were you driving?"
+		hint="This road is divided, so the truck must come on your side."
+		options={[...sides]
+			.sort((a, b) => a.heading - b.heading)
+			.map(each => ({ value: each, label: each.label }))}
+		value={side}
+		onChange={setPickup}
+	/>
+);
+
+export const Places = ({ request, errors }) => {
+	const { draft, here, pickup, place, sides, side, isFixRough, isTowing, drop } = request;
+	const navigation = useNavigation();
+	const dropPlace = usePlace(drop?.address ? null : drop);
+	const search = end => navigation.navigate("PlaceSearch", { end, near: pickup });
+
+	const handleUseLocation = () => {
+		changeDraft({ pickup: null });
+		locateMe();
+	};
+
+	return (
+		<Stack gap="sm">
+			<PinMap pickup={side ?? pickup} drop={drop} isTowing={isTowing} />
+			{!draft.pickup && <HereNotice here={here} />}
+			{isFixRough && (
+				<Notice
+					tone="amber"
+					title={`Your location may be ${Math.round(pickup.accuracy_m / 50) * 50} m out`}
+					message="Drag the pin to where you are, or search for the place."
+					action={{ label: "The pin is right", onPress: () => setPickup(pickup) }}
+				/>
+			)}
+			<Field error={errors.pickup_lat ?? errors.drop_lat}>
+				<RowGroup>
+					<Row
+						icon="location-outline"
+						tone="blue"
+						title="Pickup"
+						detail={
+							labelOf(pickup, place) ??
+							(here.isLocating ? "Finding your location…" : "Search for the place")
+						}
+						onPress={() => search("pickup")}
+					/>
+					{isTowing && (
+						<Row
+							icon="flag-outline"
+							tone="green"
+							title="Drop-off"
+							detail={labelOf(drop, dropPlace) ?? "A service centre, or any address"}
+							onPress={() => search("drop")}
+						/>
+					)}
+				</RowGroup>
+			</Field>
+			{side && <Carriageways sides={sides} side={side} />}
+			{draft.pickup && !here.problem && (
+				<Button
+					kind="link"
+					icon="locate-outline"
+					label="Use my location"
+					onPress={handleUseLocation}
+				/>
+			)}
+		</Stack>
+	);
+};

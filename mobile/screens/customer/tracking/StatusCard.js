@@ -1,0 +1,50 @@
+import { PING_STALE_MS, destinationOf, isTow } from "@towtruck/common";
+import { StyleSheet } from "react-native";
+import { Badge, Card, Inline, Text, formatEta } from "../../../components";
+import { useNow } from "../../../stores/clock";
+import { useTruck } from "../../../stores/tracking";
+import { SPACE } from "../../../theme";
+
+const headlineOf = job =>
+	({
+		assigned: "A driver has your job",
+		en_route: "Your truck is on its way",
+		arrived: "Your truck has arrived",
+		in_progress: isTow(job) ? "On the way to the drop-off" : "Your driver is at work",
+	})[job.status];
+
+export const useIsDelayed = truck => useNow() - Date.parse(truck?.at) > PING_STALE_MS;
+
+export const StatusCard = ({ job }) => {
+	const truck = useTruck();
+	const isDelayed = useIsDelayed(truck);
+	const plannedEta = job.status === "in_progress" ? job.duration_s : job.eta_s;
+	const eta = destinationOf(job) && (truck?.eta_s ?? plannedEta);
+	return (
+		<Card style={styles.card}>
+			<Text
+				variant={eta === null ? "heading" : "strong"}
+				role="heading"
+				aria-live="polite"
+			>
+				{headlineOf(job)}
+			</Text>
+			{(eta !== null || isDelayed) && (
+				<Inline gap="sm" isWrapping isSpread>
+					{eta !== null && (
+						<Text variant="hero" colour="blue">
+							{formatEta(eta)}
+						</Text>
+					)}
+					{isDelayed && (
+						<Badge tone="amber" icon="warning-outline" label="Location delayed" />
+					)}
+				</Inline>
+			)}
+		</Card>
+	);
+};
+
+const styles = StyleSheet.create({
+	card: { flex: 1, gap: SPACE.xs, paddingVertical: SPACE.md },
+});

@@ -1,0 +1,54 @@
+import { NOT_APPROVED_REASONS } from "@towtruck/common";
+import { StyleSheet } from "react-native";
+import { Card, ErrorNotice, ToggleRow, useAction } from "../../../components";
+import { useConfig } from "../../../stores/config";
+import { useDriverPosition } from "../../../stores/driverPosition";
+import { setOnline } from "../../../stores/duty";
+import { SPACE } from "../../../theme";
+import { PermissionNotice } from "../DutyNotices";
+
+const describe = ({ isOnline, isBusyOnJob }) => {
+	if (!isOnline) return "You are offline. Switch on to get offers.";
+	return isBusyOnJob
+		? "Offers resume when this job ends."
+		: "Waiting for offers. You can lock the phone.";
+};
+
+export const OnlineCard = ({ account, isBusyOnJob }) => {
+	const switching = useAction(setOnline);
+	const isOnline = Boolean(account?.online);
+	const isDenied = useDriverPosition(state => state.permission === "denied");
+	// The demo simulates a position for a driver who gives none.
+	const lacksLocation = !useConfig()?.demo && isDenied && !isOnline;
+	const notApproved = NOT_APPROVED_REASONS[account?.verification ?? "pending"];
+	const obstacle =
+		notApproved ?? (lacksLocation ? "You can go online once location is allowed." : null);
+	const progress = switching.isBusy && (isOnline ? "Going offline…" : "Going online…");
+
+	return (
+		<>
+			<Card tone={isOnline ? "green" : undefined} style={styles.card}>
+				<ToggleRow
+					icon={isOnline ? "radio-outline" : "power-outline"}
+					tone={isOnline ? "green" : "blue"}
+					title="Online"
+					detail={obstacle || progress || describe({ isOnline, isBusyOnJob })}
+					value={isOnline}
+					isDisabled={Boolean(obstacle) || switching.isBusy}
+					onChange={switching.run}
+					style={styles.toggle}
+				/>
+			</Card>
+			{lacksLocation && !notApproved ? (
+				<PermissionNotice />
+			) : (
+				<ErrorNotice error={switching.error} />
+			)}
+		</>
+	);
+};
+
+const styles = StyleSheet.create({
+	card: { padding: 0 },
+	toggle: { paddingVertical: SPACE.xl },
+});

@@ -1,0 +1,28 @@
+import { useEffect } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { useCountdown } from "../../../stores/clock";
+import { refreshOffer, usePendingOffer } from "../../../stores/offer";
+import { OfferSheet } from "./OfferSheet";
+
+const PendingOffer = ({ offer }) => {
+	const secondsLeft = useCountdown(offer.expires_at);
+	useEffect(() => {
+		Keyboard.dismiss();
+		// The reply resets the server's clock here, in case the phone's has been changed.
+		refreshOffer().catch(() => {});
+	}, []);
+	return secondsLeft > 0 && <OfferSheet offer={offer} secondsLeft={secondsLeft} />;
+};
+
+/** Raises the Offer sheet over whichever screen the driver is on. */
+export const OfferHost = ({ children }) => {
+	const offer = usePendingOffer(state => state.offer);
+	return (
+		<View style={styles.fill}>
+			{children}
+			{offer && <PendingOffer key={offer.id} offer={offer} />}
+		</View>
+	);
+};
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,130 @@
+import { SERVICES, dropOffOf, formatMoney, isTow, pickupOf } from "@towtruck/common";
+import { useMemo } from "react";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import {
+	Button,
+	Divider,
+	IconTile,
+	Inline,
+	Sheet,
+	Text,
+	formatEta,
+	formatKm,
+	useAction,
+} from "../../../components";
+import {
+	DropOffMarker,
+	MapCamera,
+	PickupMarker,
+	RegionMap,
+	RouteLine,
+	TruckMarker,
+	pointsOf,
+} from "../../../components/map";
+import { respondToOffer } from "../../../stores/offerResponse";
+import { showError } from "../../../stores/toast";
+import { COLUMN, RADIUS, SCRIM, SPACE, useTheme } from "../../../theme";
+import { Stops, WorkFacts } from "../../../components/WorkDetails";
+import { Countdown } from "./Countdown";
+
+const OfferMap = ({ offer }) => {
+	const { height } = useWindowDimensions();
+	const approach = useMemo(() => pointsOf(offer.polyline), [offer.polyline]);
+	const tow = useMemo(() => pointsOf(offer.tow_polyline), [offer.tow_polyline]);
+	return (
+		<RegionMap label="Route" height={height / 5} isStatic style={styles.map}>
+			<MapCamera points={[pickupOf(offer), ...approach, ...tow]} />
+			<RouteLine points={tow} colour="green" />
+			<RouteLine points={approach} />
+			{approach[0] && <TruckMarker point={approach[0]} />}
+			<PickupMarker point={pickupOf(offer)} />
+			{isTow(offer) && <DropOffMarker point={dropOffOf(offer)} />}
+		</RegionMap>
+	);
+};
+
+const Headline = ({ offer }) => {
+	const { label, icon, tone } = SERVICES[offer.service];
+	return (
+		<Inline>
+			<IconTile name={icon} tone={tone} size={48} />
+			<View style={styles.fill}>
+				<Text variant="heading" role="heading">
+					{label}
+				</Text>
+				<Text colour="quiet">
+					{formatKm(offer.pickup_distance_km)} away · {formatEta(offer.eta_s)}
+				</Text>
+			</View>
+			<View style={styles.payout}>
+				<Text variant="price" colour="green">
+					{formatMoney(offer.payout, offer.currency)}
+				</Text>
+				<Text variant="caption">Payout · {offer.payment_method}</Text>
+			</View>
+		</Inline>
+	);
+};
+
+/** The countdown and the buttons sit under the sheet, so that no scrolling can hide them. */
+export const OfferSheet = ({ offer, secondsLeft }) => {
+	const { colours } = useTheme();
+	const paddingBottom = useSafeAreaInsets().bottom;
+	const accepting = useAction(() => respondToOffer(offer, "accepted"), {
+		onError: showError,
+	});
+	const declining = useAction(() => respondToOffer(offer, "declined"), {
+		onError: showError,
+	});
+	const bar = {
+		paddingBottom,
+		backgroundColor: colours.card,
+		borderColor: colours.border,
+	};
+
+	return (
+		<View role="dialog" aria-modal aria-label="Offer" style={StyleSheet.absoluteFill}>
+			<View style={[StyleSheet.absoluteFill, SCRIM]} />
+			<View style={styles.fill}>
+				<Sheet label="Offer details" maxShare={0.78}>
+					<Headline offer={offer} />
+					<OfferMap offer={offer} />
+					<Stops work={offer} />
+					<Divider />
+					<WorkFacts work={offer} />
+				</Sheet>
+			</View>
+			<View style={[COLUMN, styles.bar, bar]}>
+				<Inline gap="sm" style={styles.buttons}>
+					<Countdown secondsLeft={secondsLeft} />
+					<Button
+						label="Decline"
+						kind="secondary"
+						isBusy={declining.isBusy}
+						isDisabled={accepting.isBusy}
+						onPress={declining.run}
+						style={styles.decline}
+					/>
+					<Button
+						label="Accept"
+						isBusy={accepting.isBusy}
+						isDisabled={declining.isBusy}
+						onPress={accepting.run}
+						style={styles.accept}
+					/>
+				</Inline>
+			</View>
+		</View>
+	);
+};
+
+const styles = StyleSheet.create({
+	fill: { flex: 1 },
+	map: { borderRadius: RADIUS.button },
+	payout: { alignItems: "flex-end" },
+	bar: { borderTopWidth: 1 },
+	buttons: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+	decline: { flexGrow: 1, flexShrink: 1 },
+	accept: { flexGrow: 4, flexShrink: 1 },
+});

@@ -1,0 +1,41 @@
+// The form gives each document a field of its own, where the API takes one list.
+import {
+	DRIVER_DOCUMENTS,
+	driverAccountSchema,
+	servicesAllowedFor,
+} from "@towtruck/common";
+import { z } from "zod";
+
+const { doc_photo_urls: documentList, ...otherFields } = driverAccountSchema.shape;
+
+const byDocument = valueOf =>
+	Object.fromEntries(DRIVER_DOCUMENTS.map((name, index) => [name, valueOf(name, index)]));
+
+export const formSchema = z.object({
+	...otherFields,
+	...byDocument(name =>
+		z.string(`Add a photo of the ${name.toLowerCase()}.`).pipe(documentList.element),
+	),
+});
+
+export const formValuesOf = account => ({
+	licence_number: account?.licence_number ?? "",
+	truck_model: account?.truck_model ?? "",
+	truck_plate: account?.truck_plate ?? "",
+	truck_type: account?.truck_type ?? "flatbed",
+	services_offered: account?.services_offered ?? servicesAllowedFor("flatbed"),
+	portrait_url: account?.portrait_url,
+	...byDocument((_name, index) => account?.doc_photo_urls[index]),
+});
+
+export const applicationOf = values =>
+	driverAccountSchema.parse({
+		...values,
+		doc_photo_urls: DRIVER_DOCUMENTS.map(name => values[name]),
+	});
+
+/** Only the choice of services can change without another look from the operator. */
+export const needsReview = (values, initial) =>
+	Object.keys(initial).some(
+		name => name !== "services_offered" && values[name] !== initial[name],
+	);

@@ -1,0 +1,1 @@
+export const countOf = (count, noun) => `${count} ${noun}${count === 1 ? "" : "s"}`;

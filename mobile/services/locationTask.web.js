@@ -1,0 +1,19 @@
+import { SECOND_MS } from "@towtruck/common";
+import { readFix } from "./location";
+
+// A browser's watcher is silent while the truck stands still, so this asks instead.
+const READ_EVERY_MS = 2 * SECOND_MS;
+
+let handleFix;
+let timer = null;
+
+export const defineLocationTask = handle => void (handleFix = handle);
+
+export const startLocationTask = async () => {
+	timer ??= setInterval(() => readFix().then(handleFix, () => {}), READ_EVERY_MS);
+};
+
+export const stopLocationTask = async () => {
+	clearInterval(timer);
+	timer = null;
+};

@@ -1,0 +1,105 @@
+// Keeps a driver reachable from going online until going offline with no job.
+import { SECOND_MS } from "@towtruck/common";
+import { api } from "../services/api";
+import {
+	defineLocationTask,
+	startLocationTask,
+	stopLocationTask,
+} from "../services/locationTask";
+import { PushGateway } from "../services/pushGateway";
+import { createDeviceStore, storesRestored } from "./createStore";
+import { useCurrentJob } from "./currentJob";
+import { receiveDriverAccount, useDriverAccount } from "./driverAccount";
+import {
+	checkPermission,
+	keepPositionFresh,
+	locateTruck,
+	moveTruck,
+	useDriverPosition,
+} from "./driverPosition";
+import { onCatchUp } from "./live";
+import { usePreferences } from "./preferences";
+import { isWorking, reportIn } from "./reporting";
+import { useSession } from "./session";
+import { driveOn } from "./simulatedDrive";
+import { tappedJob } from "./tapQueue";
+
+/** `isForegroundOnly` means that the phone refused to run the location task. */
+export const useDuty = createDeviceStore({ isForegroundOnly: false });
+
+const isDriver = () => useSession.getState().profile?.role === "driver";
+
+const isOnDuty = () =>
+	isDriver() &&
+	(Boolean(useDriverAccount.getState().account?.online) ||
+		isWorking(useCurrentJob.getState().job));
+
+export const setOnline = async online => {
+	const position = online ? await locateTruck() : null;
+	receiveDriverAccount(await api.put("/driver/online", { online, ...position }));
+};
+
+const takeTurn = () => {
+	if (useDriverPosition.getState().isSimulated) driveOn(tappedJob());
+	else keepPositionFresh();
+	return reportIn();
+};
+
+const startTask = async () => {
+	// A shift that began on another phone has no position on this one yet.
+	if (!useDriverPosition.getState().position) await locateTruck();
+	if (isOnDuty() && !useDriverPosition.getState().isSimulated) await startLocationTask();
+};
+
+let changing = Promise.resolve();
+
+/** One change at a time, so that a quick online and offline cannot leave the task running. */
+const syncTask = () =>
+	(changing = changing
+		.then(() => (isOnDuty() ? startTask() : stopLocationTask()))
+		.then(
+			() => useDuty.setState({ isForegroundOnly: false }),
+			() => useDuty.setState({ isForegroundOnly: isOnDuty() }),
+		));
+
+let hasAlerts = false;
+
+// The OS may have started the app for this alone, with no screen and no socket.
+defineLocationTask(async fix => {
+	await storesRestored();
+	if (!isOnDuty()) return syncTask();
+	if (!hasAlerts && usePreferences.getState().wantsNotifications) {
+		PushGateway.register(useSession.getState().profile.id);
+	}
+	hasAlerts = true;
+	if (fix && !useDriverPosition.getState().isSimulated) moveTruck(fix);
+	await takeTurn();
+});
+
+/** Follows the driver's duty while the app is open. Stopping this leaves the task running. */
+export const followDuty = () => {
+	let wasOnDuty;
+	let timer;
+	const check = () => {
+		if (isOnDuty() === wasOnDuty) return;
+		wasOnDuty = isOnDuty();
+		clearInterval(timer);
+		if (wasOnDuty) timer = setInterval(takeTurn, SECOND_MS);
+		syncTask();
+	};
+	// The permission can change while the app is away, and Android starts a task only in front.
+	const recheck = () => {
+		if (!isDriver()) return;
+		checkPermission();
+		syncTask();
+	};
+	hasAlerts = true;
+	check();
+	recheck();
+	const stops = [
+		onCatchUp(recheck),
+		...[useSession, useDriverAccount, useCurrentJob].map(store => store.subscribe(check)),
+		() => clearInterval(timer),
+	];
+	return () => stops.forEach(stop => stop());
+};

@@ -1,0 +1,46 @@
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { MINUTE_MS } from "@towtruck/common";
+import { api } from "../services/api";
+
+// Each answer is kept under its own question, so a slow one never replaces a newer one.
+const useGeoQuery = (url, point, params, options) => {
+	const query = { lat: point?.lat, lng: point?.lng, ...params };
+	return useQuery({
+		queryKey: ["geo", url, query],
+		queryFn: () => api.get(url, query),
+		enabled: Boolean(point),
+		staleTime: 10 * MINUTE_MS,
+		...options,
+	});
+};
+
+const itemsOf = list => list.items;
+
+/** A point's `label` and `carriageways`. */
+export const usePlace = point => useGeoQuery("/geo/reverse", point);
+
+export const usePlaceSearch = (q, near) =>
+	useGeoQuery(
+		"/geo/search",
+		near,
+		{ q },
+		{ enabled: Boolean(q), select: itemsOf, placeholderData: keepPreviousData },
+	);
+
+export const useServiceCentres = near =>
+	useGeoQuery("/geo/service-centres", near, null, { select: itemsOf });
+
+/** Each service's lowest price and nearest truck. */
+export const useServiceOffers = (near, vehicle, { isWatched }) =>
+	useGeoQuery(
+		"/services",
+		near,
+		{ vehicle_id: vehicle?.id },
+		{
+			enabled: isWatched,
+			select: itemsOf,
+			staleTime: 0,
+			refetchInterval: MINUTE_MS / 2,
+			placeholderData: keepPreviousData,
+		},
+	);

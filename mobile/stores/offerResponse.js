@@ -1,0 +1,29 @@
+import { EVENTS } from "@towtruck/common";
+import { isRetryable } from "../services/failures";
+import { sendEvent } from "../services/sendEvent";
+import { onSocketEvent } from "../services/socket";
+import { dismissJob, refreshJob, useCurrentJob } from "./currentJob";
+import { closeOffer } from "./offer";
+import { isWorking } from "./reporting";
+import { showToast } from "./toast";
+
+/** Sent now or not at all. After a failure with no verdict the offer stays, to try again. */
+export const respondToOffer = async ({ id }, response) => {
+	if (!isWorking(useCurrentJob.getState().job)) dismissJob();
+	try {
+		await sendEvent(EVENTS.offerResponse, `/driver/offers/${id}/response`, {
+			offer_id: id,
+			response,
+		});
+	} catch (error) {
+		if (!isRetryable(error)) closeOffer(id);
+		throw error;
+	}
+	closeOffer(id);
+	// Without the socket, nothing else would bring the job.
+	if (response === "accepted") await refreshJob();
+};
+
+onSocketEvent(EVENTS.offer, ({ response }) => {
+	if (response === "expired") showToast("That offer is no longer open.", "amber");
+});

@@ -1,0 +1,78 @@
+import { checkForm, questionsFor, requestSchema } from "@towtruck/common";
+import { hasDropOff, useDraft } from "./draft";
+import { usePlace } from "./geo";
+import { useHere } from "./here";
+import { useVehicles } from "./vehicles";
+
+const ROUGH_FIX_M = 150;
+
+const degreesApart = (a, b) => 180 - Math.abs(Math.abs(a - b) - 180);
+
+/** The side that runs the way the car was heading, or else the nearest one. */
+const sideOf = (pickup, sides) =>
+	sides.find(
+		side => pickup.heading != null && degreesApart(side.heading, pickup.heading) < 90,
+	) ?? sides[0];
+
+/** The draft with its gaps filled in: the phone's position, and the last vehicle. */
+export const useRequest = () => {
+	const draft = useDraft();
+	const here = useHere();
+	const vehicles = useVehicles();
+	const pickup = draft.pickup ?? here.point;
+	const place = usePlace(pickup);
+
+	const sides = place.data?.carriageways ?? [];
+	const side = pickup && sideOf(pickup, sides);
+	const vehicle =
+		vehicles.data?.find(({ id }) => id === draft.vehicle_id) ?? vehicles.data?.[0];
+	const isTowing = hasDropOff(draft);
+	const drop = isTowing ? draft.drop : null;
+	const isFixRough = pickup?.accuracy_m > ROUGH_FIX_M;
+
+	// A tow is asked about as one, even before its drop-off is chosen.
+	const asked = {
+		...draft.answers,
+		service: draft.service,
+		drop_lat: isTowing ? 0 : null,
+	};
+	const questions = questionsFor(asked, vehicle);
+
+	const check = () => {
+		const { values, errors } = checkForm(requestSchema, {
+			...Object.fromEntries(questions.map(key => [key, draft.answers[key]])),
+			service: draft.service,
+			vehicle_id: vehicle?.id,
+			pickup_lat: (side ?? pickup)?.lat,
+			pickup_lng: (side ?? pickup)?.lng,
+			// On a two-way road the direction does not matter, and would only slow the truck.
+			pickup_heading: place.data ? side?.heading : pickup?.heading,
+			pickup_address: pickup?.address,
+			drop_lat: drop?.lat,
+			drop_lng: drop?.lng,
+			drop_address: drop?.address,
+			unsafe_location: draft.unsafe_location,
+			note: draft.note,
+		});
+		if (!pickup) errors.pickup_lat = "Set the pickup: tap the map, or search for it.";
+		if (isFixRough) errors.pickup_lat = "Check the pin first.";
+		if (isTowing && !drop) errors.drop_lat = "Drop-off required";
+		return Object.keys(errors).length > 0 ? { errors } : { values };
+	};
+
+	return {
+		draft,
+		here,
+		pickup,
+		place,
+		sides,
+		side,
+		isFixRough,
+		isTowing,
+		drop,
+		vehicles,
+		vehicle,
+		questions,
+		check,
+	};
+};

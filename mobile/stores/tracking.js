@@ -1,0 +1,57 @@
+import { decode } from "@googlemaps/polyline-codec";
+import { useQuery } from "@tanstack/react-query";
+import { PING_ON_JOB_MS, hasDriver, measurePath, projectOnPath } from "@towtruck/common";
+import { useEffect, useMemo } from "react";
+import { api } from "../services/api";
+import { serverNow } from "../services/serverClock";
+import { receiveTruck, refreshJob, useCurrentJob } from "./currentJob";
+import { onCatchUp } from "./live";
+
+export const OFF_ROUTE_M = 75;
+const QUIET_MS = 3 * PING_ON_JOB_MS;
+
+export const useTruck = () => useCurrentJob(state => state.truck);
+
+const readLeg = async jobId => {
+	const { polyline, ...truck } = await api.get(`/jobs/${jobId}/tracking`);
+	receiveTruck(truck);
+	return polyline;
+};
+
+/** The `polyline` that the truck is driving, and its measured `path`. A ping renders nothing. */
+export const useLeg = job => {
+	const { data: polyline, refetch } = useQuery({
+		queryKey: [
+			"leg",
+			job.id,
+			job.driver_id,
+			job.status === "en_route" ? "assigned" : job.status,
+		],
+		queryFn: () => readLeg(job.id),
+		enabled: hasDriver(job),
+	});
+	const path = useMemo(
+		() => (polyline ? measurePath(decode(polyline)) : null),
+		[polyline],
+	);
+
+	useEffect(() => {
+		// Silence may be a socket that died unnoticed, so the job is read again as well.
+		const timer = setInterval(() => {
+			const { truck } = useCurrentJob.getState();
+			const isQuiet = !truck || serverNow() - Date.parse(truck.at) > QUIET_MS;
+			const hasStrayed = truck && path && projectOnPath(path, truck).gap > OFF_ROUTE_M;
+			if (isQuiet || hasStrayed) refetch({ cancelRefetch: false });
+			if (isQuiet) refreshJob().catch(() => {});
+		}, 2 * PING_ON_JOB_MS);
+		const stopCatchingUp = onCatchUp(() => refetch());
+		return () => {
+			clearInterval(timer);
+			stopCatchingUp();
+		};
+	}, [path, refetch]);
+
+	return { polyline, path };
+};
+
+export const useTracking = job => ({ ...useLeg(job), truck: useTruck() });

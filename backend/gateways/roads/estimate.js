@@ -3,7 +3,7 @@ import { snapPoints } from "./snap.js";
 
 /**
  * The `{ distance_m, duration_s }` from each of the `from` points to one target, or null
- * where there is no route. It nearly always agrees with `route`, at a fraction of the cost.
+ * where there is no route. It usually agrees with `route`, at a fraction of the cost.
  *
  * It uses the engine's `costmatrix`. Its `timedistancematrix` is quicker, but searching
  * backwards from one target it overstates many times, some of them tenfold.

@@ -41,13 +41,14 @@ export default [
 	{
 		files: [
 			"*.js",
-			"{backend,bench,e2e,scripts}/**",
+			"{backend,bench,e2e,scripts,mobile/scripts}/**",
 			"*/*.config.*",
 			"**/*.cjs",
 			...TESTS,
 		],
 		languageOptions: { globals: globals.nodeBuiltin },
 	},
+	{ files: ["**/*.cjs"], languageOptions: { globals: globals.node } },
 	{ files: ["e2e/**"], languageOptions: { globals: globals.browser } },
 	{
 		files: ["{mobile,console}/**/*.{js,jsx}"],

@@ -98,3 +98,9 @@ export const capture = async (page, name) => {
 		});
 	}
 };
+
+/** Checks a screen with axe, and saves its picture when asked to. */
+export const review = async (page, name) => {
+	await expectAccessible(page);
+	await capture(page, name);
+};

@@ -55,9 +55,9 @@ export const Chips = ({
 				role={isMultiple ? "group" : "radiogroup"}
 				aria-label={label}
 			>
-				{options.map(option => (
+				{options.map((option, index) => (
 					<Chip
-						key={String(option.value)}
+						key={option.label + index}
 						role={isMultiple ? "checkbox" : "radio"}
 						option={option}
 						isChosen={isChosen(option)}

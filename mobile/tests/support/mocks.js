@@ -22,6 +22,10 @@ jest.mock("expo-secure-store", () => require("./fakePhone").secureStore);
 jest.mock("expo-location", () => require("./fakePhone").location);
 jest.mock("expo-task-manager", () => require("./fakePhone").taskManager);
 jest.mock("expo-notifications", () => require("./fakePhone").notifications);
+jest.mock("expo-haptics", () => ({
+	impactAsync: async () => {},
+	ImpactFeedbackStyle: {},
+}));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("socket.io-client", () => ({ io: require("./fakeSocket").io }));
 jest.mock("@expo/vector-icons/Ionicons", () => "Ionicons");

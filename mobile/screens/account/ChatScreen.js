@@ -55,7 +55,7 @@ export const ChatScreen = () => {
 	const { messages, unsent, isLoaded, error } = useChat();
 	const scrollRef = useRef(null);
 	useEffect(() => void loadChat(), []);
-	useEffect(() => markChatRead(), [messages]);
+	useEffect(() => void markChatRead(), [messages]);
 	if (!job || !profile) return null;
 
 	const other = profile.role === "driver" ? job.customer : job.driver;

@@ -17,7 +17,11 @@ const withoutCurrency = (typed, currency) => {
 	const options = { style: "currency", currency, currencyDisplay: "narrowSymbol" };
 	const parts = new Intl.NumberFormat("en", options).formatToParts(0);
 	const symbol = parts.find(part => part.type === "currency").value;
-	return typed.toUpperCase().replace(currency, "").replace(symbol.toUpperCase(), "").trim();
+	return typed
+		.toUpperCase()
+		.replace(currency, "")
+		.replace(symbol.toUpperCase(), "")
+		.trim();
 };
 
 /** Gives `{ amount }` in minor units, or a `{ fault }` that follows the field's label. */
@@ -37,7 +41,9 @@ const readAmount = (typed, currency) => {
 	if (fraction.length > places) {
 		return { fault: `can have at most ${places} decimal places in ${currency}` };
 	}
-	return { amount: Number(parts.whole.replace(/\D/g, "") + fraction.padEnd(places, "0")) };
+	return {
+		amount: Number(parts.whole.replace(/\D/g, "") + fraction.padEnd(places, "0")),
+	};
 };
 
 /** A form field in whole currency, as people type it. Its value is in minor units. */

@@ -37,7 +37,8 @@ const CONCERNS = [
 		label: "Position delayed",
 		tone: "amber",
 		icon: "cloud-offline-outline",
-		applies: ({ job, truck, now }) => hasDriver(job) && truck && isPositionDelayed(truck, now),
+		applies: ({ job, truck, now }) =>
+			hasDriver(job) && truck && isPositionDelayed(truck, now),
 	},
 ];
 

@@ -40,7 +40,10 @@ export const acceptSockets = (io, { services, log }) => {
 	/** Events are not queued for an absent client; it is told the present state instead. */
 	const greet = async socket => {
 		const { user } = socket;
-		if (user.role === "operator") return;
+		if (user.role === "operator") {
+			await services.fleetFeed.greet(fleet => socket.emit(EVENTS.fleet, fleet));
+			return;
+		}
 		const jobs = await services.history.list(user, { status: "active", limit: 1 });
 		for (const job of jobs.items) socket.emit(EVENTS.jobStatus, job);
 		if (user.role !== "driver") return;

@@ -20,6 +20,10 @@ export const createPublisher = io => ({
 	toWatchersHere: (customerId, event, payload) =>
 		io.local.to([userRoom(customerId), OPERATORS]).emit(event, payload),
 
+	hasOperatorsHere: () => io.sockets.adapter.rooms.has(OPERATORS),
+
+	toOperatorsHere: (event, payload) => io.local.to(OPERATORS).emit(event, payload),
+
 	disconnect: ({ userId, sessionId }) =>
 		io.in(userId ? userRoom(userId) : sessionRoom(sessionId)).disconnectSockets(true),
 

@@ -1,7 +1,18 @@
 import { typedAmount } from "../amounts.js";
 import { SERVICE_NAMES } from "../services.js";
 import { JOB_STATUSES } from "../statuses.js";
-import { choice, flag, id, integer, money, optionalText, pageSchema, record, text, typed } from "./fields.js";
+import {
+	choice,
+	flag,
+	id,
+	integer,
+	money,
+	optionalText,
+	pageSchema,
+	record,
+	text,
+	typed,
+} from "./fields.js";
 
 const VERIFICATIONS = ["pending", "approved", "rejected", "suspended"];
 const why = text("Reason", 500);
@@ -58,12 +69,18 @@ export const debtListSchema = pageSchema.extend({
 	status: choice("Status", ["open", "collecting", "paid", "written_off"]).optional(),
 });
 
-export const actionListSchema = pageSchema.extend({ subject_id: text("Subject", 40).optional() });
+export const actionListSchema = pageSchema.extend({
+	subject_id: text("Subject", 40).optional(),
+});
 
 export const reasonSchema = record({ reason: why });
-export const operatorCancelSchema = reasonSchema.extend({ charge_fee: flag("Charge the fee").default(false) });
+export const operatorCancelSchema = reasonSchema.extend({
+	charge_fee: flag("Charge the fee").default(false),
+});
 export const reassignSchema = reasonSchema.extend({ driver_id: id("Driver") });
-export const debtClosureSchema = reasonSchema.extend({ status: choice("Status", ["paid", "written_off"]) });
+export const debtClosureSchema = reasonSchema.extend({
+	status: choice("Status", ["paid", "written_off"]),
+});
 
 export const transferSchema = reasonSchema.extend({
 	id: id("Id"),
@@ -88,7 +105,9 @@ export const withTypedAmounts = (schema, amounts, currency) =>
 	);
 
 const typedPercent = schema =>
-	text("Percentage", 10).transform(value => value.replace(/%$/, "")).pipe(typed(schema));
+	text("Percentage", 10)
+		.transform(value => value.replace(/%$/, ""))
+		.pipe(typed(schema));
 
 export const tariffFormSchema = currency =>
 	withTypedAmounts(tariffSchema, TARIFF_AMOUNTS, currency).extend({

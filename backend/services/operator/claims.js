@@ -3,7 +3,13 @@ import { disputeView } from "../jobs/disputes.js";
 import { pick } from "../support/pick.js";
 import { namePage, nameRows } from "./names.js";
 
-const JOB_FIELDS = ["id", "service", "payment_method", "amount_charged", "amount_refunded"];
+const JOB_FIELDS = [
+	"id",
+	"service",
+	"payment_method",
+	"amount_charged",
+	"amount_refunded",
+];
 
 const WHY_CLOSED = {
 	collecting: "This amount is being collected with the customer's current job.",
@@ -25,7 +31,10 @@ export const createClaims = ({ db, clock }, { jobRecords, billing, debts, audit 
 	const describeDisputes = async disputes => {
 		const jobs = await db.Job.rows({ id: disputes.map(dispute => dispute.job_id) });
 		return nameRows(db, disputes, "opened_by", ({ job_id }) => ({
-			job: pick(jobs.find(job => job.id === job_id), JOB_FIELDS),
+			job: pick(
+				jobs.find(job => job.id === job_id),
+				JOB_FIELDS,
+			),
 		}));
 	};
 
@@ -48,12 +57,18 @@ export const createClaims = ({ db, clock }, { jobRecords, billing, debts, audit 
 		resolveDispute: (operator, id, { resolution, refund }) =>
 			withLockedJob(db.Dispute, id, async (job, dispute) => {
 				if (dispute.status === "resolved") {
-					if (dispute.resolution === resolution && dispute.refund === refund) return disputeView(dispute);
+					if (dispute.resolution === resolution && dispute.refund === refund)
+						return disputeView(dispute);
 					throw conflict("dispute_resolved", "This dispute has already been resolved.");
 				}
 				await jobRecords.change(job, refund > 0 ? await billing.refund(job, refund) : {});
 				await audit.record(operator, "dispute", job.id, { refund }, resolution);
-				const outcome = { status: "resolved", resolution, refund, resolved_at: clock.now() };
+				const outcome = {
+					status: "resolved",
+					resolution,
+					refund,
+					resolved_at: clock.now(),
+				};
 				return disputeView(await db.Dispute.patch(id, outcome));
 			}),
 
@@ -62,10 +77,19 @@ export const createClaims = ({ db, clock }, { jobRecords, billing, debts, audit 
 				if (debt.status === status) return { id, status };
 				if (!(await closeIfOpen(id, status))) {
 					// One that was open a moment ago has just been claimed by a new job.
-					throw conflict("debt_not_open", WHY_CLOSED[debt.status] ?? WHY_CLOSED.collecting);
+					throw conflict(
+						"debt_not_open",
+						WHY_CLOSED[debt.status] ?? WHY_CLOSED.collecting,
+					);
 				}
 				await jobRecords.change(job, { amount_unpaid: 0 });
-				await audit.record(operator, `debt_${status}`, job.id, { amount: debt.amount }, reason);
+				await audit.record(
+					operator,
+					`debt_${status}`,
+					job.id,
+					{ amount: debt.amount },
+					reason,
+				);
 				return { id, status };
 			}),
 	};

@@ -10,7 +10,10 @@ const DRIVER_TEXT = `searchable(concat_ws('|', truck_plate, licence_number,
 // What each kind of transfer does to the balance, which it may bring to zero but not past.
 const DIRECTIONS = { payout: -1, settlement: 1 };
 
-export const createDriverDesk = ({ db, clock, settings: { currency } }, { driverRecords, duty, earnings, audit }) => {
+export const createDriverDesk = (
+	{ db, clock, settings: { currency } },
+	{ driverRecords, duty, earnings, audit },
+) => {
 	const assertWithinBalance = async (driverId, { kind, amount }) => {
 		const most = Math.max(0, -DIRECTIONS[kind] * (await earnings.balanceOf(driverId)));
 		if (amount <= most) return;
@@ -20,7 +23,11 @@ export const createDriverDesk = ({ db, clock, settings: { currency } }, { driver
 
 	return {
 		search: async query =>
-			namePage(db, mapPage(await searchPage(db.DriverAccount, DRIVER_TEXT, query), driverView), "profile_id"),
+			namePage(
+				db,
+				mapPage(await searchPage(db.DriverAccount, DRIVER_TEXT, query), driverView),
+				"profile_id",
+			),
 
 		async read(driverId) {
 			const account = driverView(await driverRecords.read(driverId));
@@ -33,7 +40,10 @@ export const createDriverDesk = ({ db, clock, settings: { currency } }, { driver
 			db.transaction(async () => {
 				const { account } = await driverRecords.lockWithJob(driverId);
 				if (account && version && version !== account.version) {
-					throw conflict("driver_changed", "This driver's details have changed. Look at them again.");
+					throw conflict(
+						"driver_changed",
+						"This driver's details have changed. Look at them again.",
+					);
 				}
 				return duty.setVerification(operator, driverId, decision);
 			}),
@@ -42,13 +52,26 @@ export const createDriverDesk = ({ db, clock, settings: { currency } }, { driver
 		recordTransfer: (operator, driverId, { id, kind, amount, reason }) =>
 			db.transaction(async () => {
 				if (!(await db.DriverAccount.lock(driverId))) throw notFound("driver account");
-				const entry = { id, driver_id: driverId, kind, amount: DIRECTIONS[kind] * amount };
+				const entry = {
+					id,
+					driver_id: driverId,
+					kind,
+					amount: DIRECTIONS[kind] * amount,
+				};
 				if (!(await db.LedgerEntry.row(entry))) {
 					if (await db.LedgerEntry.row(id)) {
-						throw conflict("id_taken", "This transfer is already recorded, with other details.");
+						throw conflict(
+							"id_taken",
+							"This transfer is already recorded, with other details.",
+						);
 					}
 					await assertWithinBalance(driverId, { kind, amount });
-					await db.LedgerEntry.insert({ ...entry, earned: 0, cash_held: 0, at: clock.now() });
+					await db.LedgerEntry.insert({
+						...entry,
+						earned: 0,
+						cash_held: 0,
+						at: clock.now(),
+					});
 					await audit.record(operator, kind, driverId, { amount }, reason);
 					await driverRecords.change(driverId, {});
 				}

@@ -22,7 +22,11 @@ export const createFleetFeed = ({ events }, { fleet }) => {
 		const gone = [...told.keys()].filter(id => !states.has(id));
 		told = states;
 		if (changed.length + gone.length === 0) return;
-		events.toOperatorsHere(EVENTS.fleet, { is_whole: false, trucks: changed.map(markerOf), gone });
+		events.toOperatorsHere(EVENTS.fleet, {
+			is_whole: false,
+			trucks: changed.map(markerOf),
+			gone,
+		});
 	};
 
 	return {
@@ -36,7 +40,11 @@ export const createFleetFeed = ({ events }, { fleet }) => {
 		async greet(send) {
 			await fleet.refresh();
 			tellChanges();
-			send({ is_whole: true, trucks: Array.from(fleet.trucks.values(), markerOf), gone: [] });
+			send({
+				is_whole: true,
+				trucks: Array.from(fleet.trucks.values(), markerOf),
+				gone: [],
+			});
 		},
 	};
 };

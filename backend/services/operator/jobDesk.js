@@ -1,7 +1,10 @@
 import { cancelFeeAt, conflict } from "@towtruck/common";
 
 /** How an operator steps into a job. */
-export const createJobDesk = ({ db, clock }, { jobRecords, cancellation, searches, audit }) => ({
+export const createJobDesk = (
+	{ db, clock },
+	{ jobRecords, cancellation, searches, audit },
+) => ({
 	cancel: (operator, jobId, { charge_fee, reason }) =>
 		db.transaction(async () => {
 			const job = await jobRecords.lock(operator, jobId);

@@ -3,14 +3,34 @@ import { mapPage, pick } from "../support/pick.js";
 import { findPeople, nameRows } from "./names.js";
 import { searchPage } from "./search.js";
 
-const OFFER_FIELDS = ["id", "driver_id", "response", "is_withdrawn", "eta_s", "pickup_distance_km", "polyline", "sent_at"];
-const PAYMENT_FIELDS = ["id", "status", "amount", "captured", "refunded", "provider_ref", "created_at"];
+const OFFER_FIELDS = [
+	"id",
+	"driver_id",
+	"response",
+	"is_withdrawn",
+	"eta_s",
+	"pickup_distance_km",
+	"polyline",
+	"sent_at",
+];
+const PAYMENT_FIELDS = [
+	"id",
+	"status",
+	"amount",
+	"captured",
+	"refunded",
+	"provider_ref",
+	"created_at",
+];
 const OLDEST_FIRST = { order: ["seq"] };
 
 /** Finds jobs, and gathers all that is known about one. */
 export const createJobFiles = ({ db }, { jobRecords, claims }) => ({
 	async search(operator, query) {
-		const page = await searchPage(db.Job, "search_text", { status: CONFIRMED_STATUSES, ...query });
+		const page = await searchPage(db.Job, "search_text", {
+			status: CONFIRMED_STATUSES,
+			...query,
+		});
 		return mapPage(page, job => jobRecords.view(job, operator));
 	},
 
@@ -18,16 +38,29 @@ export const createJobFiles = ({ db }, { jobRecords, claims }) => ({
 		const job = await jobRecords.read(operator, jobId);
 		const ofJob = { job_id: jobId };
 		const [offers, payments, messages, disputes, debts, rating] = await Promise.all([
-			...[db.Offer, db.Payment, db.Message, db.Dispute, db.Debt].map(model => model.rows(ofJob, OLDEST_FIRST)),
+			...[db.Offer, db.Payment, db.Message, db.Dispute, db.Debt].map(model =>
+				model.rows(ofJob, OLDEST_FIRST),
+			),
 			db.Rating.row(jobId),
 		]);
-		const weighed = [...offers, ...job.timeline].flatMap(({ considered = [] }) => considered);
-		const personOf = await findPeople(db, [...weighed.map(({ id }) => id), ...offers.map(offer => offer.driver_id)]);
-		const named = considered => considered?.map(truck => ({ ...truck, person: personOf(truck.id) }));
+		const weighed = [...offers, ...job.timeline].flatMap(
+			({ considered = [] }) => considered,
+		);
+		const personOf = await findPeople(db, [
+			...weighed.map(({ id }) => id),
+			...offers.map(offer => offer.driver_id),
+		]);
+		const named = considered =>
+			considered?.map(truck => ({ ...truck, person: personOf(truck.id) }));
 
 		return {
 			...jobRecords.view(job, operator),
-			timeline: job.timeline.map(({ status, at, by, considered }) => ({ status, at, by, considered: named(considered) })),
+			timeline: job.timeline.map(({ status, at, by, considered }) => ({
+				status,
+				at,
+				by,
+				considered: named(considered),
+			})),
 			offers: offers.map(offer => ({
 				...pick(offer, OFFER_FIELDS),
 				person: personOf(offer.driver_id),

@@ -11,8 +11,15 @@ export const findPeople = async (db, ids) => {
 
 /** Adds to each row the `person` in its `field`, and whatever `extrasOf` gives. */
 export const nameRows = async (db, rows, field, extrasOf) => {
-	const personOf = await findPeople(db, rows.map(row => row[field]));
-	return rows.map(({ seq, ...row }) => ({ ...row, person: personOf(row[field]), ...extrasOf?.(row) }));
+	const personOf = await findPeople(
+		db,
+		rows.map(row => row[field]),
+	);
+	return rows.map(({ seq, ...row }) => ({
+		...row,
+		person: personOf(row[field]),
+		...extrasOf?.(row),
+	}));
 };
 
 export const namePage = async (db, page, field, extrasOf) => ({

@@ -5,7 +5,10 @@ const START_OF_ID = /^#?([0-9a-f]{8})[0-9a-f-]*$/i;
 
 const startsId = (column, start) => ({
 	[column]: {
-		[Op.between]: [`${start}-0000-0000-0000-000000000000`, `${start}-ffff-ffff-ffff-ffffffffffff`],
+		[Op.between]: [
+			`${start}-0000-0000-0000-000000000000`,
+			`${start}-ffff-ffff-ffff-ffffffffffff`,
+		],
 	},
 });
 
@@ -19,7 +22,12 @@ export const searchPage = async (model, haystack, { q, cursor, limit, ...filters
 	if (!q) return model.page(filters, paging);
 
 	const [, idStart] = START_OF_ID.exec(q) ?? [];
-	const byId = idStart && (await model.page({ ...filters, ...startsId(model.primaryKeyAttribute, idStart) }, paging));
+	const byId =
+		idStart &&
+		(await model.page(
+			{ ...filters, ...startsId(model.primaryKeyAttribute, idStart) },
+			paging,
+		));
 	if (byId?.items.length > 0) return byId;
 
 	const find = (terms, page) => {

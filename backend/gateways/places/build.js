@@ -7,13 +7,13 @@ import { createGatherer } from "./import/gather.js";
 import { businessesOf, districtsOf, exitsOf } from "./import/landmarks.js";
 import { stretchesOf } from "./import/roads.js";
 import { streetsOf } from "./import/streets.js";
-import { isDrivable, isFast, isYes, valuesOf } from "./import/tags.js";
+import { isDrivable, isFast, isYes, refsOf } from "./import/tags.js";
 import { placeTowns } from "./import/towns.js";
 import { indexNames } from "./search/nameIndex.js";
 import { boxOf, groupBy, leastBy, middleOf, packLine } from "./shapes.js";
 
 /** Built regions are cached under this number. Raise it whenever the files change. */
-export const PLACES_FORMAT = 3;
+export const PLACES_FORMAT = 4;
 
 const LEAST_TOWN_SHARE = 0.01;
 const BLOCKS_PER_DEGREE = 50;
@@ -38,7 +38,7 @@ const startOf = (stretches, towns) => {
 const storedRoad = ({ tags, line, town, isOutOfTown, network }) => ({
 	line: packLine(line),
 	name: tags.name,
-	ref: valuesOf(tags.ref)[0],
+	ref: refsOf(tags)[0],
 	town,
 	isOutOfTown,
 	network,

@@ -75,6 +75,12 @@ export const twoTowns = () =>
 		street("Fifth Avenue", [300, 0], [300, -400]);
 		street("St John's Road", [-600, 0], [-600, -400]);
 		street("长江中路", [-600, -400], [0, -400], [300, -400]);
+		way(
+			{ highway: "tertiary", name: "Coast Road", ref: "A12" },
+			[2000, -1000],
+			[2200, -1000],
+		);
+		way({ highway: "tertiary", ref: "30" }, [2000, -3000], [2200, -3000]);
 		way({ highway: "service" }, [0, -400], [0, -900]);
 		house([-100, 15], "23", "Main Street", "Ashby");
 		house([-200, 15], "23b", "Main Street", "Ashby");

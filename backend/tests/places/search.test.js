@@ -72,6 +72,8 @@ describe("other places", () => {
 		["ash", "town", "Ashby"],
 		["4100 Ashby", "town", "Ashby"],
 		["长江路", "street", "长江中路, Ashby"],
+		["Coast Road (A12)", "street", "Coast Road, Ashby"],
+		["road 30", "street", "Road 30, near Ashby"],
 		["ashby motors", "business", "Ashby Motors, Main Street, Ashby"],
 		["petrol station", "business", "Fuel station, Main Street, Ashby"],
 		["M9 J14", "junction", "Heath Cross (M9 junction 14), near Ashby"],

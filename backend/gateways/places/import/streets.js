@@ -2,7 +2,7 @@ import { addTo, groupBy, indexByPlace, middleOf, pointOf } from "../shapes.js";
 import { streetKeyOf } from "../search/spellings.js";
 import { houseKeyOf } from "../words.js";
 import { joinLines } from "./rings.js";
-import { isDrivable, isFast, namesOf, valuesOf } from "./tags.js";
+import { isDrivable, isFast, refsOf, roadNamesOf, valuesOf } from "./tags.js";
 import { postcodesOf } from "./towns.js";
 
 const CELLS_PER_DEGREE = 100;
@@ -45,15 +45,12 @@ const streetOf = parts => {
 		[drivable, stretches, houses].find(some => some.length > 0),
 	);
 	const { street: name, town } = parts[0];
-	const otherNames = stretches.flatMap(({ tags }) => [
-		...namesOf(tags),
-		...valuesOf(tags.ref),
-	]);
+	const otherNames = stretches.flatMap(({ tags }) => roadNamesOf(tags));
 	return {
 		kind: "street",
 		name,
 		names: [...new Set([...parts.map(({ street }) => street), ...otherNames])],
-		ref: valuesOf(stretches.find(({ tags }) => isFast(tags))?.tags.ref)[0],
+		ref: refsOf(stretches.find(({ tags }) => isFast(tags))?.tags)[0],
 		lat,
 		lng,
 		town,
@@ -100,7 +97,7 @@ export const streetsOf = (stretches, houses) => {
 	const named = stretches
 		.map(stretch => ({
 			...stretch,
-			street: stretch.tags.name ?? valuesOf(stretch.tags.ref)[0],
+			street: stretch.tags.name ?? refsOf(stretch.tags)[0],
 		}))
 		.filter(({ street }) => street);
 	const nearestHouses = indexByPlace(houses);

@@ -36,6 +36,19 @@ export const namesOf = tags =>
 		tags.official_name,
 	);
 
+/** A bare road number in a label would pass for a house number. */
+export const refsOf = tags =>
+	valuesOf(tags?.ref).map(ref => (/^\d+$/.test(ref) ? `Road ${ref}` : ref));
+
+/** "Coast Road", "A12" and "Coast Road A12". */
+export const roadNamesOf = tags => [
+	...namesOf(tags),
+	...refsOf(tags),
+	...(tags.name && /^\p{L}/u.test(tags.ref ?? "")
+		? [`${tags.name} ${refsOf(tags)[0]}`]
+		: []),
+];
+
 export const isRepairShop = tags =>
 	["car_repair", "tyres"].includes(tags.shop) ||
 	tags.craft === "car_repair" ||

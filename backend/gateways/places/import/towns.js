@@ -40,7 +40,7 @@ const listTowns = ({ settlements, houses }) => {
 		addTown({
 			lat,
 			lng,
-			name: tags.name,
+			name: namesOf(tags)[0] ?? tags.name,
 			names: namesOf(tags),
 			reachM,
 			population: Number(tags.population) || population,

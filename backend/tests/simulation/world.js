@@ -1,7 +1,7 @@
 import { createSecretKey, randomBytes } from "node:crypto";
 import { SERVICE_NAMES, TRUCK_TYPES } from "@towtruck/common";
 import { LRUCache } from "lru-cache";
-import { enrol, enrolDriver } from "../../demo/seed.js";
+import { enrol, enrolDriver } from "../../demo/enrolment.js";
 import { openSandbox } from "../../gateways/cards/sandbox.js";
 import { TEST_CARDS } from "../../gateways/cards/sandboxPage.js";
 import { createServices } from "../../services/index.js";

@@ -1,0 +1,111 @@
+import "maplibre-gl/dist/maplibre-gl.css";
+import { PALETTES } from "@towtruck/common";
+import workerUrl from "maplibre-gl/dist/maplibre-gl-worker.mjs?url";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useNavigate } from "react-router";
+import styles from "../css/Map.module.css";
+import { scheme } from "../services/theme";
+import { Failure } from "./Fields";
+import { MARKS, layersIn } from "./mapLayers";
+
+const NONE = [];
+const FIT = { padding: 48, maxZoom: 15 };
+const collectionOf = features => ({ type: "FeatureCollection", features });
+
+const useSource = (map, name, features) =>
+	useEffect(() => {
+		map?.getSource(name)?.setData(collectionOf(features));
+	}, [map, name, features]);
+
+/** `trucks`, `places` and `routes` are GeoJSON features. The map opens on `bounds`. */
+export const DeskMap = ({
+	bounds,
+	trucks = NONE,
+	places = NONE,
+	routes = NONE,
+	legend,
+	focus,
+}) => {
+	const container = useRef(null);
+	const lastView = useRef(null);
+	const [map, setMap] = useState(null);
+	const [hasFailed, setHasFailed] = useState(false);
+	const theme = scheme.useValue();
+	const navigate = useNavigate();
+
+	const create = useEffectEvent(maplibre => {
+		maplibre.setWorkerUrl(workerUrl);
+		const created = new maplibre.Map({
+			container: container.current,
+			style: `/map/style.json?theme=${theme}`,
+			transformRequest: url => ({ url: new URL(url, location.origin).href }),
+			...(lastView.current ?? { bounds, fitBoundsOptions: FIT }),
+			dragRotate: false,
+			attributionControl: { compact: false },
+		});
+		created.addControl(new maplibre.NavigationControl({ showCompass: false }));
+		const pathAt = ({ point }) =>
+			created.queryRenderedFeatures(point, { layers: ["places", "trucks"] })[0]
+				?.properties.path;
+		created.on("error", () => setHasFailed(true));
+		created.once("style.load", () => {
+			for (const layer of layersIn(PALETTES[theme])) {
+				created.addSource(layer.id, { type: "geojson", data: collectionOf(NONE) });
+				created.addLayer({ ...layer, source: layer.id });
+			}
+			created.on("click", event => pathAt(event) && navigate(pathAt(event)));
+			created.on("mousemove", event => {
+				created.getCanvas().style.cursor = pathAt(event) ? "pointer" : "";
+			});
+			setMap(created);
+		});
+		return created;
+	});
+
+	useEffect(() => {
+		let created;
+		let isWanted = true;
+		import("maplibre-gl")
+			.then(maplibre => (created = isWanted ? create(maplibre) : null))
+			.catch(() => setHasFailed(true));
+		return () => {
+			isWanted = false;
+			if (created)
+				lastView.current = { center: created.getCenter(), zoom: created.getZoom() };
+			created?.remove();
+			setMap(null);
+			setHasFailed(false);
+		};
+	}, [theme]);
+
+	useSource(map, "trucks", trucks);
+	useSource(map, "places", places);
+	useSource(map, "routes", routes);
+	useEffect(() => {
+		if (focus) map?.easeTo({ center: focus, zoom: 14 });
+	}, [map, focus]);
+
+	return (
+		<div className={styles.frame}>
+			<div ref={container} className={styles.canvas} />
+			<div className={styles.overlay}>
+				<ul aria-label="Map key">
+					{legend.map(name => (
+						<li key={name}>
+							<i
+								style={{
+									background: `var(--${MARKS[name].tone})`,
+									width: MARKS[name].size * 1.6,
+								}}
+							/>
+							{MARKS[name].label}
+						</li>
+					))}
+				</ul>
+				<Failure>
+					{hasFailed && "Part of the map did not load. Reload the page to try again."}
+				</Failure>
+			</div>
+		</div>
+	);
+};

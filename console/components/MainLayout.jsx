@@ -1,0 +1,92 @@
+import { useEffect } from "react";
+import {
+	IoChatbubblesOutline,
+	IoContrastOutline,
+	IoDocumentTextOutline,
+	IoListOutline,
+	IoLogOutOutline,
+	IoPeopleOutline,
+	IoPricetagsOutline,
+	IoPulseOutline,
+	IoTrashOutline,
+} from "react-icons/io5";
+import { NavLink, Outlet, useLocation } from "react-router";
+import styles from "../css/Layout.module.css";
+import { useRecord } from "../hooks/queries";
+import { endSession } from "../services/api";
+import { followLive, isConnected } from "../services/live";
+import { session } from "../services/session";
+import { chooseScheme, scheme } from "../services/theme";
+import { Badge } from "./Badge";
+import { Brand } from "./Brand";
+import { Toast } from "./Toast";
+
+const SECTIONS = [
+	{ path: "", label: "Live", Icon: IoPulseOutline },
+	{ path: "jobs", label: "Jobs", Icon: IoListOutline },
+	{ path: "drivers", label: "Drivers", Icon: IoPeopleOutline },
+	{ path: "tariffs", label: "Tariffs", Icon: IoPricetagsOutline },
+	{ path: "disputes", label: "Disputes", Icon: IoChatbubblesOutline },
+	{ path: "deletions", label: "Deletions", Icon: IoTrashOutline },
+	{ path: "actions", label: "Record", Icon: IoDocumentTextOutline },
+];
+
+const handleSignOut = () => {
+	// This browser forgets the session even if the server cannot be told.
+	endSession(session.get()).catch(() => {});
+	session.set(null);
+};
+
+export const MainLayout = () => {
+	useEffect(followLive, []);
+	const { pathname } = useLocation();
+	const waiting = useRecord("/operator/waiting").data ?? {};
+	const otherScheme = scheme.useValue() === "dark" ? "light" : "dark";
+
+	return (
+		<div className={styles.desk}>
+			<aside className={styles.sidebar}>
+				<Brand />
+				<nav aria-label="Sections">
+					{SECTIONS.map(({ path, label, Icon }) => (
+						<NavLink key={path} to={`/${path}`} className={styles.item}>
+							<Icon aria-hidden />
+							{label}
+							{waiting[path] > 0 && (
+								<span className={styles.count} title="Waiting for you">
+									{waiting[path]}
+								</span>
+							)}
+						</NavLink>
+					))}
+				</nav>
+				<div className={styles.foot}>
+					<div role="status">
+						{isConnected.useValue() ? (
+							<Badge label="Connected" tone="green" icon="checkmark-circle-outline" />
+						) : (
+							<Badge label="Connecting…" tone="amber" icon="cloud-offline-outline" />
+						)}
+					</div>
+					<small>{session.useValue()?.name}</small>
+					<button
+						type="button"
+						className={styles.item}
+						onClick={() => chooseScheme(otherScheme)}
+					>
+						<IoContrastOutline aria-hidden />
+						Use {otherScheme} theme
+					</button>
+					<button type="button" className={styles.item} onClick={handleSignOut}>
+						<IoLogOutOutline aria-hidden />
+						Sign out
+					</button>
+				</div>
+			</aside>
+			<main key={pathname}>
+				<Outlet />
+			</main>
+			<Toast />
+		</div>
+	);
+};

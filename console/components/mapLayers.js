@@ -1,0 +1,52 @@
+import { isPositionDelayed } from "@towtruck/common";
+
+/** What a dot on the map can be. `size` is its radius in pixels. */
+export const MARKS = {
+	free: { label: "Free truck", tone: "green", size: 5 },
+	busy: { label: "Truck on a job", tone: "violet", size: 6 },
+	delayed: { label: "Position delayed", tone: "amber", size: 5 },
+	pickup: { label: "Pickup", tone: "blue", size: 9 },
+	urgent: { label: "Needs a person", tone: "red", size: 10 },
+	drop: { label: "Drop-off", tone: "green", size: 9 },
+};
+
+const byMark = valueOf => [
+	"match",
+	["get", "mark"],
+	...Object.entries(MARKS).flatMap(([name, mark]) => [name, valueOf(mark)]),
+	valueOf(MARKS.free),
+];
+
+/** Bottom first. Each layer draws the GeoJSON source of its own name. */
+export const layersIn = palette => {
+	const dots = (id, ring) => ({
+		id,
+		type: "circle",
+		paint: {
+			"circle-color": byMark(({ tone }) => palette.tones[tone].ink),
+			"circle-radius": byMark(({ size }) => size),
+			"circle-stroke-color": palette.card,
+			"circle-stroke-width": ring,
+		},
+	});
+	const routes = {
+		id: "routes",
+		type: "line",
+		layout: { "line-cap": "round", "line-join": "round" },
+		paint: { "line-color": palette.action, "line-width": 4 },
+	};
+	return [routes, dots("trucks", 1.5), dots("places", 3)];
+};
+
+/** A click on the dot opens the console's page at `path`. */
+export const dotAt = ({ lat, lng }, mark, path) => ({
+	type: "Feature",
+	geometry: { type: "Point", coordinates: [lng, lat] },
+	properties: { mark, path },
+});
+
+export const truckDot = (truck, now) => {
+	const mark = truck.job_id ? "busy" : "free";
+	const path = truck.job_id ? `/jobs/${truck.job_id}` : `/drivers/${truck.id}`;
+	return dotAt(truck, isPositionDelayed(truck, now) ? "delayed" : mark, path);
+};

@@ -1,0 +1,17 @@
+import "./css/index.css";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { StrictMode } from "react";
+import { createRoot } from "react-dom/client";
+import { BrowserRouter } from "react-router";
+import { App } from "./App";
+import { queryClient } from "./services/api";
+
+createRoot(document.getElementById("root")).render(
+	<StrictMode>
+		<QueryClientProvider client={queryClient}>
+			<BrowserRouter basename={import.meta.env.BASE_URL.slice(0, -1)}>
+				<App />
+			</BrowserRouter>
+		</QueryClientProvider>
+	</StrictMode>,
+);

@@ -1,0 +1,84 @@
+import { STATUS_BADGES } from "@towtruck/common";
+import { useParams } from "react-router";
+import { ActionLog } from "../components/ActionLog";
+import { Badge } from "../components/Badge";
+import { debtColumns, disputeColumns } from "../components/Claims";
+import { Card, Columns, Page, TwoLines } from "../components/Page";
+import { Photos } from "../components/Photos";
+import { Loaded } from "../components/States";
+import { Table } from "../components/Table";
+import { useMoney, useRecord } from "../hooks/queries";
+import { formatTime, jobTitle, nameOf } from "../words";
+import { JobActions } from "./job/JobActions";
+import { Payment, People, Request, Timeline } from "./job/JobFacts";
+import { JobMap } from "./job/JobMap";
+import { MatchingRecord } from "./job/MatchingRecord";
+
+const PHOTO_STAGES = {
+	photo_urls: "Customer's photo",
+	pickup_photo_urls: "At pickup",
+	drop_photo_urls: "At drop-off",
+};
+
+const CHAT_COLUMNS = {
+	From: ({ person, at }) => <TwoLines first={nameOf(person)} second={formatTime(at)} />,
+	Message: ({ body }) => body,
+};
+
+/** A card that is there only when it has rows. */
+const Listing = ({ title, ...table }) =>
+	table.rows.length > 0 && (
+		<Card title={title}>
+			<Table {...table} />
+		</Card>
+	);
+
+const JobFile = ({ job }) => {
+	const money = useMoney();
+	const photos = Object.entries(PHOTO_STAGES).flatMap(([field, stage]) =>
+		job[field].map((url, index) => ({ url, label: `${stage} ${index + 1}` })),
+	);
+	return (
+		<Columns
+			main={
+				<>
+					<Listing title="Disputes" rows={job.disputes} columns={disputeColumns(money)} />
+					<Listing title="Amount owed" rows={job.debts} columns={debtColumns(money)} />
+					{job.pickup_lat !== null && <JobMap job={job} />}
+					<MatchingRecord job={job} />
+					{photos.length > 0 && (
+						<Card title="Photos">
+							<Photos photos={photos} />
+						</Card>
+					)}
+					<Listing title="Chat" rows={job.messages} columns={CHAT_COLUMNS} />
+					<Card title="Operators' actions">
+						<ActionLog subjectId={job.id} />
+					</Card>
+				</>
+			}
+			side={
+				<>
+					<People job={job} />
+					<Request job={job} />
+					<Timeline job={job} />
+					<Payment job={job} />
+				</>
+			}
+		/>
+	);
+};
+
+export const JobPage = () => {
+	const query = useRecord(`/operator/jobs/${useParams().id}`);
+	const job = query.data;
+	return (
+		<Page
+			title={job ? jobTitle(job) : "Job"}
+			badges={job && <Badge {...STATUS_BADGES[job.status]} />}
+			actions={job && <JobActions job={job} />}
+		>
+			<Loaded query={query}>{() => <JobFile job={job} />}</Loaded>
+		</Page>
+	);
+};

@@ -1,0 +1,132 @@
+import {
+	PRICE_LINE_LABELS,
+	STATUS_BADGES,
+	TRUCKS,
+	VEHICLE_TYPES,
+	describeAnswers,
+	formatEta,
+	formatKm,
+	vehicleName,
+} from "@towtruck/common";
+import { Badge } from "../../components/Badge";
+import { DriverLink, PhoneLink } from "../../components/Links";
+import { Card, Facts, TwoLines } from "../../components/Page";
+import { Table } from "../../components/Table";
+import styles from "../../css/Parts.module.css";
+import { useMoney } from "../../hooks/queries";
+import { ERASED, formatMoment, formatTime, nameOf, sentenceCase } from "../../words";
+
+export const People = ({
+	job: { customer, vehicle, driver, driver_id, assigned_at, rating },
+}) => (
+	<Card title="People">
+		<Facts
+			facts={{
+				Customer: (
+					<TwoLines
+						first={nameOf(customer)}
+						second={customer && <PhoneLink phone={customer.phone} />}
+					/>
+				),
+				Vehicle: vehicle && (
+					<TwoLines
+						first={vehicleName(vehicle)}
+						second={`${VEHICLE_TYPES[vehicle.type]} · ${vehicle.plate}`}
+					/>
+				),
+				Driver: assigned_at && (
+					<TwoLines
+						first={<DriverLink id={driver_id} person={driver} />}
+						second={
+							driver && `${TRUCKS[driver.truck_type].label} · ${driver.truck_plate}`
+						}
+					/>
+				),
+				Rating: rating && (
+					<TwoLines first={`${rating.stars} of 5`} second={rating.comment} />
+				),
+			}}
+		/>
+	</Card>
+);
+
+export const Request = ({ job }) => (
+	<Card
+		title="Request"
+		actions={
+			job.unsafe_location && (
+				<Badge label="Unsafe location" tone="red" icon="warning-outline" />
+			)
+		}
+	>
+		<Facts
+			facts={{
+				Confirmed: job.confirmed_at && formatMoment(job.confirmed_at),
+				Pickup: job.pickup_address ?? ERASED,
+				"Drop-off": job.drop_address,
+				Tow:
+					job.distance_km > 0 &&
+					`${formatKm(job.distance_km)}, ${formatEta(job.duration_s)}`,
+				...Object.fromEntries(
+					describeAnswers(job).map(({ label, value }) => [label, value]),
+				),
+				Note: job.note,
+				Outcome: job.needs_tow && "Not fixed; needs a tow",
+			}}
+		/>
+	</Card>
+);
+
+export const Timeline = ({ job }) => (
+	<Card title="Timeline">
+		<ol className={styles.timeline}>
+			{job.timeline.map(({ status, at, by }, index) => (
+				<li key={index}>
+					<time dateTime={at}>{formatTime(at)}</time>
+					<Badge {...STATUS_BADGES[status]} />
+					<small>by {by}</small>
+				</li>
+			))}
+		</ol>
+	</Card>
+);
+
+export const Payment = ({ job }) => {
+	const money = useMoney();
+	const ifAny = amount => amount > 0 && money(amount);
+	return (
+		<Card title="Payment">
+			<Facts
+				facts={{
+					...Object.fromEntries(
+						job.price_lines.map(({ kind, amount }) => [
+							PRICE_LINE_LABELS[kind],
+							money(amount),
+						]),
+					),
+					Price: <strong>{money(job.price)}</strong>,
+					Method: job.payment_method && sentenceCase(job.payment_method),
+					"Owed from before": ifAny(job.amount_owed),
+					"Cancel fee": ifAny(job.cancel_fee),
+					Collected: money(job.amount_charged),
+					Unpaid: ifAny(job.amount_unpaid),
+					Refunded: ifAny(job.amount_refunded),
+					"Driver's share": job.completed_at && money(job.payout),
+				}}
+			/>
+			{job.payments.length > 0 && (
+				<Table
+					rows={job.payments}
+					figures={["Held", "Taken"]}
+					columns={{
+						Card: ({ status, provider_ref }) => (
+							<TwoLines first={sentenceCase(status)} second={provider_ref} />
+						),
+						Held: ({ amount }) => money(amount),
+						Taken: ({ captured, refunded }) => money(captured - refunded),
+					}}
+				/>
+			)}
+		</Card>
+	);
+};

@@ -1,0 +1,74 @@
+import { formatEta, formatKm } from "@towtruck/common";
+import { DriverLink } from "../../components/Links";
+import { Card } from "../../components/Page";
+import { Empty } from "../../components/States";
+import { Table } from "../../components/Table";
+import { formatTime, nameOf } from "../../words";
+
+const OUTCOMES = {
+	fastest: "Fastest by road",
+	slower: "Slower by road",
+	too_far: "Too far to be faster",
+	no_route: "No road for this truck",
+	service_not_offered: "Does not offer this service",
+	wrong_truck: "Wrong truck for this vehicle",
+	left_this_job: "Left this job earlier",
+	declined: "Declined",
+	no_answer: "Did not answer",
+	busy: "Busy with another job",
+	position_stale: "Position out of date",
+};
+
+const RESPONSES = {
+	pending: "waiting for an answer",
+	accepted: "accepted",
+	declined: "declined",
+	expired: "no answer",
+};
+
+const COLUMNS = {
+	Driver: truck => <DriverLink {...truck} />,
+	Outcome: ({ outcome }) => OUTCOMES[outcome],
+	"Straight line": ({ straight_km }) => formatKm(straight_km),
+	"By road": ({ eta_s }) => (eta_s === null ? "–" : formatEta(eta_s)),
+};
+
+const roundsOf = ({ offers, timeline }) =>
+	[
+		...offers.map(({ sent_at, person, response, is_withdrawn, considered }) => ({
+			at: sent_at,
+			summary: `Offered to ${nameOf(person)}: ${is_withdrawn ? "withdrawn" : RESPONSES[response]}`,
+			empty: "This record was erased with an account.",
+			considered,
+		})),
+		...timeline
+			.filter(({ status }) => status === "no_driver")
+			.map(({ at, considered }) => ({
+				at,
+				summary: "The search gave up",
+				empty: "No truck was online in range.",
+				considered,
+			})),
+	].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+
+export const MatchingRecord = ({ job }) => {
+	const rounds = roundsOf(job);
+	return (
+		<Card title="Why this driver?">
+			{rounds.length === 0 && <Empty>No driver has been asked.</Empty>}
+			{rounds.map(({ at, summary, considered, empty }, index) => (
+				<details key={index} open={index === rounds.length - 1}>
+					<summary>
+						{summary} <small>{formatTime(at)}</small>
+					</summary>
+					<Table
+						rows={considered}
+						columns={COLUMNS}
+						figures={["Straight line", "By road"]}
+						empty={empty}
+					/>
+				</details>
+			))}
+		</Card>
+	);
+};

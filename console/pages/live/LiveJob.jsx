@@ -1,0 +1,49 @@
+import {
+	SECOND_MS,
+	SERVICES,
+	STATUS_BADGES,
+	destinationOf,
+	formatEta,
+} from "@towtruck/common";
+import { IoLocateOutline } from "react-icons/io5";
+import { Link } from "react-router";
+import { Badge } from "../../components/Badge";
+import { Button } from "../../components/Button";
+import { Row } from "../../components/Page";
+import styles from "../../css/Live.module.css";
+import { jobNumber, nameOf } from "../../words";
+
+export const LiveJob = ({ job, concerns, ping, now, onLocate }) => {
+	const eta = destinationOf(job) && ping?.eta_s;
+	return (
+		<li
+			className={styles.job}
+			style={concerns[0] && { borderLeftColor: `var(--${concerns[0].tone})` }}
+		>
+			<div>
+				<Link to={`/jobs/${job.id}`}>
+					{SERVICES[job.service].label} · {nameOf(job.customer)}
+				</Link>
+				<p>{job.pickup_address}</p>
+				<Row>
+					<Badge {...STATUS_BADGES[job.status]} />
+					{concerns.map(concern => (
+						<Badge key={concern.label} {...concern} />
+					))}
+				</Row>
+				<small>
+					Asked {formatEta((now - Date.parse(job.confirmed_at)) / SECOND_MS)} ago
+					{job.driver && ` · ${job.driver.name}`}
+					{eta > 0 && `, ${formatEta(eta)} away`}
+				</small>
+			</div>
+			<Button
+				aria-label={`Show ${jobNumber(job.id)} on the map`}
+				title="Show on the map"
+				onClick={onLocate}
+			>
+				<IoLocateOutline aria-hidden />
+			</Button>
+		</li>
+	);
+};

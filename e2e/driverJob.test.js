@@ -1,7 +1,7 @@
 import { EVENTS, OFFER_LIFE_MS, metresBetween } from "@towtruck/common";
 import { expect, test } from "vitest";
 import { SAMPLE_PLACES } from "../backend/demo/sampleRegion/index.js";
-import { capture, describeInBrowser, expectAccessible } from "./support/browser.js";
+import { capture, describeInBrowser, review } from "./support/browser.js";
 import {
 	acceptOffer,
 	button,
@@ -15,11 +15,6 @@ import {
 import { useProduct } from "./support/product.js";
 
 const { pickup, threeKmAway, eightKmAway, tenKmTo } = SAMPLE_PLACES;
-
-const review = async (page, name) => {
-	await expectAccessible(page);
-	await capture(page, name);
-};
 
 describeInBrowser("a driver at work", () => {
 	const product = useProduct();
@@ -75,9 +70,10 @@ describeInBrowser("a driver at work", () => {
 				drop_photo_urls: [expect.any(String)],
 			});
 		await button(page, "Back to home").click();
-		await button(page, /^Today, €56\.00/).click();
+		// 50 + 2 × 10.1 km rounds up to 71, less 20% commission.
+		await button(page, /^Today, €56\.80/).click();
 		await page.getByText("Commission owed").waitFor();
-		await button(page, /^Accident tow, €56\.00/).waitFor();
+		await button(page, /^Accident tow, .*€56\.80$/).waitFor();
 		await review(page, "driver-earnings");
 	});
 

@@ -1,7 +1,7 @@
 import { DRIVER_DOCUMENTS } from "@towtruck/common";
 import { expect, test } from "vitest";
 import { SAMPLE_PLACES } from "../backend/demo/sampleRegion/index.js";
-import { capture, describeInBrowser, expectAccessible } from "./support/browser.js";
+import { capture, describeInBrowser, review } from "./support/browser.js";
 import { button, goOnline, onlineSwitch, openAs, takePhoto } from "./support/driver.js";
 import { useProduct } from "./support/product.js";
 
@@ -15,8 +15,7 @@ describeInBrowser("driver onboarding", () => {
 		await onlineSwitch(page).click({ force: true });
 		expect(await onlineSwitch(page).isDisabled()).toBe(true);
 		expect(await driver.get("/driver/account")).toMatchObject({ online: false });
-		await expectAccessible(page);
-		await capture(page, "driver-home-pending");
+		await review(page, "driver-home-pending");
 
 		// This browser gives no location, so the demo supplies one.
 		await product.setVerification(driver, "approved");
@@ -47,8 +46,7 @@ describeInBrowser("driver onboarding", () => {
 		expect(await page.getByRole("checkbox", { name: "Transport" }).isDisabled()).toBe(
 			true,
 		);
-		await expectAccessible(page);
-		await capture(page, "driver-onboarding");
+		await review(page, "driver-onboarding");
 		await takePhoto(page, "Portrait");
 		await button(page, "Submit for review").click();
 		await page.getByText("Add a photo of the insurance.").scrollIntoViewIfNeeded();

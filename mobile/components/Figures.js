@@ -11,7 +11,7 @@ export const Figures = ({ items }) => (
 		{items.map(({ label, value, detail, icon, tone = "blue", onPress }) => (
 			<Card
 				key={label}
-				label={`${label}, ${value}`}
+				label={[label, value, detail].filter(Boolean).join(", ")}
 				onPress={onPress}
 				style={styles.figure}
 			>

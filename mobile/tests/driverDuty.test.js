@@ -1,4 +1,4 @@
-import { act, cleanup, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { encode } from "@googlemaps/polyline-codec";
 import { EVENTS, metresBetween } from "@towtruck/common";
 import { signOut } from "../stores/session";
@@ -29,6 +29,11 @@ const httpPings = () => server.requestsTo("POST /driver/ping");
 const gapsInSeconds = pings =>
 	pings.slice(1).map((ping, i) => (Date.parse(ping.at) - Date.parse(pings[i].at)) / 1000);
 
+const assignJob = () => {
+	server.on("GET /jobs/:id", aJob());
+	return hear(EVENTS.jobStatus, aJob());
+};
+
 const toggle = () => tap(/^Online/, "switch");
 
 test("going online starts a foreground service, and going offline ends it and the pings", async () => {
@@ -58,7 +63,7 @@ test("a parked truck pings every 30 s, and every 5 s on a job", async () => {
 	expect(gapsInSeconds(socketPings())).toEqual([30, 30, 30]);
 
 	realtime.sent.length = 0;
-	await hear(EVENTS.jobStatus, aJob());
+	await assignJob();
 	await passTime(17_000);
 	expect(gapsInSeconds(socketPings())).toEqual([5, 5, 5]);
 	expect(httpPings()).toEqual([]);
@@ -97,7 +102,7 @@ test("with the socket down, an offer is found within 5 s and raises one notifica
 
 test("with no screen, socket or timer, the task alone pings and finds an offer", async () => {
 	await renderDriver({ online: true });
-	cleanup();
+	screen.unmount();
 	await passTime();
 	jest.clearAllTimers();
 	server.on("GET /driver/offers", listOf(anOffer()));
@@ -153,7 +158,7 @@ test("outside the demo's region, the truck drives the leg by itself in time", as
 	expect(screen.getByText("Simulated position")).toBeOnTheScreen();
 	expect(phone.locationTask).toBeNull();
 
-	await hear(EVENTS.jobStatus, aJob());
+	await assignJob();
 	for (let second = 0; second < 11; second += 1) await passTime(1000);
 	expect(screen.getByText("5 min")).toBeOnTheScreen();
 	await passTime(10_000);

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, cleanup, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { EVENTS } from "@towtruck/common";
 import { Linking } from "react-native";
 import { useTapQueue } from "../stores/tapQueue";
@@ -43,7 +43,7 @@ test("offline taps move the screen on, survive a restart, and are sent in order 
 	expect(screen.getByText("Waiting to send: Arrived, Loaded")).toBeOnTheScreen();
 	expect(screen.getByText("15 min")).toBeOnTheScreen();
 
-	cleanup();
+	screen.unmount();
 	const saved = await AsyncStorage.getItem("towtruck.tapQueue");
 	useTapQueue.setState(useTapQueue.getInitialState());
 	await AsyncStorage.setItem("towtruck.tapQueue", saved);

@@ -35,7 +35,7 @@ test("the sheet shows the work and the payout, and counts 30 seconds down", asyn
 	}
 	expect(countdown()).toBe("30 seconds left");
 	await passTime(29_000);
-	expect(countdown()).toBe("1 seconds left");
+	expect(countdown()).toBe("1 second left");
 	await passTime(1000);
 	expect(countdown()).toBeUndefined();
 });

@@ -1,5 +1,6 @@
 import { Linking, Platform } from "react-native";
 import { Notice } from "../../components";
+import { OfflineNotice } from "../../components/OfflineNotice";
 import { useConnection } from "../../stores/connection";
 import { requestPermission, useDriverPosition } from "../../stores/driverPosition";
 import { useDuty } from "../../stores/duty";
@@ -29,16 +30,10 @@ export const DutyNotices = () => {
 	const isConnected = useConnection(state => state.isOnline);
 	const { isForegroundOnly } = useDuty();
 
-	if (!isConnected) {
+	if (!isConnected)
 		return (
-			<Notice
-				tone="amber"
-				icon="cloud-offline-outline"
-				title="No connection."
-				message="Your position and offers resume when the signal is back."
-			/>
+			<OfflineNotice message="Your position and offers resume when the signal is back." />
 		);
-	}
 	if (isSimulated) {
 		return (
 			<Notice

@@ -30,7 +30,7 @@ export const EntryCard = ({ entry, onOpenJob }) => {
 				tone={tone}
 				title={label}
 				detail={detail}
-				label={`${label}, ${amount}, ${detail}`}
+				label={`${label}, ${detail}, ${amount}`}
 				trailing={
 					<Text variant="row" colour={isWork ? "green" : "text"}>
 						{isWork ? `+${amount}` : amount}

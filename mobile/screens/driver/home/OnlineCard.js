@@ -9,9 +9,7 @@ import { PermissionNotice } from "../DutyNotices";
 
 const describe = ({ isOnline, isBusyOnJob }) => {
 	if (!isOnline) return "You are offline. Switch on to get offers.";
-	return isBusyOnJob
-		? "Offers resume when this job ends."
-		: "Waiting for offers. You can lock the phone.";
+	return isBusyOnJob ? "Offers resume when this job ends." : "Waiting for offers.";
 };
 
 export const OnlineCard = ({ account, isBusyOnJob }) => {

@@ -1,8 +1,7 @@
-import { SERVICES, formatMoney } from "@towtruck/common";
+import { SERVICES, chargeLinesOf, formatMoney } from "@towtruck/common";
 import { Button, Card, EmptyState, Fact, Screen } from "../../../components";
 import { dismissJob } from "../../../stores/currentJob";
 import { useTapQueue } from "../../../stores/tapQueue";
-import { cashDueFor } from "./NextStep";
 import { TapNotices } from "./TapNotices";
 
 const completionMessage = job => {
@@ -12,7 +11,7 @@ const completionMessage = job => {
 	if (job.needs_tow) return "The customer can now request a tow, as a separate job.";
 	return job.payment_method === "card"
 		? "The customer pays by card, so there is nothing to collect."
-		: "The cash is yours to keep, and the commission comes off your balance.";
+		: "Keep the cash. What exceeds your payout comes off your balance.";
 };
 
 const endingOf = job => {
@@ -66,7 +65,7 @@ export const JobEnding = ({ job, navigation }) => {
 					<Fact label="Commission" value={money(job.payout - job.price)} />
 					<Fact isTotal label="Your payout" value={money(job.payout)} />
 					{job.cash_collected && (
-						<Fact label="Cash collected" value={money(cashDueFor(job))} />
+						<Fact label="Cash collected" value={money(chargeLinesOf(job).total)} />
 					)}
 				</Card>
 			)}

@@ -1,4 +1,11 @@
-import { SERVICES, STATUS_BADGES, canMove, formatMoney } from "@towtruck/common";
+import {
+	SERVICES,
+	STATUS_BADGES,
+	canMove,
+	chargeLinesOf,
+	formatMoney,
+} from "@towtruck/common";
+import { useEffect, useRef } from "react";
 import {
 	Badge,
 	Button,
@@ -15,7 +22,7 @@ import { DutyNotices } from "../DutyNotices";
 import { Stops, WorkFacts } from "../../../components/WorkDetails";
 import { CustomerCard } from "./CustomerCard";
 import { LegMap } from "./LegMap";
-import { NextStep, cashDueFor } from "./NextStep";
+import { NextStep } from "./NextStep";
 import { ProofPhotos } from "./ProofPhotos";
 import { TapNotices } from "./TapNotices";
 
@@ -36,8 +43,14 @@ export const JobUnderway = ({ job, navigation }) => {
 	const cancelling = useAction(confirmGivingUp, { onError: showError });
 	const money = amount => formatMoney(amount, job.currency);
 
+	// Loading begins a new leg, so its map and navigation come back into view.
+	const scrollRef = useRef(null);
+	const isLoaded = job.status === "in_progress";
+	useEffect(() => void scrollRef.current?.scrollTo({ y: 0 }), [isLoaded]);
+
 	return (
 		<Screen
+			scrollRef={scrollRef}
 			title={SERVICES[job.service].label}
 			subtitle={`Payout ${money(job.payout)}`}
 			trailing={<Badge {...STATUS_BADGES[job.status]} />}
@@ -45,7 +58,7 @@ export const JobUnderway = ({ job, navigation }) => {
 				<>
 					<TapNotices job={job} />
 					{job.payment_method === "cash" ? (
-						<Fact label="Cash to collect" value={money(cashDueFor(job))} />
+						<Fact label="Cash to collect" value={money(chargeLinesOf(job).total)} />
 					) : (
 						<Fact label="Paid by card" value="Nothing to collect" />
 					)}

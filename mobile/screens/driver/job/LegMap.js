@@ -39,6 +39,9 @@ export const LegMap = ({ job }) => {
 					<View style={styles.words}>
 						<Text variant="label">To the {place}</Text>
 						<Text variant="price">{eta_s == null ? "–" : formatEta(eta_s)}</Text>
+						<Text variant="caption">
+							{isLoaded ? job.drop_address : job.pickup_address}
+						</Text>
 					</View>
 					<Button
 						label="Navigate"

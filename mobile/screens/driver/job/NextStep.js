@@ -1,4 +1,4 @@
-import { formatMoney, isTow, nextStepFor } from "@towtruck/common";
+import { chargeLinesOf, formatMoney, isTow, nextStepFor } from "@towtruck/common";
 import { useEffect, useState } from "react";
 import { Button, Dialog, PriceLines, askToConfirm } from "../../../components";
 import { tapStatus } from "../../../stores/tapQueue";
@@ -6,15 +6,10 @@ import { tapStatus } from "../../../stores/tapQueue";
 // The next button appears under the finger at once, where a double tap would hit it too.
 const REST_MS = 700;
 
-export const cashDueFor = job => job.price + job.amount_owed;
-
 const CashDialog = ({ job, onAnswer, onClose }) => {
 	const [isUnpaid, setIsUnpaid] = useState(false);
-	const due = formatMoney(cashDueFor(job), job.currency);
-	const lines = [
-		{ label: "This job", amount: job.price },
-		{ label: "Owed from earlier jobs", amount: job.amount_owed },
-	];
+	const charges = chargeLinesOf(job);
+	const due = formatMoney(charges.total, job.currency);
 	if (isUnpaid) {
 		return (
 			<Dialog
@@ -29,9 +24,7 @@ const CashDialog = ({ job, onAnswer, onClose }) => {
 	}
 	return (
 		<Dialog title={`Collect ${due} in cash`} onClose={onClose}>
-			{job.amount_owed > 0 && (
-				<PriceLines lines={lines} total={cashDueFor(job)} currency={job.currency} />
-			)}
+			{job.amount_owed > 0 && <PriceLines {...charges} currency={job.currency} />}
 			<Button label="Cash collected" onPress={() => onAnswer(true)} />
 			<Button label="Not collected" kind="secondary" onPress={() => setIsUnpaid(true)} />
 			<Button label="Go back" kind="link" onPress={onClose} />

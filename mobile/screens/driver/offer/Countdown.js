@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Circle } from "react-native-progress";
 import { Text } from "../../../components";
 import { useTheme } from "../../../theme";
+import { countOf } from "../words";
 
 const FULL_SECONDS = OFFER_LIFE_MS / SECOND_MS;
 const URGENT_SECONDS = 10;
@@ -13,7 +14,7 @@ export const Countdown = ({ secondsLeft }) => {
 	const seconds = Math.min(secondsLeft, FULL_SECONDS);
 	const tone = seconds <= URGENT_SECONDS ? "red" : "blue";
 	return (
-		<View accessible role="timer" aria-label={`${seconds} seconds left`}>
+		<View accessible role="timer" aria-label={`${countOf(seconds, "second")} left`}>
 			<Circle
 				animated={false}
 				progress={seconds / FULL_SECONDS}

@@ -30,6 +30,7 @@ export const DeskMap = ({
 	const lastView = useRef(null);
 	const [map, setMap] = useState(null);
 	const [hasFailed, setHasFailed] = useState(false);
+	const [isDrawn, setIsDrawn] = useState(false);
 	const theme = scheme.useValue();
 	const navigate = useNavigate();
 
@@ -57,6 +58,7 @@ export const DeskMap = ({
 			created.on("mousemove", event => {
 				created.getCanvas().style.cursor = pathAt(event) ? "pointer" : "";
 			});
+			created.once("idle", () => setIsDrawn(true));
 			setMap(created);
 		});
 		return created;
@@ -74,6 +76,7 @@ export const DeskMap = ({
 				lastView.current = { center: created.getCenter(), zoom: created.getZoom() };
 			created?.remove();
 			setMap(null);
+			setIsDrawn(false);
 			setHasFailed(false);
 		};
 	}, [theme]);
@@ -86,7 +89,7 @@ export const DeskMap = ({
 	}, [map, focus]);
 
 	return (
-		<div className={styles.frame}>
+		<div className={styles.frame} aria-busy={!isDrawn}>
 			<div ref={container} className={styles.canvas} />
 			<div className={styles.overlay}>
 				<ul aria-label="Map key">

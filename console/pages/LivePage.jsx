@@ -1,5 +1,5 @@
 import { hasDriver, isOnLiveBoard, pickupOf, triage } from "@towtruck/common";
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { Link } from "react-router";
 import { DeskMap } from "../components/DeskMap";
 import { Failure } from "../components/Fields";
@@ -15,6 +15,9 @@ import { LiveJob } from "./live/LiveJob";
 const MOST_LISTED = 50;
 const LEGEND = ["urgent", "pickup", "free", "busy", "delayed"];
 
+const pickupDot = ({ job, concerns }) =>
+	dotAt(pickupOf(job), concerns.length > 0 ? "urgent" : "pickup", `/jobs/${job.id}`);
+
 const Figure = ({ label, value, tone }) => (
 	<div>
 		<dt>{label}</dt>
@@ -26,23 +29,22 @@ const Figure = ({ label, value, tone }) => (
 
 export const LivePage = () => {
 	const { region } = useConfig();
-	const { jobs, trucks, pings } = board.useValue();
+	const { jobs, trucks, pings } = useDeferredValue(board.useValue());
 	const isStale = !isConnected.useValue() && jobs;
-	const now = useNow();
+	const now = useDeferredValue(useNow());
 	const [focus, setFocus] = useState(null);
 
-	const queue =
-		jobs &&
-		triage(
-			jobs.filter(job => isOnLiveBoard(job, now)),
-			trucks,
-			now,
-		);
-	const places = queue
-		?.toReversed()
-		.map(({ job, concerns }) =>
-			dotAt(pickupOf(job), concerns.length > 0 ? "urgent" : "pickup", `/jobs/${job.id}`),
-		);
+	const queue = useMemo(
+		() =>
+			jobs &&
+			triage(
+				jobs.filter(job => isOnLiveBoard(job, now)),
+				trucks,
+				now,
+			),
+		[jobs, trucks, now],
+	);
+	const places = useMemo(() => queue?.toReversed().map(pickupDot), [queue]);
 	const dots = useMemo(
 		() => Array.from(trucks.values(), truck => truckDot(truck, now)),
 		[trucks, now],

@@ -30,7 +30,8 @@ const readAmount = (typed, currency) => {
 	if (/^[-−]/.test(figure)) return { fault: "cannot be negative" };
 	if (AMBIGUOUS.test(figure)) {
 		const [units, rest] = figure.split(/[.,]/);
-		return { fault: `is ambiguous: write ${units}${rest} or ${units}.${rest}0` };
+		const decimals = rest.endsWith("0") ? rest.slice(0, -1) : `${rest}0`;
+		return { fault: `is ambiguous: write ${units}${rest} or ${units}.${decimals}` };
 	}
 	const parts = (PLAIN.exec(figure) ?? GROUPED.exec(figure))?.groups;
 	if (!parts || !/\d/.test(figure)) {

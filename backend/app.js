@@ -1,6 +1,7 @@
 import express from "express";
 import helmet from "helmet";
 import { refuseUnknownRoute, replyWithError } from "./middleware/errors.js";
+import { observeRequests } from "./middleware/observe.js";
 import { serveWebApp } from "./middleware/webApps.js";
 import { createRouter } from "./routes/index.js";
 
@@ -17,8 +18,11 @@ const securityHeaders = helmet({
 	},
 });
 
-export const createApp = ({ services, settings, clock, log, processor }) => {
-	const app = express().disable("etag");
+export const createApp = ({ services, settings, clock, log, processor, metrics }) => {
+	const app = express()
+		.disable("etag")
+		.set("trust proxy", settings.trustProxy ?? false);
+	app.use(observeRequests({ log, metrics }));
 	app.use(securityHeaders, (_request, response, next) => {
 		response.set("X-Server-Time", clock.now().toISOString());
 		next();

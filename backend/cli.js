@@ -1,15 +1,62 @@
 #!/usr/bin/env node
+import { existsSync } from "node:fs";
 import { Refusal } from "@towtruck/common";
 import { program } from "commander";
 
-program.name("towtruck").description("Towing and roadside assistance");
-
 // Each command loads its code when it runs, so that --help answers at once.
+const from =
+	(file, name) =>
+	async (...values) =>
+		(await import(`./commands/${file}.js`))[name](...values);
+
+// The demo never reads .env, which belongs to the real service.
+program.hook("preAction", (_program, command) => {
+	if (command.name() !== "demo" && existsSync(".env")) process.loadEnvFile();
+});
+
+program
+	.name("towtruck")
+	.description(
+		"Towing and roadside assistance. Settings come from the environment or .env.",
+	);
+
 program
 	.command("demo")
 	.description("run the whole product with simulated trucks and nothing to configure")
 	.option("--lan", "let other devices on the network connect")
-	.action(async options => (await import("./commands/demo.js")).runDemo(options));
+	.action(from("demo", "runDemo"));
+
+program
+	.command("serve")
+	.description("run the real service")
+	.action(from("serve", "runServe"));
+
+program
+	.command("region")
+	.description("build a region ahead of time")
+	.argument("[extract]", "the path or URL of an .osm.pbf file (default: REGION)")
+	.option("--refresh", "download a URL again")
+	.action(from("maintenance", "buildRegion"));
+
+const operator = program.command("operator").description("add or remove an operator");
+operator
+	.command("add <contact>")
+	.description("let an e-mail address or phone number sign in to the console")
+	.action(from("maintenance", "addOperator"));
+operator
+	.command("remove <contact>")
+	.description("take the role away, and sign them out")
+	.action(from("maintenance", "removeOperator"));
+
+program
+	.command("backup <file>")
+	.description("save every record and photo to a new file")
+	.action(from("maintenance", "backUp"));
+
+program
+	.command("restore <file>")
+	.description("load a backup into an empty database")
+	.action(from("maintenance", "restore"));
 
 try {
 	await program.parseAsync();

@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
-import { Refusal } from "@towtruck/common";
+import { Refusal, SECOND_MS } from "@towtruck/common";
 import { createApp } from "./app.js";
 import { createServices } from "./services/index.js";
 import { openInstallation } from "./services/installation.js";
@@ -8,17 +8,25 @@ import { joinCluster } from "./sockets/cluster.js";
 import { acceptSockets, createSocketServer } from "./sockets/index.js";
 import { createPublisher } from "./sockets/publisher.js";
 
+const STOP_GRACE_MS = 5 * SECOND_MS;
+
 const LISTEN_FAULTS = {
-	EADDRINUSE: "is already in use; stop the program that has it, or set PORT to another",
-	EACCES: "needs more privileges; set PORT to 1024 or above",
+	EADDRINUSE: name =>
+		`is already in use; stop the program that has it, or set ${name} to another`,
+	EACCES: name => `needs more privileges; set ${name} to 1024 or above`,
+	EADDRNOTAVAIL: () =>
+		"cannot be opened on an address that this machine lacks; check HOST",
 };
 
-export const listen = async (server, { port, host }) => {
+export const listen = async (server, { port, host }, settingName = "PORT") => {
 	try {
 		await once(server.listen(port, host), "listening");
 	} catch (error) {
 		if (!LISTEN_FAULTS[error.code]) throw error;
-		throw new Refusal("port_unavailable", `Port ${port} ${LISTEN_FAULTS[error.code]}.`);
+		throw new Refusal(
+			"port_unavailable",
+			`Port ${port} ${LISTEN_FAULTS[error.code](settingName)}.`,
+		);
 	}
 	return server.address().port;
 };
@@ -34,14 +42,18 @@ export const assembleServer = async world => {
 	const leaveCluster = db.isShared ? joinCluster(io, { ...settings, log }) : null;
 	const services = createServices({ ...world, secretKey, events: createPublisher(io) });
 	const http = createServer(createApp({ ...world, services }));
-	acceptSockets(io, { services, log });
+	const stopSockets = acceptSockets(io, { services, log });
 	io.attach(http);
 
 	return {
 		services,
 		http,
 		async close() {
+			await stopSockets();
+			// Requests under way get a moment to finish.
+			const cutOff = setTimeout(() => http.closeAllConnections(), STOP_GRACE_MS);
 			await io.close();
+			clearTimeout(cutOff);
 			await services.matching.runDue.settled();
 			await services.settlement.runDue.settled();
 			await services.positions.flush();

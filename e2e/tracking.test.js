@@ -38,9 +38,9 @@ describeInBrowser("a customer with a job", () => {
 		await page.getByText("Location delayed").waitFor({ timeout: 60_000 });
 		await page.context().setOffline(true);
 		await page.getByText("No connection.").last().waitFor();
-		await review(page, "tracking-offline");
 		await driver.tap(job, "arrived");
 		expect(await truckLng()).toBe(tenKmFrom.lng);
+		await review(page, "tracking-offline");
 		await page.context().setOffline(false);
 		await heading(page, "Your truck has arrived").waitFor();
 	});

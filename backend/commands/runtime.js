@@ -1,5 +1,8 @@
+import { existsSync } from "node:fs";
+import { mkdir } from "node:fs/promises";
 import { createServer } from "node:net";
 import path from "node:path";
+import { Refusal } from "@towtruck/common";
 import { createLog } from "../config/log.js";
 import { openEmbedded } from "../gateways/database/embedded.js";
 import { connectEmbedded, connectPostgres } from "../gateways/database/index.js";
@@ -9,10 +12,21 @@ import { assembleServer, listen } from "../server.js";
 import { listChores } from "../services/chores.js";
 import { systemClock } from "../services/support/time.js";
 
-export const openDatabase = async ({ databaseUrl, dataDir }) =>
-	databaseUrl
-		? connectPostgres(databaseUrl)
-		: connectEmbedded(await openEmbedded(path.join(dataDir, "database")));
+/** `mustExist` refuses to make a new embedded database, where that would hide a mistake. */
+export const openDatabase = async (
+	{ databaseUrl, dataDir },
+	{ mustExist, ...options } = {},
+) => {
+	if (databaseUrl) return connectPostgres(databaseUrl, options);
+	const dir = path.join(dataDir, "database");
+	if (mustExist && !existsSync(dir)) {
+		throw new Refusal(
+			"no_database",
+			`There is no database in ${dataDir}; check DATA_DIR.`,
+		);
+	}
+	return connectEmbedded(await openEmbedded(dir), options);
+};
 
 /** The options that prepareRegion and prepareSampleRegion share. */
 export const regionOptions = settings => ({
@@ -42,6 +56,9 @@ export const runService = async ({
 }) => {
 	const address = { port: settings.port, host };
 	await assertPortFree(address);
+	await mkdir(settings.dataDir, { recursive: true, mode: 0o700 }).catch(({ code }) => {
+		throw new Refusal("bad_settings", `DATA_DIR cannot be made (${code}).`);
+	});
 	const log = createLog(settings.logLevel);
 	const closers = [];
 	const keep = resource => {

@@ -15,6 +15,19 @@ const describeSettings = mode => {
 	const inDemo = (schema, value) => (mode === "demo" ? schema.prefault(value) : schema);
 	return {
 		PORT: setting(wholeNumber(65535).default(4000), "a port number"),
+		HOST: setting(z.union([z.ipv4(), z.ipv6()]).optional(), "an IP address"),
+		TRUST_PROXY: setting(
+			z
+				.string()
+				.transform(list => list.split(/\s*,\s*/))
+				.pipe(
+					z.array(
+						z.union([z.literal("loopback"), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]),
+					),
+				)
+				.optional(),
+			'"loopback", or addresses and subnets with commas between them',
+		),
 		DATA_DIR: setting(
 			folder.default(path.join(envPaths("towtruck", { suffix: "" }).data, mode)),
 			"a folder",
@@ -45,6 +58,23 @@ const describeSettings = mode => {
 				.default("112"),
 			"a phone number such as 112",
 		),
+		SMTP_URL: setting(
+			z.url({ protocol: /^smtps?$/ }).optional(),
+			"an smtp:// or smtps:// address",
+		),
+		MAIL_FROM: setting(z.string().includes("@").optional(), "an e-mail address"),
+		SMS_URL: setting(
+			z.url({ protocol: /^https?$/ }).optional(),
+			"an http:// or https:// address",
+		),
+		SMS_BODY: setting(z.string().optional(), "text"),
+		SMS_AUTHORIZATION: setting(z.string().optional(), "text"),
+		CARD_PROCESSOR: setting(z.string().optional(), "a file"),
+		METRICS_PORT: setting(wholeNumber(65535).optional(), "a port number"),
+		METRICS_HOST: setting(
+			z.union([z.ipv4(), z.ipv6()]).default("127.0.0.1"),
+			"an IP address",
+		),
 		DEMO_TRUCKS: setting(wholeNumber(500).default(12), "a number from 0 to 500"),
 		LOG_LEVEL: setting(
 			z
@@ -63,11 +93,15 @@ const describeSettings = mode => {
 const camelCase = name =>
 	name.toLowerCase().replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 
-/** The settings for a mode ("demo" or "serve"), in camel case. Each fault names its setting. */
-export const readSettings = (mode, env) => {
+/**
+ * The settings for a mode ("demo" or "serve"), in camel case: all, or those `named`. Each
+ * fault names its setting.
+ */
+export const readSettings = (mode, env, named) => {
 	const settings = { mode };
 	const faults = [];
 	for (const [name, { schema, rule }] of Object.entries(describeSettings(mode))) {
+		if (named && !named.includes(name)) continue;
 		const given = env[name]?.trim() || undefined;
 		const { data, success } = schema.safeParse(given);
 		if (success) settings[camelCase(name)] = data;

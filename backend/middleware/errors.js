@@ -31,5 +31,6 @@ export const refuseUnknownRoute = () => {
 
 export const replyWithError = log => (thrown, _request, response, _next) => {
 	const { status, error } = describeError(thrown, log);
+	if (error.retry_after_s) response.set("Retry-After", String(error.retry_after_s));
 	response.status(status).json({ error });
 };

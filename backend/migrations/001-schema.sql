@@ -265,6 +265,7 @@ CREATE TABLE location_pings (
 	at timestamptz NOT NULL
 );
 CREATE INDEX ON location_pings (job_id);
+CREATE INDEX ON location_pings USING brin (at);
 
 CREATE TABLE messages (
 	id uuid PRIMARY KEY,
@@ -384,4 +385,11 @@ CREATE TABLE socket_io_attachments (
 	id bigserial UNIQUE,
 	created_at timestamptz DEFAULT now(),
 	payload bytea
+);
+
+-- The layout that rate-limiter-flexible expects. A crash may reset the counts.
+CREATE UNLOGGED TABLE rate_limits (
+	key text PRIMARY KEY,
+	points int NOT NULL DEFAULT 0,
+	expire bigint
 );

@@ -12,8 +12,12 @@ import { CREATED, route } from "./route.js";
 const { anyone, account, member, party } = ACCESS;
 
 export const accountRoutes = [
-	route("POST /auth/code", anyone, codeRequestSchema, accounts.handleSendCode),
-	route("POST /auth/verify", anyone, codeCheckSchema, accounts.handleCheckCode),
+	route("POST /auth/code", anyone, codeRequestSchema, accounts.handleSendCode, {
+		limit: "code",
+	}),
+	route("POST /auth/verify", anyone, codeCheckSchema, accounts.handleCheckCode, {
+		limit: "codeCheck",
+	}),
 	route("POST /auth/refresh", anyone, refreshSchema, accounts.handleRefresh),
 	route("POST /auth/sign-out", anyone, refreshSchema, accounts.handleSignOut),
 	route("GET /me", account, null, accounts.handleReadProfile),
@@ -21,6 +25,7 @@ export const accountRoutes = [
 	route("DELETE /me", party, null, accounts.handleDeleteAccount),
 	route("POST /photos", party, null, accounts.handleUploadPhoto, {
 		...CREATED,
+		limit: "upload",
 		receive: photoUpload,
 	}),
 	route("GET /photos/:id", member, null, accounts.handleReadPhoto),

@@ -6,7 +6,9 @@ import { CREATED, route } from "./route.js";
 const { customer } = ACCESS;
 
 export const customerRoutes = [
-	route("GET /services", customer, serviceListSchema, customers.handleListServices),
+	route("GET /services", customer, serviceListSchema, customers.handleListServices, {
+		limit: "geo",
+	}),
 	route("GET /me/spending", customer, null, customers.handleReadSpending),
 	route("GET /vehicles", customer, null, customers.handleListVehicles),
 	route("POST /vehicles", customer, vehicleSchema, customers.handleAddVehicle, CREATED),

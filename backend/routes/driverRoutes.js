@@ -17,7 +17,7 @@ export const driverRoutes = [
 	route("GET /driver/account", driver, null, drivers.handleReadAccount),
 	route("PUT /driver/account", driver, driverAccountSchema, drivers.handleSubmitAccount),
 	route("PUT /driver/online", driver, onlineSchema, drivers.handleSetOnline),
-	route("POST /driver/ping", driver, pingSchema, drivers.handlePing),
+	route("POST /driver/ping", driver, pingSchema, drivers.handlePing, { limit: "ping" }),
 	route("GET /driver/offers", driver, null, drivers.handleListOffers),
 	route(
 		"POST /driver/offers/:id/response",

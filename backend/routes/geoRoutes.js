@@ -10,16 +10,18 @@ import { ACCESS } from "../middleware/access.js";
 import { route } from "./route.js";
 
 const { anyone, member } = ACCESS;
+const COSTLY = { limit: "geo" };
 
 export const geoRoutes = [
-	route("GET /geo/search", member, searchSchema, geo.handleSearch),
-	route("GET /geo/reverse", member, pointQuerySchema, geo.handleReverse),
-	route("POST /geo/route", member, routeSchema, geo.handleRoute),
+	route("GET /geo/search", member, searchSchema, geo.handleSearch, COSTLY),
+	route("GET /geo/reverse", member, pointQuerySchema, geo.handleReverse, COSTLY),
+	route("POST /geo/route", member, routeSchema, geo.handleRoute, COSTLY),
 	route(
 		"GET /geo/service-centres",
 		member,
 		pointQuerySchema,
 		geo.handleListServiceCentres,
+		COSTLY,
 	),
 	route("GET /map/style.json", anyone, mapStyleSchema, geo.handleMapStyle),
 	route("GET /map/tiles/:z/:x/:y.pbf", anyone, null, geo.handleMapTile, {

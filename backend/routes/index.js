@@ -21,6 +21,16 @@ export const ROUTES = [
 
 const readJson = express.json({ limit: "64kb" });
 
+const spendLimit = (route, services) => async (request, _response, next) => {
+	const caller = {
+		address: request.ip,
+		user: request.user,
+		contact: request.body?.contact,
+	};
+	await services.limits.spend(route.limit, caller);
+	next();
+};
+
 /** A controller returns its reply, nothing for a 204, or sends bytes by itself. */
 const callController = (route, services) => async (request, response) => {
 	const given = route.method === "GET" ? request.query : (request.body ?? {});
@@ -42,10 +52,16 @@ export const createRouter = services => {
 	for (const route of ROUTES) {
 		const steps = [
 			route.access && requireAccess(services, route.access),
-			route.method !== "GET" && (route.receive ?? readJson),
+			route.method !== "GET" && !route.receive && readJson,
+			spendLimit(route, services),
+			route.receive,
 			callController(route, services),
 		];
 		router[route.method.toLowerCase()](route.path, steps.filter(Boolean));
 	}
-	return router;
+	let document;
+	return router.get("/openapi.json", async (_request, response) => {
+		document ??= (await import("./openApi.js")).describeRoutes(ROUTES);
+		response.json(document);
+	});
 };

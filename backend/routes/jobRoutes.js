@@ -18,7 +18,10 @@ const { member, party, customer, driver } = ACCESS;
 const messageBodySchema = messageSchema.omit({ job_id: true });
 
 export const jobRoutes = [
-	route("POST /jobs", customer, requestSchema, jobs.handleQuote, CREATED),
+	route("POST /jobs", customer, requestSchema, jobs.handleQuote, {
+		...CREATED,
+		limit: "quote",
+	}),
 	route("GET /jobs", member, jobListSchema, jobs.handleListJobs),
 	route("GET /jobs/:id", member, null, jobs.handleReadJob),
 	route("POST /jobs/:id/confirm", customer, confirmSchema, jobs.handleConfirm),
@@ -28,12 +31,9 @@ export const jobRoutes = [
 	route("GET /jobs/:id/tracking", member, null, jobs.handleReadTracking),
 	route("POST /jobs/:id/rating", customer, ratingSchema, jobs.handleRate, CREATED),
 	route("GET /jobs/:id/messages", member, pageSchema, jobs.handleListMessages),
-	route(
-		"POST /jobs/:id/messages",
-		party,
-		messageBodySchema,
-		jobs.handleSendMessage,
-		CREATED,
-	),
+	route("POST /jobs/:id/messages", party, messageBodySchema, jobs.handleSendMessage, {
+		...CREATED,
+		limit: "event",
+	}),
 	route("POST /jobs/:id/disputes", party, disputeSchema, jobs.handleOpenDispute, CREATED),
 ];

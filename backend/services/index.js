@@ -33,6 +33,8 @@ import { createRanking } from "./matching/ranking.js";
 import { createResponses } from "./matching/responses.js";
 import { createSearches } from "./matching/searches.js";
 import { createStep } from "./matching/step.js";
+import { createLimits } from "./operations/limits.js";
+import { createUpkeep } from "./operations/upkeep.js";
 import { createAudit } from "./operator/audit.js";
 import { createClaims } from "./operator/claims.js";
 import { createDriverDesk } from "./operator/driverDesk.js";
@@ -50,6 +52,8 @@ import { createSettlement } from "./payments/settlement.js";
 // Each service is given the outside world and the services above it, so none is circular.
 const FACTORIES = {
 	clientConfig: createClientConfig,
+	limits: createLimits,
+	upkeep: createUpkeep,
 	audit: createAudit,
 	geo: createGeo,
 	baseMap: ({ region }) => region.baseMap,

@@ -2,8 +2,9 @@ import { EVENTS, SECOND_MS, parseOrRefuse } from "@towtruck/common";
 import { Server } from "socket.io";
 import { ACCESS, assertAccess } from "../middleware/access.js";
 import { describeError } from "../middleware/errors.js";
+import { startChores } from "../scheduler.js";
 import { CLIENT_EVENTS } from "./clientEvents.js";
-import { roomsOf } from "./publisher.js";
+import { operatorSockets, roomsOf } from "./publisher.js";
 
 export const createSocketServer = () =>
 	new Server({
@@ -15,6 +16,7 @@ export const createSocketServer = () =>
 		pingTimeout: 10 * SECOND_MS,
 	});
 
+/** Gives a function to call before the server closes. */
 export const acceptSockets = (io, { services, log }) => {
 	const authenticate = async (socket, next) => {
 		try {
@@ -27,9 +29,14 @@ export const acceptSockets = (io, { services, log }) => {
 		}
 	};
 
-	const answer = async ({ access, input, handle }, user, payload) => {
+	const answer = async (
+		{ access, input, limit, handle },
+		{ user, handshake },
+		payload,
+	) => {
 		try {
 			assertAccess(user, access);
+			await services.limits.spend(limit, { user, address: handshake.address });
 			await handle({ services, user, input: parseOrRefuse(input, payload) });
 			return { ok: true };
 		} catch (thrown) {
@@ -37,9 +44,19 @@ export const acceptSockets = (io, { services, log }) => {
 		}
 	};
 
+	const dropIfSignedOut = async socket => {
+		if (!(await services.sessions.isOpen(socket.user.session_id)))
+			socket.disconnect(true);
+	};
+
+	// The command that removes an operator runs in a process of its own.
+	const checkOperators = () => Promise.all(operatorSockets(io).map(dropIfSignedOut));
+
 	/** Events are not queued for an absent client; it is told the present state instead. */
 	const greet = async socket => {
 		const { user } = socket;
+		// A sign-out between the handshake and the joining of rooms would have missed it.
+		await dropIfSignedOut(socket);
 		if (user.role === "operator") {
 			await services.fleetFeed.greet(fleet => socket.emit(EVENTS.fleet, fleet));
 			return;
@@ -56,7 +73,7 @@ export const acceptSockets = (io, { services, log }) => {
 		for (const event of CLIENT_EVENTS) {
 			socket.on(event.name, async (...args) => {
 				const acknowledge = typeof args.at(-1) === "function" ? args.pop() : null;
-				const reply = await answer(event, socket.user, args[0]);
+				const reply = await answer(event, socket, args[0]);
 				acknowledge?.(reply);
 			});
 		}
@@ -66,4 +83,9 @@ export const acceptSockets = (io, { services, log }) => {
 			socket.conn.close();
 		});
 	});
+
+	return startChores(
+		[{ name: "operators", everyMs: SECOND_MS, run: checkOperators }],
+		log,
+	);
 };

@@ -10,6 +10,9 @@ export const roomsOf = user => [
 	...(user.role === "operator" ? [OPERATORS] : []),
 ];
 
+export const operatorSockets = ({ sockets: { adapter, sockets } }) =>
+	Array.from(adapter.rooms.get(OPERATORS) ?? [], id => sockets.get(id));
+
 /** How services reach people. Clients never choose their rooms. */
 export const createPublisher = io => ({
 	toUser: (id, event, payload) => io.to(userRoom(id)).emit(event, payload),

@@ -30,7 +30,7 @@ export const choosePlace = async (page, end, place) => {
 /** Gives the quote that the server made. */
 export const getPrice = async (page, name = "Get price") => {
 	const answered = page.waitForResponse(
-		reply => reply.url().endsWith("/jobs") && reply.request().method() === "POST",
+		reply => reply.url().endsWith("/jobs") && reply.status() === 201,
 	);
 	await button(page, name).click();
 	const quote = await (await answered).json();

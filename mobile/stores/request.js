@@ -8,11 +8,11 @@ const ROUGH_FIX_M = 150;
 
 const degreesApart = (a, b) => 180 - Math.abs(Math.abs(a - b) - 180);
 
-/** The side that runs the way the car was heading, or else the nearest one. */
+/** The side that runs the way the car was heading. A position alone is too rough to say. */
 const sideOf = (pickup, sides) =>
 	sides.find(
 		side => pickup.heading != null && degreesApart(side.heading, pickup.heading) < 90,
-	) ?? sides[0];
+	);
 
 /** The draft with its gaps filled in: the phone's position, and the last vehicle. */
 export const useRequest = () => {
@@ -56,6 +56,7 @@ export const useRequest = () => {
 		});
 		if (!pickup) errors.pickup_lat = "Set the pickup: tap the map, or search for it.";
 		if (isFixRough) errors.pickup_lat = "Check the pin first.";
+		if (sides.length > 0 && !side) errors.pickup_heading = "Choose your direction.";
 		if (isTowing && !drop) errors.drop_lat = "Drop-off required";
 		return Object.keys(errors).length > 0 ? { errors } : { values };
 	};

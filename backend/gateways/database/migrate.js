@@ -6,8 +6,8 @@ import { SequelizeStorage, Umzug } from "umzug";
 const MIGRATIONS_DIR = path.resolve(import.meta.dirname, "../../migrations");
 const MIGRATION_LOCK = 0x746f77;
 
-/** Brings the schema up to date, all or nothing, one process at a time. */
-export const migrate = async ({ sequelize, transaction }) => {
+/** Brings the schema up to date, or up to `wanted`: all or nothing, one process at a time. */
+export const migrate = async ({ sequelize, transaction }, wanted) => {
 	const names = (await readdir(MIGRATIONS_DIR)).sort();
 	const storage = new SequelizeStorage({ sequelize, tableName: "migrations" });
 	const umzug = new Umzug({
@@ -21,12 +21,12 @@ export const migrate = async ({ sequelize, transaction }) => {
 
 	await transaction(async () => {
 		await sequelize.query(`SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`);
-		if ((await storage.executed()).some(name => !names.includes(name))) {
+		if ((wanted ?? (await storage.executed())).some(name => !names.includes(name))) {
 			throw new Refusal(
 				"database_too_new",
-				"This database was made by a newer towtruck; upgrade before opening it.",
+				"This data was made by a newer towtruck; upgrade before opening it.",
 			);
 		}
-		await umzug.up();
+		await umzug.up({ to: wanted?.at(-1) });
 	});
 };

@@ -84,6 +84,8 @@ export const createSessions = ({ db, clock, events, secretKey }) => {
 			return user;
 		},
 
+		isOpen: async sessionId => Boolean(await db.Session.row(sessionId)),
+
 		async end(token) {
 			const session = await findByToken(token);
 			if (!session) return;

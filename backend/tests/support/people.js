@@ -37,8 +37,12 @@ export const tripFields = (from, to) => ({
 });
 
 /** Someone using the public API and socket. A refused call rejects with its Refusal. */
-export const createPerson = (origin, contact = `${randomUUID()}@example.com`) => {
-	const client = createClient(origin, contact);
+export const createPerson = (
+	origin,
+	contact = `${randomUUID()}@example.com`,
+	codeFor,
+) => {
+	const client = createClient(origin, contact, codeFor);
 	const events = [];
 	const arrivals = new EventEmitter();
 	const person = {
@@ -89,8 +93,8 @@ export const createPerson = (origin, contact = `${randomUUID()}@example.com`) =>
 	return person;
 };
 
-const join = async (origin, role, { name = `Test ${role}`, contact }) => {
-	const person = createPerson(origin, contact);
+const join = async (origin, role, { name = `Test ${role}`, contact, codeFor }) => {
+	const person = createPerson(origin, contact, codeFor);
 	const { id } = await person.put("/me", { name, phone: DEMO_PHONE, role });
 	await person.connect();
 	return Object.assign(person, { id });

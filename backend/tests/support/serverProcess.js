@@ -8,7 +8,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { REGION_CACHE_DIR } from "./regionCache.js";
 import { createScratchPostgres } from "./scratchPostgres.js";
 
-const CLI = path.resolve(import.meta.dirname, "../../cli.js");
+export const CLI = path.resolve(import.meta.dirname, "../../cli.js");
 
 export const findFreePort = async () => {
 	const probe = createServer().listen(0, "127.0.0.1");
@@ -50,11 +50,16 @@ export const spawnServer = async (args, env) => {
 };
 
 /**
- * Storage for `towtruck demo` processes: a scratch folder, and a scratch database on the
- * PostgreSQL at `serverUrl` if one is given. `start()` adds a process, and its
+ * Storage for `towtruck` processes: a scratch folder, and a scratch database on the
+ * PostgreSQL at `serverUrl` if one is given. `start(env)` adds a process, and its
  * `restart()` runs it again on the same port.
  */
-export const createDeployment = async ({ serverUrl, env, nodeOptions = [] } = {}) => {
+export const createDeployment = async ({
+	serverUrl,
+	env,
+	command = "demo",
+	nodeOptions = [],
+} = {}) => {
 	const dataDir = await mkdtemp(path.join(os.tmpdir(), "towtruck-deployment-"));
 	await mkdir(REGION_CACHE_DIR, { recursive: true });
 	await symlink(REGION_CACHE_DIR, path.join(dataDir, "regions"));
@@ -67,14 +72,11 @@ export const createDeployment = async ({ serverUrl, env, nodeOptions = [] } = {}
 	};
 	const servers = [];
 
-	const start = async port => {
-		const PORT = port ?? (await findFreePort());
-		const server = await spawnServer([...nodeOptions, CLI, "demo"], {
-			...settings,
-			PORT,
-		});
+	const start = async own => {
+		const all = { ...settings, PORT: await findFreePort(), ...own };
+		const server = await spawnServer([...nodeOptions, CLI, command], all);
 		servers.push(server);
-		return Object.assign(server, { restart: () => start(PORT) });
+		return Object.assign(server, { restart: () => start(all) });
 	};
 
 	const stopAll = () => Promise.all(servers.splice(0).map(server => server.stop()));
@@ -82,7 +84,7 @@ export const createDeployment = async ({ serverUrl, env, nodeOptions = [] } = {}
 	return {
 		dataDir,
 		databaseUrl: database?.url,
-		start: () => start(),
+		start,
 		stopAll,
 		async remove() {
 			await stopAll();

@@ -1,5 +1,6 @@
+import assert from "node:assert/strict";
 import { SERVICE_NAMES } from "@towtruck/common";
-import { afterAll, beforeAll, beforeEach, expect } from "vitest";
+import { afterAll, beforeAll, beforeEach } from "vitest";
 import { createLog } from "../../config/log.js";
 import { readSettings } from "../../config/settings.js";
 import { OPERATOR_CONTACT, describeDemo } from "../../demo/cast.js";
@@ -113,7 +114,7 @@ export const startService = async (options = {}) => {
 		async assignJob(request) {
 			const [customer, driver] = [await service.addCustomer(), await service.addDriver()];
 			const job = await customer.request(request);
-			expect(await driver.accept(job)).toEqual({ ok: true });
+			assert.deepEqual(await driver.accept(job), { ok: true });
 			return { customer, driver, job };
 		},
 

@@ -58,7 +58,13 @@ const PastJob = ({ job, onPress }) => {
 	const total = formatMoney(chargeLinesOf(job).total, job.currency);
 	return (
 		<Card
-			label={[label, date, STATUS_BADGES[job.status].label, total].join(", ")}
+			label={[
+				label,
+				date,
+				STATUS_BADGES[job.status].label,
+				job.pickup_address,
+				total,
+			].join(", ")}
 			onPress={onPress}
 		>
 			<Inline isWrapping>

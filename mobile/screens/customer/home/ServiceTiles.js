@@ -16,7 +16,7 @@ const Tile = ({ service, offer, isPlaced, onPress }) => {
 	const wait = offer?.eta_s == null ? noTruck : `${formatEta(offer.eta_s)} away`;
 	return (
 		<Card
-			label={[label, blurb, price, wait].filter(Boolean).join(", ")}
+			label={[label, price ?? blurb, wait].filter(Boolean).join(", ")}
 			onPress={onPress}
 			style={styles.tile}
 		>

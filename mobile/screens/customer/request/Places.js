@@ -12,7 +12,7 @@ const labelOf = (point, place) =>
 const setPickup = ({ lat, lng, heading }) =>
 	changeDraft({ pickup: { lat, lng, heading } });
 
-const Carriageways = ({ sides, side }) => (
+const Carriageways = ({ sides, side, error }) => (
 	<Chips
 		label="Which way were you driving?"
 		hint="This road is divided, so the truck must come on your side."
@@ -20,6 +20,7 @@ const Carriageways = ({ sides, side }) => (
 			.sort((a, b) => a.heading - b.heading)
 			.map(each => ({ value: each, label: each.label }))}
 		value={side}
+		error={error}
 		onChange={setPickup}
 	/>
 );
@@ -70,7 +71,9 @@ export const Places = ({ request, errors }) => {
 					)}
 				</RowGroup>
 			</Field>
-			{side && <Carriageways sides={sides} side={side} />}
+			{sides.length > 0 && (
+				<Carriageways sides={sides} side={side} error={errors.pickup_heading} />
+			)}
 			{draft.pickup && !here.problem && (
 				<Button
 					kind="link"

@@ -1,0 +1,96 @@
+import { createHmac } from "node:crypto";
+import { DAY_MS, HOUR_MS, MINUTE_MS, Refusal, SECOND_MS } from "@towtruck/common";
+import {
+	RateLimiterMemory,
+	RateLimiterPostgres,
+	RateLimiterRes,
+} from "rate-limiter-flexible";
+import { normaliseContact } from "../accounts/contacts.js";
+
+// Address limits are wide, because a mobile network puts many phones behind one address.
+// An `isLocal` limit is counted by each process alone, and so costs no query.
+const LIMITS = {
+	code: [
+		{ per: "address", most: 100, inMs: HOUR_MS },
+		{ per: "contact", most: 5, inMs: 10 * MINUTE_MS },
+		{ per: "contact", most: 30, inMs: DAY_MS },
+	],
+	codeCheck: [{ per: "address", most: 300, inMs: HOUR_MS }],
+	quote: [{ per: "user", most: 30, inMs: MINUTE_MS }],
+	geo: [{ per: "user", most: 180, inMs: MINUTE_MS }],
+	upload: [{ per: "user", most: 60, inMs: HOUR_MS }],
+	event: [{ per: "user", most: 60, inMs: MINUTE_MS }],
+	ping: [{ per: "user", most: 120, inMs: MINUTE_MS, isLocal: true }],
+	member: [{ per: "user", most: 600, inMs: MINUTE_MS, isLocal: true }],
+	anyone: [{ per: "address", most: 6000, inMs: MINUTE_MS, isLocal: true }],
+};
+
+const isLoopback = address => /^(::1$|(::ffff:)?127\.)/.test(address);
+
+const tooMany = ({ msBeforeNext }) => {
+	const retry_after_s = Math.ceil(msBeforeNext / SECOND_MS);
+	const wait =
+		retry_after_s <= 60 ? "a minute" : `${Math.ceil(retry_after_s / 60)} minutes`;
+	return new Refusal("rate_limited", `Too many tries. Wait ${wait}, and try again.`, {
+		status: 429,
+		retry_after_s,
+	});
+};
+
+export const createLimits = ({ db, settings, secretKey }) => {
+	const shared = {
+		storeType: "client",
+		storeClient: {
+			query: async ({ text, values }) => ({ rows: await db.query(text, values) }),
+		},
+		tableName: "rate_limits",
+		tableCreated: true,
+		clearExpiredByTimeout: false,
+	};
+
+	const limitersOf = (name, rules) =>
+		rules.map(({ per, most, inMs, isLocal }, index) => {
+			const options = {
+				keyPrefix: `${name}${index}`,
+				points: most,
+				duration: inMs / SECOND_MS,
+			};
+			return {
+				per,
+				limiter: isLocal
+					? new RateLimiterMemory(options)
+					: new RateLimiterPostgres({ ...options, ...shared }),
+			};
+		});
+	const limiters = new Map(
+		Object.entries(LIMITS).map(([name, rules]) => [name, limitersOf(name, rules)]),
+	);
+
+	// The table outlives a deleted account, so it holds no contact or address in the clear.
+	const disguise = text =>
+		createHmac("sha256", secretKey).update(`limit:${text}`).digest("base64url");
+	const KEYS = {
+		user: ({ user }) => user.id,
+		address: ({ address }) => disguise(address),
+		contact: ({ contact }) =>
+			typeof contact === "string" &&
+			disguise(normaliseContact(contact, settings.country).address),
+	};
+
+	return {
+		/** Counts one use by a caller: their `address`, and `user` or `contact` if known. */
+		async spend(name, caller) {
+			if (settings.mode === "demo" && isLoopback(caller.address)) return;
+			for (const { per, limiter } of limiters.get(name)) {
+				const key = KEYS[per](caller);
+				if (!key) continue;
+				await limiter.consume(key).catch(result => {
+					throw result instanceof RateLimiterRes ? tooMany(result) : result;
+				});
+			}
+		},
+
+		pruneExpired: () =>
+			db.query("DELETE FROM rate_limits WHERE expire < $1", [Date.now()]),
+	};
+};

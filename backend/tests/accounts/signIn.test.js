@@ -1,0 +1,106 @@
+import { HOUR_MS, MINUTE_MS } from "@towtruck/common";
+import { expect, test } from "vitest";
+import { useService } from "../support/service.js";
+
+const service = useService({ env: { COUNTRY: "GB" } });
+
+const post = async (path, body) => {
+	const response = await fetch(service.origin + path, {
+		method: "POST",
+		headers: { "Content-Type": "application/json" },
+		body: JSON.stringify(body),
+	});
+	return {
+		status: response.status,
+		...(response.status !== 204 && (await response.json())),
+	};
+};
+const askCode = async contact => (await post("/auth/code", { contact })).demo_code;
+const verify = (contact, code) => post("/auth/verify", { contact, code });
+const otherThan = code => String((Number(code) + 1) % 1e6).padStart(6, "0");
+
+test.each([
+	["someone@example.com", [" SomeOne@Example.COM ", "someone @ example.com"]],
+	[
+		"+447700900123",
+		[
+			"07700 900123",
+			"0044 7700-900-123",
+			"+44 (0)7700 900123",
+			"(+44) 7700.900.123",
+			"\u202a+44 7700 900123\u202c",
+		],
+	],
+])("%s is one account however it is typed", async (contact, forms) => {
+	const { id } = await service.addCustomer({ contact });
+	for (const form of forms) {
+		expect((await verify(contact, await askCode(form))).profile?.id, form).toBe(id);
+	}
+});
+
+test("the phone number in a profile signs nobody in", async () => {
+	const { phone } = await (await service.addCustomer()).get("/me");
+	expect(await verify(phone, await askCode(phone))).toMatchObject({
+		status: 200,
+		profile: null,
+	});
+});
+
+test("a code works once, for ten minutes, within five tries, and is not stored as it is", async () => {
+	const contact = "codes@example.com";
+	const used = await askCode(contact);
+	expect(Object.values(await service.db.SignInCode.row(contact))).not.toContain(used);
+	const results = await Promise.all([1, 2, 3].map(() => verify(contact, used)));
+	expect(results.filter(({ status }) => status === 200)).toHaveLength(1);
+
+	const old = await askCode(contact);
+	await service.advance(10 * MINUTE_MS);
+	expect((await verify(contact, old)).error.code).toBe("code_expired");
+
+	for (const [wrongTries, status] of [
+		[4, 200],
+		[5, 401],
+	]) {
+		const code = await askCode(contact);
+		await Promise.all(
+			Array.from({ length: wrongTries }, () => verify(contact, otherThan(code))),
+		);
+		expect(await verify(contact, code)).toMatchObject({ status });
+	}
+});
+
+test("refresh tokens rotate, yet a lost reply signs nobody out", async () => {
+	const refresh = refresh_token => post("/auth/refresh", { refresh_token });
+	const { refresh_token: first } = await (await service.addCustomer()).signIn();
+	const lost = await refresh(first);
+	await service.advance(5 * HOUR_MS);
+	const second = await refresh(first);
+	expect(second.refresh_token).toBe(lost.refresh_token);
+	expect(second.refresh_token).not.toBe(first);
+	expect(await refresh(second.refresh_token)).toMatchObject({ status: 200 });
+	expect(await refresh(first)).toMatchObject({ status: 401 });
+});
+
+test("signing out ends that session's socket and tokens, and no other", async () => {
+	const customer = await service.addCustomer();
+	const phone = service.addPerson(customer.contact);
+	const { access_token, refresh_token } = await phone.signIn();
+	await phone.connect();
+	await post("/auth/sign-out", { refresh_token });
+	await expect.poll(() => phone.socket.connected).toBe(false);
+	expect(
+		(
+			await fetch(`${service.origin}/me`, {
+				headers: { Authorization: `Bearer ${access_token}` },
+			})
+		).status,
+	).toBe(401);
+	expect(customer.socket.connected).toBe(true);
+});
+
+test("no route makes an operator", async () => {
+	const profile = { name: "A", phone: "+12025550123", role: "operator" };
+	await expect(service.addPerson().put("/me", profile)).rejects.toMatchObject({
+		status: 400,
+	});
+});

@@ -1,0 +1,41 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+import { text } from "node:stream/consumers";
+import { SMTPServer } from "smtp-server";
+
+/** A mail server and an SMS gateway on loopback, which keep what they are given. */
+export const openOutbox = async () => {
+	const sent = [];
+	const smtp = new SMTPServer({
+		disabledCommands: ["AUTH", "STARTTLS"],
+		onRcptTo: ({ address }, _session, done) =>
+			done(address.startsWith("bounce") ? new Error(`No ${address} here`) : null),
+		async onData(stream, { envelope }, done) {
+			sent.push({
+				to: envelope.rcptTo[0].address,
+				text: (await text(stream)).split("\r\n\r\n")[1],
+			});
+			done();
+		},
+	});
+	const sms = createServer((request, response) => {
+		sent.push(Object.fromEntries(new URL(request.url, "http://gateway").searchParams));
+		response.writeHead(202).end();
+	});
+	await Promise.all(
+		[smtp.listen(0, "127.0.0.1"), sms.listen(0, "127.0.0.1")].map(server =>
+			once(server, "listening"),
+		),
+	);
+
+	return {
+		sent,
+		settings: {
+			SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
+			MAIL_FROM: "no-reply@example.com",
+			SMS_URL: `http://127.0.0.1:${sms.address().port}/send?to={to}&text={text}`,
+		},
+		codeFor: address => sent.findLast(({ to }) => to === address).text.match(/\d{6}/)[0],
+		close: () => [smtp.close(), sms.close()],
+	};
+};

@@ -1,0 +1,30 @@
+import { EVENTS, MINUTE_MS } from "@towtruck/common";
+import { SAMPLE_PLACES } from "../../demo/sampleRegion/index.js";
+
+/** Uses the service until every kept table has a row, and leaves one job under way. */
+export const makeEveryKindOfRecord = async service => {
+	const { customer, driver, job } = await service.assignJob({
+		to: SAMPLE_PLACES.tenKmTo,
+		payment_method: "card",
+		note: 'Ünïcödé\t"note"\n🚗',
+	});
+	await customer.post(`/jobs/${job.id}/photos`, { url: await customer.upload() });
+	await driver.ping(SAMPLE_PLACES.pickup);
+	await customer.emit(EVENTS.message, { job_id: job.id, body: "By the gate" });
+	await driver.finish(job);
+	await customer.post(`/jobs/${job.id}/rating`, { stars: 4, comment: "Good" });
+	await customer.post(`/jobs/${job.id}/disputes`, { reason: "A scratch" });
+
+	const cancelled = await customer.request();
+	await driver.accept(cancelled);
+	await service.advance(3 * MINUTE_MS, { pinging: [driver] });
+	await customer.post(`/jobs/${cancelled.id}/cancel`, { expected_fee: 1500 });
+
+	const leaver = await service.addCustomer();
+	await leaver.delete("/me");
+	await leaver.signIn();
+	await leaver.post("/auth/code", { contact: "waiting@example.com" });
+
+	await driver.accept(await customer.request());
+	await service.settle();
+};

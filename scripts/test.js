@@ -1,0 +1,28 @@
+// Runs every check, even after one has failed, and then names those that did.
+import { availableParallelism } from "node:os";
+import { run } from "./run.js";
+
+const cores = availableParallelism();
+const workers = count => `--maxWorkers=${Math.max(1, Math.floor(count))}`;
+
+const CHECKS = {
+	ESLint: ["npx", "eslint", "."],
+	Prettier: ["npx", "prettier", "--check", "."],
+	"shared rules and backend": [
+		"npx",
+		"vitest",
+		"run",
+		"--project=unit",
+		workers(cores * 0.75),
+	],
+	"phone app": ["npm", "test", "--workspace=mobile", "--", workers(cores * 0.75)],
+	// Chromium draws the maps in software, which keeps about two cores busy.
+	browser: ["npx", "vitest", "run", "--project=browser", workers(cores / 2)],
+};
+
+const failed = Object.keys(CHECKS).filter(name => !run(...CHECKS[name]));
+if (failed.length > 0) console.error(`Failed: ${failed.join("; ")}`);
+console.log(
+	`checks: ${Object.keys(CHECKS).length - failed.length} passed, ${failed.length} failed`,
+);
+process.exitCode = failed.length > 0 ? 1 : 0;

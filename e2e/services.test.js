@@ -124,7 +124,7 @@ describeInBrowser(
 			await radio(page, "Overheating").click();
 			await seeThrough({
 				driverSees: "Overheating",
-				taps: ["Arrived", "Working", "Could not fix it: needs a tow"],
+				taps: ["Arrived", "Working", "Could not fix it: needs a tow", "It needs a tow"],
 			});
 			await review(page, "completion-needs-tow");
 			await button(page, "Get a tow").click();

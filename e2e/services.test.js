@@ -129,7 +129,7 @@ describeInBrowser(
 			await review(page, "completion-needs-tow");
 			await button(page, "Get a tow").click();
 			await heading(page, "Breakdown").waitFor();
-			await choosePlace(page, "Drop-off", tenKmTo);
+			await choosePlace(page, "Drop-off", threeKmAway);
 			await seeThrough({ driverSees: "Overheating", taps: TOW });
 		});
 	},

@@ -1,8 +1,20 @@
+import { PALETTES } from "@towtruck/common";
+import firebaseFiles from "./firebaseFiles.cjs";
+
 const NAME = "Tow Truck";
 const APP_ID = process.env.APP_ID ?? "org.example.towtruck";
 const MAPS_KEY = process.env.GOOGLE_MAPS_KEY;
 
 const CAMERA_TEXT = `${NAME} takes photos of the vehicle and of a driver's documents.`;
+
+const MARK = "./assets/mark.png";
+const BLUE = PALETTES.light.action;
+
+const FIREBASE_PLUGINS = [
+	"@react-native-firebase/app",
+	"@react-native-firebase/crashlytics",
+	["expo-build-properties", { ios: { useFrameworks: "dynamic" } }],
+];
 
 export default {
 	name: NAME,
@@ -11,15 +23,23 @@ export default {
 	version: "0.1.0",
 	orientation: "portrait",
 	userInterfaceStyle: "automatic",
-	ios: { bundleIdentifier: APP_ID },
-	android: { package: APP_ID, blockedPermissions: ["android.permission.RECORD_AUDIO"] },
-	web: { output: "single", lang: "en" },
+	icon: "./assets/icon.png",
+	ios: { bundleIdentifier: APP_ID, googleServicesFile: firebaseFiles?.ios },
+	android: {
+		package: APP_ID,
+		adaptiveIcon: { foregroundImage: MARK, backgroundColor: BLUE },
+		googleServicesFile: firebaseFiles?.android,
+		blockedPermissions: ["android.permission.RECORD_AUDIO"],
+	},
+	web: { output: "single", lang: "en", favicon: "./assets/icon.png" },
 	experiments: { baseUrl: "/app" },
 	extra: { hasMapsKey: Boolean(MAPS_KEY) },
 	plugins: [
 		"expo-font",
 		"expo-image",
-		"expo-notifications",
+		["expo-notifications", { icon: MARK, color: BLUE }],
+		["expo-splash-screen", { image: MARK, imageWidth: 220, backgroundColor: BLUE }],
+		...(firebaseFiles ? FIREBASE_PLUGINS : []),
 		"expo-web-browser",
 		["expo-secure-store", { faceIDPermission: false }],
 		[
@@ -28,6 +48,7 @@ export default {
 				locationWhenInUsePermission: `${NAME} uses your location to bring the nearest truck to you. A driver's location is shared while they are online.`,
 				locationAlwaysAndWhenInUsePermission: false,
 				locationAlwaysPermission: false,
+				motionUsagePermission: false,
 				isIosBackgroundLocationEnabled: true,
 				isAndroidForegroundServiceEnabled: true,
 			},

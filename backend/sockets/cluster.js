@@ -8,7 +8,7 @@ const NOTIFY_ALL =
 /** Lets processes that share a PostgreSQL reach each other's sockets. Gives a closer. */
 export const joinCluster = (io, { databaseUrl, log }) => {
 	const report = err => log.warn({ err }, "the link to the other processes failed");
-	const pool = new pg.Pool({ connectionString: databaseUrl, max: 3 });
+	const pool = new pg.Pool({ connectionString: databaseUrl, max: 2 });
 	// Without these listeners a dropped connection would end the process.
 	pool.on("error", report).on("connect", client => client.on("error", report));
 
@@ -21,7 +21,10 @@ export const joinCluster = (io, { databaseUrl, log }) => {
 		);
 	});
 
-	let hasListened = false;
+	let listener = null;
+	let isLeaving = false;
+	const retireListener = () => listener?.removeAllListeners("end").end();
+
 	const link = {
 		// The adapter sends each event by itself. Batches are cheaper, and keep their order.
 		query(sql, values) {
@@ -30,19 +33,25 @@ export const joinCluster = (io, { databaseUrl, log }) => {
 			return sendUnsent();
 		},
 
+		// A failure half-way makes the adapter ask twice, so a new listener retires the last.
 		async connect() {
-			const listener = await pool.connect();
-			listener.once("end", () => listener.release(true));
+			const fresh = new pg.Client(databaseUrl).on("error", report);
+			await fresh.connect();
 			// Events were lost while nobody listened. Clients that reconnect read their state again.
-			if (hasListened)
-				for (const socket of io.sockets.sockets.values()) socket.conn.close();
-			hasListened = true;
-			return listener;
+			if (listener) for (const socket of io.sockets.sockets.values()) socket.conn.close();
+			retireListener();
+			listener = Object.assign(fresh, { release: retireListener });
+			if (!isLeaving) return listener;
+			retireListener();
+			// An error would make the adapter try again for ever, so it gets no answer at all.
+			return new Promise(() => {});
 		},
 	};
 
 	io.adapter(createAdapter(link, { errorHandler: report }));
 	return async () => {
+		isLeaving = true;
+		await retireListener();
 		await sendUnsent.settled();
 		await pool.end();
 	};

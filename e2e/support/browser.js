@@ -7,7 +7,7 @@ import { describeNeeding } from "../../backend/tests/support/needs.js";
 
 const SCREENSHOT_DIR = path.resolve(import.meta.dirname, "../screenshots");
 const PHONE = { width: 390, height: 844 };
-const REDRAW_MS = 1500;
+const REDRAW_MS = 700;
 
 const executablePath =
 	process.env.CHROMIUM_PATH ??
@@ -93,6 +93,12 @@ export const capture = async (page, name) => {
 	for (const colorScheme of ["dark", "light"]) {
 		await page.emulateMedia({ colorScheme });
 		await page.waitForTimeout(REDRAW_MS);
+		// A map that never settles, as when offline, is pictured as it is.
+		await page
+			.locator(".maplibregl-map[aria-busy=true]:visible")
+			.first()
+			.waitFor({ state: "detached", timeout: 8000 })
+			.catch(() => {});
 		await page.screenshot({
 			path: path.join(SCREENSHOT_DIR, `${name}-${colorScheme}.png`),
 		});

@@ -1,3 +1,4 @@
+import assert from "node:assert/strict";
 import { setTimeout as sleep } from "node:timers/promises";
 import seedrandom from "seedrandom";
 import { auditDeployment } from "./audit.js";
@@ -19,6 +20,7 @@ export const runDrill = async (deployment, { processes, times, disrupt, seed }) 
 		await load.progress(1 + Math.floor(random() * 12));
 		await sleep(random() * 30);
 		await disrupt(servers);
+		for (const server of servers) assert.ok(server.isRunning(), server.output.slice(-2000));
 	}
 	const acknowledged = await load.finish();
 

@@ -1,7 +1,8 @@
 import "maplibre-gl/dist/maplibre-gl.css";
 import "./MapCanvas.css";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { serverUrlOf } from "../../stores/config";
+import { useConnection } from "../../stores/connection";
 import { useTheme } from "../../theme";
 
 export const MapCanvas = ({
@@ -14,7 +15,11 @@ export const MapCanvas = ({
 	children,
 }) => {
 	const container = useRef(null);
-	const { scheme } = useTheme();
+	// Another theme means loading the map again, which has to wait for a connection.
+	const wanted = useTheme().scheme;
+	const isOnline = useConnection(state => state.isOnline);
+	const [scheme, setScheme] = useState(wanted);
+	if (isOnline && scheme !== wanted) setScheme(wanted);
 
 	const handlePress = useEffectEvent(({ lngLat, originalEvent }) => {
 		if (originalEvent.target.tagName === "CANVAS")
@@ -35,6 +40,9 @@ export const MapCanvas = ({
 		});
 		map.touchZoomRotate.disableRotation();
 		map.on("click", handlePress);
+		const markBusy = isBusy => () => map.getContainer().setAttribute("aria-busy", isBusy);
+		map.on("dataloading", markBusy(true));
+		map.on("idle", markBusy(false));
 		map.on("error", () => onFailure(true));
 		map.once("style.load", () => {
 			const fit = (box, padding, animate) =>

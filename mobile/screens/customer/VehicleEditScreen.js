@@ -1,3 +1,5 @@
+import { usePreventRemove } from "@react-navigation/native";
+import { useEffect, useState } from "react";
 import {
 	Button,
 	Card,
@@ -20,7 +22,15 @@ const DISCARD = {
 
 export const VehicleEditScreen = ({ navigation, route }) => {
 	const vehicle = route.params?.vehicle;
-	const form = useVehicleForm({ vehicle, onSaved: () => navigation.goBack() });
+	const [isDone, setIsDone] = useState(false);
+	const form = useVehicleForm({ vehicle, onSaved: () => setIsDone(true) });
+
+	usePreventRemove(form.isDirty && !isDone, async ({ data: { action } }) => {
+		if (await askToConfirm(DISCARD)) navigation.dispatch(action);
+	});
+	useEffect(() => {
+		if (isDone) navigation.goBack();
+	}, [isDone, navigation]);
 
 	const deleting = useAction(
 		async () => {
@@ -32,19 +42,14 @@ export const VehicleEditScreen = ({ navigation, route }) => {
 			});
 			if (!isSure) return;
 			await deleteVehicle(vehicle.id);
-			navigation.goBack();
+			setIsDone(true);
 		},
 		{ onError: showError },
 	);
 
-	const handleBack = async () => {
-		if (!form.isDirty || (await askToConfirm(DISCARD))) navigation.goBack();
-	};
-
 	return (
 		<Screen
 			title={vehicle ? "Edit vehicle" : "Add a vehicle"}
-			onBack={handleBack}
 			footer={<Button label="Save vehicle" isBusy={form.isBusy} onPress={form.submit} />}
 		>
 			<Card>

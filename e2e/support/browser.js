@@ -110,3 +110,9 @@ export const review = async (page, name) => {
 	await expectAccessible(page);
 	await capture(page, name);
 };
+
+/** Enlarges the app's words and not its icons, as a phone's text size setting does. */
+export const scaleText = (page, scale) =>
+	page.addStyleTag({
+		content: `[dir=auto]:not([style*=ionicons], [dir=auto] *) { zoom: ${scale} }`,
+	});

@@ -1,5 +1,6 @@
 import { PALETTES, flatten } from "@towtruck/common";
-import { useColorScheme } from "react-native";
+import { useSyncExternalStore } from "react";
+import { Appearance } from "react-native";
 import { usePreferences } from "../stores/preferences";
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
@@ -54,8 +55,16 @@ const THEMES = {
 	dark: themeOf("dark", PALETTES.dark),
 };
 
+// On the web, useColorScheme subscribes afresh at each render, and can miss a change.
+const watchSystemScheme = onChange => {
+	const subscription = Appearance.addChangeListener(onChange);
+	return () => subscription.remove();
+};
+
 export const useTheme = () => {
-	const system = useColorScheme();
+	const system = useSyncExternalStore(watchSystemScheme, () =>
+		Appearance.getColorScheme(),
+	);
 	const choice = usePreferences(state => state.theme);
 	return THEMES[choice] ?? THEMES[system] ?? THEMES.light;
 };

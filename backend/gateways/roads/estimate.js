@@ -1,5 +1,4 @@
 import { costingFor, toLocation } from "./engine.js";
-import { snapPoints } from "./snap.js";
 
 /**
  * The `{ distance_m, duration_s }` from each of the `from` points to one target, or null
@@ -8,9 +7,9 @@ import { snapPoints } from "./snap.js";
  * It uses the engine's `costmatrix`. Its `timedistancematrix` is quicker, but searching
  * backwards from one target it overstates many times, some of them tenfold.
  */
-export const estimateTrips = async (ask, { from, to, truckType }) => {
+export const estimateTrips = async ({ ask, snap }, { from, to, truckType }) => {
 	// A point with no road would spoil the answers for the others.
-	const [target, ...snapped] = await snapPoints(ask, [to, ...from], truckType);
+	const [target, ...snapped] = await snap([to, ...from], truckType);
 	const sources = snapped.filter(Boolean);
 	if (!target || sources.length === 0) return from.map(() => null);
 

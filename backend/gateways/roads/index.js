@@ -3,7 +3,7 @@ import { openEngine, TOP_SPEED_KPH } from "./engine.js";
 import { estimateTrips } from "./estimate.js";
 import { nearestRoad } from "./locate.js";
 import { findRoute } from "./route.js";
-import { snapPoints } from "./snap.js";
+import { createSnap } from "./snap.js";
 
 const ENDS = ["from", "to"];
 
@@ -18,15 +18,16 @@ const refuse = (code, end) => new Refusal(code, MESSAGES[code], end && { end });
 /** The roads of the region built in `dir`. `covers(point)` says what lies inside it. */
 export const openRoads = async ({ dir, covers }) => {
 	const ask = await openEngine(dir);
+	const snap = createSnap(ask);
 
 	const route = async ({ from, to, truckType }) => {
 		const ends = [from, to];
 		const outside = ends.findIndex(end => !covers(end));
 		if (outside >= 0) throw refuse("outside_region", ENDS[outside]);
 
-		const found = await findRoute(ask, ends, truckType);
+		const found = await findRoute({ ask, snap }, ends, truckType);
 		if (found) return found;
-		const offRoad = (await snapPoints(ask, ends, truckType)).indexOf(null);
+		const offRoad = (await snap(ends, truckType)).indexOf(null);
 		throw offRoad >= 0 ? refuse("no_road_nearby", ENDS[offRoad]) : refuse("no_route");
 	};
 
@@ -37,10 +38,17 @@ export const openRoads = async ({ dir, covers }) => {
 		return road;
 	};
 
+	/** Refuses as `locate` does, at a fraction of the cost. */
+	const assertNearRoad = async (point, truckType) => {
+		if (!covers(point)) throw refuse("outside_region");
+		if ((await snap([point], truckType)).includes(null)) throw refuse("no_road_nearby");
+	};
+
 	return {
 		route,
+		assertNearRoad,
 		locate,
-		estimate: request => estimateTrips(ask, request),
+		estimate: request => estimateTrips({ ask, snap }, request),
 		topSpeedMps: TOP_SPEED_KPH / 3.6,
 	};
 };

@@ -1,6 +1,5 @@
 import polylineCodec from "@googlemaps/polyline-codec";
 import { costingFor, NO_ROAD_NEARBY, NO_ROUTE, toLocation } from "./engine.js";
-import { snapPoints } from "./snap.js";
 
 const drive = async (ask, ends, truckType) => {
 	try {
@@ -21,10 +20,10 @@ const drive = async (ask, ends, truckType) => {
 };
 
 /** The quickest route between two points, or null when there is none. */
-export const findRoute = async (ask, ends, truckType) => {
+export const findRoute = async ({ ask, snap }, ends, truckType) => {
 	if (ends.every(end => end.heading == null)) return drive(ask, ends, truckType);
 
-	const snapped = await snapPoints(ask, ends, truckType);
+	const snapped = await snap(ends, truckType);
 	if (snapped.includes(null)) return null;
 	const route = await drive(ask, snapped, truckType);
 	const wasMoved = snapped.some((point, index) => point !== ends[index]);

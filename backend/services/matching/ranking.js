@@ -9,9 +9,11 @@ const NEAREST_COUNT = 16;
 const REACH = 1.15;
 /** A gain too small to be worth looking for. */
 const TIE_S = 4;
+/** On drives longer than this, estimates can be minutes too high. */
+const LONG_DRIVE_S = 600;
 const LARGEST_ROUND = 192;
 const ENGINE_CALLS_PER_ROUND = 3;
-const SMALLEST_CALL = 6;
+const SMALLEST_CALL = 12;
 const CONSIDERED_COUNT = 10;
 
 const byLeast = measure => (a, b) => measure(a) - measure(b);
@@ -81,13 +83,16 @@ export const createRanking = ({ roads }) => {
 				roads.estimate({ from, to: pickup, truckType: from[0].truck_type }),
 			);
 
+		const isUntried = truck => tripOf(truck) === undefined;
+		const isOnlyEstimated = truck =>
+			Boolean(tripOf(truck)) && tripOf(truck).polyline === undefined;
+
 		const challengersTo = leader => {
-			const isUntried = truck => tripOf(truck) === undefined;
-			if (!leader) return trucks.filter(isUntried);
+			if (!leader) return trucks;
 			const furthest = (leader.duration_s - TIE_S) * roads.topSpeedMps;
 			return fleet
 				.shortlist(leader.distance_m * REACH)
-				.filter(truck => fleet.metresTo(truck) < furthest && isUntried(truck));
+				.filter(truck => fleet.metresTo(truck) < furthest);
 		};
 
 		// The nearest truck usually wins, and its route rules most of the others out.
@@ -96,12 +101,20 @@ export const createRanking = ({ roads }) => {
 		}
 		for (let size = NEAREST_COUNT; ; size = Math.min(size * 2, LARGEST_ROUND)) {
 			const leader = leaderOf(trucks, tripOf);
-			const round = challengersTo(leader).sort(byLeast(fleet.metresTo)).slice(0, size);
+			const challengers = challengersTo(leader);
+			const round = challengers
+				.filter(isUntried)
+				.sort(byLeast(fleet.metresTo))
+				.slice(0, size);
+			const doubtful =
+				leader?.duration_s > LONG_DRIVE_S ? challengers.filter(isOnlyEstimated) : [];
 			if (round.length > 0) {
 				await Promise.all(splitRound(round).map(estimate));
 			} else if (leader && leader.polyline === undefined) {
 				// An estimate wins only once a full route has confirmed it.
 				await route(leader.truck);
+			} else if (doubtful.length > 0) {
+				await Promise.all(doubtful.map(route));
 			} else {
 				const { truck, duration_s, ...line } = leader ?? {};
 				return {

@@ -1,15 +1,11 @@
-import { metresBetween } from "@towtruck/common";
+import { measureFrom } from "@towtruck/common";
 
 /**
  * A fleet seen from a pickup. It is rebuilt on every call for up to thousands of trucks,
  * so it measures on a flat map, and sorts only the few trucks that are asked for.
  */
 export const surveyFleet = (pickup, trucks, nearestCount) => {
-	const { lat, lng } = pickup;
-	const perLat = metresBetween(pickup, { lat: lat + 0.01, lng }) * 100;
-	const perLng = metresBetween(pickup, { lat, lng: lng + 0.01 }) * 100;
-	const metresTo = truck =>
-		Math.sqrt(((truck.lat - lat) * perLat) ** 2 + ((truck.lng - lng) * perLng) ** 2);
+	const metresTo = measureFrom(pickup);
 
 	const nearest = [];
 	let cutoff = Infinity;

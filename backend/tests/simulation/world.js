@@ -37,7 +37,7 @@ export const createWorld = async ({ db, region, pick }) => {
 			roads: {
 				...roads,
 				...Object.fromEntries(
-					["route", "estimate", "locate"].map(name => [name, remembering(roads[name])]),
+					["route", "estimate"].map(name => [name, remembering(roads[name])]),
 				),
 			},
 		},

@@ -48,6 +48,9 @@ export const Places = ({ request, errors }) => {
 					action={{ label: "The pin is right", onPress: () => setPickup(pickup) }}
 				/>
 			)}
+			{sides.length > 0 && (
+				<Carriageways sides={sides} side={side} error={errors.pickup_heading} />
+			)}
 			<Field error={errors.pickup_lat ?? errors.drop_lat}>
 				<RowGroup>
 					<Row
@@ -71,9 +74,6 @@ export const Places = ({ request, errors }) => {
 					)}
 				</RowGroup>
 			</Field>
-			{sides.length > 0 && (
-				<Carriageways sides={sides} side={side} error={errors.pickup_heading} />
-			)}
 			{draft.pickup && !here.problem && (
 				<Button
 					kind="link"

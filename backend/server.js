@@ -39,8 +39,12 @@ export const assembleServer = async world => {
 	const { db, settings, log } = world;
 	const { secretKey } = await openInstallation(db, settings);
 	const io = createSocketServer();
-	const leaveCluster = db.isShared ? joinCluster(io, { ...settings, log }) : null;
-	const services = createServices({ ...world, secretKey, events: createPublisher(io) });
+	const cluster = db.isShared ? joinCluster(io, { ...settings, log }) : null;
+	const services = createServices({
+		...world,
+		secretKey,
+		events: createPublisher(io, cluster),
+	});
 	const http = createServer(createApp({ ...world, services }));
 	const stopSockets = acceptSockets(io, { services, log });
 	io.attach(http);
@@ -57,7 +61,7 @@ export const assembleServer = async world => {
 			await services.matching.runDue.settled();
 			await services.settlement.runDue.settled();
 			await services.positions.flush();
-			await leaveCluster?.();
+			await cluster?.leave();
 		},
 	};
 };

@@ -208,6 +208,7 @@ describeInBrowser("asking for help", () => {
 		await getPrice(page);
 		await radio(page, "Visa 0002").click();
 		await button(page, "Confirm").click();
+		await page.getByText("Your card was declined.").waitFor();
 		await page.route("**/confirm", route => route.fetch().then(() => route.abort()));
 		await button(page, "Pay in cash instead").click();
 		await heading(page, "Finding your driver").waitFor();

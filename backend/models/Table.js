@@ -10,7 +10,8 @@ export class Table extends Model {
 	/** `query(sql, values)` runs a prepared statement. */
 	static prepareWith(query) {
 		const statements = statementsFor(this);
-		this.run = (kind, ...parts) => query(...statements[kind](...parts));
+		this.run = async (kind, ...parts) =>
+			(await query(...statements[kind](...parts))).map(statements.revive);
 		return this;
 	}
 

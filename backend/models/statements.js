@@ -1,5 +1,10 @@
 import { DataTypes, Utils } from "sequelize";
 
+const REVIVERS = {
+	DATE: text => new Date(text),
+	BLOB: text => Buffer.from(text.slice("\\x".length), "hex"),
+};
+
 /** Whether `where` only asks for equal values: a value, one of a list, or null. */
 export const isSimple = where =>
 	Object.getOwnPropertySymbols(where).length === 0 &&
@@ -31,13 +36,26 @@ export const statementsFor = model => {
 			return `${column} = ${Array.isArray(value) ? "ANY " : ""}(${bind(column, value)})`;
 		};
 		const filter = where => Object.entries(where).map(condition).join(" AND ") || "true";
-		return [write({ bind, filter }), values];
+		return [
+			`WITH t AS (${write({ bind, filter })}) SELECT to_json(t) AS row FROM t`,
+			values,
+		];
 	};
 
 	const given = record =>
 		Object.entries(record).filter(([, value]) => value !== undefined);
 
+	const revivers = Object.entries(attributes).flatMap(([column, { type }]) =>
+		REVIVERS[type.key] ? [[column, REVIVERS[type.key]]] : [],
+	);
+
 	return {
+		/** Rows arrive as JSON, which is read several times faster than separate columns. */
+		revive({ row }) {
+			for (const [column, revive] of revivers) row[column] &&= revive(row[column]);
+			return row;
+		},
+
 		select: (where, ending) =>
 			build(
 				({ filter }) =>

@@ -3,9 +3,25 @@ import pg from "pg";
 import { serialise } from "../services/support/serialise.js";
 
 const NOTIFY_ALL =
-	"SELECT pg_notify(channel, payload) FROM unnest($1::text[], $2::text[]) AS n (channel, payload)";
+	"SELECT pg_notify(sent ->> 0, sent ->> 1) FROM json_array_elements($1) AS sent";
+const LISTENER_NAME = "towtruck events";
 
-/** Lets processes that share a PostgreSQL reach each other's sockets. Gives a closer. */
+/** Greets the other processes, and calls `onPeer` for any that is there or comes later. */
+const watchForPeers = async (listener, onPeer) => {
+	listener.on(
+		"notification",
+		({ channel, processId }) =>
+			channel === "towtruck" && processId !== listener.processID && onPeer(),
+	);
+	await listener.query("LISTEN towtruck; NOTIFY towtruck, '{}'");
+	const { rowCount } = await listener.query(
+		"SELECT FROM pg_stat_activity WHERE application_name = $1 AND datname = current_database() AND pid <> pg_backend_pid()",
+		[LISTENER_NAME],
+	);
+	if (rowCount > 0) onPeer();
+};
+
+/** Lets processes that share a PostgreSQL reach each other's sockets. */
 export const joinCluster = (io, { databaseUrl, log }) => {
 	const report = err => log.warn({ err }, "the link to the other processes failed");
 	const pool = new pg.Pool({ connectionString: databaseUrl, max: 2 });
@@ -13,16 +29,13 @@ export const joinCluster = (io, { databaseUrl, log }) => {
 	pool.on("error", report).on("connect", client => client.on("error", report));
 
 	const unsent = [];
-	const sendUnsent = serialise(() => {
-		const batch = unsent.splice(0);
-		return pool.query(
-			NOTIFY_ALL,
-			[0, 1].map(part => batch.map(values => values[part])),
-		);
-	});
+	const sendUnsent = serialise(() =>
+		pool.query(NOTIFY_ALL, [JSON.stringify(unsent.splice(0))]),
+	);
 
 	let listener = null;
 	let isLeaving = false;
+	let isAlone = false;
 	const retireListener = () => listener?.removeAllListeners("end").end();
 
 	const link = {
@@ -35,8 +48,18 @@ export const joinCluster = (io, { databaseUrl, log }) => {
 
 		// A failure half-way makes the adapter ask twice, so a new listener retires the last.
 		async connect() {
-			const fresh = new pg.Client(databaseUrl).on("error", report);
+			const fresh = new pg.Client({
+				connectionString: databaseUrl,
+				application_name: LISTENER_NAME,
+			});
+			let hasPeers = false;
+			fresh.on("error", report).on("end", () => (isAlone = false));
 			await fresh.connect();
+			await watchForPeers(fresh, () => {
+				hasPeers = true;
+				isAlone = false;
+			});
+			isAlone = !hasPeers;
 			// Events were lost while nobody listened. Clients that reconnect read their state again.
 			if (listener) for (const socket of io.sockets.sockets.values()) socket.conn.close();
 			retireListener();
@@ -49,10 +72,15 @@ export const joinCluster = (io, { databaseUrl, log }) => {
 	};
 
 	io.adapter(createAdapter(link, { errorHandler: report }));
-	return async () => {
-		isLeaving = true;
-		await retireListener();
-		await sendUnsent.settled();
-		await pool.end();
+	return {
+		/** True only while no other process has been seen, so events need go no further. */
+		isAlone: () => isAlone,
+
+		async leave() {
+			isLeaving = true;
+			await retireListener();
+			await sendUnsent.settled();
+			await pool.end();
+		},
 	};
 };

@@ -14,26 +14,39 @@ export const operatorSockets = ({ sockets: { adapter, sockets } }) =>
 	Array.from(adapter.rooms.get(OPERATORS) ?? [], id => sockets.get(id));
 
 /** How services reach people. Clients never choose their rooms. */
-export const createPublisher = io => ({
-	toUser: (id, event, payload) => io.to(userRoom(id)).emit(event, payload),
+export const createPublisher = (io, cluster) => {
+	const isHere = room => io.sockets.adapter.rooms.has(room);
 
-	toOperators: (event, payload) => io.to(OPERATORS).emit(event, payload),
+	// Socket.IO would encode an event even for an empty room.
+	const emitHere = (rooms, event, payload) =>
+		rooms.some(isHere) && io.local.to(rooms).emit(event, payload);
 
-	/** To a customer and the operators, on this process only. */
-	toWatchersHere: (customerId, event, payload) =>
-		io.local.to([userRoom(customerId), OPERATORS]).emit(event, payload),
+	const emit = (room, event, payload) =>
+		!cluster || cluster.isAlone()
+			? emitHere([room], event, payload)
+			: io.to(room).emit(event, payload);
 
-	hasOperatorsHere: () => io.sockets.adapter.rooms.has(OPERATORS),
+	return {
+		toUser: (id, event, payload) => emit(userRoom(id), event, payload),
 
-	toOperatorsHere: (event, payload) => io.local.to(OPERATORS).emit(event, payload),
+		toOperators: (event, payload) => emit(OPERATORS, event, payload),
 
-	disconnect: ({ userId, sessionId }) =>
-		io.in(userId ? userRoom(userId) : sessionRoom(sessionId)).disconnectSockets(true),
+		/** To a customer and the operators, on this process only. */
+		toWatchersHere: (customerId, event, payload) =>
+			emitHere([userRoom(customerId), OPERATORS], event, payload),
 
-	/** A process that does not answer has no working sockets. */
-	async isConnected(id) {
-		if (io.sockets.adapter.rooms.has(userRoom(id))) return true;
-		const elsewhere = io.in(userRoom(id)).timeout(PRESENCE_TIMEOUT_MS).fetchSockets();
-		return (await elsewhere.catch(() => [])).length > 0;
-	},
-});
+		hasOperatorsHere: () => isHere(OPERATORS),
+
+		toOperatorsHere: (event, payload) => emitHere([OPERATORS], event, payload),
+
+		disconnect: ({ userId, sessionId }) =>
+			io.in(userId ? userRoom(userId) : sessionRoom(sessionId)).disconnectSockets(true),
+
+		/** A process that does not answer has no working sockets. */
+		async isConnected(id) {
+			if (isHere(userRoom(id))) return true;
+			const elsewhere = io.in(userRoom(id)).timeout(PRESENCE_TIMEOUT_MS).fetchSockets();
+			return (await elsewhere.catch(() => [])).length > 0;
+		},
+	};
+};

@@ -1,35 +1,66 @@
 import { AsyncLocalStorage } from "node:async_hooks";
-import { Sequelize } from "sequelize";
+import { Sequelize, Transaction } from "sequelize";
 
 const scope = new AsyncLocalStorage();
 
-// Every query made inside a transaction's callback joins that transaction.
+/** The transaction whose callback this code runs in, if that is still open. */
+export const currentTransaction = () => {
+	const transaction = scope.getStore();
+	return transaction?.finished ? undefined : transaction;
+};
+
+// Sequelize's own queries join that transaction too.
 Sequelize.useCLS({
-	run: work => scope.run(new Map(), work),
-	get: name => scope.getStore()?.get(name),
-	set: (name, value) => scope.getStore().set(name, value),
+	get: currentTransaction,
+	set() {},
+	run: work => work(),
 	bind: work => work,
 });
 
-export const currentTransaction = () => scope.getStore()?.get("transaction");
+/** BEGIN and COMMIT go straight to the connection, which takes a fraction of Sequelize's time. */
+export const createTransactions = sequelize => {
+	const { connectionManager: pool } = sequelize;
 
-export const createTransactions = sequelize => ({
-	/** Runs `work` in a transaction, or as part of the one that is already open. */
-	async transaction(work) {
-		if (currentTransaction()) return work();
-		// Sequelize's own afterCommit also fires when the commit fails.
-		const followUps = [];
-		const result = await sequelize.transaction(() => {
-			scope.getStore().set("followUps", followUps);
-			return work();
+	const runAlone = async (work, followUps) => {
+		const connection = await pool.getConnection();
+		const transaction = Object.assign(new Transaction(sequelize, {}), {
+			connection,
+			followUps,
 		});
-		for (const followUp of followUps) followUp();
-		return result;
-	},
+		try {
+			await connection.query("BEGIN");
+			const result = await scope.run(transaction, work);
+			transaction.finished = "commit";
+			const { command } = await connection.query("COMMIT");
+			if (command !== "COMMIT")
+				throw new Error("A failed query was ignored in a transaction.");
+			pool.releaseConnection(connection);
+			return result;
+		} catch (error) {
+			transaction.finished = "rollback";
+			await connection.query("ROLLBACK").then(
+				() => pool.releaseConnection(connection),
+				() => pool.destroyConnection(connection),
+			);
+			throw error;
+		}
+	};
 
-	/** Runs `followUp` once what has been written so far is committed, and never otherwise. */
-	afterCommit(followUp) {
-		if (currentTransaction()) scope.getStore().get("followUps").push(followUp);
-		else followUp();
-	},
-});
+	return {
+		/** Runs `work` in a transaction, or as part of the one that is already open. */
+		async transaction(work) {
+			if (currentTransaction()) return work();
+			const followUps = [];
+			const result = await runAlone(work, followUps);
+			for (const followUp of followUps) followUp();
+			return result;
+		},
+
+		/** Runs `followUp` once what has been written so far is committed, and never otherwise. */
+		afterCommit(followUp) {
+			const transaction = currentTransaction();
+			if (transaction) transaction.followUps.push(followUp);
+			else followUp();
+		},
+	};
+};

@@ -1,8 +1,11 @@
 import { serialise } from "../support/serialise.js";
+import { createTruckGrid } from "./truckGrid.js";
 
-// Every transaction below the horizon has ended, so nothing can slip between two reads.
+const BEFORE_ANYTHING = "1:1:";
+
+// The rows that the last read's snapshot could not see, so nothing slips between two reads.
 const CHANGES = `
-	SELECT horizon, d.profile_id AS id, d.online, d.truck_type, d.services_offered, d.job_id,
+	SELECT snapshot::text, d.profile_id AS id, d.online, d.truck_type, d.services_offered, d.job_id,
 		d.last_lat AS lat, d.last_lng AS lng, d.last_heading AS heading,
 		d.last_ping_at AS at, d.last_seen,
 		(
@@ -12,8 +15,9 @@ const CHANGES = `
 				'pickup_heading', j.pickup_heading, 'drop_lat', j.drop_lat, 'drop_lng', j.drop_lng
 			) FROM jobs j WHERE j.id = d.job_id AND j.driver_id = d.profile_id
 		) AS job
-	FROM pg_snapshot_xmin(pg_current_snapshot()) AS horizon
-	LEFT JOIN driver_accounts d ON d.changed_xid >= $1::xid8`;
+	FROM pg_current_snapshot() AS snapshot
+	LEFT JOIN driver_accounts d ON d.changed_xid >= pg_snapshot_xmin($1::pg_snapshot)
+		AND NOT pg_visible_in_snapshot(d.changed_xid, $1::pg_snapshot)`;
 
 // One literal gives every truck the same shape, which makes scanning thousands much quicker.
 const newTruck = (id, { lat, lng, heading, at }) => ({
@@ -37,29 +41,47 @@ const newTruck = (id, { lat, lng, heading, at }) => ({
  */
 export const createFleet = ({ db, signals }) => {
 	const trucks = new Map();
-	let horizon = "0";
+	const grid = createTruckGrid();
+	let snapshot = BEFORE_ANYTHING;
 	let changesMade = 1;
 	let changesRead = 0;
 
-	const absorb = ({ horizon: _horizon, lat, lng, heading, at, last_seen, ...state }) => {
+	const add = truck => {
+		trucks.set(truck.id, truck);
+		grid.place(truck);
+		return truck;
+	};
+
+	const move = (truck, position) => grid.place(Object.assign(truck, position));
+
+	const absorb = ({
+		snapshot: _snapshot,
+		lat,
+		lng,
+		heading,
+		at,
+		last_seen,
+		...state
+	}) => {
 		if (!state.online && !state.job_id) {
+			grid.remove(trucks.get(state.id));
 			trucks.delete(state.id);
 			return;
 		}
 		const position = { lat, lng, heading, at: at.getTime() };
-		if (!trucks.has(state.id)) trucks.set(state.id, newTruck(state.id, position));
-		const truck = trucks.get(state.id);
+		const truck = trucks.get(state.id) ?? add(newTruck(state.id, position));
 		Object.assign(truck, state);
 		truck.last_seen = Math.max(truck.last_seen, last_seen.getTime());
-		if (position.at > truck.at)
-			signals.emit("movedElsewhere", Object.assign(truck, position));
+		if (position.at <= truck.at) return;
+		move(truck, position);
+		signals.emit("movedElsewhere", truck);
 	};
 
 	const sync = serialise(async () => {
 		const changes = changesMade;
-		const rows = await db.query(CHANGES, [horizon]);
+		const rows = await db.query(CHANGES, [snapshot]);
 		for (const row of rows) if (row.id) absorb(row);
-		horizon = rows[0].horizon;
+		snapshot = rows[0].snapshot;
 		changesRead = changes;
 	});
 
@@ -68,6 +90,8 @@ export const createFleet = ({ db, signals }) => {
 
 	return {
 		trucks,
+		around: grid.around,
+		move,
 		catchUp,
 
 		/** Takes in what any process has changed. */

@@ -38,7 +38,7 @@ export const createPositions = ({ db, clock }, { fleet, tracking }) => {
 			unsavedTrucks.add(truck);
 			if (position.at < truck.at) return;
 			const from = { lat: truck.lat, lng: truck.lng };
-			Object.assign(truck, position);
+			fleet.move(truck, position);
 			if (!truck.job) return;
 			unsavedTrail.push({ job_id: truck.job.id, id: truck.id, ...position });
 			await tracking.follow(truck, from);

@@ -7,7 +7,9 @@ import {
 	roundedKm,
 	trucksThatFit,
 } from "@towtruck/common";
+import { NEAREST_COUNT, REACH } from "./ranking.js";
 
+const FIRST_RANGE_M = 750;
 const PASSED_OVER_KEPT = 8;
 const NO_OFFERS = new Map();
 
@@ -23,10 +25,23 @@ const countAsks = offers => {
 	return asks;
 };
 
+const recordOf = (considered, passedOver) => [
+	...considered,
+	...passedOver
+		.sort((a, b) => a.metres - b.metres)
+		.slice(0, PASSED_OVER_KEPT)
+		.map(({ id, metres, outcome }) => ({
+			id,
+			straight_km: roundedKm(metres),
+			eta_s: null,
+			outcome,
+		})),
+];
+
 /** Decides who is eligible for a job, and leaves the order among them to the ranking. */
 export const createCandidates = ({ clock, log }, { fleet, ranking }) => {
 	/** Sorts the online trucks in range into those who may be asked and those who may not. */
-	const survey = (job, { radiusKm, asks, timesAsked, taken }) => {
+	const survey = (job, { asks, timesAsked, taken }, rangeM) => {
 		const pickup = pickupOf(job);
 		const metresTo = measureFrom(pickup);
 		const fittingTypes = trucksThatFit(job);
@@ -45,10 +60,10 @@ export const createCandidates = ({ clock, log }, { fleet, ranking }) => {
 
 		const trucks = [];
 		const passedOver = [];
-		for (const truck of fleet.trucks.values()) {
+		for (const truck of fleet.around(pickup, rangeM)) {
 			if (!truck.online) continue;
 			const metres = metresTo(truck);
-			if (metres > radiusKm * 1000) continue;
+			if (metres > rangeM) continue;
 			const outcome = objectionTo(truck);
 			if (outcome) passedOver.push({ id: truck.id, metres, outcome });
 			else trucks.push(truck);
@@ -56,18 +71,22 @@ export const createCandidates = ({ clock, log }, { fleet, ranking }) => {
 		return { pickup, trucks, passedOver };
 	};
 
-	const recordOf = (considered, passedOver) => [
-		...considered,
-		...passedOver
-			.sort((a, b) => a.metres - b.metres)
-			.slice(0, PASSED_OVER_KEPT)
-			.map(({ id, metres, outcome }) => ({
-				id,
-				straight_km: roundedKm(metres),
-				eta_s: null,
-				outcome,
-			})),
-	];
+	/** Looks ever further out, until the trucks beyond could not be in the running. */
+	const rankWithin = async (job, round) => {
+		const limitM = round.radiusKm * 1000;
+		for (let rangeM = FIRST_RANGE_M; ; rangeM = Math.min(rangeM * 2, limitM)) {
+			const { pickup, trucks, passedOver } = survey(job, round, rangeM);
+			if (trucks.length < NEAREST_COUNT && rangeM < limitM) continue;
+			const { best, considered } = await ranking.findFastest({ pickup, trucks });
+			if (rangeM === limitM || best?.distance_m * REACH <= rangeM) {
+				return {
+					best,
+					radiusKm: round.radiusKm,
+					record: () => recordOf(considered, passedOver),
+				};
+			}
+		}
+	};
 
 	/** Untried drivers nearby, then untried ones further out, then those who did not answer. */
 	const findBest = async (job, { startRadiusKm, asks, taken }) => {
@@ -79,14 +98,8 @@ export const createCandidates = ({ clock, log }, { fleet, ranking }) => {
 
 		let result;
 		for (const round of rounds) {
-			const { pickup, trucks, passedOver } = survey(job, { ...round, asks, taken });
-			const { best, considered } = await ranking.findFastest({ pickup, trucks });
-			result = {
-				best,
-				radiusKm: round.radiusKm,
-				record: () => recordOf(considered, passedOver),
-			};
-			if (best) break;
+			result = await rankWithin(job, { ...round, asks, taken });
+			if (result.best) break;
 		}
 		return result;
 	};

@@ -4,9 +4,9 @@ import { createRankingMemory } from "./rankingMemory.js";
 import { surveyFleet } from "./rankingShortlist.js";
 
 /** So many of the nearest trucks are always in the running. */
-const NEAREST_COUNT = 16;
+export const NEAREST_COUNT = 16;
 /** Beyond those, a truck must lie within this multiple of the leader's road distance. */
-const REACH = 1.15;
+export const REACH = 1.15;
 /** A gain too small to be worth looking for. */
 const TIE_S = 4;
 /** On drives longer than this, estimates can be minutes too high. */

@@ -20,7 +20,8 @@ export const runDrill = async (deployment, { processes, times, disrupt, seed }) 
 		await load.progress(1 + Math.floor(random() * 12));
 		await sleep(random() * 30);
 		await disrupt(servers);
-		for (const server of servers) assert.ok(server.isRunning(), server.output.slice(-2000));
+		for (const server of servers)
+			assert.ok(server.isRunning(), server.output.slice(-2000));
 	}
 	const acknowledged = await load.finish();
 

@@ -5,6 +5,9 @@ const MAX_MEGAPIXELS = 64;
 const LONGEST_SIDE = 2048;
 const PHOTO_FORMATS = ["jpeg", "png", "webp"];
 
+// Each photo is processed once, so a cache would only hold memory.
+sharp.cache(false);
+
 const urlOf = id => `/photos/${id}`;
 const idOf = url => url.split("/").at(-1);
 

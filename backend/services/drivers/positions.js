@@ -19,18 +19,14 @@ export const createPositions = ({ db, clock }, { fleet, tracking }) => {
 	const unsavedTrucks = new Set();
 	const unsavedTrail = [];
 
-	const findTruck = async id => {
-		await fleet.catchUp();
-		// The driver may have gone online through another process a moment ago.
-		if (!fleet.trucks.has(id)) await fleet.refresh();
-		return fleet.trucks.get(id);
-	};
-
 	const save = (sql, rows) => rows.length > 0 && db.query(sql, [JSON.stringify(rows)]);
 
 	return {
 		async report(driver, { lat, lng, heading = null, at }) {
-			const truck = await findTruck(driver.id);
+			// An unknown driver may have gone online through another process a moment ago.
+			const reading = fleet.trucks.has(driver.id) ? fleet.catchUp() : fleet.refresh();
+			if (reading) await reading;
+			const truck = fleet.trucks.get(driver.id);
 			if (!truck) return;
 			const now = clock.now().getTime();
 			const position = { lat, lng, heading, at: Math.min(Date.parse(at), now) };

@@ -6,7 +6,6 @@ import {
 	metresBetween,
 	projectOnPath,
 } from "@towtruck/common";
-import { LRUCache } from "lru-cache";
 
 const ON_ROUTE_M = 60;
 const REROUTE_AFTER_MS = 5 * SECOND_MS;
@@ -19,7 +18,7 @@ const BLIND_SECONDS_PER_METRE = 0.12;
  * arithmetic; the road engine is asked again when the truck leaves it.
  */
 export const createLegs = ({ clock, log, region: { roads } }) => {
-	const legs = new LRUCache({ max: 20_000 });
+	const legs = new WeakMap();
 	let reroutes = 0;
 
 	const plan = async (leg, truck, to) => {
@@ -50,29 +49,31 @@ export const createLegs = ({ clock, log, region: { roads } }) => {
 		return { isOnRoute, seconds: route.duration_s * shareLeft + detour };
 	};
 
-	const legOf = (truck, to) => {
-		const key = `${truck.id} ${truck.job.id} ${to.lat} ${to.lng}`;
-		if (!legs.has(key)) {
-			const leg = {};
-			leg.firstPlan = plan(leg, truck, to);
-			legs.set(key, leg);
-		}
-		return legs.get(key);
+	/** A job has two legs at most: to the pickup, and with the vehicle on board. */
+	const legOf = truck => {
+		const { id: jobId, status } = truck.job;
+		const isLoaded = status === "in_progress";
+		const known = legs.get(truck);
+		if (known?.jobId === jobId && known.isLoaded === isLoaded) return known;
+		const leg = { jobId, isLoaded, plannedAt: -Infinity, route: null, planning: null };
+		legs.set(truck, leg);
+		return leg;
 	};
+
+	const isDueAPlan = leg =>
+		leg.plannedAt === -Infinity ||
+		(clock.now() - leg.plannedAt >= REROUTE_AFTER_MS && reroutes < MAX_REROUTES_AT_ONCE);
 
 	return {
 		/** The `eta_s` and `polyline` of a truck on a job; both null while it stands. */
 		async progressOf(truck) {
 			const to = destinationOf(truck.job);
 			if (!to) return { eta_s: null, polyline: null };
-			const leg = legOf(truck, to);
-			await leg.firstPlan;
+			const leg = legOf(truck);
 			let progress = measure(leg, truck, to);
-			const mayReroute =
-				clock.now() - leg.plannedAt >= REROUTE_AFTER_MS &&
-				reroutes < MAX_REROUTES_AT_ONCE;
-			if (!progress.isOnRoute && mayReroute) {
-				await plan(leg, truck, to);
+			if (!progress.isOnRoute) {
+				if (isDueAPlan(leg)) leg.planning = plan(leg, truck, to);
+				await leg.planning;
 				progress = measure(leg, truck, to);
 			}
 			return {

@@ -48,13 +48,11 @@ export const createQuotes = (
 			debt_ids: owed.map(debt => debt.id),
 			amount_owed: debts.totalOf(owed),
 		};
-		const terms = await pricing.price(request, tariff);
-		return {
-			...job,
-			...terms,
-			...addressesOf(request),
-			eta_s: await candidates.etaFor(job),
-		};
+		const [terms, eta_s] = await Promise.all([
+			pricing.price(request, tariff),
+			candidates.etaFor(job),
+		]);
+		return { ...job, ...terms, ...addressesOf(request), eta_s };
 	};
 
 	const store = async (customer, request) => {

@@ -42,10 +42,9 @@ export const createTracking = (
 	return {
 		/** A truck with a job has reported a new position to this process. */
 		follow: (truck, from) =>
-			Promise.all([
-				relay(truck),
-				hasDeparted(truck, from) && progress.noteDeparture(truck.id, truck.job.id),
-			]),
+			hasDeparted(truck, from)
+				? Promise.all([relay(truck), progress.noteDeparture(truck.id, truck.job.id)])
+				: relay(truck),
 
 		async read(user, jobId) {
 			const job = await jobRecords.read(user, jobId);

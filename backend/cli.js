@@ -9,10 +9,7 @@ const from =
 	async (...values) =>
 		(await import(`./commands/${file}.js`))[name](...values);
 
-// The demo never reads .env, which belongs to the real service.
-program.hook("preAction", (_program, command) => {
-	if (command.name() !== "demo" && existsSync(".env")) process.loadEnvFile();
-});
+if (existsSync(".env")) process.loadEnvFile();
 
 program
 	.name("towtruck")

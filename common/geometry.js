@@ -79,3 +79,17 @@ export const measureFrom = origin => {
 		return perDegree * Math.sqrt(north * north + east * east);
 	};
 };
+
+/** The smaller angle between two headings. */
+export const degreesBetween = (a, b) => 180 - Math.abs(Math.abs(a - b) - 180);
+
+const REGION_MARGIN_M = 1000;
+
+/** Whether a point lies in a region's `[west, south, east, north]`, or just beyond. */
+export const isInRegion = ([west, south, east, north], { lat, lng }) => {
+	const nearest = {
+		lat: Math.max(south, Math.min(lat, north)),
+		lng: Math.max(west, Math.min(lng, east)),
+	};
+	return metresBetween(nearest, { lat, lng }) <= REGION_MARGIN_M;
+};

@@ -1,4 +1,4 @@
-import { Refusal, SECOND_MS } from "@towtruck/common";
+import { isInRegion, Refusal, SECOND_MS } from "@towtruck/common";
 import {
 	askLocationPermission,
 	readFix,
@@ -36,9 +36,6 @@ export const requestPermission = async () => {
 	return permission;
 };
 
-const isInside = ([west, south, east, north], { lat, lng }) =>
-	lng >= west && lng <= east && lat >= south && lat <= north;
-
 /** A real fix, or null where the demo stands in for one. */
 const readUsableFix = async config => {
 	if (!config?.demo) {
@@ -48,7 +45,7 @@ const readUsableFix = async config => {
 	}
 	if (useSession.getState().contact === config.demo.driver_contact) return null;
 	const fix = await readFix().catch(() => null);
-	return fix && isInside(config.region.bounds, fix) ? fix : null;
+	return fix && isInRegion(config.region.bounds, fix) ? fix : null;
 };
 
 /** Finds the truck at the start of a shift, and gives its position. */

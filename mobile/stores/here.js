@@ -1,8 +1,7 @@
+import { isInRegion } from "@towtruck/common";
 import { readFix } from "../services/location";
 import { useConfig } from "./config";
 import { createUserStore } from "./createStore";
-
-const REGION_MARGIN_DEGREES = 0.01;
 
 // One fix when it is needed, instead of a watch, spares a low battery.
 const useFix = createUserStore({ fix: null, problem: null, isLocating: false });
@@ -17,11 +16,8 @@ export const locateMe = async () => {
 	}
 };
 
-const isInside = ({ lat, lng }, [west, south, east, north]) =>
-	Math.max(west - lng, lng - east, south - lat, lat - north) <= REGION_MARGIN_DEGREES;
-
 const hereOf = ({ fix, problem: fixProblem, isLocating }, config) => {
-	const isOutside = fix && config && !isInside(fix, config.region.bounds);
+	const isOutside = fix && config && !isInRegion(config.region.bounds, fix);
 	const problem = isOutside ? "outside_region" : fixProblem;
 	if (!problem) return { point: fix, isLocating };
 	const { lat, lng } = config?.region.start ?? {};

@@ -1,4 +1,4 @@
-import { checkForm, questionsFor, requestSchema } from "@towtruck/common";
+import { degreesBetween, checkForm, questionsFor, requestSchema } from "@towtruck/common";
 import { hasDropOff, useDraft } from "./draft";
 import { usePlace } from "./geo";
 import { useHere } from "./here";
@@ -6,12 +6,10 @@ import { useVehicles } from "./vehicles";
 
 const ROUGH_FIX_M = 150;
 
-const degreesApart = (a, b) => 180 - Math.abs(Math.abs(a - b) - 180);
-
 /** The side that runs the way the car was heading. A position alone is too rough to say. */
 const sideOf = (pickup, sides) =>
 	sides.find(
-		side => pickup.heading != null && degreesApart(side.heading, pickup.heading) < 90,
+		side => pickup.heading != null && degreesBetween(side.heading, pickup.heading) < 90,
 	);
 
 /** The draft with its gaps filled in: the phone's position, and the last vehicle. */

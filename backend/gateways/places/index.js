@@ -1,29 +1,18 @@
-import { headingBetween, measurePath, metresBetween, pointAlong } from "@towtruck/common";
+import {
+	isInRegion,
+	headingBetween,
+	measurePath,
+	metresBetween,
+	pointAlong,
+} from "@towtruck/common";
 import seedrandom from "seedrandom";
 import { readPlaces } from "./files.js";
 import { listed, whereabouts } from "./labels.js";
 import { createDescriber } from "./reverse.js";
 import { createSearch } from "./search/index.js";
-import {
-	boxOf,
-	indexByPlace,
-	leastBy,
-	METRES_PER_DEGREE,
-	pointOf,
-	squeezeAt,
-	unpackLine,
-} from "./shapes.js";
+import { boxOf, indexByPlace, leastBy, pointOf, unpackLine } from "./shapes.js";
 
-const MARGIN_M = 1000;
 const AHEAD = { leastM: 1000, mostM: 60_000, degrees: 50 };
-
-const isWithin = ([west, south, east, north], { lat, lng }) => {
-	const up = MARGIN_M / METRES_PER_DEGREE;
-	const across = up / squeezeAt(lat);
-	return (
-		lat >= south - up && lat <= north + up && lng >= west - across && lng <= east + across
-	);
-};
 
 const midpointOf = road => {
 	const path = measurePath(unpackLine(road.line));
@@ -76,7 +65,7 @@ export const openPlaces = async dir => {
 
 	return {
 		bounds,
-		covers: point => isWithin(bounds, point),
+		covers: point => isInRegion(bounds, point),
 		towns: towns.map(({ name, lat, lng }) => ({ label: name, lat, lng })),
 		start: { label: describe(start), ...start },
 		roadPoints,

@@ -1,3 +1,4 @@
+import { degreesBetween } from "@towtruck/common";
 import { costingFor, toLocation } from "./engine.js";
 import { pointOf } from "./snap.js";
 
@@ -5,8 +6,6 @@ const WIDEST_MEDIAN_M = 60;
 const CONNECTED_REACH = 50;
 const OPPOSITE_DEGREES = 145;
 const ALWAYS_DIVIDED = ["motorway", "trunk"];
-
-const degreesBetween = (a, b) => 180 - Math.abs(Math.abs(a - b) - 180);
 
 const isOneWay = (road, roads) =>
 	!roads.some(

@@ -18,8 +18,9 @@ export const openOutbox = async () => {
 			done();
 		},
 	});
-	const sms = createServer((request, response) => {
-		sent.push(Object.fromEntries(new URL(request.url, "http://gateway").searchParams));
+	const sms = createServer(async (request, response) => {
+		const { searchParams } = new URL(request.url, "http://gateway");
+		sent.push({ ...Object.fromEntries(searchParams), body: await text(request) });
 		response.writeHead(202).end();
 	});
 	await Promise.all(

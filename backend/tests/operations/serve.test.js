@@ -1,8 +1,11 @@
 import { execFile } from "node:child_process";
-import { writeFile } from "node:fs/promises";
+import { mkdtemp, rm, writeFile } from "node:fs/promises";
+import os from "node:os";
 import path from "node:path";
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
 import { SAMPLE_PLACES, drawSampleExtract } from "../../demo/sampleRegion/index.js";
+import { loadProcessor } from "../../gateways/cards/loadProcessor.js";
+import { createCodeSenders } from "../../gateways/codes/index.js";
 import { describeOnEachDatabase } from "../support/databases.js";
 import {
 	TARIFF,
@@ -24,6 +27,33 @@ const towtruck = (words, { cwd, env }) =>
 				resolve({ status: error?.code ?? 0, said: (out + err).trim() }),
 		);
 	});
+
+test("a card adapter that lacks methods, or is not there, is refused by name", async () => {
+	const folder = await mkdtemp(path.join(os.tmpdir(), "towtruck-adapter-"));
+	onTestFinished(() => rm(folder, { recursive: true }));
+	const file = path.join(folder, "adapter.mjs");
+	await expect(loadProcessor(`${file}.missing`)).rejects.toThrow(
+		/^CARD_PROCESSOR could not be loaded/,
+	);
+	await writeFile(file, "export default async () => ({ authorise() {} });");
+	await expect(loadProcessor(file)).rejects.toThrow(
+		/^CARD_PROCESSOR lacks addCustomer, .*refund\.$/,
+	);
+});
+
+test.each([
+	['{"to": "{to}", "text": "{text}"}', JSON.parse],
+	["to={to}&text={text}", body => Object.fromEntries(new URLSearchParams(body))],
+])("an SMS gateway can be sent the body %s", async (smsBody, parse) => {
+	const outbox = await openOutbox();
+	onTestFinished(outbox.close);
+	const smsUrl = outbox.settings.SMS_URL.split("?")[0];
+	await createCodeSenders({ smsUrl, smsBody }).phone.send("+12025550123", "123456");
+	expect(parse(outbox.sent[0].body)).toEqual({
+		to: "+12025550123",
+		text: expect.stringMatching(/^123456 is/),
+	});
+});
 
 test("bad settings are each named, and nothing starts", async () => {
 	const { status, said } = await towtruck("serve", {

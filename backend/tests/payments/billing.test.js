@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { HOUR_MS, MINUTE_MS } from "@towtruck/common";
 import { afterEach, describe, expect, test } from "vitest";
 import { submitTestCard, withFaults } from "../support/cards.js";
@@ -53,6 +54,30 @@ describe("with a card processor", () => {
 			today_jobs: 2,
 			balance: 3000,
 		});
+	});
+
+	test("an operator refunds a card through the processor, and records a payout", async () => {
+		const [customer, driver] = [await service.addCustomer(), await service.addDriver()];
+		const job = await doJob(customer, driver, { payment_method: "card" });
+		for (const refund of [2000, 3000]) {
+			const { id } = await customer.post(`/jobs/${job.id}/disputes`, {
+				reason: "A scratch",
+			});
+			await service.operator.post(`/operator/disputes/${id}/resolve`, {
+				resolution: "Sorry",
+				refund,
+			});
+			await service.settle();
+		}
+		expect(await paymentsOf(job)).toMatchObject([{ status: "refunded", refunded: 5000 }]);
+
+		const payout = { id: randomUUID(), kind: "payout", amount: 4000, reason: "Weekly" };
+		await service.operator.post(`/operator/drivers/${driver.id}/transfers`, payout);
+		expect((await driver.get("/driver/ledger")).items[0]).toMatchObject({
+			kind: "payout",
+			amount: -4000,
+		});
+		expect(await balanceOf(driver)).toBe(0);
 	});
 
 	test("a declined card blocks matching, and cash then works", async () => {

@@ -1,6 +1,8 @@
 import { wholeUnit } from "./money.js";
 import { SERVICES } from "./services.js";
 
+export const DEFAULT_COMMISSION_PCT = 20;
+
 const NIGHT_STARTS_AT = 22;
 const NIGHT_ENDS_AT = 6;
 

@@ -1,3 +1,4 @@
+import { DEFAULT_COMMISSION_PCT } from "../price.js";
 import { typedAmount } from "../amounts.js";
 import { SERVICE_NAMES } from "../services.js";
 import { JOB_STATUSES } from "../statuses.js";
@@ -42,7 +43,7 @@ export const tariffSchema = record({
 	intercity_per_km: money(TARIFF_AMOUNTS.intercity_per_km),
 	night_surcharge_pct: integer("Night surcharge", 0, 500),
 	cancel_fee: money(TARIFF_AMOUNTS.cancel_fee),
-	commission_pct: integer("Commission", 0, 100).default(20),
+	commission_pct: integer("Commission", 0, 100).default(DEFAULT_COMMISSION_PCT),
 	currency: text("Currency", 3, 3).toUpperCase(),
 	reason: optionalText("Reason", 500),
 });

@@ -1,4 +1,5 @@
 import {
+	DEFAULT_COMMISSION_PCT,
 	INTERCITY_MIN_KM,
 	SERVICES,
 	SERVICE_NAMES,
@@ -39,7 +40,8 @@ const typedOf = (service, tariff, currency) => {
 			field,
 			tariff ? amountText(tariff[field], currency) : blank(field),
 		]),
-		...Object.keys(PERCENTAGES).map(field => [field, String(tariff?.[field] ?? "")]),
+		["night_surcharge_pct", String(tariff?.night_surcharge_pct ?? "")],
+		["commission_pct", String(tariff?.commission_pct ?? DEFAULT_COMMISSION_PCT)],
 		["currency", currency],
 		["reason", ""],
 	]);

@@ -7,11 +7,25 @@ import { Dialog } from "./Dialog";
 import { ErrorNotice, Notice } from "./Notice";
 import { useAction } from "./useAction";
 
+const WARM_UP_TRIES = 100;
+const WARM_UP_PAUSE_MS = 100;
+
+// A browser calls the camera ready a moment before its first frame.
+const takePicture = async (camera, triesLeft = WARM_UP_TRIES) => {
+	try {
+		return await camera.takePictureAsync();
+	} catch (error) {
+		if (error.code !== "ERR_CAMERA_NOT_READY" || triesLeft === 0) throw error;
+		await new Promise(resolve => setTimeout(resolve, WARM_UP_PAUSE_MS));
+		return takePicture(camera, triesLeft - 1);
+	}
+};
+
 export const CameraDialog = ({ title, facing = "back", onTaken, onClose }) => {
 	const camera = useRef(null);
 	const [permission] = useCameraPermissions({ request: true, get: false });
 	const [state, setState] = useState("starting");
-	const shutter = useAction(async () => onTaken(await camera.current.takePictureAsync()));
+	const shutter = useAction(async () => onTaken(await takePicture(camera.current)));
 	const isUnusable = state === "failed" || permission?.granted === false;
 
 	return (

@@ -1,6 +1,6 @@
 import { PALETTES, flatten } from "@towtruck/common";
-import { useSyncExternalStore } from "react";
 import { Appearance } from "react-native";
+import { create } from "zustand";
 import { usePreferences } from "../stores/preferences";
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
@@ -55,16 +55,14 @@ const THEMES = {
 	dark: themeOf("dark", PALETTES.dark),
 };
 
-// On the web, useColorScheme subscribes afresh at each render, and can miss a change.
-const watchSystemScheme = onChange => {
-	const subscription = Appearance.addChangeListener(onChange);
-	return () => subscription.remove();
-};
+// One listener for all. In Chromium, a render that reads the scheme can swallow its change event.
+const useSystem = create(() => ({ scheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) =>
+	useSystem.setState({ scheme: colorScheme }),
+);
 
 export const useTheme = () => {
-	const system = useSyncExternalStore(watchSystemScheme, () =>
-		Appearance.getColorScheme(),
-	);
+	const system = useSystem(state => state.scheme);
 	const choice = usePreferences(state => state.theme);
 	return THEMES[choice] ?? THEMES[system] ?? THEMES.light;
 };

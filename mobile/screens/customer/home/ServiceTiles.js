@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { SERVICES, SERVICE_NAMES, formatMoney, isActive } from "@towtruck/common";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View, useWindowDimensions } from "react-native";
 import { Card, IconTile, Inline, Notice, Text, formatEta } from "../../../components";
 import { dismissJob, useJob } from "../../../stores/currentJob";
 import { startDraft } from "../../../stores/draft";
@@ -8,7 +8,10 @@ import { useServiceOffers } from "../../../stores/geo";
 import { useVehicles } from "../../../stores/vehicles";
 import { SPACE } from "../../../theme";
 
+const TILE_WIDTH = 160;
+
 const Tile = ({ service, offer, isPlaced, onPress }) => {
+	const { fontScale } = useWindowDimensions();
 	const { label, blurb, icon, tone } = SERVICES[service];
 	const price =
 		offer && `From ${formatMoney(offer.from_price, offer.currency, { isCompact: true })}`;
@@ -18,7 +21,7 @@ const Tile = ({ service, offer, isPlaced, onPress }) => {
 		<Card
 			label={[label, price ?? blurb, wait].filter(Boolean).join(", ")}
 			onPress={onPress}
-			style={styles.tile}
+			style={[styles.tile, { flexBasis: TILE_WIDTH * fontScale }]}
 		>
 			<IconTile name={icon} tone={tone} />
 			<View style={styles.words}>
@@ -75,13 +78,13 @@ const styles = StyleSheet.create({
 	grid: { alignItems: "stretch" },
 	tile: {
 		flexGrow: 1,
-		flexBasis: 160,
+		// A browser does not report its text size, but can keep words whole by itself.
+		...Platform.select({ web: { minWidth: "min-content" } }),
 		flexDirection: "row",
-		flexWrap: "wrap",
 		alignItems: "center",
 		gap: SPACE.sm,
 		padding: SPACE.md,
 		minHeight: 80,
 	},
-	words: { flexGrow: 1, flexBasis: 80 },
+	words: { flexShrink: 1 },
 });

@@ -1,25 +1,54 @@
+import { TRUCKS } from "@towtruck/common";
 import { costingFor, toLocation } from "./engine.js";
 
+const CALLS_AT_ONCE = 3;
+const SMALLEST_CALL = 8;
+
 /**
- * The `{ distance_m, duration_s }` from each of the `from` points to one target, or null
- * where there is no route. It usually agrees with `route`, at a fraction of the cost.
- *
- * It uses the engine's `costmatrix`. Its `timedistancematrix` is quicker, but searching
+ * This is the engine's `costmatrix`. Its `timedistancematrix` is quicker, but searching
  * backwards from one target it overstates many times, some of them tenfold.
  */
-export const estimateTrips = async ({ ask, snap }, { from, to, truckType }) => {
-	// A point with no road would spoil the answers for the others.
-	const [target, ...snapped] = await snap([to, ...from], truckType);
-	const sources = snapped.filter(Boolean);
-	if (!target || sources.length === 0) return from.map(() => null);
-
-	const answer = await ask("matrix", {
+const askMatrix = async (ask, sources, target, truckType) => {
+	const { sources_to_targets: answer } = await ask("matrix", {
 		...costingFor(truckType),
+		verbose: false,
 		sources: sources.map(source => toLocation(source)),
 		targets: [toLocation(target)],
 	});
-	const trips = answer.sources_to_targets.map(([{ time, distance }]) =>
-		time === null ? null : { distance_m: Math.round(distance * 1000), duration_s: time },
+	return answer.durations.map(([duration_s], index) =>
+		duration_s === null
+			? null
+			: { distance_m: Math.round(answer.distances[index][0] * 1000), duration_s },
 	);
-	return snapped.map(point => point && trips.shift());
+};
+
+const splitIntoCalls = sources => {
+	const count = Math.min(CALLS_AT_ONCE, Math.ceil(sources.length / SMALLEST_CALL));
+	const startOf = call => Math.round((call * sources.length) / count);
+	return Array.from({ length: count }, (_, call) =>
+		sources.slice(startOf(call), startOf(call + 1)),
+	);
+};
+
+const smallestOf = trucks =>
+	trucks
+		.map(truck => truck.truck_type)
+		.reduce((a, b) => (TRUCKS[b].weight_t < TRUCKS[a].weight_t ? b : a));
+
+/**
+ * The `{ distance_m, duration_s }` from each of the `trucks` to one point, or null where there
+ * is no route. It usually agrees with `route`, at a fraction of the cost. All are timed as the
+ * smallest of them, so a larger truck may turn out to be slower.
+ */
+export const estimateTrips = async ({ ask, snap }, { trucks, to }) => {
+	// A point with no road would spoil the answers for the others.
+	const [target, ...spots] = await snap([to, ...trucks]);
+	if (!target) return trucks.map(() => null);
+	const answers = await Promise.all(
+		splitIntoCalls(spots.filter(Boolean)).map(sources =>
+			askMatrix(ask, sources, target, smallestOf(trucks)),
+		),
+	);
+	const trips = answers.flat();
+	return spots.map(spot => spot && trips.shift());
 };

@@ -27,7 +27,7 @@ export const openRoads = async ({ dir, covers }) => {
 
 		const found = await findRoute({ ask, snap }, ends, truckType);
 		if (found) return found;
-		const offRoad = (await snap(ends, truckType)).indexOf(null);
+		const offRoad = (await snap(ends)).indexOf(null);
 		throw offRoad >= 0 ? refuse("no_road_nearby", ENDS[offRoad]) : refuse("no_route");
 	};
 
@@ -39,9 +39,9 @@ export const openRoads = async ({ dir, covers }) => {
 	};
 
 	/** Refuses as `locate` does, at a fraction of the cost. */
-	const assertNearRoad = async (point, truckType) => {
+	const assertNearRoad = async point => {
 		if (!covers(point)) throw refuse("outside_region");
-		if ((await snap([point], truckType)).includes(null)) throw refuse("no_road_nearby");
+		if ((await snap([point])).includes(null)) throw refuse("no_road_nearby");
 	};
 
 	return {

@@ -23,9 +23,9 @@ const drive = async (ask, ends, truckType) => {
 export const findRoute = async ({ ask, snap }, ends, truckType) => {
 	if (ends.every(end => end.heading == null)) return drive(ask, ends, truckType);
 
-	const snapped = await snap(ends, truckType);
+	const snapped = await snap(ends);
 	if (snapped.includes(null)) return null;
 	const route = await drive(ask, snapped, truckType);
-	const wasMoved = snapped.some((point, index) => point !== ends[index]);
+	const wasMoved = snapped.some(spot => spot.isMoved);
 	return !route && wasMoved ? drive(ask, ends, truckType) : route;
 };

@@ -5,7 +5,6 @@ import { costingFor, toLocation } from "./engine.js";
 /** How far a heading may move a point: across a wide central reservation, no further. */
 export const HEADING_REACH_M = 40;
 
-const AS_GIVEN = "as given";
 const NO_ROAD = "no road";
 const SNAPS_KEPT = 50_000;
 
@@ -19,44 +18,46 @@ const nearestTo = (point, edges) =>
 const withHeading = ({ heading }) =>
 	heading == null ? {} : { heading: Math.round(heading) % 360, radius: HEADING_REACH_M };
 
-const snapPoints = async (ask, points, truckType) => {
+const spotFor = (point, { edges, filtered_edges }) => {
+	const along = nearestTo(point, edges ?? []);
+	const against = nearestTo(point, filtered_edges ?? []);
+	if (!along && !against) return NO_ROAD;
+	const isMoved = along?.gap <= HEADING_REACH_M && along.gap > against?.gap;
+	const { lat, lng } = isMoved ? along : point;
+	return { lat, lng, isMoved };
+};
+
+const snapPoints = async (ask, points) => {
 	const answers = await ask("locate", {
-		...costingFor(truckType),
+		// Height and weight play no part in which road a point lies on.
+		...costingFor("flatbed"),
 		locations: points.map(point =>
 			toLocation(point, { minimum_reachability: 0, ...withHeading(point) }),
 		),
 	});
-	return points.map((point, index) => {
-		const along = nearestTo(point, answers[index].edges ?? []);
-		const against = nearestTo(point, answers[index].filtered_edges ?? []);
-		if (!along && !against) return NO_ROAD;
-		const isOnOtherSide = along?.gap <= HEADING_REACH_M && along.gap > against?.gap;
-		return isOnOtherSide ? along : AS_GIVEN;
-	});
+	return points.map((point, index) => spotFor(point, answers[index]));
 };
 
 /**
- * Gives `snap(points, truckType)`, which says where to route from for each point: the point
- * itself, a spot on the carriageway that its heading picks, or null with no road nearby. The
+ * Gives `snap(points)`, which says where to route from for each point: the point itself, a
+ * spot on the carriageway that its heading picks (`isMoved`), or null with no road nearby. The
  * heading goes no further than this, because the engine would forbid turning round on an
  * ordinary street. Answers are kept, since a waiting truck is asked about for many jobs.
  */
 export const createSnap = ask => {
 	const known = new LRUCache({ max: SNAPS_KEPT });
-	return async (points, truckType) => {
-		const keyOf = ({ lat, lng, heading }) =>
-			`${lat} ${lng} ${heading ?? ""} ${truckType}`;
-		const answers = new Map(points.map(point => [point, known.get(keyOf(point))]));
-		const unknown = points.filter(point => !answers.get(point));
-		const found = unknown.length > 0 ? await snapPoints(ask, unknown, truckType) : [];
-		for (const [index, point] of unknown.entries()) {
-			answers.set(point, found[index]);
-			known.set(keyOf(point), found[index]);
+	const keyOf = ({ lat, lng, heading }) => `${lat} ${lng} ${heading ?? ""}`;
+	return async points => {
+		const keys = points.map(keyOf);
+		const spots = keys.map(key => known.get(key));
+		const unknown = [...spots.keys()].filter(index => !spots[index]);
+		if (unknown.length > 0) {
+			const found = await snapPoints(
+				ask,
+				unknown.map(index => points[index]),
+			);
+			for (const index of unknown) known.set(keys[index], (spots[index] = found.shift()));
 		}
-		return points.map(point => {
-			const answer = answers.get(point);
-			if (answer === NO_ROAD) return null;
-			return answer === AS_GIVEN ? point : answer;
-		});
+		return spots.map(spot => (spot === NO_ROAD ? null : spot));
 	};
 };

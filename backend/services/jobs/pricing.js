@@ -35,8 +35,8 @@ export const createPricing = ({ db, clock, region: { roads } }) => {
 	const planTrip = async request => {
 		const [from, to] = [pickupOf(request), dropOffOf(request)];
 		try {
+			if (!to) return await roads.assertNearRoad(from).then(() => ON_THE_SPOT);
 			const truckType = SERVICES[request.service].pricedAs;
-			if (!to) return await roads.assertNearRoad(from, truckType).then(() => ON_THE_SPOT);
 			const { distance_m, duration_s, polyline } = await roads.route({
 				from,
 				to,

@@ -48,9 +48,9 @@ export const createQuotes = (
 			debt_ids: owed.map(debt => debt.id),
 			amount_owed: debts.totalOf(owed),
 		};
-		const [terms, eta_s] = await Promise.all([
+		const [terms, [eta_s]] = await Promise.all([
 			pricing.price(request, tariff),
-			candidates.etaFor(job),
+			candidates.etasFor([job]),
 		]);
 		return { ...job, ...terms, ...addressesOf(request), eta_s };
 	};
@@ -83,21 +83,20 @@ export const createQuotes = (
 		async listServices(customer, { lat, lng, vehicle_id }) {
 			const isPlaced = lat != null && lng != null && places.covers({ lat, lng });
 			const vehicle = vehicle_id && (await vehicles.own(customer, vehicle_id));
-			const items = [];
-			for (const tariff of await tariffs.list()) {
-				const job = {
-					service: tariff.service,
-					pickup_lat: lat,
-					pickup_lng: lng,
-					vehicle,
-				};
-				items.push({
-					service: tariff.service,
-					from_price: pricing.lowestPrice(tariff, isPlaced ? { lat, lng } : places.start),
-					currency: tariff.currency,
-					eta_s: isPlaced ? await candidates.etaFor(job) : null,
-				});
-			}
+			const offered = await tariffs.list();
+			const jobs = offered.map(({ service }) => ({
+				service,
+				pickup_lat: lat,
+				pickup_lng: lng,
+				vehicle,
+			}));
+			const etas = isPlaced ? await candidates.etasFor(jobs) : [];
+			const items = offered.map((tariff, index) => ({
+				service: tariff.service,
+				from_price: pricing.lowestPrice(tariff, isPlaced ? { lat, lng } : places.start),
+				currency: tariff.currency,
+				eta_s: etas[index] ?? null,
+			}));
 			return wholeList(items);
 		},
 

@@ -7,11 +7,9 @@ import {
 	roundedKm,
 	trucksThatFit,
 } from "@towtruck/common";
-import { NEAREST_COUNT, REACH } from "./ranking.js";
 
-const FIRST_RANGE_M = 750;
 const PASSED_OVER_KEPT = 8;
-const NO_OFFERS = new Map();
+const FIRST_ASKING = { startRadiusKm: NEAR_RADIUS_KM, asks: new Map() };
 
 /** How often each driver has been asked in this search; a decline counts as for ever. */
 const countAsks = offers => {
@@ -68,24 +66,18 @@ export const createCandidates = ({ clock, log }, { fleet, ranking }) => {
 			if (outcome) passedOver.push({ id: truck.id, metres, outcome });
 			else trucks.push(truck);
 		}
-		return { pickup, trucks, passedOver };
+		return { trucks, passedOver };
 	};
 
-	/** Looks ever further out, until the trucks beyond could not be in the running. */
-	const rankWithin = async (job, round) => {
-		const limitM = round.radiusKm * 1000;
-		for (let rangeM = FIRST_RANGE_M; ; rangeM = Math.min(rangeM * 2, limitM)) {
-			const { pickup, trucks, passedOver } = survey(job, round, rangeM);
-			if (trucks.length < NEAREST_COUNT && rangeM < limitM) continue;
-			const { best, considered } = await ranking.findFastest({ pickup, trucks });
-			if (rangeM === limitM || best?.distance_m * REACH <= rangeM) {
-				return {
-					best,
-					radiusKm: round.radiusKm,
-					record: () => recordOf(considered, passedOver),
-				};
-			}
-		}
+	const rank = async (job, round) => {
+		let surveyed;
+		const { best, considered } = await ranking.findFastestWithin({
+			pickup: pickupOf(job),
+			limitM: round.radiusKm * 1000,
+			trucksWithin: rangeM => (surveyed = survey(job, round, rangeM)).trucks,
+		});
+		const record = () => recordOf(considered, surveyed.passedOver);
+		return { best, radiusKm: round.radiusKm, record };
 	};
 
 	/** Untried drivers nearby, then untried ones further out, then those who did not answer. */
@@ -98,7 +90,7 @@ export const createCandidates = ({ clock, log }, { fleet, ranking }) => {
 
 		let result;
 		for (const round of rounds) {
-			result = await rankWithin(job, { ...round, asks, taken });
+			result = await rank(job, { ...round, asks, taken });
 			if (result.best) break;
 		}
 		return result;
@@ -109,18 +101,20 @@ export const createCandidates = ({ clock, log }, { fleet, ranking }) => {
 		choose: (job, { startRadiusKm, pastOffers, taken }) =>
 			findBest(job, { startRadiusKm, asks: countAsks(pastOffers), taken }),
 
-		/** How soon a truck could come. A price is still given when this cannot be known. */
-		async etaFor(job) {
+		/** How soon a truck could come to each job. A price is still given when this fails. */
+		async etasFor(jobs) {
 			try {
 				await fleet.refresh();
-				const { best } = await findBest(job, {
-					startRadiusKm: NEAR_RADIUS_KM,
-					asks: NO_OFFERS,
-				});
-				return best?.eta_s ?? null;
+				const etas = [];
+				// One after another, since each reuses the routes that the last one found.
+				for (const job of jobs) {
+					const { best } = await findBest(job, FIRST_ASKING);
+					etas.push(best?.eta_s ?? null);
+				}
+				return etas;
 			} catch (err) {
 				log.error({ err }, "ranking trucks for a quote failed");
-				return null;
+				return jobs.map(() => null);
 			}
 		},
 	};

@@ -1,39 +1,23 @@
 // Finds the truck that arrives first without routing them all; see docs/matching.md.
-import { Refusal, roundedKm, TRUCKS } from "@towtruck/common";
+import { Refusal, roundedKm } from "@towtruck/common";
 import { createRankingMemory } from "./rankingMemory.js";
 import { surveyFleet } from "./rankingShortlist.js";
 
 /** So many of the nearest trucks are always in the running. */
-export const NEAREST_COUNT = 16;
+const NEAREST_COUNT = 16;
 /** Beyond those, a truck must lie within this multiple of the leader's road distance. */
-export const REACH = 1.15;
+const REACH = 1.15;
 /** A gain too small to be worth looking for. */
 const TIE_S = 4;
 /** On drives longer than this, estimates can be minutes too high. */
 const LONG_DRIVE_S = 600;
+/** When so many of the nearest have no route, it is the pickup that is cut off. */
+const MOST_WITHOUT_ROUTE = 256;
+const FIRST_RANGE_M = 750;
 const LARGEST_ROUND = 192;
-const ENGINE_CALLS_PER_ROUND = 3;
-const SMALLEST_CALL = 12;
 const CONSIDERED_COUNT = 10;
 
 const byLeast = measure => (a, b) => measure(a) - measure(b);
-
-/** Splits a round into calls that run side by side, each for trucks of one size. */
-const splitRound = trucks => {
-	const most = Math.max(SMALLEST_CALL, Math.ceil(trucks.length / ENGINE_CALLS_PER_ROUND));
-	const open = new Map();
-	const calls = [];
-	for (const truck of trucks) {
-		const { height_m, weight_t } = TRUCKS[truck.truck_type];
-		const size = `${height_m},${weight_t}`;
-		if (!(open.get(size)?.length < most)) {
-			calls.push([]);
-			open.set(size, calls.at(-1));
-		}
-		open.get(size).push(truck);
-	}
-	return calls;
-};
 
 const leaderOf = (trucks, tripOf) => {
 	let leader = null;
@@ -78,17 +62,15 @@ export const createRanking = ({ roads }) => {
 				}
 			});
 
-		const estimate = call =>
-			learn(call, from =>
-				roads.estimate({ from, to: pickup, truckType: from[0].truck_type }),
-			);
+		const estimate = round =>
+			learn(round, standing => roads.estimate({ trucks: standing, to: pickup }));
 
 		const isUntried = truck => tripOf(truck) === undefined;
 		const isOnlyEstimated = truck =>
 			Boolean(tripOf(truck)) && tripOf(truck).polyline === undefined;
 
 		const challengersTo = leader => {
-			if (!leader) return trucks;
+			if (!leader) return surveyFleet(pickup, trucks, MOST_WITHOUT_ROUTE).nearest;
 			const furthest = (leader.duration_s - TIE_S) * roads.topSpeedMps;
 			return fleet
 				.shortlist(leader.distance_m * REACH)
@@ -109,7 +91,7 @@ export const createRanking = ({ roads }) => {
 			const doubtful =
 				leader?.duration_s > LONG_DRIVE_S ? challengers.filter(isOnlyEstimated) : [];
 			if (round.length > 0) {
-				await Promise.all(splitRound(round).map(estimate));
+				await estimate(round);
 			} else if (leader && leader.polyline === undefined) {
 				// An estimate wins only once a full route has confirmed it.
 				await route(leader.truck);
@@ -125,5 +107,18 @@ export const createRanking = ({ roads }) => {
 		}
 	};
 
-	return { findFastest };
+	/** Looks ever further out, until the trucks beyond could not be in the running. */
+	const findFastestWithin = async ({ pickup, limitM, trucksWithin }) => {
+		for (let rangeM = FIRST_RANGE_M; ; rangeM = Math.min(rangeM * 2, limitM)) {
+			const trucks = trucksWithin(rangeM);
+			if (trucks.length < NEAREST_COUNT && rangeM < limitM) continue;
+			const result = await findFastest({ pickup, trucks });
+			const isSettled = result.best
+				? result.best.distance_m * REACH <= rangeM
+				: trucks.length >= MOST_WITHOUT_ROUTE;
+			if (isSettled || rangeM === limitM) return result;
+		}
+	};
+
+	return { findFastest, findFastestWithin };
 };

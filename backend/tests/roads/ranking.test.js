@@ -5,7 +5,7 @@ import { SAMPLE_PLACES as AT } from "../../demo/sampleRegion/index.js";
 import { createRanking } from "../../services/matching/ranking.js";
 import { openSampleRegion } from "../support/regions.js";
 
-let region, roads, findFastest;
+let region, roads, findFastest, findFastestWithin;
 beforeAll(async () => {
 	region = await openSampleRegion();
 });
@@ -13,7 +13,7 @@ afterAll(() => region.close());
 beforeEach(() => {
 	const { route, estimate } = region.roads;
 	roads = { ...region.roads, route: vi.fn(route), estimate: vi.fn(estimate) };
-	({ findFastest } = createRanking({ roads }));
+	({ findFastest, findFastestWithin } = createRanking({ roads }));
 });
 
 const truckAt = (place, more) => ({
@@ -95,7 +95,8 @@ describe("the fastest truck", () => {
 			seed: "test",
 		})) {
 			const { best_s } = await routeEveryTruck(region.roads, request);
-			expect((await findFastest(request)).best.eta_s).toBeLessThanOrEqual(best_s + 5);
+			const { best } = await findFastestWithin(request);
+			expect(best.eta_s).toBeLessThanOrEqual(best_s + 5);
 		}
 	});
 });
@@ -121,6 +122,14 @@ describe("bad positions", () => {
 			expect(considered.map(({ outcome }) => outcome)).toEqual(Array(3).fill("no_route"));
 		},
 	);
+});
+
+test("a pickup that is cut off is not tried against a whole large fleet", async () => {
+	const trucks = crowdAt("townCentre", 1000);
+	const request = { pickup: AT.island, limitM: 25_000, trucksWithin: () => trucks };
+	expect((await findFastestWithin(request)).best).toBeNull();
+	const estimated = roads.estimate.mock.calls.flatMap(([call]) => call.trucks);
+	expect(estimated).toHaveLength(255);
 });
 
 test("no trucks gives no winner", async () => {

@@ -61,7 +61,7 @@ export const createClaims = ({ db, clock }, { jobRecords, billing, debts, audit 
 						return disputeView(dispute);
 					throw conflict("dispute_resolved", "This dispute has already been resolved.");
 				}
-				await jobRecords.change(job, refund > 0 ? await billing.refund(job, refund) : {});
+				jobRecords.change(job, refund > 0 ? await billing.refund(job, refund) : {});
 				await audit.record(operator, "dispute", job.id, { refund }, resolution);
 				const outcome = {
 					status: "resolved",
@@ -82,7 +82,7 @@ export const createClaims = ({ db, clock }, { jobRecords, billing, debts, audit 
 						WHY_CLOSED[debt.status] ?? WHY_CLOSED.collecting,
 					);
 				}
-				await jobRecords.change(job, { amount_unpaid: 0 });
+				jobRecords.change(job, { amount_unpaid: 0, is_debt_closed: true });
 				await audit.record(
 					operator,
 					`debt_${status}`,

@@ -173,7 +173,10 @@ describeOnEachDatabase("the operator's desk", engine => {
 		await customer.post(`/jobs/${next.id}/cancel`, {});
 
 		await Promise.all([close(), close()]);
-		expect(await customer.get(`/jobs/${job.id}`)).toMatchObject({ amount_unpaid: 0 });
+		expect(await customer.get(`/jobs/${job.id}`)).toMatchObject({
+			amount_unpaid: 0,
+			is_debt_closed: true,
+		});
 		expect(await customer.get("/me/spending")).toMatchObject({ amount_owed: 0 });
 		expect(await get(`/drivers/${driver.id}`)).toMatchObject({ balance });
 		expect(await actionsOn(job.id)).toHaveLength(1);

@@ -1,17 +1,22 @@
 import { randomUUID } from "node:crypto";
 import { Model, Op } from "sequelize";
-import { isSimple, statementsFor } from "./statements.js";
+import { givenEntries, isSimple, statementsFor } from "./statements.js";
 
 /**
  * A model that deals in plain rows. Wherever it takes `where`, a string stands for the
  * primary key. Simple conditions run as prepared statements, and the rest through Sequelize.
  */
 export class Table extends Model {
-	/** `query(sql, values)` runs a prepared statement. */
-	static prepareWith(query) {
+	/** Both take `(sql, values)`, and run a prepared statement. */
+	static prepareWith({ query, queryBlind }) {
 		const statements = statementsFor(this);
-		this.run = async (kind, ...parts) =>
-			(await query(...statements[kind](...parts))).map(statements.revive);
+		this.run = async (kind, ...parts) => {
+			const [sql, values] = statements[kind](...parts);
+			return (await query(statements.givingRows(kind, sql), values)).map(
+				statements.revive,
+			);
+		};
+		this.runBlind = (kind, ...parts) => queryBlind(...statements[kind](...parts));
 		return this;
 	}
 
@@ -61,6 +66,26 @@ export class Table extends Model {
 	static async patch(where, changes) {
 		const [row = null] = await this.patchAll(where, changes);
 		return row;
+	}
+
+	/**
+	 * Blind writes belong to a transaction, and save it a round trip by giving no answer.
+	 * Later queries see them, and the commit fails if they do.
+	 */
+	static insertBlind(values) {
+		const row = { ...values, id: randomUUID() };
+		this.runBlind("insert", row);
+		return row;
+	}
+
+	static patchBlind(where, changes) {
+		this.runBlind("update", this.whereOf(where), changes);
+	}
+
+	/** Changes a locked row to plain values, and gives it as it will be. */
+	static amend(row, changes) {
+		this.patchBlind(row[this.primaryKeyAttribute], changes);
+		return { ...row, ...Object.fromEntries(givenEntries(changes)) };
 	}
 
 	static remove(where) {

@@ -3,7 +3,7 @@ import * as jobs from "./jobs.js";
 import * as money from "./money.js";
 import { Table } from "./Table.js";
 
-export const defineModels = (sequelize, query) =>
+export const defineModels = (sequelize, queries) =>
 	Object.fromEntries(
 		Object.entries({ ...accounts, ...jobs, ...money }).map(
 			([modelName, { tableName, columns }]) => [
@@ -15,7 +15,7 @@ export const defineModels = (sequelize, query) =>
 						tableName,
 						timestamps: false,
 					})
-					.prepareWith(query),
+					.prepareWith(queries),
 			],
 		),
 	);

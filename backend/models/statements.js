@@ -10,6 +10,9 @@ export const isSimple = where =>
 	Object.getOwnPropertySymbols(where).length === 0 &&
 	Object.values(where).every(value => value?.constructor !== Object);
 
+export const givenEntries = record =>
+	Object.entries(record).filter(([, value]) => value !== undefined);
+
 /**
  * The SQL for reading, inserting and changing a model's rows by simple conditions. Every
  * value is a parameter, so each shape of statement is prepared once. Sequelize's builder
@@ -36,14 +39,8 @@ export const statementsFor = model => {
 			return `${column} = ${Array.isArray(value) ? "ANY " : ""}(${bind(column, value)})`;
 		};
 		const filter = where => Object.entries(where).map(condition).join(" AND ") || "true";
-		return [
-			`WITH t AS (${write({ bind, filter })}) SELECT to_json(t) AS row FROM t`,
-			values,
-		];
+		return [write({ bind, filter }), values];
 	};
-
-	const given = record =>
-		Object.entries(record).filter(([, value]) => value !== undefined);
 
 	const revivers = Object.entries(attributes).flatMap(([column, { type }]) =>
 		REVIVERS[type.key] ? [[column, REVIVERS[type.key]]] : [],
@@ -51,6 +48,10 @@ export const statementsFor = model => {
 
 	return {
 		/** Rows arrive as JSON, which is read several times faster than separate columns. */
+		givingRows: (kind, sql) =>
+			`WITH t AS (${sql} ${kind === "select" ? "" : `RETURNING ${columns}`})
+			SELECT to_json(t) AS row FROM t`,
+
 		revive({ row }) {
 			for (const [column, revive] of revivers) row[column] &&= revive(row[column]);
 			return row;
@@ -68,15 +69,15 @@ export const statementsFor = model => {
 					column => record[column] !== undefined,
 				);
 				const values = names.map(column => bind(column, record[column]));
-				return `INSERT INTO ${table} (${names}) VALUES (${values}) RETURNING ${columns}`;
+				return `INSERT INTO ${table} (${names}) VALUES (${values})`;
 			}),
 
 		update: (where, changes) =>
 			build(({ bind, filter }) => {
-				const sets = given(changes).map(
+				const sets = givenEntries(changes).map(
 					([column, value]) => `${column} = ${bind(column, value)}`,
 				);
-				return `UPDATE ${table} SET ${sets} WHERE ${filter(where)} RETURNING ${columns}`;
+				return `UPDATE ${table} SET ${sets} WHERE ${filter(where)}`;
 			}),
 	};
 };

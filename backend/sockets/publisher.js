@@ -10,34 +10,41 @@ export const roomsOf = user => [
 	...(user.role === "operator" ? [OPERATORS] : []),
 ];
 
-export const operatorSockets = ({ sockets: { adapter, sockets } }) =>
-	Array.from(adapter.rooms.get(OPERATORS) ?? [], id => sockets.get(id));
+const socketsIn = ({ sockets: { adapter, sockets } }, room) =>
+	[...(adapter.rooms.get(room) ?? [])].map(id => sockets.get(id));
+
+export const operatorSockets = io => socketsIn(io, OPERATORS);
 
 /** How services reach people. Clients never choose their rooms. */
 export const createPublisher = (io, cluster) => {
 	const isHere = room => io.sockets.adapter.rooms.has(room);
+	const isAlone = () => !cluster || cluster.isAlone();
 
-	// Socket.IO would encode an event even for an empty room.
-	const emitHere = (rooms, event, payload) =>
-		rooms.some(isHere) && io.local.to(rooms).emit(event, payload);
+	// A room holds a socket or two, and a broadcast costs more than sending to each.
+	const emitHere = (room, event, payload) => {
+		for (const socket of socketsIn(io, room)) socket.emit(event, payload);
+	};
 
 	const emit = (room, event, payload) =>
-		!cluster || cluster.isAlone()
-			? emitHere([room], event, payload)
-			: io.to(room).emit(event, payload);
+		isAlone() ? emitHere(room, event, payload) : io.to(room).emit(event, payload);
 
 	return {
+		/** Whether this is the only process that serves the database. */
+		isAlone,
+
 		toUser: (id, event, payload) => emit(userRoom(id), event, payload),
 
 		toOperators: (event, payload) => emit(OPERATORS, event, payload),
 
 		/** To a customer and the operators, on this process only. */
-		toWatchersHere: (customerId, event, payload) =>
-			emitHere([userRoom(customerId), OPERATORS], event, payload),
+		toWatchersHere(customerId, event, payload) {
+			emitHere(userRoom(customerId), event, payload);
+			emitHere(OPERATORS, event, payload);
+		},
 
 		hasOperatorsHere: () => isHere(OPERATORS),
 
-		toOperatorsHere: (event, payload) => emitHere([OPERATORS], event, payload),
+		toOperatorsHere: (event, payload) => emitHere(OPERATORS, event, payload),
 
 		disconnect: ({ userId, sessionId }) =>
 			io.in(userId ? userRoom(userId) : sessionRoom(sessionId)).disconnectSockets(true),

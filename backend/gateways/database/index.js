@@ -4,19 +4,25 @@ import { ConnectionError, DataTypes, Sequelize } from "sequelize";
 import { defineModels } from "../../models/index.js";
 import { EmbeddedSocket } from "./EmbeddedSocket.js";
 import { migrate } from "./migrate.js";
+import { PipelinedClient } from "./PipelinedClient.js";
 import { createPreparedQuery } from "./preparedQuery.js";
-import { createTransactions } from "./transactions.js";
+import { createTransactions, leaveUnanswered } from "./transactions.js";
 
 // Amounts stay far below 2^53, so they can be numbers instead of text.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 DataTypes.postgres.DECIMAL.parse = Number;
 
-const OPTIONS = { dialect: "postgres", dialectModule: pg, logging: false };
+const OPTIONS = {
+	dialect: "postgres",
+	dialectModule: { ...pg, Client: PipelinedClient },
+	logging: false,
+};
 
 const open = async (sequelize, { isShared, closeEngine, isBare }) => {
 	const query = createPreparedQuery(sequelize);
+	const queryBlind = (sql, values) => leaveUnanswered(() => query(sql, values));
 	const db = {
-		...defineModels(sequelize, query),
+		...defineModels(sequelize, { query, queryBlind }),
 		...createTransactions(sequelize),
 		sequelize,
 		/** Whether other processes may be using this database too. */

@@ -9,6 +9,16 @@ export const currentTransaction = () => {
 	return transaction?.finished ? undefined : transaction;
 };
 
+/**
+ * Lets the open transaction go on without the answer to the query that `send` makes at
+ * once. If that query fails, the transaction fails with its error.
+ */
+export const leaveUnanswered = send => {
+	const { unanswered } = currentTransaction();
+	unanswered.push(send());
+	unanswered.at(-1).catch(() => {});
+};
+
 // Sequelize's own queries join that transaction too.
 Sequelize.useCLS({
 	get: currentTransaction,
@@ -26,12 +36,18 @@ export const createTransactions = sequelize => {
 		const transaction = Object.assign(new Transaction(sequelize, {}), {
 			connection,
 			followUps,
+			unanswered: [],
 		});
 		try {
-			await connection.query("BEGIN");
-			const result = await scope.run(transaction, work);
+			const result = await scope.run(transaction, () => {
+				leaveUnanswered(() => connection.query("BEGIN"));
+				return work();
+			});
 			transaction.finished = "commit";
-			const { command } = await connection.query("COMMIT");
+			const [{ command }] = await Promise.all([
+				connection.query("COMMIT"),
+				...transaction.unanswered,
+			]);
 			if (command !== "COMMIT")
 				throw new Error("A failed query was ignored in a transaction.");
 			pool.releaseConnection(connection);
@@ -42,6 +58,8 @@ export const createTransactions = sequelize => {
 				() => pool.releaseConnection(connection),
 				() => pool.destroyConnection(connection),
 			);
+			// An earlier failure is the cause of any later one.
+			await Promise.all(transaction.unanswered);
 			throw error;
 		}
 	};

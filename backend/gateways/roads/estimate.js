@@ -8,18 +8,29 @@ const SMALLEST_CALL = 8;
  * This is the engine's `costmatrix`. Its `timedistancematrix` is quicker, but searching
  * backwards from one target it overstates many times, some of them tenfold.
  */
-const askMatrix = async (ask, sources, target, truckType) => {
+const askMatrix = async (ask, sources, target, truckType, each) => {
 	const { sources_to_targets: answer } = await ask("matrix", {
 		...costingFor(truckType),
 		verbose: false,
-		sources: sources.map(source => toLocation(source)),
-		targets: [toLocation(target)],
+		sources: sources.map(source => toLocation(source, each)),
+		targets: [toLocation(target, each)],
 	});
 	return answer.durations.map(([duration_s], index) =>
 		duration_s === null
 			? null
 			: { distance_m: Math.round(answer.distances[index][0] * 1000), duration_s },
 	);
+};
+
+/** Checking that each point's road leads anywhere is slow, so that waits until one does not. */
+const timeSources = async (ask, sources, target, truckType) => {
+	const trips = await askMatrix(ask, sources, target, truckType, {
+		minimum_reachability: 0,
+	});
+	const stuck = sources.filter((_, index) => !trips[index]);
+	if (stuck.length === 0) return trips;
+	const retried = await askMatrix(ask, stuck, target, truckType);
+	return trips.map(trip => trip ?? retried.shift());
 };
 
 const splitIntoCalls = sources => {
@@ -46,7 +57,7 @@ export const estimateTrips = async ({ ask, snap }, { trucks, to }) => {
 	if (!target) return trucks.map(() => null);
 	const answers = await Promise.all(
 		splitIntoCalls(spots.filter(Boolean)).map(sources =>
-			askMatrix(ask, sources, target, smallestOf(trucks)),
+			timeSources(ask, sources, target, smallestOf(trucks)),
 		),
 	);
 	const trips = answers.flat();

@@ -32,16 +32,25 @@ export const createDriverRecords = ({ db, events, signals }, { fleet }) => {
 			events.toOperators(EVENTS.driverAccount, driverView(account));
 		});
 
+	const wakeMatching = () => db.afterCommit(() => signals.emit("match"));
+
 	/** For what only matching cares about. Gives null if no row matched. */
 	const engage = async (where, changes) => {
 		const account = await db.DriverAccount.patch(where, changes);
 		fleet.noteChange();
-		if (account?.online && !account.job_id) db.afterCommit(() => signals.emit("match"));
+		if (account?.online && !account.job_id) wakeMatching();
 		return account;
 	};
 
 	return {
 		engage,
+
+		/** Call it whenever that job changes, too. A null `jobId` frees the driver. */
+		tieToJob(driverId, jobId) {
+			db.DriverAccount.patchBlind(driverId, { job_id: jobId });
+			fleet.noteChange();
+			if (!jobId) wakeMatching();
+		},
 
 		async read(driverId) {
 			const account = await db.DriverAccount.row(driverId);

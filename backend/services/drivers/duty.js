@@ -9,7 +9,7 @@ export const createDuty = ({ db, clock }, { driverRecords, offers, searches, aud
 		const offline = await driverRecords.change(driverId, { ...changes, online: false });
 		if (job?.status !== "searching") return { account: offline, job };
 		await offers.withdraw(job);
-		await searches.resume(job);
+		searches.resume(job);
 		return { account: offline };
 	};
 
@@ -54,7 +54,7 @@ export const createDuty = ({ db, clock }, { driverRecords, offers, searches, aud
 				const changes = { verification, verification_reason: reason ?? null };
 				const { account, job } = await standDown(driverId, changes);
 				if (job && canMove(job.status, "searching", "operator")) {
-					await searches.restart(job, operator);
+					searches.restart(job, operator);
 				}
 				return driverView(account);
 			}),

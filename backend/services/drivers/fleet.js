@@ -39,7 +39,7 @@ const newTruck = (id, { lat, lng, heading, at }) => ({
  * pings need no query. It only proposes: the database has the last word on every offer.
  * A truck's `job_id` is set from the offer onwards, and its `job` from the accept.
  */
-export const createFleet = ({ db, signals }) => {
+export const createFleet = ({ db, events, signals }) => {
 	const trucks = new Map();
 	const grid = createTruckGrid();
 	let snapshot = BEFORE_ANYTHING;
@@ -95,7 +95,7 @@ export const createFleet = ({ db, signals }) => {
 		catchUp,
 
 		/** Takes in what any process has changed. */
-		refresh: () => (db.isShared ? sync() : catchUp()),
+		refresh: () => (events.isAlone() ? catchUp() : sync()),
 
 		/** Every write to a driver's row calls this. */
 		noteChange: () =>

@@ -34,7 +34,7 @@ export const createCancellation = (
 			db.transaction(async () => {
 				const job = await jobRecords.lock(user, jobId);
 				return user.role === "driver"
-					? lostJobView(await searches.restart(job, user))
+					? lostJobView(searches.restart(job, user))
 					: jobRecords.view(await cancelAsCustomer(job, user, expected_fee), user);
 			}),
 	};

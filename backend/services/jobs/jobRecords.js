@@ -43,8 +43,12 @@ export const createJobRecords = ({ db, clock, events }, { driverRecords }) => {
 			}
 		});
 
-	const change = async (job, changes) => {
-		const changed = await db.Job.patch(job.id, { ...changes, version: job.version + 1 });
+	/** For what only matching cares about. */
+	const changeQuietly = (job, changes) =>
+		db.Job.amend(job, { ...changes, version: job.version + 1 });
+
+	const change = (job, changes) => {
+		const changed = changeQuietly(job, changes);
 		announce(changed, job.driver_id);
 		return changed;
 	};
@@ -53,14 +57,15 @@ export const createJobRecords = ({ db, clock, events }, { driverRecords }) => {
 		view,
 		announce,
 		change,
+		changeQuietly,
 		read: async (user, id) => found(await db.Job.row({ id, ...jobsOf(user) })),
 		lock: async (user, id) => found(await db.Job.lock({ id, ...jobsOf(user) })),
 
 		/** The only way that a status changes. `remarks` go into the timeline. */
-		async move(job, status, actor, changes = {}, remarks = {}) {
+		move(job, status, actor, changes = {}, remarks = {}) {
 			if (!canMove(job.status, status, actor.role)) throw wrongStatus(job);
 			const now = clock.now();
-			const moved = await change(job, {
+			const moved = change(job, {
 				...changes,
 				status,
 				timeline: [...job.timeline, { status, at: now, by: actor.role, ...remarks }],
@@ -68,9 +73,7 @@ export const createJobRecords = ({ db, clock, events }, { driverRecords }) => {
 				ended_at: isActive({ status }) ? null : now,
 			});
 			if (job.driver_id) {
-				await driverRecords.engage(job.driver_id, {
-					job_id: hasDriver(moved) ? job.id : null,
-				});
+				driverRecords.tieToJob(job.driver_id, hasDriver(moved) ? job.id : null);
 			}
 			return moved;
 		},

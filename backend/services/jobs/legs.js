@@ -32,6 +32,7 @@ export const createLegs = ({ clock, log, region: { roads } }) => {
 			log.debug({ err: error }, "a truck's leg could not be routed");
 		} finally {
 			reroutes -= 1;
+			leg.planning = null;
 		}
 	};
 
@@ -65,20 +66,22 @@ export const createLegs = ({ clock, log, region: { roads } }) => {
 		(clock.now() - leg.plannedAt >= REROUTE_AFTER_MS && reroutes < MAX_REROUTES_AT_ONCE);
 
 	return {
-		/** The `eta_s` and `polyline` of a truck on a job; both null while it stands. */
-		async progressOf(truck) {
+		/**
+		 * The `eta_s` and `polyline` of a truck on a job; both null while it stands. While a
+		 * better answer is on its way, `planning` is the promise to wait for before asking again.
+		 */
+		progressOf(truck) {
 			const to = destinationOf(truck.job);
-			if (!to) return { eta_s: null, polyline: null };
+			if (!to) return { eta_s: null, polyline: null, planning: null };
 			const leg = legOf(truck);
-			let progress = measure(leg, truck, to);
-			if (!progress.isOnRoute) {
-				if (isDueAPlan(leg)) leg.planning = plan(leg, truck, to);
-				await leg.planning;
-				progress = measure(leg, truck, to);
+			const { isOnRoute, seconds } = measure(leg, truck, to);
+			if (!isOnRoute && !leg.planning && isDueAPlan(leg)) {
+				leg.planning = plan(leg, truck, to);
 			}
 			return {
-				eta_s: Math.round(progress.seconds),
+				eta_s: Math.round(seconds),
 				polyline: leg.route?.polyline ?? null,
+				planning: isOnRoute ? null : leg.planning,
 			};
 		},
 	};

@@ -35,7 +35,7 @@ export const createProgress = ({ db, clock }, { jobRecords, billing, photos }) =
 			return complete(job, driver, tap);
 		}
 		const isSkipping = status === "arrived" && job.status === "assigned";
-		const from = isSkipping ? await jobRecords.move(job, "en_route", driver) : job;
+		const from = isSkipping ? jobRecords.move(job, "en_route", driver) : job;
 		return jobRecords.move(from, status, driver, {}, { tap_id });
 	};
 
@@ -54,7 +54,7 @@ export const createProgress = ({ db, clock }, { jobRecords, billing, photos }) =
 					driver_id: driverId,
 					status: "assigned",
 				});
-				if (job) await jobRecords.move(job, "en_route", { role: "driver" });
+				if (job) jobRecords.move(job, "en_route", { role: "driver" });
 			}),
 
 		attachPhoto: (user, jobId, { url, stage }) =>
@@ -73,7 +73,7 @@ export const createProgress = ({ db, clock }, { jobRecords, billing, photos }) =
 					);
 				}
 				await photos.assertOwned(user, [url], "url");
-				const changed = await jobRecords.change(job, { [field]: [...job[field], url] });
+				const changed = jobRecords.change(job, { [field]: [...job[field], url] });
 				return jobRecords.view(changed, user);
 			}),
 	};

@@ -18,11 +18,15 @@ export const createTracking = (
 
 	/** Every process relays to its own sockets, from its own copy of the fleet. */
 	const relay = async truck => {
-		const { job, lat, lng, heading, at } = truck;
-		const { eta_s } = await legs.progressOf(truck);
-		const isStillCurrent = truck.job?.id === job.id && truck.at === at;
-		if (!isStillCurrent) return;
-		const ping = pingOf({ lat, lng, heading, at }, job, eta_s);
+		const { job, at } = truck;
+		let leg = legs.progressOf(truck);
+		if (leg.planning) {
+			await leg.planning;
+			const isOvertaken = truck.job?.id !== job.id || truck.at !== at;
+			if (isOvertaken) return;
+			leg = legs.progressOf(truck);
+		}
+		const ping = pingOf(truck, job, leg.eta_s);
 		events.toWatchersHere(job.customer_id, EVENTS.driverPing, ping);
 	};
 
@@ -50,8 +54,12 @@ export const createTracking = (
 			const job = await jobRecords.read(user, jobId);
 			await fleet.refresh();
 			const truck = fleet.trucks.get(job.driver_id);
-			if (truck?.job?.id !== jobId) throw notFound("truck");
-			const { eta_s, polyline } = await legs.progressOf(truck);
+			const readProgress = () => {
+				if (truck?.job?.id !== jobId) throw notFound("truck");
+				return legs.progressOf(truck);
+			};
+			await readProgress().planning;
+			const { eta_s, polyline } = readProgress();
 			return { ...pingOf(truck, job, eta_s), polyline };
 		},
 	};

@@ -47,7 +47,7 @@ export const createOffers = ({ db, clock, events }, { driverRecords }) => {
 		async open(job, { id, eta_s, distance_m, polyline }, considered) {
 			const isFree = { profile_id: id, online: true, job_id: null };
 			if (!(await driverRecords.engage(isFree, { job_id: job.id }))) return null;
-			const offer = await db.Offer.insert({
+			const offer = db.Offer.insertBlind({
 				job_id: job.id,
 				driver_id: id,
 				search_number: job.search_number,
@@ -67,7 +67,7 @@ export const createOffers = ({ db, clock, events }, { driverRecords }) => {
 		async withdraw(job) {
 			if (job.status !== "searching") return;
 			const offer = await close(job, { response: "expired", is_withdrawn: true });
-			if (offer) await driverRecords.engage(offer.driver_id, { job_id: null });
+			if (offer) driverRecords.tieToJob(offer.driver_id, null);
 		},
 
 		/** Silence counts against a driver only if the offer reached their phone. */

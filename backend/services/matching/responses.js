@@ -23,9 +23,11 @@ export const createResponses = (
 	{ offers, searches, jobRecords, driverRecords },
 ) => {
 	const accept = async (job, driver, offer) => {
-		const account = await driverRecords.engage(driver.id, { missed_offers: 0 });
-		const { name } = await db.Profile.row(driver.id);
-		await jobRecords.move(job, "assigned", driver, {
+		const [account, { name }] = await Promise.all([
+			driverRecords.engage(driver.id, { missed_offers: 0 }),
+			db.Profile.row(driver.id),
+		]);
+		jobRecords.move(job, "assigned", driver, {
 			driver_id: driver.id,
 			driver: { name, ...pick(account, SHOWN_TO_CUSTOMER) },
 			assigned_at: clock.now(),
@@ -35,7 +37,7 @@ export const createResponses = (
 
 	const decline = async (job, driver) => {
 		await driverRecords.engage(driver.id, { job_id: null, missed_offers: 0 });
-		await searches.resume(job);
+		searches.resume(job);
 	};
 
 	return {
@@ -45,8 +47,10 @@ export const createResponses = (
 				const seen = await db.Offer.row(theirs);
 				if (!seen) throw notFound("offer");
 				// Offers change only under their job's lock, so read this one again behind it.
-				const job = await db.Job.lock(seen.job_id);
-				const offer = await db.Offer.row(theirs);
+				const [job, offer] = await Promise.all([
+					db.Job.lock(seen.job_id),
+					db.Offer.row(theirs),
+				]);
 				if (offer.response === response) return offers.view(offer, job);
 				if (offer.response !== "pending" || clock.now() >= offer.expires_at) {
 					throw whyClosed(offer);

@@ -33,7 +33,7 @@ export const createSearches = ({ db, clock, signals }, { jobRecords, billing }) 
 		/** The open offer is gone, so the next driver can be asked at once. */
 		resume(job) {
 			wakeMatching();
-			return db.Job.patch(job.id, { due_at: clock.now(), version: job.version + 1 });
+			return jobRecords.changeQuietly(job, { due_at: clock.now() });
 		},
 
 		async giveUp(job, considered) {

@@ -21,17 +21,14 @@ export const createStep = (
 			else db.afterCommit(() => signals.emit("match"));
 		});
 
-	const carryOn = async (job, radiusKm, offer) => {
+	const carryOn = (job, radiusKm, offer) => {
 		const widensFirst = radiusKm < WIDE_RADIUS_KM && widensAt(job) < offer?.expires_at;
 		const changes = {
 			search_radius_km: radiusKm,
 			due_at: widensFirst ? widensAt(job) : (offer?.expires_at ?? job.due_at),
 		};
-		if (radiusKm === job.search_radius_km) {
-			await db.Job.patch(job.id, { ...changes, version: job.version + 1 });
-		} else {
-			await jobRecords.change(job, changes);
-		}
+		if (radiusKm === job.search_radius_km) jobRecords.changeQuietly(job, changes);
+		else jobRecords.change(job, changes);
 	};
 
 	const watchOffer = async (job, offer, radiusKm) => {
@@ -41,7 +38,7 @@ export const createStep = (
 		const isDriverConnected = await events.isConnected(offer.driver_id);
 		return ifUnchanged(job, async current => {
 			await offers.expire(current, { isDriverConnected });
-			await searches.resume(current);
+			searches.resume(current);
 		});
 	};
 
@@ -75,7 +72,7 @@ export const createStep = (
 		return ifUnchanged(job, async current => {
 			if (clock.now() > lastOfferAt) return;
 			const offer = await offers.open(current, best, record());
-			if (offer) await carryOn(current, radiusKm, offer);
+			if (offer) carryOn(current, radiusKm, offer);
 			else db.afterCommit(() => signals.emit("match"));
 		});
 	};

@@ -23,7 +23,7 @@ export const createJobDesk = (
 			if (job.driver_id !== driver_id) {
 				throw conflict("driver_changed", "That driver no longer has this job.");
 			}
-			const searching = await searches.restart(job, operator);
+			const searching = searches.restart(job, operator);
 			await audit.record(operator, "reassign", jobId, {}, reason);
 			return jobRecords.view(searching, operator);
 		}),

@@ -20,7 +20,7 @@ export const createBilling = ({ db, clock }, { paymentCalls, debts }) => {
 	const recordPaid = async (job, amount) => {
 		const earned = payoutOf(ownAmountOf(job), job.commission_pct);
 		const cash_held = job.payment_method === "cash" ? amount : 0;
-		await db.LedgerEntry.insert({
+		db.LedgerEntry.insertBlind({
 			driver_id: job.driver_id,
 			job_id: job.id,
 			service: job.service,

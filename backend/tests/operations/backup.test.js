@@ -65,7 +65,7 @@ describeOnEachDatabase("a backup", engine => {
 		await restoreBackup(restored, file);
 		const records = await recordsIn(service.db);
 		expect(sorted(await recordsIn(restored))).toEqual(sorted(records));
-		const models = Object.values(defineModels(restored.sequelize)).map(
+		const models = Object.values(defineModels(restored.sequelize, {})).map(
 			model => model.tableName,
 		);
 		expect(new Set(records.map(record => record.table))).toEqual(new Set(models));

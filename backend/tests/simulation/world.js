@@ -51,6 +51,7 @@ export const createWorld = async ({ db, region, pick }) => {
 		),
 		events: {
 			toUser: (id, name, payload) => world.onEvent(id, name, payload),
+			isAlone: () => !db.isShared,
 			toOperators: unheard,
 			toWatchersHere: unheard,
 			isConnected: async () => pick([true, true, false]),

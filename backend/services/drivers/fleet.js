@@ -4,6 +4,7 @@ import { createTruckGrid } from "./truckGrid.js";
 const BEFORE_ANYTHING = "1:1:";
 
 // The rows that the last read's snapshot could not see, so nothing slips between two reads.
+// The upper bound lets PostgreSQL keep one plan, which uses the index.
 const CHANGES = `
 	SELECT snapshot::text, d.profile_id AS id, d.online, d.truck_type, d.services_offered, d.job_id,
 		d.last_lat AS lat, d.last_lng AS lng, d.last_heading AS heading,
@@ -16,7 +17,8 @@ const CHANGES = `
 			) FROM jobs j WHERE j.id = d.job_id AND j.driver_id = d.profile_id
 		) AS job
 	FROM pg_current_snapshot() AS snapshot
-	LEFT JOIN driver_accounts d ON d.changed_xid >= pg_snapshot_xmin($1::pg_snapshot)
+	LEFT JOIN driver_accounts d ON d.changed_xid
+		BETWEEN pg_snapshot_xmin($1::pg_snapshot) AND pg_snapshot_xmax(pg_current_snapshot())
 		AND NOT pg_visible_in_snapshot(d.changed_xid, $1::pg_snapshot)`;
 
 // One literal gives every truck the same shape, which makes scanning thousands much quicker.

@@ -5,7 +5,7 @@ import { wrongStatus } from "./jobRecords.js";
 
 export const createConfirmation = (
 	{ db, clock },
-	{ jobRecords, searches, cards, holds, debts },
+	{ jobRecords, searches, matching, cards, holds, debts },
 ) => {
 	/** Runs `work` on the locked job if it still waits to be confirmed. Gives the job. */
 	const ifUnconfirmed = (customer, jobId, work) =>
@@ -31,14 +31,17 @@ export const createConfirmation = (
 	return {
 		async confirm(customer, jobId, { payment_method, card_id }) {
 			if (payment_method === "card") await holdCard(customer, jobId, card_id);
+			const takeFirstStep = await matching.planFirstStep(customer, jobId);
 			try {
 				const confirmed = await ifUnconfirmed(customer, jobId, async job => {
 					if (payment_method === "card") await holds.assertHeld(job);
-					return searches.start(job, customer, {
+					const started = searches.start(job, customer, {
 						...(await debts.startCollecting(job)),
 						payment_method,
 						confirmed_at: job.confirmed_at ?? clock.now(),
 					});
+					await takeFirstStep?.(started);
+					return started;
 				});
 				return jobRecords.view(confirmed, customer);
 			} catch (error) {

@@ -1,6 +1,14 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { serialise } from "../support/serialise.js";
+import { freshSearch } from "./searches.js";
 
-// A search with no open offer stays due, so every pass looks for a driver for it.
+/** How long Confirm waits for a ranking, before it leaves the search to the next pass. */
+const FIRST_STEP_WITHIN_MS = 50;
+
+const ANY_DUE = "SELECT FROM jobs WHERE due_at <= $1 ORDER BY due_at LIMIT 1";
+
+// A search with no open offer stays due, so every pass looks for a driver for it. With
+// only one bound, a plan made while the table is small would scan it all.
 const DUE_SEARCHES = `
 	SELECT id, version, service, vehicle, wheels_roll, pickup_lat, pickup_lng, pickup_heading,
 		drop_lat, search_started_at, search_radius_km, barred_driver_ids,
@@ -10,7 +18,7 @@ const DUE_SEARCHES = `
 			))
 			FROM offers WHERE job_id = j.id AND search_number = j.search_number
 		) AS offers
-	FROM jobs j WHERE due_at <= $1
+	FROM jobs j WHERE due_at BETWEEN '-infinity' AND $1
 	ORDER BY unsafe_location DESC, confirmed_at, seq`;
 
 const searchOf = ({ offers, ...job }) => ({
@@ -21,8 +29,18 @@ const searchOf = ({ offers, ...job }) => ({
 	})),
 });
 
-export const createMatching = ({ db, clock, signals, log }, { fleet, step }) => {
+export const createMatching = (
+	{ db, clock, signals, log },
+	{ fleet, step, searches },
+) => {
 	const report = err => log.error({ err }, "a matching step failed and will be retried");
+
+	/** Whoever changed the job during the ranking wins, and the step is taken again. */
+	const writeIfUnchanged = ({ id, version }, write) =>
+		db.transaction(async () => {
+			const locked = await db.Job.lock({ id, version });
+			await (locked ? write(locked) : searches.wakeMatching());
+		});
 
 	/**
 	 * Searches choose their drivers in order of urgency, and then write side by side. A pass
@@ -37,12 +55,39 @@ export const createMatching = ({ db, clock, signals, log }, { fleet, step }) => 
 		const writes = [];
 		for (const row of due) {
 			const write = await step(searchOf(row), taken).catch(report);
-			if (write) writes.push(write().catch(report));
+			if (write) writes.push(writeIfUnchanged(row, write).catch(report));
 		}
 		await Promise.all(writes);
 	});
 
 	signals.on("match", () => runDue().catch(report));
 
-	return { runDue };
+	return {
+		runDue,
+
+		/**
+		 * The first step of a search that is about to start, so that one commit holds both.
+		 * Gives nothing while other searches wait for a driver, since they may come first.
+		 */
+		async planFirstStep(customer, jobId) {
+			const [job, rivals] = await Promise.all([
+				db.Job.row({
+					id: jobId,
+					customer_id: customer.id,
+					status: ["quoted", "no_driver"],
+				}),
+				db.query(ANY_DUE, [clock.now()]),
+				fleet.refresh(),
+			]);
+			if (!job || rivals.length > 0) return null;
+			const search = {
+				job: { ...job, ...freshSearch(job, clock.now()) },
+				pastOffers: [],
+			};
+			return Promise.race([
+				step(search, new Set()).catch(report),
+				sleep(FIRST_STEP_WITHIN_MS, null, { ref: false }),
+			]);
+		},
+	};
 };

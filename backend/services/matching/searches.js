@@ -1,6 +1,13 @@
 import { NEAR_RADIUS_KM } from "@towtruck/common";
 import { SYSTEM } from "../jobs/jobRecords.js";
 
+export const freshSearch = (job, now) => ({
+	search_number: job.search_number + 1,
+	search_started_at: now,
+	search_radius_km: NEAR_RADIUS_KM,
+	barred_driver_ids: [],
+});
+
 /** Starts and ends searches. Each function takes a job that the caller has locked. */
 export const createSearches = ({ db, clock, signals }, { jobRecords, billing }) => {
 	const wakeMatching = () => db.afterCommit(() => signals.emit("match"));
@@ -8,16 +15,14 @@ export const createSearches = ({ db, clock, signals }, { jobRecords, billing }) 
 	const start = (job, actor, changes) => {
 		wakeMatching();
 		return jobRecords.move(job, "searching", actor, {
-			search_number: job.search_number + 1,
-			search_started_at: clock.now(),
-			search_radius_km: NEAR_RADIUS_KM,
-			barred_driver_ids: [],
+			...freshSearch(job, clock.now()),
 			...changes,
 		});
 	};
 
 	return {
 		start,
+		wakeMatching,
 
 		/** A fresh five minutes, without the driver who had the job. */
 		restart: (job, actor) =>

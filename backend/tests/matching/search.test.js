@@ -109,6 +109,47 @@ test("a driver who comes online or becomes free is asked without waiting for a p
 	expect(await driver.offerFor(second.job)).toMatchObject({ response: "pending" });
 });
 
+test("a new request does not take a truck that has just come in range of an older one", async () => {
+	const driver = await service.addDriver({ at: farTown });
+	const older = await startSearch();
+	await driver.ping(threeKmAway);
+	const newer = await startSearch();
+	expect([await askedFor(older.job), await askedFor(newer.job)]).toEqual([
+		[driver.id],
+		[],
+	]);
+});
+
+test("the first offer goes to the truck that is nearest at Confirm, not at the quote", async () => {
+	const [near, far] = [
+		await service.addDriver(),
+		await service.addDriver({ at: eightKmAway }),
+	];
+	const customer = await service.addCustomer();
+	const quote = await customer.quote();
+	await Promise.all([near.ping(eightKmAway), far.ping(threeKmAway)]);
+	await customer.confirm(quote);
+	await service.settle();
+	expect(await askedFor(quote)).toEqual([far.id]);
+});
+
+test("Confirm does not wait for a router that is slow", async () => {
+	const customer = await service.addCustomer();
+	const quote = await customer.quote();
+	const driver = await service.addDriver();
+	const { roads } = service.region;
+	const { route } = roads;
+	let wake;
+	const woken = new Promise(resolve => (wake = resolve));
+	const slow = vi
+		.spyOn(roads, "route")
+		.mockImplementation(trip => woken.then(() => route(trip)));
+	expect(await customer.confirm(quote)).toMatchObject({ status: "searching" });
+	wake();
+	slow.mockRestore();
+	expect(await driver.accept(quote)).toEqual({ ok: true });
+});
+
 test("an unsafe location goes first, then the oldest", async () => {
 	const searches = [];
 	for (const unsafe_location of [false, false, true]) {

@@ -25,7 +25,11 @@ const PURGES = [
 	WHERE subject_id IN (
 		SELECT $1::uuid::text UNION SELECT id::text FROM jobs WHERE $1 IN (customer_id, driver_id)
 	)`,
-	`UPDATE debts SET status = 'written_off' WHERE customer_id = $1 AND status = 'open'`,
+	`WITH closed AS (
+		UPDATE debts SET status = 'written_off' WHERE customer_id = $1 AND status = 'open'
+		RETURNING job_id
+	)
+	UPDATE jobs SET amount_unpaid = 0, is_debt_closed = true FROM closed WHERE id = job_id`,
 	`UPDATE jobs SET driver = NULL, pickup_photo_urls = '{}', drop_photo_urls = '{}'
 	WHERE driver_id = $1`,
 	`UPDATE jobs SET customer = NULL, vehicle = NULL, vehicle_id = NULL, note = NULL,

@@ -113,6 +113,17 @@ describeOnEachDatabase("deleting an account", engine => {
 		});
 	});
 
+	test("writes off what the customer owed, and the driver's job says so", async () => {
+		const { customer, driver, job } = await service.assignJob();
+		await driver.finish(job, { cash_collected: false });
+		await customer.delete("/me");
+		await purge();
+		expect(await driver.get(`/jobs/${job.id}`)).toMatchObject({
+			amount_unpaid: 0,
+			is_debt_closed: true,
+		});
+	});
+
 	test("is refused for both sides during a job", async () => {
 		const { customer, driver } = await service.assignJob();
 		for (const person of [customer, driver]) {

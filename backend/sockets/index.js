@@ -70,6 +70,8 @@ export const acceptSockets = (io, { services, log }) => {
 
 	io.use(authenticate).on("connection", socket => {
 		socket.join(roomsOf(socket.user));
+		// The HTTP request that opened the socket would otherwise be kept for its whole life.
+		socket.conn.request = null;
 		for (const event of CLIENT_EVENTS) {
 			socket.on(event.name, async (...args) => {
 				const acknowledge = typeof args.at(-1) === "function" ? args.pop() : null;

@@ -6,7 +6,7 @@ import { costingFor, toLocation } from "./engine.js";
 export const HEADING_REACH_M = 40;
 
 const NO_ROAD = "no road";
-const SNAPS_KEPT = 50_000;
+const SNAPS_KEPT = 20_000;
 
 export const pointOf = edge => ({ lat: edge.correlated_lat, lng: edge.correlated_lon });
 

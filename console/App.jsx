@@ -1,5 +1,5 @@
 import { Navigate, Route, Routes } from "react-router";
-import { MainLayout } from "./components/MainLayout";
+import { DeskFrame } from "./components/DeskFrame";
 import { Loaded } from "./components/States";
 import { useConfigQuery } from "./hooks/queries";
 import { ActionsPage } from "./pages/ActionsPage";
@@ -16,7 +16,7 @@ import { session } from "./services/session";
 
 const Desk = () => (
 	<Routes>
-		<Route element={<MainLayout />}>
+		<Route element={<DeskFrame />}>
 			<Route index element={<LivePage />} />
 			<Route path="jobs" element={<JobsPage />} />
 			<Route path="jobs/:id" element={<JobPage />} />

@@ -37,7 +37,7 @@ const handleSignOut = () => {
 	session.set(null);
 };
 
-export const MainLayout = () => {
+export const DeskFrame = () => {
 	useEffect(followLive, []);
 	const { pathname } = useLocation();
 	const waiting = useRecord("/operator/waiting").data ?? {};

@@ -1,5 +1,5 @@
 import { SERVICES, chargeLinesOf, formatMoney } from "@towtruck/common";
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import escapeHtml from "escape-html";
 import { printPage } from "../services/printPage";
 

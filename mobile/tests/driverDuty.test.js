@@ -36,6 +36,15 @@ const assignJob = () => {
 
 const toggle = () => tap(/^Online/, "switch");
 
+test("a phone that refuses the location task asks the driver to keep the app open", async () => {
+	phone.allowsLocationTask = false;
+	await renderDriver();
+	await toggle();
+	expect(screen.getByText("Keep the app open")).toBeOnTheScreen();
+	await passTime(31_000);
+	expect(socketPings().length).toBeGreaterThan(0);
+});
+
 test("going online starts a foreground service, and going offline ends it and the pings", async () => {
 	await renderDriver();
 	expect(phone.locationTask).toBeNull();

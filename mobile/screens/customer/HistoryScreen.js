@@ -1,5 +1,5 @@
 import { SERVICES, STATUS_BADGES, chargeLinesOf, formatMoney } from "@towtruck/common";
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { StyleSheet, View } from "react-native";
 import {
 	Badge,

@@ -1,5 +1,5 @@
 import { RATING_WINDOW_MS, SERVICES, STATUS_BADGES } from "@towtruck/common";
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import {
 	Badge,
 	Button,

@@ -6,6 +6,7 @@ const defaults = () => ({
 	locationPermission: "granted",
 	coords: { latitude: 62.01, longitude: -6.77, accuracy: 10, heading: -1, speed: 0 },
 	allowsNotifications: true,
+	allowsLocationTask: true,
 	alerts: [],
 	locationTask: null,
 });
@@ -53,6 +54,7 @@ export const location = {
 		new Promise(resolve => phone.coords && resolve({ coords: phone.coords })),
 	startLocationUpdatesAsync: async (name, options) => {
 		if (phone.locationPermission !== "granted") throw new Error("Not authorized.");
+		if (!phone.allowsLocationTask) throw new Error("The service cannot start.");
 		phone.locationTask = { name, options };
 	},
 	stopLocationUpdatesAsync: async () => void (phone.locationTask = null),

@@ -1,5 +1,5 @@
 import { SERVICES, formatMoney } from "@towtruck/common";
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { Row, RowGroup, Text } from "../../../components";
 
 const KINDS = {

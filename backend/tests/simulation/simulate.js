@@ -35,9 +35,10 @@ const HEARD_AS = {
 
 /**
  * Plays random confirms, answers, silences, cancels, pings and restarts until `jobs` have
- * ended. It throws at the first broken invariant, and otherwise gives counts.
+ * ended. It throws at the first broken invariant, and otherwise gives counts. Races make runs
+ * differ, so it plays on for a while if something in `mustSee` has not happened yet.
  */
-export const simulate = async ({ db, region, seed, jobs }) => {
+export const simulate = async ({ db, region, seed, jobs, mustSee = [] }) => {
 	const random = seedrandom(seed);
 	const pick = items => items[Math.floor(random() * items.length)];
 	const world = await createWorld({ db, region, pick });
@@ -116,7 +117,8 @@ export const simulate = async ({ db, region, seed, jobs }) => {
 		for (const person of people.values()) person.job = person.offer = null;
 	};
 
-	while ((counts.jobs ?? 0) < jobs) {
+	const jobsWanted = () => (mustSee.every(name => counts[name]) ? jobs : 4 * jobs);
+	while ((counts.jobs ?? 0) < jobsWanted()) {
 		world.isProcessorFlaky = true;
 		const isOpen = () => confirmed.size < JOBS_PER_ROUND;
 		const isUnderWay = () => world.customers.some(({ job }) => job && isActive(job));

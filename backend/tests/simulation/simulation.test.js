@@ -15,16 +15,15 @@ describeOnEachDatabase("a simulated shift", engine => {
 			await Promise.all([database.drop(), region.close()]);
 		});
 
-		const counts = await simulate({ db, region, seed: engine, jobs: 160 });
-		for (const name of [
+		const mustSee = [
 			"completed",
 			"cancelled",
 			"no_driver",
 			"decline",
 			"restart",
 			"refused",
-		]) {
-			expect(counts[name], name).toBeGreaterThan(0);
-		}
+		];
+		const counts = await simulate({ db, region, seed: engine, jobs: 160, mustSee });
+		for (const name of mustSee) expect(counts[name], name).toBeGreaterThan(0);
 	});
 });

@@ -49,7 +49,7 @@ export default [
 		languageOptions: { globals: globals.nodeBuiltin },
 	},
 	{ files: ["**/*.cjs"], languageOptions: { globals: globals.node } },
-	{ files: ["e2e/**"], languageOptions: { globals: globals.browser } },
+	{ files: ["e2e/**", "bench/app.js"], languageOptions: { globals: globals.browser } },
 	{
 		files: ["{mobile,console}/**/*.{js,jsx}"],
 		plugins: { react, "react-hooks": reactHooks },

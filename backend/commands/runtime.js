@@ -13,7 +13,7 @@ import { assembleServer, listen } from "../server.js";
 import { listChores } from "../services/chores.js";
 import { systemClock } from "../services/support/time.js";
 
-const HEAP_GROWTH_PCT = 25;
+const HEAP_GROWTH_PCT = 30;
 
 /** `mustExist` refuses to make a new embedded database, where that would hide a mistake. */
 export const openDatabase = async (

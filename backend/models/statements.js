@@ -1,4 +1,4 @@
-import { DataTypes, Utils } from "sequelize";
+import { Utils } from "sequelize";
 
 const REVIVERS = {
 	DATE: text => new Date(text),
@@ -29,7 +29,7 @@ export const statementsFor = model => {
 			if (!Object.hasOwn(attributes, column))
 				throw new Error(`${table} has no ${column}.`);
 			if (value instanceof Utils.Literal) return value.val;
-			const isJson = value !== null && attributes[column].type instanceof DataTypes.JSONB;
+			const isJson = value !== null && attributes[column].type.key === "JSONB";
 			return `$${values.push(isJson ? JSON.stringify(value) : value)}`;
 		};
 		const condition = ([column, value]) => {

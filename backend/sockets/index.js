@@ -4,12 +4,14 @@ import { ACCESS, assertAccess } from "../middleware/access.js";
 import { describeError } from "../middleware/errors.js";
 import { startChores } from "../scheduler.js";
 import { CLIENT_EVENTS } from "./clientEvents.js";
+import { jsonParser } from "./jsonParser.js";
 import { operatorSockets, roomsOf } from "./publisher.js";
 
 export const createSocketServer = () =>
 	new Server({
 		transports: ["websocket"],
 		serveClient: false,
+		parser: jsonParser,
 		maxHttpBufferSize: 64 * 1024,
 		// A dead socket is noticed within the life of one offer.
 		pingInterval: 15 * SECOND_MS,

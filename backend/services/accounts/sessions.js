@@ -1,11 +1,13 @@
 import { createHash, createHmac, randomBytes, randomUUID } from "node:crypto";
 import { DAY_MS, MINUTE_MS, Refusal, SECOND_MS } from "@towtruck/common";
 import jwt from "jsonwebtoken";
+import { LRUCache } from "lru-cache";
 import { Op } from "sequelize";
 import { after } from "../support/time.js";
 
 const ACCESS_LIFE_MS = 60 * MINUTE_MS;
 const SESSION_LIFE_MS = 90 * DAY_MS;
+const TOKENS_KEPT = 10_000;
 
 const unauthorised = () =>
 	new Refusal("unauthorised", "Please sign in again.", { status: 401 });
@@ -28,15 +30,21 @@ export const createSessions = ({ db, clock, events, secretKey }) => {
 			expires_at: { [Op.gt]: clock.now() },
 		});
 
+	// A signature is checked once. The expiry and the session are checked on every call.
+	const signed = new LRUCache({
+		max: TOKENS_KEPT,
+		memoMethod: token =>
+			jwt.verify(token, secretKey, { algorithms: ["HS256"], ignoreExpiration: true }),
+	});
+
 	const readClaims = accessToken => {
 		try {
-			return jwt.verify(accessToken, secretKey, {
-				algorithms: ["HS256"],
-				clockTimestamp: nowInSeconds(),
-			});
+			const claims = signed.memo(accessToken);
+			if (nowInSeconds() < claims.exp) return claims;
 		} catch {
-			throw unauthorised();
+			// A forged token gets the same answer as an expired one.
 		}
+		throw unauthorised();
 	};
 
 	return {

@@ -40,7 +40,7 @@ export const createConfirmation = (
 						payment_method,
 						confirmed_at: job.confirmed_at ?? clock.now(),
 					});
-					await takeFirstStep?.(started);
+					await (takeFirstStep ?? searches.wakeMatching)(started);
 					return started;
 				});
 				return jobRecords.view(confirmed, customer);

@@ -17,7 +17,7 @@ export const jobActive = () =>
 
 export const createQuotes = (
 	{ db, clock, region: { places } },
-	{ jobRecords, tariffs, pricing, vehicles, photos, candidates, debts },
+	{ jobRecords, tariffs, pricing, vehicles, photos, fleet, candidates, debts },
 ) => {
 	const findRepeat = (customer, { request_id }) =>
 		request_id && db.Job.row({ customer_id: customer.id, request_id });
@@ -35,6 +35,8 @@ export const createQuotes = (
 			debts.listOpen(customer.id),
 			db.Job.row({ customer_id: customer.id, status: ACTIVE_STATUSES }),
 			photos.assertOwned(customer, request.photo_urls, "photo_urls"),
+			// Ranking needs this too, and here it shares the round trip.
+			fleet.refresh(),
 		]);
 		if (activeJob) throw jobActive();
 
@@ -83,7 +85,7 @@ export const createQuotes = (
 		async listServices(customer, { lat, lng, vehicle_id }) {
 			const isPlaced = lat != null && lng != null && places.covers({ lat, lng });
 			const vehicle = vehicle_id && (await vehicles.own(customer, vehicle_id));
-			const offered = await tariffs.list();
+			const [offered] = await Promise.all([tariffs.list(), fleet.refresh()]);
 			const jobs = offered.map(({ service }) => ({
 				service,
 				pickup_lat: lat,

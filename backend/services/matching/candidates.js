@@ -101,10 +101,9 @@ export const createCandidates = ({ clock, log }, { fleet, ranking }) => {
 		choose: (job, { startRadiusKm, pastOffers, taken }) =>
 			findBest(job, { startRadiusKm, asks: countAsks(pastOffers), taken }),
 
-		/** How soon a truck could come to each job. A price is still given when this fails. */
+		/** How soon a truck of the refreshed fleet could come to each job. A failure gives nulls. */
 		async etasFor(jobs) {
 			try {
-				await fleet.refresh();
 				const etas = [];
 				// One after another, since each reuses the routes that the last one found.
 				for (const job of jobs) {

@@ -29,14 +29,12 @@ export const createOffers = ({ db, clock, events }, { driverRecords }) => {
 	const announce = (offer, job) =>
 		db.afterCommit(() => events.toUser(offer.driver_id, EVENTS.offer, view(offer, job)));
 
-	/** Gives the closed offer, or null if none was pending. */
-	const close = async (job, changes) => {
-		const offer = await db.Offer.patch(
-			{ job_id: job.id, response: "pending" },
-			{ ...changes, answered_at: clock.now() },
-		);
-		if (offer) announce(offer, job);
-		return offer;
+	const findPending = job => db.Offer.row({ job_id: job.id, response: "pending" });
+
+	const close = (offer, job, changes) => {
+		const closed = db.Offer.amend(offer, { ...changes, answered_at: clock.now() });
+		announce(closed, job);
+		return closed;
 	};
 
 	return {
@@ -66,13 +64,16 @@ export const createOffers = ({ db, clock, events }, { driverRecords }) => {
 		/** Takes back the pending offer, if there is one, at no cost to the driver. */
 		async withdraw(job) {
 			if (job.status !== "searching") return;
-			const offer = await close(job, { response: "expired", is_withdrawn: true });
-			if (offer) driverRecords.tieToJob(offer.driver_id, null);
+			const offer = await findPending(job);
+			if (!offer) return;
+			close(offer, job, { response: "expired", is_withdrawn: true });
+			driverRecords.tieToJob(offer.driver_id, null);
 		},
 
 		/** Silence counts against a driver only if the offer reached their phone. */
 		async expire(job, { isDriverConnected }) {
-			const { driver_id, is_fetched } = await close(job, { response: "expired" });
+			const offer = await findPending(job);
+			const { driver_id, is_fetched } = close(offer, job, { response: "expired" });
 			const missed = isDriverConnected || is_fetched ? 1 : 0;
 			const account = await driverRecords.engage(driver_id, {
 				job_id: null,

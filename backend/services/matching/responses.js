@@ -55,7 +55,7 @@ export const createResponses = (
 				if (offer.response !== "pending" || clock.now() >= offer.expires_at) {
 					throw whyClosed(offer);
 				}
-				const answered = await offers.close(job, { response });
+				const answered = offers.close(offer, job, { response });
 				await (response === "accepted" ? accept : decline)(job, driver, offer);
 				return offers.view(answered, job);
 			}),

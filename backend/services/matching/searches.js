@@ -12,28 +12,29 @@ export const freshSearch = (job, now) => ({
 export const createSearches = ({ db, clock, signals }, { jobRecords, billing }) => {
 	const wakeMatching = () => db.afterCommit(() => signals.emit("match"));
 
-	const start = (job, actor, changes) => {
-		wakeMatching();
-		return jobRecords.move(job, "searching", actor, {
+	/** The caller takes the search's first step, or wakes matching to take it. */
+	const start = (job, actor, changes) =>
+		jobRecords.move(job, "searching", actor, {
 			...freshSearch(job, clock.now()),
 			...changes,
 		});
-	};
 
 	return {
 		start,
 		wakeMatching,
 
 		/** A fresh five minutes, without the driver who had the job. */
-		restart: (job, actor) =>
-			start(job, actor, {
+		restart(job, actor) {
+			wakeMatching();
+			return start(job, actor, {
 				barred_driver_ids: [...job.barred_driver_ids, job.driver_id],
 				driver_id: null,
 				driver: null,
 				assigned_at: null,
 				pickup_photo_urls: [],
 				drop_photo_urls: [],
-			}),
+			});
+		},
 
 		/** The open offer is gone, so the next driver can be asked at once. */
 		resume(job) {

@@ -69,6 +69,17 @@ test("a code works once, for ten minutes, within five tries, and is not stored a
 	}
 });
 
+test("an access token that has been in use stops working after an hour", async () => {
+	const { access_token } = await (await service.addCustomer()).signIn();
+	const readMe = token =>
+		fetch(`${service.origin}/me`, { headers: { Authorization: `Bearer ${token}` } });
+	await service.advance(HOUR_MS - 1000);
+	expect((await readMe(access_token)).status).toBe(200);
+	expect((await readMe(`${access_token}x`)).status).toBe(401);
+	await service.advance(1000);
+	expect((await readMe(access_token)).status).toBe(401);
+});
+
 test("refresh tokens rotate, yet a lost reply signs nobody out", async () => {
 	const refresh = refresh_token => post("/auth/refresh", { refresh_token });
 	const { refresh_token: first } = await (await service.addCustomer()).signIn();

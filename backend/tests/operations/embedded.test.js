@@ -2,9 +2,12 @@ import fs from "node:fs";
 import { mkdir, mkdtemp, rm, writeFile } from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
+import v8 from "node:v8";
+import vm from "node:vm";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { openEmbedded } from "../../gateways/database/embedded.js";
 import { connectEmbedded, connectPostgres } from "../../gateways/database/index.js";
+import { createTestDatabase } from "../support/databases.js";
 import { describeOnPostgres } from "../support/needs.js";
 import { createScratchPostgres } from "../support/scratchPostgres.js";
 
@@ -20,6 +23,20 @@ test("the embedded database replaces a half-made one, syncs each commit and keep
 	await db.Account.insert({ created_at: new Date() });
 	expect(fsync).toHaveBeenCalled();
 	await expect(openEmbedded(dir)).rejects.toMatchObject({ code: "database_in_use" });
+});
+
+test("the embedded database does not keep the answers that it has given", async () => {
+	const database = await createTestDatabase("embedded");
+	const db = await database.connect();
+	onTestFinished(() => db.close().then(database.drop));
+	v8.setFlagsFromString("--expose-gc");
+	const liveMb = () => (vm.runInNewContext("gc()"), process.memoryUsage().heapUsed / 1e6);
+
+	const before = liveMb();
+	for (let mb = 0; mb < 100; mb += 1) {
+		await db.query("SELECT repeat('x', 100000) FROM generate_series(1, 10)");
+	}
+	expect(liveMb() - before).toBeLessThan(20);
 });
 
 describeOnPostgres("migrations", () => {

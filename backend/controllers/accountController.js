@@ -7,7 +7,7 @@ export const handleRefresh = ({ services, input }) =>
 	services.sessions.refresh(input.refresh_token);
 
 export const handleSignOut = ({ services, input }) =>
-	services.sessions.end(input.refresh_token);
+	services.signOut(input.refresh_token);
 
 export const handleReadProfile = ({ services, user }) => services.profiles.read(user);
 

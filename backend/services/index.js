@@ -4,6 +4,7 @@ import { createPhotos } from "./accounts/photos.js";
 import { createProfiles } from "./accounts/profiles.js";
 import { createSessions } from "./accounts/sessions.js";
 import { createSignIn } from "./accounts/signIn.js";
+import { createSignOut } from "./accounts/signOut.js";
 import { createVehicles } from "./accounts/vehicles.js";
 import { createClientConfig } from "./clientConfig.js";
 import { createDriverRecords } from "./drivers/driverRecords.js";
@@ -100,6 +101,7 @@ const FACTORIES = {
 	duty: createDuty,
 	onboarding: createOnboarding,
 	earnings: createEarnings,
+	signOut: createSignOut,
 	deletion: createDeletion,
 
 	overview: createOverview,

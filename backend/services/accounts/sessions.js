@@ -94,11 +94,13 @@ export const createSessions = ({ db, clock, events, secretKey }) => {
 
 		isOpen: async sessionId => Boolean(await db.Session.row(sessionId)),
 
+		/** Gives the account whose session it was, if any. */
 		async end(token) {
 			const session = await findByToken(token);
-			if (!session) return;
+			if (!session) return null;
 			await db.Session.remove(session.id);
-			events.disconnect({ sessionId: session.id });
+			db.afterCommit(() => events.disconnect({ sessionId: session.id }));
+			return session.account_id;
 		},
 
 		async endAll(accountId) {

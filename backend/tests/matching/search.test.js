@@ -150,6 +150,18 @@ test("Confirm does not wait for a router that is slow", async () => {
 	expect(await driver.accept(quote)).toEqual({ ok: true });
 });
 
+test("a driver who signs out goes offline, and their offer moves on at once", async () => {
+	const [leaver, next] = [
+		await service.addDriver(),
+		await service.addDriver({ at: eightKmAway }),
+	];
+	const { job } = await startSearch();
+	const { refresh_token } = await leaver.signIn();
+	await leaver.post("/auth/sign-out", { refresh_token });
+	expect(await next.accept(job)).toEqual({ ok: true });
+	expect(await leaver.get("/driver/account")).toMatchObject({ online: false });
+});
+
 test("an unsafe location goes first, then the oldest", async () => {
 	const searches = [];
 	for (const unsafe_location of [false, false, true]) {

@@ -152,6 +152,14 @@ describeInBrowser("asking for help", () => {
 		expect(quote.pickup_heading).toBeGreaterThan(180);
 	});
 
+	test("a house that the map lacks reaches the driver as typed, and as no other house", async () => {
+		const { page } = await openCustomerAt(product, tenKmFrom);
+		await tile(page, "Transport").click();
+		await choosePlace(page, "Drop-off", "9999 Oxenlow High Street");
+		const { drop_address } = await getPrice(page);
+		expect(drop_address).toBe("Oxenlow High Street, Oxenlow (number 9999 not found)");
+	});
+
 	test("a dragged pin, the note and the answers survive a restart and a lost connection", async () => {
 		const { page } = await openCustomerAt(product);
 		await tile(page, "Roadside").click();

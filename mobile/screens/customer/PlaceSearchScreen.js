@@ -72,9 +72,9 @@ export const PlaceSearchScreen = ({ navigation, route }) => {
 	const results = usePlaceSearch(query, near);
 
 	const handleChoose = ({ lat, lng, label, kind }) => {
-		// A street or a town is only roughly the place, so its pin gets its own address.
-		const isExact = !["street", "town", "coordinates"].includes(kind);
-		changeDraft({ [end]: { lat, lng, address: isExact ? label : undefined } });
+		// A street keeps its label, or the driver would be sent to whichever house is by the pin.
+		const namesNoStreet = ["town", "coordinates"].includes(kind);
+		changeDraft({ [end]: { lat, lng, address: namesNoStreet ? undefined : label } });
 		navigation.goBack();
 	};
 

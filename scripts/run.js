@@ -4,13 +4,18 @@ import path from "node:path";
 export const ROOT = path.resolve(import.meta.dirname, "..");
 
 // An outer npm passes its options down, and a global install's would misdirect ours.
-const env = Object.fromEntries(
-	Object.entries(process.env).filter(
-		([name]) => !/^npm_config_(global|prefix|location|omit)$/i.test(name),
-	),
-);
+const ownEnvironment = () =>
+	Object.fromEntries(
+		Object.entries(process.env).filter(
+			([name]) => !/^npm_config_(global|prefix|location|omit)$/i.test(name),
+		),
+	);
 
 /** Runs a command in the project's root, and gives whether it succeeded. */
 export const run = (command, ...options) =>
 	// Its output goes to stderr, because `npm pack --json` owns stdout.
-	spawnSync(command, options, { cwd: ROOT, env, stdio: ["ignore", 2, 2] }).status === 0;
+	spawnSync(command, options, {
+		cwd: ROOT,
+		env: ownEnvironment(),
+		stdio: ["ignore", 2, 2],
+	}).status === 0;

@@ -1,6 +1,7 @@
 // Runs every check, even after one has failed, and then names those that did.
 import { availableParallelism } from "node:os";
 import { run } from "./run.js";
+import { startThrowawayPostgres } from "./throwawayPostgres.js";
 
 const cores = availableParallelism();
 const workers = count => `--maxWorkers=${Math.max(1, Math.floor(count))}`;
@@ -19,6 +20,8 @@ const CHECKS = {
 	// Chromium draws the maps in software, which keeps about two cores busy.
 	browser: ["npx", "vitest", "run", "--project=browser", workers(cores / 2)],
 };
+
+process.env.TEST_DATABASE_URL ??= (await startThrowawayPostgres()) ?? "";
 
 const failed = Object.keys(CHECKS).filter(name => !run(...CHECKS[name]));
 if (failed.length > 0) console.error(`Failed: ${failed.join("; ")}`);

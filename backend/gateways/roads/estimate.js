@@ -57,14 +57,13 @@ const smallestOf = trucks =>
  * smallest of them, so a larger truck may turn out to be slower.
  */
 export const estimateTrips = async ({ ask, snap }, { trucks, to }) => {
-	// A point with no road would spoil the answers for the others.
-	const [target, ...spots] = await snap([to, ...trucks]);
-	if (!target) return trucks.map(() => null);
-	const answers = await Promise.all(
-		splitIntoCalls(spots.filter(Boolean)).map(sources =>
-			timeSources(ask, sources, target, smallestOf(trucks)),
-		),
-	);
-	const trips = answers.flat();
-	return spots.map(spot => spot && trips.shift());
+	const timeCall = async share => {
+		// A point with no road would spoil the answers for the others.
+		const [target, ...spots] = await snap([to, ...share]);
+		const sources = spots.filter(Boolean);
+		if (!target || sources.length === 0) return share.map(() => null);
+		const trips = await timeSources(ask, sources, target, smallestOf(trucks));
+		return spots.map(spot => spot && trips.shift());
+	};
+	return (await Promise.all(splitIntoCalls(trucks).map(timeCall))).flat();
 };

@@ -71,7 +71,7 @@ export const createCandidates = ({ clock, log }, { fleet, ranking }) => {
 
 	const rank = async (job, round) => {
 		let surveyed;
-		const { best, considered } = await ranking.findFastestWithin({
+		const { best, considered } = await ranking.findFastest({
 			pickup: pickupOf(job),
 			limitM: round.radiusKm * 1000,
 			trucksWithin: rangeM => (surveyed = survey(job, round, rangeM)).trucks,

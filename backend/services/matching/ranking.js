@@ -1,7 +1,7 @@
 // Finds the truck that arrives first without routing them all; see docs/matching.md.
 import { Refusal, roundedKm } from "@towtruck/common";
 import { createRankingMemory } from "./rankingMemory.js";
-import { surveyFleet } from "./rankingShortlist.js";
+import { surveyFleet } from "./rankingSurvey.js";
 
 /** So many of the nearest trucks are always in the running. */
 const NEAREST_COUNT = 16;
@@ -13,11 +13,8 @@ const TIE_S = 4;
 const LONG_DRIVE_S = 600;
 /** When so many of the nearest have no route, it is the pickup that is cut off. */
 const MOST_WITHOUT_ROUTE = 256;
-const FIRST_RANGE_M = 750;
 const LARGEST_ROUND = 192;
 const CONSIDERED_COUNT = 10;
-
-const byLeast = measure => (a, b) => measure(a) - measure(b);
 
 const leaderOf = (trucks, tripOf) => {
 	let leader = null;
@@ -36,7 +33,8 @@ const outcomeOf = trip => {
 
 /** The winner, then the nearest of the trucks that it beat, for the operator to read. */
 const explain = (winner, fleet, tripOf) =>
-	[...new Set(winner ? [winner, ...fleet.nearest] : fleet.nearest)]
+	[...new Set([winner, ...fleet.nearest(CONSIDERED_COUNT)])]
+		.filter(Boolean)
 		.slice(0, CONSIDERED_COUNT)
 		.map(truck => ({
 			id: truck.id,
@@ -48,8 +46,9 @@ const explain = (winner, fleet, tripOf) =>
 export const createRanking = ({ roads }) => {
 	const memoryOf = createRankingMemory();
 
-	const findFastest = async ({ pickup, trucks }) => {
-		const fleet = surveyFleet(pickup, trucks, NEAREST_COUNT);
+	/** `trucksWithin(metres)` gives the trucks that may be asked, up to `limitM` away. */
+	const findFastest = async ({ pickup, limitM, trucksWithin }) => {
+		const fleet = surveyFleet({ pickup, limitM, trucksWithin });
 		const { tripOf, learn } = memoryOf(pickup);
 
 		const route = truck =>
@@ -70,24 +69,26 @@ export const createRanking = ({ roads }) => {
 			Boolean(tripOf(truck)) && tripOf(truck).polyline === undefined;
 
 		const challengersTo = leader => {
-			if (!leader) return surveyFleet(pickup, trucks, MOST_WITHOUT_ROUTE).nearest;
+			if (!leader) return fleet.nearest(MOST_WITHOUT_ROUTE);
 			const furthest = (leader.duration_s - TIE_S) * roads.topSpeedMps;
 			return fleet
-				.shortlist(leader.distance_m * REACH)
+				.nearest(NEAREST_COUNT, leader.distance_m * REACH)
 				.filter(truck => fleet.metresTo(truck) < furthest);
 		};
 
-		// The nearest truck usually wins, and its route rules most of the others out.
-		if (trucks.length > 0 && tripOf(fleet.nearest[0]) === undefined) {
-			await route(fleet.nearest[0]);
-		}
-		for (let size = NEAREST_COUNT; ; size = Math.min(size * 2, LARGEST_ROUND)) {
-			const leader = leaderOf(trucks, tripOf);
+		const standings = () => {
+			const seen = fleet.seen();
+			const leader = leaderOf(seen, tripOf);
 			const challengers = challengersTo(leader);
-			const round = challengers
-				.filter(isUntried)
-				.sort(byLeast(fleet.metresTo))
-				.slice(0, size);
+			// Looking further out may have turned up a truck that is remembered to be faster.
+			return seen === fleet.seen() ? { leader, challengers } : standings();
+		};
+
+		// The nearest truck often wins, and its route rules most of the others out.
+		await Promise.all(fleet.nearest(1).filter(isUntried).map(route));
+		for (let size = NEAREST_COUNT; ; size = Math.min(size * 2, LARGEST_ROUND)) {
+			const { leader, challengers } = standings();
+			const round = challengers.filter(isUntried).slice(0, size);
 			const doubtful =
 				leader?.duration_s > LONG_DRIVE_S ? challengers.filter(isOnlyEstimated) : [];
 			if (round.length > 0) {
@@ -107,18 +108,5 @@ export const createRanking = ({ roads }) => {
 		}
 	};
 
-	/** Looks ever further out, until the trucks beyond could not be in the running. */
-	const findFastestWithin = async ({ pickup, limitM, trucksWithin }) => {
-		for (let rangeM = FIRST_RANGE_M; ; rangeM = Math.min(rangeM * 2, limitM)) {
-			const trucks = trucksWithin(rangeM);
-			if (trucks.length < NEAREST_COUNT && rangeM < limitM) continue;
-			const result = await findFastest({ pickup, trucks });
-			const isSettled = result.best
-				? result.best.distance_m * REACH <= rangeM
-				: trucks.length >= MOST_WITHOUT_ROUTE;
-			if (isSettled || rangeM === limitM) return result;
-		}
-	};
-
-	return { findFastest, findFastestWithin };
+	return { findFastest };
 };

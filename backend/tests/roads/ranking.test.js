@@ -1,11 +1,15 @@
 import { metresBetween } from "@towtruck/common";
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from "vitest";
-import { makeRequests, routeEveryTruck } from "../../../bench/rankingWorkload.js";
+import {
+	makeRequests,
+	requestAmong,
+	routeEveryTruck,
+} from "../../../bench/rankingWorkload.js";
 import { SAMPLE_PLACES as AT } from "../../demo/sampleRegion/index.js";
 import { createRanking } from "../../services/matching/ranking.js";
 import { openSampleRegion } from "../support/regions.js";
 
-let region, roads, findFastest, findFastestWithin;
+let region, roads, ranking;
 beforeAll(async () => {
 	region = await openSampleRegion();
 });
@@ -13,7 +17,7 @@ afterAll(() => region.close());
 beforeEach(() => {
 	const { route, estimate } = region.roads;
 	roads = { ...region.roads, route: vi.fn(route), estimate: vi.fn(estimate) };
-	({ findFastest, findFastestWithin } = createRanking({ roads }));
+	ranking = createRanking({ roads });
 });
 
 const truckAt = (place, more) => ({
@@ -29,6 +33,8 @@ const crowdAt = (place, count) =>
 		truckAt(place, { id: `${place} ${index}` }),
 	);
 
+const findFastest = ({ pickup, trucks }) =>
+	ranking.findFastest(requestAmong(trucks, pickup));
 const winner = async (pickup, trucks) =>
 	(await findFastest({ pickup: AT[pickup], trucks })).best?.id;
 const engineCalls = () =>
@@ -95,7 +101,7 @@ describe("the fastest truck", () => {
 			seed: "test",
 		})) {
 			const { best_s } = await routeEveryTruck(region.roads, request);
-			const { best } = await findFastestWithin(request);
+			const { best } = await ranking.findFastest(request);
 			expect(best.eta_s).toBeLessThanOrEqual(best_s + 5);
 		}
 	});
@@ -126,8 +132,7 @@ describe("bad positions", () => {
 
 test("a pickup that is cut off is not tried against a whole large fleet", async () => {
 	const trucks = crowdAt("townCentre", 1000);
-	const request = { pickup: AT.island, limitM: 25_000, trucksWithin: () => trucks };
-	expect((await findFastestWithin(request)).best).toBeNull();
+	expect((await findFastest({ pickup: AT.island, trucks })).best).toBeNull();
 	const estimated = roads.estimate.mock.calls.flatMap(([call]) => call.trucks);
 	expect(estimated).toHaveLength(255);
 });
@@ -179,9 +184,9 @@ describe("ranking again", () => {
 
 	test("sees a truck that moved while it was being routed", async () => {
 		const trucks = trucksAt("eightKmAway");
-		const ranking = findFastest({ pickup: AT.pickup, trucks });
+		const underWay = findFastest({ pickup: AT.pickup, trucks });
 		Object.assign(trucks[0], AT.threeKmAway);
-		await ranking;
+		await underWay;
 		expect((await findFastest({ pickup: AT.pickup, trucks })).best.distance_m).toBe(3000);
 	});
 });

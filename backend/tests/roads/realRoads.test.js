@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, expect, test } from "vitest";
+import { requestAmong } from "../../../bench/rankingWorkload.js";
 import { createRanking } from "../../services/matching/ranking.js";
 import { describeOnRealRoads, readCases } from "../support/needs.js";
 import { openRealRegion } from "../support/regions.js";
@@ -47,10 +48,9 @@ describeOnRealRoads("on real roads", () => {
 			const trucks = Object.entries({ closer_in_a_straight_line, sooner_by_road }).map(
 				([id, { lat, lng }]) => ({ id, truck_type: "flatbed", lat, lng, heading: null }),
 			);
-			const { best } = await createRanking(regions[region]).findFastest({
-				pickup,
-				trucks,
-			});
+			const { best } = await createRanking(regions[region]).findFastest(
+				requestAmong(trucks, pickup),
+			);
 			expect(best.id).toBe("sooner_by_road");
 		},
 	);

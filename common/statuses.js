@@ -1,7 +1,7 @@
 import { isTow } from "./services.js";
 
 /** Every status, each move out of it, and who may make that move. */
-export const MOVES = {
+const MOVES = {
 	quoted: { searching: ["customer"] },
 	searching: {
 		assigned: ["driver"],

@@ -21,7 +21,7 @@ export const text = (label, max, min = 1) =>
 
 export const optionalText = (label, max) => text(label, max, 0).nullish();
 
-export const number = (label, min, max) =>
+const number = (label, min, max) =>
 	z
 		.number(complaint(label, `must be a number from ${min} to ${max}`))
 		.min(min)

@@ -24,7 +24,6 @@ export { Sheet } from "./Sheet";
 export { RatingSummary, Stars } from "./Stars";
 export { EmptyState, ErrorState, QueryView, Skeleton } from "./States";
 export { Text } from "./Text";
-export { Touchable } from "./Touchable";
 export { useAction } from "./useAction";
 export { useForm } from "./useForm";
 export { useVehicleForm, VehicleFields, VehicleForm } from "./VehicleForm";

@@ -12,7 +12,7 @@ const rowsOf = pairs =>
 		)
 		.join("");
 
-export const receiptFor = job => {
+const receiptFor = job => {
 	const { vehicle, driver } = job;
 	const money = amount => formatMoney(amount, job.currency);
 	const facts = [

@@ -3,7 +3,7 @@ import { LRUCache } from "lru-cache";
 import { costingFor, toLocation } from "./engine.js";
 
 /** How far a heading may move a point: across a wide central reservation, no further. */
-export const HEADING_REACH_M = 40;
+const HEADING_REACH_M = 40;
 
 const NO_ROAD = "no road";
 const SNAPS_KEPT = 20_000;

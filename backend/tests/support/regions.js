@@ -3,8 +3,6 @@ import { openRegion, prepareRegion } from "../../gateways/region/index.js";
 import { extractPath } from "./needs.js";
 import { REGION_CACHE_DIR } from "./regionCache.js";
 
-export { REGION_CACHE_DIR };
-
 export const openSampleRegion = async () =>
 	openRegion(await prepareSampleRegion({ cacheDir: REGION_CACHE_DIR }));
 

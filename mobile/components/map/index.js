@@ -1,5 +1,4 @@
 export { MapCamera } from "./MapCamera";
-export { MapMarker } from "./MapMarker";
 export { DropOffMarker, PickupMarker, TruckMarker } from "./Markers";
 export { RegionMap } from "./RegionMap";
 export { pointsOf, squareAround } from "./shapes";

@@ -153,6 +153,21 @@ test("a slow search reply never replaces a newer one, and a failed one can be tr
 	expect(await screen.findByRole("button", { name: "Try again" })).toBeOnTheScreen();
 });
 
+test("streets that share a name are told apart by their distance", async () => {
+	await openRequest();
+	const street = place("Church Street");
+	server.on("GET /geo/search", listOf(street, { ...street, lat: 62.2 }));
+	await tap(/^Pickup, /);
+	await type("Search for a place", "church");
+	await passTime(500);
+	expect(
+		await screen.findByRole("button", { name: "Church Street, 1.2 km" }),
+	).toBeOnTheScreen();
+	await tap("Church Street, 21.1 km");
+	await tap("Get price");
+	expect(quotesAsked()).toMatchObject([{ pickup_lat: 62.2 }]);
+});
+
 test("a flat tyre with no spare suggests a tow", async () => {
 	phone.coords = HERE;
 	await renderApp({ profile: CUSTOMER });

@@ -1,3 +1,4 @@
+import { metresBetween } from "@towtruck/common";
 import { useState } from "react";
 import { useDebounce } from "use-debounce";
 import {
@@ -36,7 +37,13 @@ const NOTHING_FOUND = {
 	message: "Check the spelling, or go back and place the pin on the map.",
 };
 
-const PlaceRows = ({ places, onChoose }) => (
+// Streets often share a name, and then only the distance tells them apart.
+const distanceOf = (place, near) => {
+	if (place.distance_km != null) return formatKm(place.distance_km);
+	return near && formatKm(metresBetween(near, place) / 1000);
+};
+
+const PlaceRows = ({ places, near, onChoose }) => (
 	<RowGroup>
 		{places.map(place => {
 			const [name, ...rest] = place.label.split(", ");
@@ -47,7 +54,7 @@ const PlaceRows = ({ places, onChoose }) => (
 					tone={place.kind ? "blue" : "green"}
 					title={place.kind === "coordinates" ? place.label : name}
 					detail={place.kind !== "coordinates" && rest.join(", ")}
-					value={place.distance_km == null ? null : formatKm(place.distance_km)}
+					value={distanceOf(place, near)}
 					onPress={() => onChoose(place)}
 				/>
 			);
@@ -100,7 +107,7 @@ export const PlaceSearchScreen = ({ navigation, route }) => {
 			/>
 			{query ? (
 				<QueryView query={results} empty={NOTHING_FOUND}>
-					{places => <PlaceRows places={places} onChoose={handleChoose} />}
+					{places => <PlaceRows places={places} near={near} onChoose={handleChoose} />}
 				</QueryView>
 			) : (
 				renderIdle()

@@ -9,7 +9,7 @@ const MAIN_ROADS = ["motorway", "trunk", "primary", "secondary"];
 const ALONG_LINE = {
 	"symbol-placement": "line",
 	"text-max-angle": 35,
-	"symbol-spacing": 280,
+	"symbol-spacing": 160,
 };
 
 /** Later layers win when labels collide. */
@@ -95,7 +95,8 @@ export const labelLayers = colours => {
 				["zoom"],
 				["case", isKind(...MAIN_ROADS, "tertiary"), 13, isKind("street"), 14, 16],
 			],
-			size: byZoom({ 13: 10.5, 18: 14 }),
+			// MapLibre makes room for a name at its largest size, so one that grows seldom fits.
+			size: 11,
 			colour: colours.roadText,
 			layout: { ...ALONG_LINE, "symbol-sort-key": ["case", isKind(...MAIN_ROADS), 0, 1] },
 		}),

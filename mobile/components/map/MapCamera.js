@@ -11,7 +11,7 @@ const LEAST_VIEW = 0.2;
  * Keeps `points` in view, at least `spanM` across and clear of `padding` (`top`, `bottom`).
  * It moves when they change or, given a `moveKey`, only when that or the padding does.
  */
-export const MapCamera = ({ points, spanM = 600, padding = {}, moveKey }) => {
+export const MapCamera = ({ points, spanM = 400, padding = {}, moveKey }) => {
 	const { fit, height } = useContext(MapContext);
 	const hasMoved = useRef(false);
 	const known = points.filter(Boolean);

@@ -9,6 +9,7 @@ import { useConfig } from "../../../stores/config";
 import { changeDraft } from "../../../stores/draft";
 import { RADIUS } from "../../../theme";
 
+const STREET_SPAN_M = 160;
 const TOWN_SPAN_M = 4000;
 
 const keyOf = point => point && `${point.lat},${point.lng}`;
@@ -40,7 +41,7 @@ export const PinMap = ({ pickup, drop, isTowing }) => {
 		>
 			<MapCamera
 				points={[pickup ?? start, drop]}
-				spanM={pickup ? 250 : TOWN_SPAN_M}
+				spanM={pickup ? STREET_SPAN_M : TOWN_SPAN_M}
 				moveKey={moveKey}
 			/>
 			{pickup && <PickupMarker point={pickup} onDragEnd={place("pickup")} />}

@@ -3,7 +3,8 @@ import { openPhone } from "./browser.js";
 export const button = (page, name) =>
 	page.getByRole("button", { name, exact: typeof name === "string" });
 
-export const onlineSwitch = page => page.getByRole("switch", { name: /^Online/ });
+export const onlineSwitch = page =>
+	page.getByRole("switch", { name: /^(Go online|Online)/ });
 export const offerSheet = page => page.getByRole("dialog", { name: "Offer" });
 
 /** The Demo driver at Driver home. Their position is simulated. */

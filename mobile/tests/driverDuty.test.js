@@ -34,7 +34,7 @@ const assignJob = () => {
 	return hear(EVENTS.jobStatus, aJob());
 };
 
-const toggle = () => tap(/^Online/, "switch");
+const toggle = () => tap(/^(Go online|Online)/, "switch");
 
 test("a phone that refuses the location task asks the driver to keep the app open", async () => {
 	phone.allowsLocationTask = false;

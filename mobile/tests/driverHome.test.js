@@ -15,7 +15,7 @@ import {
 } from "./support";
 import { renderDriver } from "./support/driver";
 
-const toggle = () => screen.getByRole("switch", { name: /^Online/ });
+const toggle = () => screen.getByRole("switch", { name: /^(Go online|Online)/ });
 
 test.each(Object.entries(NOT_APPROVED_REASONS))(
 	"a %s driver's toggle is disabled, with the reason",
@@ -40,7 +40,7 @@ test("without location permission the toggle is disabled until it is given", asy
 test("a driver set offline for missed offers is told, until they go online again", async () => {
 	await renderDriver({ offline_reason: "missed_offers" });
 	expect(screen.getByText(/^3 offers in a row/)).toBeOnTheScreen();
-	await tap(/^Online/, "switch");
+	await tap(/^(Go online|Online)/, "switch");
 	expect(toggle()).toBeChecked();
 	expect(screen.queryByText(/offers in a row/)).toBeNull();
 });

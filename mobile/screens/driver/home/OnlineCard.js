@@ -29,7 +29,7 @@ export const OnlineCard = ({ account, isBusyOnJob }) => {
 				<ToggleRow
 					icon={isOnline ? "radio-outline" : "power-outline"}
 					tone={isOnline ? "green" : "blue"}
-					title="Online"
+					title={isOnline ? "Online" : "Go online"}
 					detail={obstacle || progress || describe({ isOnline, isBusyOnJob })}
 					value={isOnline}
 					isDisabled={Boolean(obstacle) || switching.isBusy}

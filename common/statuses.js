@@ -34,6 +34,7 @@ export const JOB_STATUSES = Object.keys(MOVES);
 /** The statuses in which a driver has the job, in the order that they happen. */
 export const DRIVING_STATUSES = ["assigned", "en_route", "arrived", "in_progress"];
 export const ACTIVE_STATUSES = ["searching", ...DRIVING_STATUSES];
+export const ENDED_STATUSES = ["completed", "cancelled", "no_driver"];
 
 export const canMove = (from, to, role) => MOVES[from][to]?.includes(role) ?? false;
 export const isActive = job => ACTIVE_STATUSES.includes(job.status);

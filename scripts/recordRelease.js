@@ -1,8 +1,8 @@
 // Records what this release stores, as fixtures that every later release must open whole.
 import { readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { PGlite } from "@electric-sql/pglite";
 import { restoreBackup, writeBackup } from "../backend/gateways/database/backup.js";
+import { createPglite } from "../backend/gateways/database/embedded.js";
 import { connectEmbedded } from "../backend/gateways/database/index.js";
 import { makeEveryKindOfRecord } from "../backend/tests/support/everyRecord.js";
 import { startService } from "../backend/tests/support/service.js";
@@ -16,7 +16,7 @@ await makeEveryKindOfRecord(service);
 await writeBackup(service.db, `${stem}.backup`);
 await service.close();
 
-const pglite = await PGlite.create();
+const pglite = await createPglite();
 const db = await connectEmbedded(
 	{ pglite, close: () => pglite.close() },
 	{ isBare: true },

@@ -233,6 +233,10 @@ CREATE INDEX ON jobs (due_at) WHERE due_at IS NOT NULL;
 CREATE INDEX ON jobs (created_at) WHERE status = 'quoted';
 CREATE INDEX ON jobs (ended_at) WHERE status = 'no_driver';
 CREATE INDEX ON jobs (status, seq);
+-- Only ended jobs are indexed for search, so that each pays for it once and not at every move.
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE INDEX ended_jobs_by_text ON jobs USING gin (search_text gin_trgm_ops)
+	WITH (fastupdate = off) WHERE status IN ('completed', 'cancelled', 'no_driver');
 
 CREATE TABLE offers (
 	id uuid PRIMARY KEY,

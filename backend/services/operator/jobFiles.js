@@ -1,4 +1,5 @@
-import { CONFIRMED_STATUSES } from "@towtruck/common";
+import { ACTIVE_STATUSES, ENDED_STATUSES } from "@towtruck/common";
+import { Op } from "sequelize";
 import { mapPage, pick } from "../support/pick.js";
 import { findPeople, nameRows } from "./names.js";
 import { searchPage } from "./search.js";
@@ -28,7 +29,8 @@ const OLDEST_FIRST = { order: ["seq"] };
 export const createJobFiles = ({ db }, { jobRecords, claims }) => ({
 	async search(operator, query) {
 		const page = await searchPage(db.Job, "search_text", {
-			status: CONFIRMED_STATUSES,
+			// Each half has an index of its own.
+			status: { [Op.or]: [{ [Op.in]: ACTIVE_STATUSES }, { [Op.in]: ENDED_STATUSES }] },
 			...query,
 		});
 		return mapPage(page, job => jobRecords.view(job, operator));

@@ -12,6 +12,12 @@ const startsId = (column, start) => ({
 	},
 });
 
+// Only LIKE can use a trigram index, so the needle's own wildcards are escaped.
+const contains = (haystack, needle) =>
+	literal(
+		String.raw`${haystack} LIKE '%' || regexp_replace(${needle}, '[%_\\]', '\\\&', 'g') || '%'`,
+	);
+
 /**
  * A page of `model`'s rows that have `q` in `haystack`, an SQL expression made by
  * searchable(). The whole phrase is tried first, so that a plate typed with spaces finds
@@ -32,7 +38,7 @@ export const searchPage = async (model, haystack, { q, cursor, limit, ...filters
 
 	const find = (terms, page) => {
 		const hasTerms = terms.map((_term, index) =>
-			literal(`strpos(${haystack}, searchable($${index + 1})) > 0`),
+			contains(haystack, `searchable($${index + 1})`),
 		);
 		return model.page({ ...filters, [Op.and]: hasTerms }, page, { bind: terms });
 	};

@@ -1,7 +1,6 @@
 import { mkdtemp, readFile, rm, stat, writeFile } from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
-import { PGlite } from "@electric-sql/pglite";
 import { afterAll, describe, expect, onTestFinished, test } from "vitest";
 import {
 	readBackupLines,
@@ -9,6 +8,7 @@ import {
 	restoreBackup,
 	writeBackup,
 } from "../../gateways/database/backup.js";
+import { createPglite } from "../../gateways/database/embedded.js";
 import { connectEmbedded, connectPostgres } from "../../gateways/database/index.js";
 import { defineModels } from "../../models/index.js";
 import { describeOnEachDatabase } from "../support/databases.js";
@@ -24,7 +24,7 @@ const folder = await mkdtemp(path.join(os.tmpdir(), "towtruck-backup-"));
 afterAll(() => rm(folder, { recursive: true }));
 
 const openEmbedded = async (options, connectOptions) => {
-	const pglite = await PGlite.create(options);
+	const pglite = await createPglite(options);
 	const db = await connectEmbedded(
 		{ pglite, close: () => pglite.close() },
 		connectOptions,

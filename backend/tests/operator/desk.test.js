@@ -40,7 +40,7 @@ describeOnEachDatabase("the operator's desk", engine => {
 		}
 	});
 
-	test("a job is found by what people type", async () => {
+	test("a job is found by what people type, open or ended", async () => {
 		const customer = await service.addCustomer({
 			name: "Zoë 100% O'Test $1",
 			vehicle: { plate: "XY 987 ZW" },
@@ -51,7 +51,7 @@ describeOnEachDatabase("the operator's desk", engine => {
 		const find = async q =>
 			(await get(`/jobs?q=${encodeURIComponent(q)}`)).items.map(({ id }) => id);
 
-		for (const q of [
+		const hits = [
 			"zoe",
 			"ZOË",
 			"o’test",
@@ -65,10 +65,15 @@ describeOnEachDatabase("the operator's desk", engine => {
 			"bour lane 12",
 			job.id,
 			`#${job.id.slice(0, 8).toUpperCase()}`,
-		]) {
-			expect(await find(q), q).toEqual([job.id]);
-		}
-		for (const q of ["z_e", "z%e", "\\", "'; --x"]) expect(await find(q), q).toEqual([]);
+		];
+		const misses = ["z_e", "z%e", "z％e", "\\", "'; --x"];
+		const searchAll = async () => {
+			for (const q of hits) expect(await find(q), q).toEqual([job.id]);
+			for (const q of misses) expect(await find(q), q).toEqual([]);
+		};
+		await searchAll();
+		await customer.post(`/jobs/${job.id}/cancel`);
+		await searchAll();
 	});
 
 	test("a driver is found by name or plate, within a verification", async () => {

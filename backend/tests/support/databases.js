@@ -3,8 +3,8 @@ import { existsSync } from "node:fs";
 import { readFile, readdir, rename, writeFile } from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
-import { PGlite } from "@electric-sql/pglite";
 import { describe } from "vitest";
+import { createPglite } from "../../gateways/database/embedded.js";
 import { connectEmbedded, connectPostgres } from "../../gateways/database/index.js";
 import { describeOnPostgres } from "./needs.js";
 import { createScratchPostgres } from "./scratchPostgres.js";
@@ -22,7 +22,7 @@ const loadSnapshot = async () => {
 		`towtruck-test-${hash.digest("hex").slice(0, 16)}.tar`,
 	);
 	if (!existsSync(file)) {
-		const pglite = await PGlite.create();
+		const pglite = await createPglite();
 		const db = await connectEmbedded({ pglite, close: () => pglite.close() });
 		const dump = await pglite.dumpDataDir("none");
 		await db.close();
@@ -34,7 +34,7 @@ const loadSnapshot = async () => {
 
 const ENGINES = {
 	async embedded() {
-		const pglite = await PGlite.create({ loadDataDir: await loadSnapshot() });
+		const pglite = await createPglite({ loadDataDir: await loadSnapshot() });
 		return { connect: () => connectEmbedded({ pglite }), drop: () => pglite.close() };
 	},
 

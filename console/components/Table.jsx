@@ -2,10 +2,20 @@ import styles from "../css/Parts.module.css";
 import { Button } from "./Button";
 import { Empty, Loaded } from "./States";
 
-/** `columns` maps each heading to its cell. Those named in `figures` align right. */
-export const Table = ({ rows, columns, figures = [], empty, keyOf = row => row.id }) => {
+/** `columns` maps each heading to its cell. Those in `figures` align right, and `wide` gets room. */
+export const Table = ({
+	rows,
+	columns,
+	figures = [],
+	wide,
+	empty,
+	keyOf = row => row.id,
+}) => {
 	if (rows.length === 0) return <Empty>{empty}</Empty>;
-	const classOf = heading => (figures.includes(heading) ? styles.figure : undefined);
+	const classOf = heading => {
+		if (heading === wide) return styles.wide;
+		return figures.includes(heading) ? styles.figure : undefined;
+	};
 	return (
 		<div className={styles.table}>
 			<table>

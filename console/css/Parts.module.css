@@ -125,6 +125,9 @@
 		text-align: right;
 		white-space: nowrap;
 	}
+	.wide {
+		min-width: 220px;
+	}
 }
 .paged {
 	display: grid;

@@ -48,6 +48,7 @@ export const JobsPage = () => {
 							: "Jobs appear here once a customer confirms one."
 					}
 					figures={["Price"]}
+					wide="Where"
 					columns={{
 						Job: job => (
 							<TwoLines

@@ -6,6 +6,8 @@ import { mapStyle } from "./style.js";
 const CACHE_BYTES = 32 * 1024 * 1024;
 const ENTRY_BYTES = 256;
 const IDLE_WORKER_MS = 5 * 60_000;
+// V8 would otherwise keep 48 MB for short-lived objects.
+const WORKER_YOUNG_HEAP_MB = 12;
 const NOTHING = Buffer.alloc(0);
 
 const isTile = (z, x, y) =>
@@ -27,6 +29,7 @@ export const openBaseMap = dir => {
 				minThreads: 0,
 				maxThreads: 1,
 				idleTimeout: IDLE_WORKER_MS,
+				resourceLimits: { maxYoungGenerationSizeMb: WORKER_YOUNG_HEAP_MB },
 			});
 			return Buffer.from((await pool.run(context)) ?? NOTHING);
 		},

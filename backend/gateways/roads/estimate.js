@@ -1,10 +1,8 @@
 import { TRUCKS } from "@towtruck/common";
 import { costingFor, toLocation } from "./engine.js";
 
-const CALLS_AT_ONCE = 3;
-const SMALL_CALL = 8;
-// Each source takes about a megabyte, which the engine's thread never gives back.
-const LARGEST_CALL = 12;
+// Small calls run side by side, and each source takes a megabyte that is never given back.
+const LARGEST_CALL = 8;
 
 /**
  * This is the engine's `costmatrix`. Its `timedistancematrix` is quicker, but searching
@@ -36,10 +34,7 @@ const timeSources = async (ask, sources, target, truckType) => {
 };
 
 const splitIntoCalls = sources => {
-	const count = Math.max(
-		Math.min(CALLS_AT_ONCE, Math.ceil(sources.length / SMALL_CALL)),
-		Math.ceil(sources.length / LARGEST_CALL),
-	);
+	const count = Math.ceil(sources.length / LARGEST_CALL);
 	const startOf = call => Math.round((call * sources.length) / count);
 	return Array.from({ length: count }, (_, call) =>
 		sources.slice(startOf(call), startOf(call + 1)),

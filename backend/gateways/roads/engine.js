@@ -24,6 +24,9 @@ export const toLocation = ({ lat, lng }, options) => ({
 	...options,
 });
 
+/** Takes a point's nearest road without the slow check that it leads anywhere. */
+export const UNCHECKED = { minimum_reachability: 0 };
+
 export const costingFor = truckType => {
 	const { height_m, weight_t } = TRUCKS[truckType];
 	const truck = {

@@ -1,5 +1,5 @@
 import { TRUCKS } from "@towtruck/common";
-import { costingFor, toLocation } from "./engine.js";
+import { costingFor, toLocation, UNCHECKED } from "./engine.js";
 
 // Small calls run side by side, and each source takes a megabyte that is never given back.
 const LARGEST_CALL = 8;
@@ -22,14 +22,15 @@ const askMatrix = async (ask, sources, target, truckType, each) => {
 	);
 };
 
-/** Checking that each point's road leads anywhere is slow, so that waits until one does not. */
-const timeSources = async (ask, sources, target, truckType) => {
-	const trips = await askMatrix(ask, sources, target, truckType, {
-		minimum_reachability: 0,
-	});
+const timeSources = async ({ ask, rejoin }, sources, target, truckType) => {
+	const trips = await askMatrix(ask, sources, target, truckType, UNCHECKED);
 	const stuck = sources.filter((_, index) => !trips[index]);
 	if (stuck.length === 0) return trips;
-	const retried = await askMatrix(ask, stuck, target, truckType);
+	const [end, ...starts] = await Promise.all([
+		rejoin.end(target, truckType),
+		...stuck.map(source => rejoin.start(source, truckType)),
+	]);
+	const retried = await askMatrix(ask, starts, end, truckType);
 	return trips.map(trip => trip ?? retried.shift());
 };
 
@@ -51,13 +52,13 @@ const smallestOf = trucks =>
  * is no route. It usually agrees with `route`, at a fraction of the cost. All are timed as the
  * smallest of them, so a larger truck may turn out to be slower.
  */
-export const estimateTrips = async ({ ask, snap }, { trucks, to }) => {
+export const estimateTrips = async (engine, { trucks, to }) => {
 	const timeCall = async share => {
 		// A point with no road would spoil the answers for the others.
-		const [target, ...spots] = await snap([to, ...share]);
+		const [target, ...spots] = await engine.snap([to, ...share]);
 		const sources = spots.filter(Boolean);
 		if (!target || sources.length === 0) return share.map(() => null);
-		const trips = await timeSources(ask, sources, target, smallestOf(trucks));
+		const trips = await timeSources(engine, sources, target, smallestOf(trucks));
 		return spots.map(spot => spot && trips.shift());
 	};
 	return (await Promise.all(splitIntoCalls(trucks).map(timeCall))).flat();

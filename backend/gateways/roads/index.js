@@ -2,6 +2,7 @@ import { MAX_ROAD_GAP_M, Refusal } from "@towtruck/common";
 import { openEngine, TOP_SPEED_KPH } from "./engine.js";
 import { estimateTrips } from "./estimate.js";
 import { nearestRoad } from "./locate.js";
+import { createRejoin } from "./rejoin.js";
 import { findRoute } from "./route.js";
 import { createSnap } from "./snap.js";
 
@@ -19,13 +20,14 @@ const refuse = (code, end) => new Refusal(code, MESSAGES[code], end && { end });
 export const openRoads = async ({ dir, covers }) => {
 	const ask = await openEngine(dir);
 	const snap = createSnap(ask);
+	const engine = { ask, snap, rejoin: createRejoin(ask) };
 
 	const route = async ({ from, to, truckType }) => {
 		const ends = [from, to];
 		const outside = ends.findIndex(end => !covers(end));
 		if (outside >= 0) throw refuse("outside_region", ENDS[outside]);
 
-		const found = await findRoute({ ask, snap }, ends, truckType);
+		const found = await findRoute(engine, ends, truckType);
 		if (found) return found;
 		const offRoad = (await snap(ends)).indexOf(null);
 		throw offRoad >= 0 ? refuse("no_road_nearby", ENDS[offRoad]) : refuse("no_route");
@@ -48,7 +50,7 @@ export const openRoads = async ({ dir, covers }) => {
 		route,
 		assertNearRoad,
 		locate,
-		estimate: request => estimateTrips({ ask, snap }, request),
+		estimate: request => estimateTrips(engine, request),
 		topSpeedMps: TOP_SPEED_KPH / 3.6,
 	};
 };

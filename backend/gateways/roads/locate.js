@@ -2,8 +2,9 @@ import { degreesBetween } from "@towtruck/common";
 import { costingFor, toLocation } from "./engine.js";
 import { pointOf } from "./snap.js";
 
+/** A road is part of the network when it joins so many junctions. */
+export const CONNECTED_REACH = 50;
 const WIDEST_MEDIAN_M = 60;
-const CONNECTED_REACH = 50;
 const OPPOSITE_DEGREES = 145;
 const ALWAYS_DIVIDED = ["motorway", "trunk"];
 
@@ -30,17 +31,22 @@ const areTwins = (a, b) =>
 	(ALWAYS_DIVIDED.includes(classOf(a)) ||
 		namesOf(a).some(name => namesOf(b).includes(name)));
 
-const roadsAround = async (ask, point, radius) => {
+/** The roads at a point, nearest first, and the nearest connected one if they are cut off. */
+export const roadsAround = async (
+	ask,
+	point,
+	{ truckType = "flatbed", ...search } = {},
+) => {
 	const [{ edges }] = await ask("locate", {
-		...costingFor("flatbed"),
+		...costingFor(truckType),
 		verbose: true,
-		locations: [toLocation(point, { radius })],
+		locations: [toLocation(point, { minimum_reachability: CONNECTED_REACH, ...search })],
 	});
 	return (edges ?? []).sort((a, b) => a.distance - b.distance);
 };
 
 const carriagewaysAt = async (ask, road) => {
-	const roads = await roadsAround(ask, pointOf(road), WIDEST_MEDIAN_M);
+	const roads = await roadsAround(ask, pointOf(road), { radius: WIDEST_MEDIAN_M });
 	const twin = roads.find(other => areTwins(road, other) && isCarriageway(other, roads));
 	if (!twin) return [];
 	return [road, twin].map(side => ({
@@ -51,7 +57,7 @@ const carriagewaysAt = async (ask, road) => {
 
 /** The nearest road that a truck can use, or null. Like a route, it prefers a connected one. */
 export const nearestRoad = async (ask, point) => {
-	const roads = await roadsAround(ask, point, 0);
+	const roads = await roadsAround(ask, point);
 	const road = roads.find(each => each.inbound_reach >= CONNECTED_REACH) ?? roads[0];
 	if (!road) return null;
 	return {

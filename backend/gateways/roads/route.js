@@ -1,12 +1,12 @@
 import polylineCodec from "@googlemaps/polyline-codec";
-import { costingFor, NO_ROAD_NEARBY, NO_ROUTE, toLocation } from "./engine.js";
+import { costingFor, NO_ROAD_NEARBY, NO_ROUTE, toLocation, UNCHECKED } from "./engine.js";
 
-const drive = async (ask, ends, truckType) => {
+const drive = async (ask, ends, truckType, each) => {
 	try {
 		const { trip } = await ask("route", {
 			...costingFor(truckType),
 			directions_type: "none",
-			locations: ends.map(end => toLocation(end)),
+			locations: ends.map(end => toLocation(end, each)),
 		});
 		return {
 			distance_m: Math.round(trip.summary.length * 1000),
@@ -19,13 +19,22 @@ const drive = async (ask, ends, truckType) => {
 	}
 };
 
-/** The quickest route between two points, or null when there is none. */
-export const findRoute = async ({ ask, snap }, ends, truckType) => {
-	if (ends.every(end => end.heading == null)) return drive(ask, ends, truckType);
+const driveOrRejoin = async ({ ask, rejoin }, [from, to], truckType) =>
+	(await drive(ask, [from, to], truckType, UNCHECKED)) ??
+	drive(
+		ask,
+		await Promise.all([rejoin.start(from, truckType), rejoin.end(to, truckType)]),
+		truckType,
+	);
 
-	const snapped = await snap(ends);
+/** The quickest route between two points, or null when there is none. */
+export const findRoute = async (engine, ends, truckType) => {
+	if (ends.every(end => end.heading == null))
+		return driveOrRejoin(engine, ends, truckType);
+
+	const snapped = await engine.snap(ends);
 	if (snapped.includes(null)) return null;
-	const route = await drive(ask, snapped, truckType);
+	const route = await driveOrRejoin(engine, snapped, truckType);
 	const wasMoved = snapped.some(spot => spot.isMoved);
-	return !route && wasMoved ? drive(ask, ends, truckType) : route;
+	return !route && wasMoved ? driveOrRejoin(engine, ends, truckType) : route;
 };

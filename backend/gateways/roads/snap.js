@@ -1,6 +1,6 @@
 import { metresBetween } from "@towtruck/common";
 import { LRUCache } from "lru-cache";
-import { costingFor, toLocation } from "./engine.js";
+import { costingFor, toLocation, UNCHECKED } from "./engine.js";
 
 /** How far a heading may move a point: across a wide central reservation, no further. */
 const HEADING_REACH_M = 40;
@@ -32,7 +32,7 @@ const snapPoints = async (ask, points) => {
 		// Height and weight play no part in which road a point lies on.
 		...costingFor("flatbed"),
 		locations: points.map(point =>
-			toLocation(point, { minimum_reachability: 0, ...withHeading(point) }),
+			toLocation(point, { ...UNCHECKED, ...withHeading(point) }),
 		),
 	});
 	return points.map((point, index) => spotFor(point, answers[index]));

@@ -42,6 +42,16 @@ describeOnRealRoads("on real roads", () => {
 		expect(distance_m).toBeLessThan(550_000);
 	});
 
+	test("a car in a cut-off street is reached by a street, not by the motorway beside it", async () => {
+		const { roads } = regions.milan;
+		const to = { lat: 45.546238, lng: 9.189817 };
+		const truck = { lat: 45.5425, lng: 9.1895, heading: null, truck_type: "flatbed" };
+		const trip = await route({ region: "milan", from: truck, to });
+		const [estimate] = await roads.estimate({ trucks: [truck], to });
+		expect(trip.distance_m).toBeLessThan(1000);
+		expect(Math.abs(trip.duration_s - estimate.duration_s)).toBeLessThanOrEqual(2);
+	});
+
 	test.each(readCases("nearest"))(
 		"the truck that is sooner by road wins in $region",
 		async ({ region, pickup, closer_in_a_straight_line, sooner_by_road }) => {

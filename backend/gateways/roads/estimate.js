@@ -1,5 +1,5 @@
 import { TRUCKS } from "@towtruck/common";
-import { costingFor, toLocation, UNCHECKED } from "./engine.js";
+import { costingFor, toLocation } from "./engine.js";
 
 // Small calls run side by side, and each source takes a megabyte that is never given back.
 const LARGEST_CALL = 8;
@@ -8,7 +8,7 @@ const LARGEST_CALL = 8;
  * This is the engine's `costmatrix`. Its `timedistancematrix` is quicker, but searching
  * backwards from one target it overstates many times, some of them tenfold.
  */
-const askMatrix = async (ask, sources, target, truckType, each) => {
+const matrixFor = (ask, truckType) => async (sources, target, each) => {
 	const { sources_to_targets: answer } = await ask("matrix", {
 		...costingFor(truckType),
 		verbose: false,
@@ -20,18 +20,6 @@ const askMatrix = async (ask, sources, target, truckType, each) => {
 			? null
 			: { distance_m: Math.round(answer.distances[index][0] * 1000), duration_s },
 	);
-};
-
-const timeSources = async ({ ask, rejoin }, sources, target, truckType) => {
-	const trips = await askMatrix(ask, sources, target, truckType, UNCHECKED);
-	const stuck = sources.filter((_, index) => !trips[index]);
-	if (stuck.length === 0) return trips;
-	const [end, ...starts] = await Promise.all([
-		rejoin.end(target, truckType),
-		...stuck.map(source => rejoin.start(source, truckType)),
-	]);
-	const retried = await askMatrix(ask, starts, end, truckType);
-	return trips.map(trip => trip ?? retried.shift());
 };
 
 const splitIntoCalls = sources => {
@@ -52,13 +40,13 @@ const smallestOf = trucks =>
  * is no route. It usually agrees with `route`, at a fraction of the cost. All are timed as the
  * smallest of them, so a larger truck may turn out to be slower.
  */
-export const estimateTrips = async (engine, { trucks, to }) => {
+export const estimateTrips = async ({ ask, snap, rejoining }, { trucks, to }) => {
 	const timeCall = async share => {
 		// A point with no road would spoil the answers for the others.
-		const [target, ...spots] = await engine.snap([to, ...share]);
+		const [target, ...spots] = await snap([to, ...share]);
 		const sources = spots.filter(Boolean);
 		if (!target || sources.length === 0) return share.map(() => null);
-		const trips = await timeSources(engine, sources, target, smallestOf(trucks));
+		const trips = await rejoining(sources, target, matrixFor(ask, smallestOf(trucks)));
 		return spots.map(spot => spot && trips.shift());
 	};
 	return (await Promise.all(splitIntoCalls(trucks).map(timeCall))).flat();

@@ -2,7 +2,7 @@ import { MAX_ROAD_GAP_M, Refusal } from "@towtruck/common";
 import { openEngine, TOP_SPEED_KPH } from "./engine.js";
 import { estimateTrips } from "./estimate.js";
 import { nearestRoad } from "./locate.js";
-import { createRejoin } from "./rejoin.js";
+import { createRejoining } from "./rejoin.js";
 import { findRoute } from "./route.js";
 import { createSnap } from "./snap.js";
 
@@ -20,7 +20,7 @@ const refuse = (code, end) => new Refusal(code, MESSAGES[code], end && { end });
 export const openRoads = async ({ dir, covers }) => {
 	const ask = await openEngine(dir);
 	const snap = createSnap(ask);
-	const engine = { ask, snap, rejoin: createRejoin(ask) };
+	const engine = { ask, snap, rejoining: createRejoining(ask) };
 
 	const route = async ({ from, to, truckType }) => {
 		const ends = [from, to];

@@ -32,13 +32,9 @@ const areTwins = (a, b) =>
 		namesOf(a).some(name => namesOf(b).includes(name)));
 
 /** The roads at a point, nearest first, and the nearest connected one if they are cut off. */
-export const roadsAround = async (
-	ask,
-	point,
-	{ truckType = "flatbed", ...search } = {},
-) => {
+export const roadsAround = async (ask, point, search) => {
 	const [{ edges }] = await ask("locate", {
-		...costingFor(truckType),
+		...costingFor("flatbed"),
 		verbose: true,
 		locations: [toLocation(point, { minimum_reachability: CONNECTED_REACH, ...search })],
 	});

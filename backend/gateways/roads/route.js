@@ -1,7 +1,7 @@
 import polylineCodec from "@googlemaps/polyline-codec";
-import { costingFor, NO_ROAD_NEARBY, NO_ROUTE, toLocation, UNCHECKED } from "./engine.js";
+import { costingFor, NO_ROAD_NEARBY, NO_ROUTE, toLocation } from "./engine.js";
 
-const drive = async (ask, ends, truckType, each) => {
+const askRoute = async (ask, ends, truckType, each) => {
 	try {
 		const { trip } = await ask("route", {
 			...costingFor(truckType),
@@ -19,22 +19,20 @@ const drive = async (ask, ends, truckType, each) => {
 	}
 };
 
-const driveOrRejoin = async ({ ask, rejoin }, [from, to], truckType) =>
-	(await drive(ask, [from, to], truckType, UNCHECKED)) ??
-	drive(
-		ask,
-		await Promise.all([rejoin.start(from, truckType), rejoin.end(to, truckType)]),
-		truckType,
-	);
+const drive = async ({ ask, rejoining }, [from, to], truckType) => {
+	const [route] = await rejoining([from], to, async ([start], end, each) => [
+		await askRoute(ask, [start, end], truckType, each),
+	]);
+	return route;
+};
 
 /** The quickest route between two points, or null when there is none. */
 export const findRoute = async (engine, ends, truckType) => {
-	if (ends.every(end => end.heading == null))
-		return driveOrRejoin(engine, ends, truckType);
+	if (ends.every(end => end.heading == null)) return drive(engine, ends, truckType);
 
 	const snapped = await engine.snap(ends);
 	if (snapped.includes(null)) return null;
-	const route = await driveOrRejoin(engine, snapped, truckType);
+	const route = await drive(engine, snapped, truckType);
 	const wasMoved = snapped.some(spot => spot.isMoved);
-	return !route && wasMoved ? driveOrRejoin(engine, ends, truckType) : route;
+	return !route && wasMoved ? drive(engine, ends, truckType) : route;
 };

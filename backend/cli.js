@@ -1,7 +1,7 @@
 #!/usr/bin/env node
-import { existsSync } from "node:fs";
 import { Refusal } from "@towtruck/common";
 import { program } from "commander";
+import { readEnvFile } from "./config/envFile.js";
 
 // Each command loads its code when it runs, so that --help answers at once.
 const from =
@@ -9,7 +9,8 @@ const from =
 	async (...values) =>
 		(await import(`./commands/${file}.js`))[name](...values);
 
-if (existsSync(".env")) process.loadEnvFile();
+// Whatever a command writes is for its own user alone.
+process.umask(0o077);
 
 program
 	.name("towtruck")
@@ -56,6 +57,7 @@ program
 	.action(from("maintenance", "restore"));
 
 try {
+	Object.assign(process.env, { ...readEnvFile(".env"), ...process.env });
 	await program.parseAsync();
 } catch (error) {
 	console.error(error instanceof Refusal ? error.message : error);

@@ -4,7 +4,7 @@ import reactHooks from "eslint-plugin-react-hooks";
 import globals from "globals";
 
 const TESTS = ["**/tests/**", "e2e/**"];
-const WORKSPACES = ["backend", "mobile", "console"];
+const WORKSPACES = ["backend", "client", "mobile", "console"];
 
 const forbidImports = (files, regex, message) => ({
 	files,
@@ -51,7 +51,7 @@ export default [
 	{ files: ["**/*.cjs"], languageOptions: { globals: globals.node } },
 	{ files: ["e2e/**", "bench/app.js"], languageOptions: { globals: globals.browser } },
 	{
-		files: ["{mobile,console}/**/*.{js,jsx}"],
+		files: ["{client,mobile,console}/**/*.{js,jsx}"],
 		plugins: { react, "react-hooks": reactHooks },
 		settings: { react: { version: "19.2" } },
 		languageOptions: {
@@ -78,7 +78,7 @@ export default [
 
 	forbidImports(
 		["common/**"],
-		"^(?!zod$|\\./|\\.\\./(?!\\.\\.|backend/|mobile/|console/))",
+		"^(?!zod$|\\./|\\.\\./(?!\\.\\.|backend/|client/|mobile/|console/))",
 		"common imports only zod.",
 	),
 	...WORKSPACES.map(name => layer(name, [])),

@@ -12,7 +12,7 @@ import { JobsPage } from "./pages/JobsPage";
 import { LivePage } from "./pages/LivePage";
 import { SignInPage } from "./pages/SignInPage";
 import { TariffsPage } from "./pages/TariffsPage";
-import { session } from "./services/session";
+import { useSession } from "./services/session";
 
 const Desk = () => (
 	<Routes>
@@ -32,7 +32,7 @@ const Desk = () => (
 );
 
 export const App = () => {
-	const isSignedIn = Boolean(session.useValue());
+	const isSignedIn = Boolean(useSession());
 	return (
 		<Loaded query={useConfigQuery()}>
 			{() => (isSignedIn ? <Desk /> : <SignInPage />)}

@@ -54,7 +54,7 @@ describeInBrowser("a customer's account", () => {
 		await heading(page, "That did not load").waitFor();
 		await review(page, "history-error");
 		await button(page, "Try again").click();
-		await heading(page, "No jobs yet").waitFor();
+		await heading(page, "Your history is empty").waitFor();
 		await review(page, "history-empty");
 	});
 

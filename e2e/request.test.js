@@ -100,7 +100,7 @@ describeInBrowser("asking for help", () => {
 		await getPrice(page);
 		await confirm(page);
 		await product.advance(5 * MINUTE_MS);
-		await heading(page, "No drivers available").waitFor();
+		await heading(page, "No driver could take it").waitFor();
 		await review(page, "no-drivers");
 		await button(page, "Try again").click();
 		await heading(page, "Finding your driver").waitFor();

@@ -39,7 +39,7 @@ keepFresh({
 	make: () => isInstalled || run("npm", "ci", "--include=dev", "--ignore-scripts"),
 });
 
-const shared = ["package-lock.json", ...filesIn("common")];
+const shared = ["package-lock.json", ...filesIn("common"), ...filesIn("client")];
 
 keepFresh({
 	what: "Building the app",

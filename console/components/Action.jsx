@@ -55,13 +55,13 @@ export const Action = ({
 						hint={why.hint}
 						{...form.field(why.name)}
 					/>
-					<Failure>{form.failure}</Failure>
+					<Failure>{form.error?.message}</Failure>
 					<div className={styles.buttons}>
 						<Button onClick={handleClose}>Back</Button>
 						<Button
 							type="submit"
 							kind={kind === "danger" ? kind : "primary"}
-							isBusy={form.isSending}
+							isBusy={form.isBusy}
 						>
 							{label}
 						</Button>

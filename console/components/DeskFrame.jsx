@@ -14,11 +14,12 @@ import { NavLink, Outlet, useLocation } from "react-router";
 import styles from "../css/Layout.module.css";
 import { useRecord } from "../hooks/queries";
 import { endSession } from "../services/api";
-import { followLive, isConnected } from "../services/live";
-import { session } from "../services/session";
-import { chooseScheme, scheme } from "../services/theme";
+import { followLive, useIsConnected } from "../services/live";
+import { useSession } from "../services/session";
+import { chooseScheme, useScheme } from "../services/theme";
 import { Badge } from "./Badge";
 import { Brand } from "./Brand";
+import { ErrorBoundary } from "./ErrorBoundary";
 import { Toast } from "./Toast";
 
 const SECTIONS = [
@@ -33,15 +34,15 @@ const SECTIONS = [
 
 const handleSignOut = () => {
 	// This browser forgets the session even if the server cannot be told.
-	endSession(session.get()).catch(() => {});
-	session.set(null);
+	endSession(useSession.getState()).catch(() => {});
+	useSession.setState(null);
 };
 
 export const DeskFrame = () => {
 	useEffect(followLive, []);
 	const { pathname } = useLocation();
 	const waiting = useRecord("/operator/waiting").data ?? {};
-	const otherScheme = scheme.useValue() === "dark" ? "light" : "dark";
+	const otherScheme = useScheme() === "dark" ? "light" : "dark";
 
 	return (
 		<div className={styles.desk}>
@@ -62,13 +63,13 @@ export const DeskFrame = () => {
 				</nav>
 				<div className={styles.foot}>
 					<div role="status">
-						{isConnected.useValue() ? (
+						{useIsConnected() ? (
 							<Badge label="Connected" tone="green" icon="checkmark-circle-outline" />
 						) : (
 							<Badge label="Connecting…" tone="amber" icon="cloud-offline-outline" />
 						)}
 					</div>
-					<small>{session.useValue()?.name}</small>
+					<small>{useSession()?.name}</small>
 					<button
 						type="button"
 						className={styles.item}
@@ -84,7 +85,9 @@ export const DeskFrame = () => {
 				</div>
 			</aside>
 			<main key={pathname}>
-				<Outlet />
+				<ErrorBoundary>
+					<Outlet />
+				</ErrorBoundary>
 			</main>
 			<Toast />
 		</div>

@@ -4,7 +4,7 @@ import workerUrl from "maplibre-gl/dist/maplibre-gl-worker.mjs?url";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useNavigate } from "react-router";
 import styles from "../css/Map.module.css";
-import { scheme } from "../services/theme";
+import { useScheme } from "../services/theme";
 import { Failure } from "./Fields";
 import { MARKS, layersIn } from "./mapLayers";
 
@@ -31,7 +31,7 @@ export const DeskMap = ({
 	const [map, setMap] = useState(null);
 	const [hasFailed, setHasFailed] = useState(false);
 	const [isDrawn, setIsDrawn] = useState(false);
-	const theme = scheme.useValue();
+	const theme = useScheme();
 	const navigate = useNavigate();
 
 	const create = useEffectEvent(maplibre => {

@@ -1,17 +1,17 @@
 import { SECOND_MS } from "@towtruck/common";
+import { create } from "zustand";
 import styles from "../css/Parts.module.css";
-import { createStore } from "../services/store";
 
-const message = createStore(null);
+const useMessage = create(() => null);
 let timer;
 
 export const showToast = text => {
-	message.set(text);
+	useMessage.setState(text);
 	clearTimeout(timer);
-	timer = setTimeout(() => message.set(null), 5 * SECOND_MS);
+	timer = setTimeout(() => useMessage.setState(null), 5 * SECOND_MS);
 };
 
 export const Toast = () => {
-	const text = message.useValue();
+	const text = useMessage();
 	return <div role="status">{text && <p className={styles.toast}>{text}</p>}</div>;
 };

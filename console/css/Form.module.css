@@ -5,7 +5,7 @@
 	min-width: 44px;
 	min-height: 44px;
 	padding: 0 14px;
-	border: 1px solid var(--inputBorder);
+	border: 1px solid var(--outline);
 	border-radius: 16px;
 	background: var(--card);
 	font-weight: 700;
@@ -50,7 +50,7 @@
 		width: 100%;
 		min-height: 44px;
 		padding: 10px 12px;
-		border: 1px solid var(--inputBorder);
+		border: 1px solid var(--outline);
 		border-radius: 14px;
 		background: var(--input);
 		resize: vertical;

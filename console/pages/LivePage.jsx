@@ -9,7 +9,7 @@ import { dotAt, truckDot } from "../components/mapLayers";
 import styles from "../css/Live.module.css";
 import { useConfig } from "../hooks/queries";
 import { useNow } from "../hooks/useNow";
-import { board, isConnected } from "../services/live";
+import { useBoard, useIsConnected } from "../services/live";
 import { LiveJob } from "./live/LiveJob";
 
 const MOST_LISTED = 50;
@@ -29,8 +29,8 @@ const Figure = ({ label, value, tone }) => (
 
 export const LivePage = () => {
 	const { region } = useConfig();
-	const { jobs, trucks, pings } = useDeferredValue(board.useValue());
-	const isStale = !isConnected.useValue() && jobs;
+	const { jobs, trucks, pings } = useDeferredValue(useBoard());
+	const isStale = !useIsConnected() && jobs;
 	const now = useDeferredValue(useNow());
 	const [focus, setFocus] = useState(null);
 

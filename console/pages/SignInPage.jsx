@@ -13,13 +13,13 @@ import forms from "../css/Form.module.css";
 import styles from "../css/Layout.module.css";
 import { useConfig } from "../hooks/queries";
 import { useForm } from "../hooks/useForm";
-import { endSession, postAsAnyone } from "../services/api";
-import { session } from "../services/session";
+import { call, endSession } from "../services/api";
+import { useSession } from "../services/session";
 
 const CHANNELS = { email: "e-mail address", phone: "phone number" };
 
 const signIn = async attempt => {
-	const { profile, ...tokens } = await postAsAnyone("/auth/verify", attempt);
+	const { profile, ...tokens } = await call("POST", "/auth/verify", { data: attempt });
 	if (profile?.role !== "operator") {
 		await endSession(tokens);
 		throw new Refusal(
@@ -27,7 +27,7 @@ const signIn = async attempt => {
 			"That account is not an operator's. Ask whoever runs the server to add you.",
 		);
 	}
-	session.set({ ...tokens, name: profile.name });
+	useSession.setState({ ...tokens, name: profile.name });
 };
 
 const ContactForm = ({ onSent }) => {
@@ -35,7 +35,7 @@ const ContactForm = ({ onSent }) => {
 	const form = useForm({
 		schema: codeRequestSchema,
 		initial: { contact: demo?.operator_contact ?? "" },
-		send: async values => ({ ...values, ...(await postAsAnyone("/auth/code", values)) }),
+		send: async data => ({ ...data, ...(await call("POST", "/auth/code", { data })) }),
 		onDone: onSent,
 	});
 	return (
@@ -46,8 +46,8 @@ const ContactForm = ({ onSent }) => {
 				label={`Your ${sign_in_channels.map(channel => CHANNELS[channel]).join(" or ")}`}
 				{...form.field("contact")}
 			/>
-			<Failure>{form.failure}</Failure>
-			<Button type="submit" kind="primary" isBusy={form.isSending}>
+			<Failure>{form.error?.message}</Failure>
+			<Button type="submit" kind="primary" isBusy={form.isBusy}>
 				Send the code
 			</Button>
 		</form>
@@ -74,8 +74,8 @@ const CodeForm = ({ contact, demo_code, onBack }) => {
 				}
 				{...form.field("code")}
 			/>
-			<Failure>{form.failure}</Failure>
-			<Button type="submit" kind="primary" isBusy={form.isSending}>
+			<Failure>{form.error?.message}</Failure>
+			<Button type="submit" kind="primary" isBusy={form.isBusy}>
 				Sign in
 			</Button>
 			<Button onClick={onBack}>Start again</Button>

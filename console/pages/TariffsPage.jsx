@@ -108,19 +108,19 @@ const TariffForm = ({ service, tariff }) => {
 				<output className={forms.example}>
 					<Example
 						service={service}
-						rates={checkForm(schema.omit({ reason: true }), form.typed).values}
+						rates={checkForm(schema.omit({ reason: true }), form.values).values}
 					/>
 				</output>
-				{form.isEdited && (
+				{form.isDirty && (
 					<div className={forms.save}>
 						<Field label="Reason" {...form.field("reason")} />
 						<Button onClick={form.discard}>Discard</Button>
-						<Button type="submit" kind="primary" isBusy={form.isSending}>
+						<Button type="submit" kind="primary" isBusy={form.isBusy}>
 							Save
 						</Button>
 					</div>
 				)}
-				<Failure>{form.failure}</Failure>
+				<Failure>{form.error?.message}</Failure>
 			</form>
 		</Card>
 	);

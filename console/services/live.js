@@ -1,16 +1,22 @@
+import { serverNow } from "@towtruck/client";
 import { EVENTS, SECOND_MS, isOnLiveBoard } from "@towtruck/common";
-import { io } from "socket.io-client";
-import { call, queryClient, renewSession, serverNow } from "./api";
-import { session } from "./session";
-import { createStore } from "./store";
+import { create } from "zustand";
+import {
+	call,
+	closeSocket,
+	onSocketEvent,
+	openSocket,
+	queryClient,
+	refreshOperatorQueries,
+} from "./api";
 
 const REDRAW_MS = SECOND_MS / 2;
 const RETRY_MS = 3 * SECOND_MS;
 const NOTHING_YET = { jobs: null, trucks: new Map(), pings: new Map() };
 
 /** Open jobs, trucks by driver, and the latest ping of each job. */
-export const board = createStore(NOTHING_YET);
-export const isConnected = createStore(false);
+export const useBoard = create(() => NOTHING_YET);
+export const useIsConnected = create(() => false);
 
 const refetch = (...paths) => {
 	for (const path of paths)
@@ -24,11 +30,8 @@ export const followLive = () => {
 	let trucks = new Map();
 	let isLoaded = false;
 	let isDirty = false;
-
-	const socket = io({
-		transports: ["websocket"],
-		auth: give => give({ token: session.get()?.access_token }),
-	});
+	let isOpen = false;
+	let retryTimer;
 
 	const takeJob = job => {
 		if (!(jobs.get(job.id)?.version > job.version)) jobs.set(job.id, job);
@@ -42,7 +45,7 @@ export const followLive = () => {
 		for (const [id, job] of before) if (jobs.get(id) === job) jobs.delete(id);
 		items.forEach(takeJob);
 		isLoaded = isDirty = true;
-		isConnected.set(socket.connected);
+		useIsConnected.setState(isOpen);
 	};
 
 	const draw = () => {
@@ -51,44 +54,52 @@ export const followLive = () => {
 		for (const job of jobs.values()) {
 			if (isOnLiveBoard(job, serverNow())) continue;
 			pings.delete(job.id);
-			if (isConnected.get()) jobs.delete(job.id);
+			if (useIsConnected.getState()) jobs.delete(job.id);
 		}
-		board.set({ jobs: [...jobs.values()], trucks, pings });
+		useBoard.setState({ jobs: [...jobs.values()], trucks, pings });
 	};
 
-	socket.on("connect", () => {
-		queryClient.invalidateQueries({
-			predicate: ({ queryKey }) => queryKey[0].startsWith("/operator"),
+	const loadUntilDone = () => {
+		clearTimeout(retryTimer);
+		load().catch(() => {
+			if (isOpen) retryTimer = setTimeout(loadUntilDone, RETRY_MS);
 		});
-		load().catch(() => socket.disconnect());
-	});
-	socket.on("disconnect", () => isConnected.set(false));
-	socket.on("connect_error", ({ data }) => {
-		if (data?.code === "unauthorised") renewSession().then(reconnect, () => {});
-	});
-	socket.on(EVENTS.jobStatus, job => {
-		takeJob(job);
-		queryClient.invalidateQueries({ queryKey: [`/operator/jobs/${job.id}`] });
-	});
-	socket.on(EVENTS.driverPing, ping => pings.set(ping.job_id, ping));
-	socket.on(EVENTS.driverAccount, ({ profile_id, verification }) => {
-		refetch(`/operator/drivers/${profile_id}`);
-		if (verification === "pending") refetch("/operator/waiting", "/operator/drivers");
-	});
-	socket.on(EVENTS.fleet, batch => {
-		trucks = new Map(batch.is_whole ? [] : trucks);
-		for (const truck of batch.trucks) trucks.set(truck.id, truck);
-		for (const id of batch.gone) trucks.delete(id);
-		isDirty = true;
-	});
+	};
 
-	// Socket.IO retries a lost link by itself, but not one that either side ended.
-	const reconnect = () => timers.length > 0 && !socket.active && socket.connect();
-	const timers = [setInterval(draw, REDRAW_MS), setInterval(reconnect, RETRY_MS)];
+	const stops = [
+		onSocketEvent("connect", () => {
+			isOpen = true;
+			refreshOperatorQueries();
+			loadUntilDone();
+		}),
+		onSocketEvent("disconnect", () => {
+			isOpen = false;
+			clearTimeout(retryTimer);
+			useIsConnected.setState(false);
+		}),
+		onSocketEvent(EVENTS.jobStatus, job => {
+			takeJob(job);
+			queryClient.invalidateQueries({ queryKey: [`/operator/jobs/${job.id}`] });
+		}),
+		onSocketEvent(EVENTS.driverPing, ping => pings.set(ping.job_id, ping)),
+		onSocketEvent(EVENTS.driverAccount, ({ profile_id, verification }) => {
+			refetch(`/operator/drivers/${profile_id}`);
+			if (verification === "pending") refetch("/operator/waiting", "/operator/drivers");
+		}),
+		onSocketEvent(EVENTS.fleet, batch => {
+			trucks = new Map(batch.is_whole ? [] : trucks);
+			for (const truck of batch.trucks) trucks.set(truck.id, truck);
+			for (const id of batch.gone) trucks.delete(id);
+			isDirty = true;
+		}),
+	];
+	const drawTimer = setInterval(draw, REDRAW_MS);
+	openSocket();
 
 	return () => {
-		timers.splice(0).forEach(clearInterval);
-		socket.close();
-		board.set(NOTHING_YET);
+		closeSocket();
+		stops.forEach(stop => stop());
+		clearInterval(drawTimer);
+		useBoard.setState(NOTHING_YET);
 	};
 };

@@ -1,4 +1,4 @@
-import { createSavedStore } from "./store";
+import { createSavedStore } from "./savedStore";
 
 /** The operator's `name`, `access_token` and `refresh_token`, or null. */
-export const session = createSavedStore("towtruck.console.session");
+export const useSession = createSavedStore("towtruck.console.session");

@@ -1,17 +1,19 @@
 import { PALETTES, flatten } from "@towtruck/common";
-import { createSavedStore, createStore } from "./store";
+import { create } from "zustand";
+import { createSavedStore } from "./savedStore";
 
 const systemDark = matchMedia("(prefers-color-scheme: dark)");
 const chosen = createSavedStore("towtruck.console.scheme");
 const systemScheme = () => (systemDark.matches ? "dark" : "light");
 
-export const scheme = createStore();
+export const useScheme = create(systemScheme);
 
 /** Choosing what the system already shows goes back to following it. */
-export const chooseScheme = name => chosen.set(name === systemScheme() ? null : name);
+export const chooseScheme = name =>
+	chosen.setState(name === systemScheme() ? null : name);
 
 const paint = () => {
-	const name = chosen.get() ?? systemScheme();
+	const name = chosen.getState() ?? systemScheme();
 	const { tones, ...roles } = PALETTES[name];
 	const { style } = document.documentElement;
 	style.colorScheme = name;
@@ -22,7 +24,7 @@ const paint = () => {
 		style.setProperty(`--${tone}-fill`, flatten(fill, roles.card));
 		style.setProperty(`--${tone}-edge`, edge);
 	}
-	scheme.set(name);
+	useScheme.setState(name);
 };
 
 chosen.subscribe(paint);

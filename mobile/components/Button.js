@@ -78,7 +78,7 @@ export const IconButton = ({
 			style={[styles.iconButton, look, style]}
 			{...props}
 		>
-			<Icon name={icon} size={22} colour={props.isDisabled ? "inputBorder" : colour} />
+			<Icon name={icon} size={22} colour={props.isDisabled ? "outline" : colour} />
 			{count > 0 && (
 				<Text
 					variant="tag"

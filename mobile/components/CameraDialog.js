@@ -1,3 +1,4 @@
+import { useAction } from "@towtruck/client";
 import { CameraView, useCameraPermissions } from "expo-camera";
 import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -5,7 +6,6 @@ import { RADIUS } from "../theme";
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
 import { ErrorNotice, Notice } from "./Notice";
-import { useAction } from "./useAction";
 
 const WARM_UP_TRIES = 100;
 const WARM_UP_PAUSE_MS = 100;

@@ -11,7 +11,7 @@ const Chip = ({ option: { label, icon, isDisabled }, isChosen, ...props }) => {
 	const colour = isChosen ? "onAction" : "text";
 	const look = {
 		backgroundColor: isChosen ? colours.action : colours.card,
-		borderColor: isChosen ? colours.action : colours.inputBorder,
+		borderColor: isChosen ? colours.action : colours.outline,
 	};
 	return (
 		<Touchable

@@ -10,7 +10,7 @@ const digitsOf = text => text.normalize("NFKC").replace(/\D/g, "").slice(0, CODE
 export const CodeInput = ({ value, onChange, error }) => {
 	const { colours, ink, scheme } = useTheme();
 	const edges = Array.from({ length: CODE_LENGTH }, (_, index) =>
-		ink((error && "red") || (index === value.length ? "action" : "inputBorder")),
+		ink((error && "red") || (index === value.length ? "action" : "outline")),
 	);
 	return (
 		<Field label="Code" error={error}>

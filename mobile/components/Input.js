@@ -21,7 +21,7 @@ export const Input = ({
 }) => {
 	const { colours, ink, scheme } = useTheme();
 	const [isFocused, setIsFocused] = useState(false);
-	const edge = (error && "red") || (isFocused ? "action" : "inputBorder");
+	const edge = (error && "red") || (isFocused ? "action" : "outline");
 	const trackFocus = (hasFocus, listener) => event => {
 		setIsFocused(hasFocus);
 		listener?.(event);

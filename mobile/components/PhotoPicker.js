@@ -1,3 +1,4 @@
+import { useAction } from "@towtruck/client";
 import { MAX_PHOTOS } from "@towtruck/common";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
@@ -8,7 +9,6 @@ import { CameraDialog } from "./CameraDialog";
 import { Field } from "./Field";
 import { Inline, Stack } from "./Layout";
 import { Photo } from "./Photo";
-import { useAction } from "./useAction";
 
 /**
  * Shows `photos` (local uris or stored urls), and hands `onAdd` a list of new local JPEGs.

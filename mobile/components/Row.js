@@ -62,7 +62,7 @@ export const Row = ({
 export const ToggleRow = ({ value, onChange, ...props }) => {
 	const { colours } = useTheme();
 	const track = {
-		backgroundColor: value ? colours.action : colours.inputBorder,
+		backgroundColor: value ? colours.action : colours.outline,
 		alignItems: value ? "flex-end" : "flex-start",
 		opacity: props.isDisabled ? 0.4 : 1,
 	};

@@ -10,7 +10,7 @@ const Ground = ({ style }) => <View style={[style, useTheme().surface, styles.gr
 
 const Handle = () => (
 	<View style={styles.handle}>
-		<View style={[styles.grip, { backgroundColor: useTheme().colours.inputBorder }]} />
+		<View style={[styles.grip, { backgroundColor: useTheme().colours.outline }]} />
 	</View>
 );
 

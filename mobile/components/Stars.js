@@ -13,7 +13,7 @@ export const Stars = ({ value, onChange }) => {
 			key={stars}
 			name={stars <= value ? "star" : "star-outline"}
 			size={onChange ? 38 : 20}
-			colour={stars <= value ? "amber" : "inputBorder"}
+			colour={stars <= value ? "amber" : "outline"}
 		/>
 	);
 	if (!onChange) {

@@ -1,3 +1,4 @@
+import { useForm } from "@towtruck/client";
 import { VEHICLE_TYPES, vehicleSchema } from "@towtruck/common";
 import { StyleSheet } from "react-native";
 import { saveVehicle } from "../stores/vehicles";
@@ -7,7 +8,6 @@ import { Input } from "./Input";
 import { Inline, Stack } from "./Layout";
 import { ErrorNotice } from "./Notice";
 import { ToggleRow } from "./Row";
-import { useForm } from "./useForm";
 
 const BLANK = {
 	make: "",

@@ -1,4 +1,5 @@
 // The shared kit. The map's parts are in ./map.
+export { useAction, useForm } from "@towtruck/client";
 export { Badge } from "./Badge";
 export { Button, IconButton } from "./Button";
 export { Card, Divider } from "./Card";
@@ -24,7 +25,5 @@ export { Sheet } from "./Sheet";
 export { RatingSummary, Stars } from "./Stars";
 export { EmptyState, ErrorState, QueryView, Skeleton } from "./States";
 export { Text } from "./Text";
-export { useAction } from "./useAction";
-export { useForm } from "./useForm";
 export { useVehicleForm, VehicleFields, VehicleForm } from "./VehicleForm";
 export { Stops, WorkFacts } from "./WorkDetails";

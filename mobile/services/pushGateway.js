@@ -1,4 +1,4 @@
-import { createListeners } from "./listeners";
+import { createListeners } from "@towtruck/client";
 import { enableAlerts, showAlert } from "./localAlerts";
 import { PUSH_MESSAGES } from "./pushMessages";
 import { onSocketEvent } from "./socket";
@@ -17,9 +17,10 @@ export const deliverPush = (event, payload) => {
 	showAlert(message).catch(() => {});
 };
 
-for (const event of Object.keys(PUSH_MESSAGES)) {
-	onSocketEvent(event, payload => deliverPush(event, payload));
-}
+export const followPushEvents = () =>
+	Object.keys(PUSH_MESSAGES).map(event =>
+		onSocketEvent(event, payload => deliverPush(event, payload)),
+	);
 
 /** The local gateway: no vendor, so the token that names the recipient is the Profile id. */
 export const PushGateway = {

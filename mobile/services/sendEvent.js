@@ -1,6 +1,6 @@
+import { isRetryable } from "@towtruck/client";
 import { SECOND_MS } from "@towtruck/common";
 import { api } from "./api";
-import { isRetryable } from "./failures";
 import { emitEvent } from "./socket";
 
 // Short, because a ping or an answer to an offer is worthless a little later.

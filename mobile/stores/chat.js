@@ -1,9 +1,9 @@
+import { isRetryable } from "@towtruck/client";
 import { EVENTS, MAX_PAGE_SIZE, messageSchema, parseOrRefuse } from "@towtruck/common";
 import { randomUUID } from "expo-crypto";
 import { api } from "../services/api";
-import { isRetryable } from "../services/failures";
 import { onSocketEvent } from "../services/socket";
-import { createUserStore, storesRestored } from "./createStore";
+import { createUserStore } from "./createStore";
 import { useCurrentJob } from "./currentJob";
 import { onCatchUp } from "./live";
 import { useSession } from "./session";
@@ -93,17 +93,17 @@ export const loadChat = async () => {
 	for (const message of useChat.getState().unsent) await deliverMessage(message);
 };
 
-onSocketEvent(EVENTS.message, message => receiveMessages([message]));
-onCatchUp(loadChat);
-
 const followJob = ({ job }) => {
 	if ((job?.id ?? null) === useChat.getState().jobId) return;
 	useChat.setState({ ...EMPTY, jobId: job?.id ?? null });
 	loadChat();
 };
 
-// Not before, or the saved job could come back first and wipe its own saved chat.
-storesRestored().then(() => {
+export const followChat = () => {
 	followJob(useCurrentJob.getState());
-	useCurrentJob.subscribe(followJob);
-});
+	return [
+		useCurrentJob.subscribe(followJob),
+		onSocketEvent(EVENTS.message, message => receiveMessages([message])),
+		onCatchUp(loadChat),
+	];
+};

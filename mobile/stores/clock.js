@@ -1,18 +1,7 @@
+import { useNow } from "@towtruck/client";
 import { SECOND_MS } from "@towtruck/common";
-import { useEffect, useReducer } from "react";
-import { serverNow } from "../services/serverClock";
 
-export { serverNow };
-
-/** The server's time in milliseconds, renewed at each interval. */
-export const useNow = (intervalMs = SECOND_MS) => {
-	const [, tick] = useReducer(count => count + 1, 0);
-	useEffect(() => {
-		const timer = setInterval(tick, intervalMs);
-		return () => clearInterval(timer);
-	}, [intervalMs]);
-	return serverNow();
-};
+export { serverNow, useNow } from "@towtruck/client";
 
 /** Whole seconds left until a time on the server's clock: 0 once past, or without one. */
 export const useCountdown = deadline => {

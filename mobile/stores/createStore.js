@@ -1,17 +1,20 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
-import { createListeners } from "../services/listeners";
+import { queryClient } from "./queryClient";
 
-const restorations = [];
-const resets = createListeners();
+const savedStores = [];
+const userStores = [];
+let restoring = null;
 
-/** Resolves once every saved store has been read back. */
-export const storesRestored = () => Promise.all(restorations);
+/** Reads every saved store back, the first time that it is called. */
+export const restoreStores = () =>
+	(restoring ??= Promise.all(savedStores.map(store => store.persist.rehydrate())));
 
-/** Joins the clean-up that runs at sign-out. */
-export const onSignOut = resets.add;
-export const clearUserData = resets.call;
+export const clearUserData = () => {
+	for (const store of userStores) store.setState(store.getInitialState(), true);
+	queryClient.clear();
+};
 
 /** A store that outlives sign-out. With `saveAs`, it (or its `keys`) survives a restart. */
 export const createDeviceStore = (
@@ -27,13 +30,13 @@ export const createDeviceStore = (
 			skipHydration: true,
 		}),
 	);
-	restorations.push(store.persist.rehydrate());
+	savedStores.push(store);
 	return store;
 };
 
 /** The same, for the user's own data: sign-out puts it back to `initial`. */
 export const createUserStore = (initial, options) => {
 	const store = createDeviceStore(initial, options);
-	onSignOut(() => store.setState(initial, true));
+	userStores.push(store);
 	return store;
 };

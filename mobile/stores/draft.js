@@ -1,5 +1,5 @@
 import { HOUR_MS, QUESTIONS, SERVICES, dropOffOf, pickupOf } from "@towtruck/common";
-import { createUserStore, storesRestored } from "./createStore";
+import { createUserStore } from "./createStore";
 
 // After this long a saved pin would more likely send the truck to the wrong place.
 const DRAFT_LIFE_MS = 3 * HOUR_MS;
@@ -60,8 +60,8 @@ export const hasDropOff = ({ service, wantsTow }) =>
 	SERVICES[service].dropOff === "required" ||
 	(SERVICES[service].dropOff === "optional" && wantsTow);
 
-// A browser forgets its blobs at a reload. A phone's files are still there.
-storesRestored().then(() => {
+/** A browser forgets its blobs at a reload. A phone's files are still there. */
+export const dropLostPhotos = () => {
 	const { photos } = useDraft.getState();
 	useDraft.setState({ photos: photos.filter(uri => !uri.startsWith("blob:")) });
-});
+};

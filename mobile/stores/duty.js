@@ -7,7 +7,7 @@ import {
 	stopLocationTask,
 } from "../services/locationTask";
 import { PushGateway } from "../services/pushGateway";
-import { createDeviceStore, storesRestored } from "./createStore";
+import { createDeviceStore, restoreStores } from "./createStore";
 import { useCurrentJob } from "./currentJob";
 import { receiveDriverAccount, useDriverAccount } from "./driverAccount";
 import {
@@ -65,8 +65,8 @@ const syncTask = () =>
 let hasAlerts = false;
 
 // The OS may have started the app for this alone, with no screen and no socket.
-defineLocationTask(async fix => {
-	await storesRestored();
+const handleFix = async fix => {
+	await restoreStores();
 	if (!isOnDuty()) return syncTask();
 	if (!hasAlerts && usePreferences.getState().wantsNotifications) {
 		PushGateway.register(useSession.getState().profile.id);
@@ -74,7 +74,9 @@ defineLocationTask(async fix => {
 	hasAlerts = true;
 	if (fix && !useDriverPosition.getState().isSimulated) moveTruck(fix);
 	await takeTurn();
-});
+};
+
+export const defineDutyTask = () => defineLocationTask(handleFix);
 
 /** Follows the driver's duty while the app is open. Stopping this leaves the task running. */
 export const followDuty = () => {
@@ -96,10 +98,9 @@ export const followDuty = () => {
 	hasAlerts = true;
 	check();
 	recheck();
-	const stops = [
+	return [
 		onCatchUp(recheck),
 		...[useSession, useDriverAccount, useCurrentJob].map(store => store.subscribe(check)),
 		() => clearInterval(timer),
 	];
-	return () => stops.forEach(stop => stop());
 };

@@ -21,9 +21,10 @@ export const useLedger = () => usePagedQuery([...queryKey, "ledger"], "/driver/l
 
 export const refreshEarnings = () => queryClient.invalidateQueries({ queryKey });
 
-onCatchUp(refreshEarnings);
-
-// A card job is credited at its capture, which may come after the driver has closed it.
-useCurrentJob.subscribe(({ job }, before) => {
-	if (job !== before.job && (job ?? before.job).ended_at) refreshEarnings();
-});
+export const followEarnings = () => [
+	onCatchUp(refreshEarnings),
+	// A card job is credited at its capture, which may come after the driver has closed it.
+	useCurrentJob.subscribe(({ job }, before) => {
+		if (job !== before.job && (job ?? before.job).ended_at) refreshEarnings();
+	}),
+];

@@ -1,6 +1,6 @@
+import { isRetryable } from "@towtruck/client";
 import { SECOND_MS } from "@towtruck/common";
 import { api } from "../services/api";
-import { isRetryable } from "../services/failures";
 import { uploadPhoto } from "../services/photos";
 import { createUserStore } from "./createStore";
 import { receiveJob } from "./currentJob";
@@ -54,4 +54,7 @@ export const addJobPhotos = (job, stage, uris) => {
 	sendJobPhotos();
 };
 
-onCatchUp(sendJobPhotos);
+export const followJobPhotos = () => [
+	onCatchUp(sendJobPhotos),
+	() => clearTimeout(retryTimer),
+];

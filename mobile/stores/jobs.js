@@ -39,4 +39,4 @@ export const reportProblem = async (job, report) => {
 	await refreshJobs();
 };
 
-onSocketEvent(EVENTS.jobStatus, refreshJobs);
+export const followHistory = () => onSocketEvent(EVENTS.jobStatus, refreshJobs);

@@ -1,6 +1,6 @@
 // The one owner of the socket: it opens it for a profile, and feeds the stores from it.
+import { createListeners } from "@towtruck/client";
 import { EVENTS } from "@towtruck/common";
-import { createListeners } from "../services/listeners";
 import { closeSocket, onSocketEvent, openSocket } from "../services/socket";
 import { useConnection } from "./connection";
 import { receiveJob, receiveTruck, refreshJob } from "./currentJob";
@@ -22,15 +22,18 @@ export const catchUp = () => {
 	catchUps.call();
 };
 
-onSocketEvent(EVENTS.jobStatus, receiveJob);
-onSocketEvent(EVENTS.driverPing, receiveTruck);
-onSocketEvent(EVENTS.offer, receiveOffer);
-onSocketEvent(EVENTS.driverAccount, receiveDriverAccount);
-onSocketEvent("disconnect", () => useConnection.setState({ isLive: false }));
-onSocketEvent("connect", () => {
-	useConnection.setState({ isLive: true });
-	catchUp();
-});
+export const followSocket = () => [
+	closeSocket,
+	onSocketEvent(EVENTS.jobStatus, receiveJob),
+	onSocketEvent(EVENTS.driverPing, receiveTruck),
+	onSocketEvent(EVENTS.offer, receiveOffer),
+	onSocketEvent(EVENTS.driverAccount, receiveDriverAccount),
+	onSocketEvent("disconnect", () => useConnection.setState({ isLive: false })),
+	onSocketEvent("connect", () => {
+		useConnection.setState({ isLive: true });
+		catchUp();
+	}),
+];
 
 export const goLiveAs = profileId => {
 	closeSocket();

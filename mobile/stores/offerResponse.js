@@ -1,5 +1,5 @@
+import { isRetryable } from "@towtruck/client";
 import { EVENTS } from "@towtruck/common";
-import { isRetryable } from "../services/failures";
 import { sendEvent } from "../services/sendEvent";
 import { onSocketEvent } from "../services/socket";
 import { dismissJob, refreshJob, useCurrentJob } from "./currentJob";
@@ -24,6 +24,7 @@ export const respondToOffer = async ({ id }, response) => {
 	if (response === "accepted") await refreshJob();
 };
 
-onSocketEvent(EVENTS.offer, ({ response }) => {
-	if (response === "expired") showToast("That offer is no longer open.", "amber");
-});
+export const followExpiries = () =>
+	onSocketEvent(EVENTS.offer, ({ response }) => {
+		if (response === "expired") showToast("That offer is no longer open.", "amber");
+	});

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { isRetryable } from "../services/failures";
+import { isRetryable } from "@towtruck/client";
 import { downloadPhoto } from "../services/photos";
 
 export { pickFromLibrary } from "../services/photoLibrary";

@@ -1,5 +1,4 @@
 import { QueryClient } from "@tanstack/react-query";
-import { onSignOut } from "./createStore";
 
 // A failure is shown at once with a retry, and is never paused or retried out of sight.
 export const queryClient = new QueryClient({
@@ -8,5 +7,3 @@ export const queryClient = new QueryClient({
 		mutations: { networkMode: "always" },
 	},
 });
-
-onSignOut(() => queryClient.clear());

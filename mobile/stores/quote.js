@@ -38,7 +38,7 @@ export const confirmJob = async (job, payment) => {
 };
 
 // The news that a quote became a job may come in the reply, or by socket if that was lost.
-useCurrentJob.subscribe(({ job }) => {
+const closeConfirmedQuote = ({ job }) => {
 	if (!job || job.id !== useQuote.getState().quote?.id) return;
 	useQuote.setState({
 		quote: null,
@@ -49,11 +49,16 @@ useCurrentJob.subscribe(({ job }) => {
 	addJobPhotos(job, "request", useDraft.getState().photos);
 	discardDraft();
 	queryClient.invalidateQueries({ queryKey: ["vehicles"] });
-});
+};
 
 // On a new phone, the last job says how this customer pays.
-onCatchUp(async () => {
+const recallPaymentMethod = async () => {
 	if (useQuote.getState().lastPaymentMethod) return;
 	const [last] = (await api.get("/jobs", { limit: 1 }).catch(() => null))?.items ?? [];
 	if (last) useQuote.setState({ lastPaymentMethod: last.payment_method });
-});
+};
+
+export const followQuote = () => [
+	useCurrentJob.subscribe(closeConfirmedQuote),
+	onCatchUp(recallPaymentMethod),
+];

@@ -1,4 +1,5 @@
 // What a driver on duty tells and asks the server, and how often.
+import { serverNow } from "@towtruck/client";
 import {
 	EVENTS,
 	PING_IDLE_MS,
@@ -8,9 +9,8 @@ import {
 } from "@towtruck/common";
 import { deliverPush } from "../services/pushGateway";
 import { sendEvent } from "../services/sendEvent";
-import { serverNow } from "../services/serverClock";
 import { useConnection } from "./connection";
-import { onSignOut } from "./createStore";
+import { createUserStore } from "./createStore";
 import { refreshJob, useCurrentJob } from "./currentJob";
 import { refreshDriverAccount } from "./driverAccount";
 import { livePosition } from "./driverPosition";
@@ -22,17 +22,16 @@ const POLL_MS = 5 * SECOND_MS;
 // Android's fixes come about every 5 s, and one that is slightly early must still count.
 const SLACK_MS = SECOND_MS / 2;
 
-const chores = new Map();
-onSignOut(() => chores.clear());
+const useChores = createUserStore({});
 
 /** Does `work` unless it is still under way, or began less than `intervalMs` ago. */
 const every = (name, intervalMs, work) => {
-	const last = chores.get(name);
+	const last = useChores.getState()[name];
 	// The absolute gap, so that setting the phone's clock back silences nobody.
 	const isEarly = last && Math.abs(Date.now() - last.startedAt) < intervalMs - SLACK_MS;
 	if (last?.running || isEarly) return last.running;
 	const chore = { startedAt: Date.now() };
-	chores.set(name, chore);
+	useChores.setState({ [name]: chore });
 	// What fails is done again in its next turn.
 	chore.running = Promise.allSettled([work()]).then(() => (chore.running = null));
 	return chore.running;

@@ -1,19 +1,28 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
+import { onFault } from "@towtruck/client";
 import { onSessionEnd } from "../services/api";
-import { identifyForCrashes } from "../services/crashReports";
+import { reportCrash, identifyForCrashes } from "../services/crashReports";
 import { watchForeground, watchNetwork } from "../services/network";
-import { PushGateway } from "../services/pushGateway";
-import { closeSocket, reconnectSocket } from "../services/socket";
+import { followPushEvents, PushGateway } from "../services/pushGateway";
+import { reconnectSocket } from "../services/socket";
+import { followChat } from "./chat";
 import { loadConfig } from "./config";
 import { useConnection } from "./connection";
-import { clearUserData, createDeviceStore, storesRestored } from "./createStore";
+import { clearUserData, createDeviceStore, restoreStores } from "./createStore";
+import { dropLostPhotos } from "./draft";
 import { followDuty } from "./duty";
-import { catchUp, goLiveAs } from "./live";
+import { followEarnings } from "./earnings";
+import { followJobPhotos } from "./jobPhotos";
+import { followHistory } from "./jobs";
+import { followSocket, catchUp, goLiveAs } from "./live";
+import { followExpiries } from "./offerResponse";
 import { usePreferences } from "./preferences";
+import { followQuote } from "./quote";
 import { restoreSession, useSession } from "./session";
+import { followTaps } from "./tapQueue";
 import { showToast } from "./toast";
 
-export { reportCrash } from "../services/crashReports";
+export { reportCrash };
 
 export const useStartUp = createDeviceStore({ isRestored: false });
 
@@ -47,29 +56,40 @@ const handleSessionEnd = () => {
 	showToast("You were signed out. Sign in again.", "amber");
 };
 
+/** All that the stores do unasked. Each entry gives a function that stops it, or several. */
 const connectStores = () => [
+	onFault(reportCrash),
+	followSocket(),
+	followPushEvents(),
+	followQuote(),
+	followHistory(),
+	followChat(),
+	followJobPhotos(),
+	followExpiries(),
+	followTaps(),
+	followEarnings(),
 	onSessionEnd(handleSessionEnd),
 	watchNetwork(handleNetwork),
 	watchForeground(handleForeground),
-	...follow([useSession], profileId, goLiveAs),
-	...follow([useSession], profileId, identifyForCrashes),
-	...follow(
+	follow([useSession], profileId, goLiveAs),
+	follow([useSession], profileId, identifyForCrashes),
+	follow(
 		[useSession, usePreferences],
 		() => usePreferences.getState().wantsNotifications && profileId(),
 		id => (id ? PushGateway.register(id) : PushGateway.unregister()),
 	),
 	followDuty(),
-	closeSocket,
 ];
 
 /** Restores what was saved and starts listening. Returns the function that stops it all. */
 export const startApp = () => {
-	const started = storesRestored()
+	const started = restoreStores()
 		.then(restoreSession)
 		.then(() => {
+			dropLostPhotos();
 			loadConfig();
 			useStartUp.setState({ isRestored: true });
 			return connectStores();
 		});
-	return () => void started.then(stops => stops.forEach(stop => stop()));
+	return () => void started.then(stops => stops.flat().forEach(stop => stop()));
 };

@@ -1,8 +1,8 @@
+import { isRetryable } from "@towtruck/client";
 import { DRIVING_STATUSES, hasDriver } from "@towtruck/common";
 import { randomUUID } from "expo-crypto";
 import { useMemo } from "react";
 import { api } from "../services/api";
-import { isRetryable } from "../services/failures";
 import { createUserStore } from "./createStore";
 import { receiveJob, refreshJob, useCurrentJob } from "./currentJob";
 import { onCatchUp } from "./live";
@@ -76,4 +76,4 @@ export const tapStatus = (job, step, outcome) => {
 	sendTaps();
 };
 
-onCatchUp(sendTaps);
+export const followTaps = () => onCatchUp(sendTaps);

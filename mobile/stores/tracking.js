@@ -1,9 +1,9 @@
 import { decode } from "@googlemaps/polyline-codec";
 import { useQuery } from "@tanstack/react-query";
+import { serverNow } from "@towtruck/client";
 import { PING_ON_JOB_MS, hasDriver, measurePath, projectOnPath } from "@towtruck/common";
 import { useEffect, useMemo } from "react";
 import { api } from "../services/api";
-import { serverNow } from "../services/serverClock";
 import { receiveTruck, refreshJob, useCurrentJob } from "./currentJob";
 import { onCatchUp } from "./live";
 

@@ -1,6 +1,6 @@
+import { serverNow } from "@towtruck/client";
 import { HOUR_MS, REQUEST_TIMEOUT_MS } from "@towtruck/common";
 import { api } from "../services/api";
-import { serverNow } from "../services/serverClock";
 import { readTokens, saveTokens } from "../services/tokens";
 import {
 	BROKEN_LINK,

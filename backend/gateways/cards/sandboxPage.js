@@ -9,13 +9,13 @@ export const TEST_CARDS = [
 	{ number: "4000000000000341", brand: "Visa", behaviour: "fails_at_capture" },
 ];
 
-const variablesOf = ({ page, card, text, quiet, inputBorder, action, onAction, tones }) =>
+const variablesOf = ({ page, card, text, quiet, outline, action, onAction, tones }) =>
 	Object.entries({
 		page,
 		card,
 		text,
 		quiet,
-		inputBorder,
+		outline,
 		action,
 		onAction,
 		red: tones.red.ink,
@@ -34,7 +34,7 @@ const page = body => `<!doctype html>
 	body { margin: 16px; font: 15px/1.5 system-ui; background: var(--page); color: var(--text); }
 	main { max-width: 400px; margin: auto; padding: 4px 20px 20px; border-radius: 20px; background: var(--card); }
 	input, button { box-sizing: border-box; width: 100%; height: 48px; margin-top: 8px; border-radius: 14px; font: inherit; }
-	input { padding: 0 14px; border: 1px solid var(--inputBorder); background: none; color: inherit; }
+	input { padding: 0 14px; border: 1px solid var(--outline); background: none; color: inherit; }
 	button { border: 0; background: var(--action); color: var(--onAction); font-weight: 700; }
 	li { color: var(--quiet); }
 	[role="alert"] { color: var(--red); }

@@ -4,7 +4,7 @@ import { useMemo } from "react";
 import { DeskMap } from "../../components/DeskMap";
 import { dotAt, truckDot } from "../../components/mapLayers";
 import { useNow } from "../../hooks/useNow";
-import { board } from "../../services/live";
+import { useBoard } from "../../services/live";
 
 const lineOf = polyline => ({
 	type: "Feature",
@@ -25,7 +25,7 @@ const boundsOf = features => {
 
 /** The driver's way to the pickup, the tow, and the truck while it has the job. */
 export const JobMap = ({ job }) => {
-	const truck = board.useValue().trucks.get(job.driver_id);
+	const truck = useBoard().trucks.get(job.driver_id);
 	const now = useNow();
 	const { places, routes, bounds } = useMemo(() => {
 		const approach =

@@ -17,7 +17,7 @@ import { refreshJobs, useHistory, useSpending } from "../../stores/jobs";
 
 const EMPTY = {
 	icon: "time-outline",
-	title: "No jobs yet",
+	title: "Your history is empty",
 	message: "Each job that you confirm shows here, with its receipt.",
 };
 

@@ -38,7 +38,7 @@ export const NoDriversScreen = ({ job }) => {
 			<EmptyState
 				icon="car-outline"
 				tone="amber"
-				title="No drivers available"
+				title="No driver could take it"
 				message={`Nobody could take the job just now. ${release} ${price}`}
 			/>
 		</Screen>

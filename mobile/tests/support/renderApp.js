@@ -2,19 +2,22 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { isActive } from "@towtruck/common";
 import { App } from "../../App";
 import { saveTokens } from "../../services/tokens";
-import { storesRestored } from "../../stores/createStore";
+import { restoreStores } from "../../stores/createStore";
 import { useCurrentJob } from "../../stores/currentJob";
+import { defineDutyTask } from "../../stores/duty";
 import { useSession } from "../../stores/session";
 import { listOf, server } from "./fakeServer";
 import { realtime } from "./fakeSocket";
 import { TOKENS } from "./records";
+
+defineDutyTask();
 
 /** Moves the clock, and lets everything that was due happen. */
 export const passTime = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 /** Opens the whole app: signed out, or as a `profile` who may have left a `job` open. */
 export const renderApp = async ({ profile, job } = {}) => {
-	await storesRestored();
+	await restoreStores();
 	if (profile) {
 		server.profile = profile;
 		await saveTokens(TOKENS);

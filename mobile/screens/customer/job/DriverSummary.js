@@ -18,7 +18,7 @@ export const DriverSummary = ({ driver }) => {
 			<View
 				style={[
 					styles.plate,
-					{ borderColor: colours.inputBorder, backgroundColor: colours.inset },
+					{ borderColor: colours.outline, backgroundColor: colours.inset },
 				]}
 			>
 				<Text variant="row">{driver.truck_plate}</Text>

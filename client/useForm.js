@@ -1,14 +1,15 @@
 import { checkForm } from "@towtruck/common";
 import { useState } from "react";
-import { useAction } from "./useAction";
+import { useAction } from "./useAction.js";
 
 /**
  * A form checked by one of the shared schemas. A refusal from the server shows beside the
- * field that it names, and otherwise is `error`.
+ * field that it names, and otherwise is `error`. `onInvalid` gets the faults of a failed check.
  */
-export const useForm = ({ schema, initial, onSubmit }) => {
-	const [values, setValues] = useState(initial);
+export const useForm = ({ schema, initial, onSubmit, onInvalid }) => {
+	const [edits, setEdits] = useState({});
 	const [errors, setErrors] = useState({});
+	const values = { ...initial, ...edits };
 	const fieldOf = refusal => {
 		const name = refusal?.details.field?.split(".")[0];
 		return name in initial ? name : null;
@@ -19,7 +20,7 @@ export const useForm = ({ schema, initial, onSubmit }) => {
 	});
 
 	const set = changes => {
-		setValues(old => ({ ...old, ...changes }));
+		setEdits(old => ({ ...old, ...changes }));
 		setErrors(old =>
 			Object.fromEntries(Object.entries(old).filter(([name]) => !(name in changes))),
 		);
@@ -28,7 +29,13 @@ export const useForm = ({ schema, initial, onSubmit }) => {
 	const submit = () => {
 		const checked = checkForm(schema, values);
 		setErrors(checked.errors);
-		return checked.values && saving.run(checked.values);
+		return checked.values ? saving.run(checked.values) : onInvalid?.(checked.errors);
+	};
+
+	const discard = () => {
+		setEdits({});
+		setErrors({});
+		saving.clearError();
 	};
 
 	return {
@@ -36,8 +43,9 @@ export const useForm = ({ schema, initial, onSubmit }) => {
 		errors,
 		set,
 		submit,
+		discard,
 		isBusy: saving.isBusy,
-		isDirty: Object.keys(values).some(name => values[name] !== initial[name]),
+		isDirty: Object.keys(edits).some(name => edits[name] !== initial[name]),
 		error: fieldOf(saving.error) ? null : saving.error,
 		field: name => ({
 			value: values[name],

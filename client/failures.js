@@ -1,4 +1,5 @@
 import { Refusal } from "@towtruck/common";
+import { createListeners } from "./listeners.js";
 
 /** Status 0: the server gave no verdict, so the request may or may not have been done. */
 const unanswered = (code, message) => new Refusal(code, message, { status: 0 });
@@ -15,3 +16,15 @@ export const refusalFrom = ({ code, message, ...details }, status) =>
 /** Whether the same request could succeed later. */
 export const isRetryable = ({ status }) =>
 	status === 0 || status === 429 || status >= 500;
+
+const faults = createListeners();
+
+/** Hears each error that is a fault of ours, and no refusal. */
+export const onFault = faults.add;
+
+/** A Refusal as it is. Anything else is reported, and put in plain words. */
+export const asRefusal = error => {
+	if (error instanceof Refusal) return error;
+	faults.call(error);
+	return new Refusal("app_error", "Something went wrong. Try again.");
+};

@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { asRefusal } from "../stores/toast";
+import { asRefusal } from "./failures.js";
 
 /** Runs an async action one at a time, so a double tap does it once. `run` never rejects. */
 export const useAction = (action, { onError } = {}) => {

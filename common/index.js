@@ -1,4 +1,5 @@
 export * from "./amounts.js";
+export * from "./atTheScene.js";
 export * from "./attention.js";
 export * from "./cancellation.js";
 export * from "./charges.js";
@@ -9,6 +10,7 @@ export * from "./geometry.js";
 export * from "./limits.js";
 export * from "./money.js";
 export * from "./price.js";
+export * from "./questions.js";
 export * from "./refusal.js";
 export * from "./services.js";
 export * from "./statuses.js";

@@ -11,6 +11,7 @@ import {
 	openDemoDriver,
 	openDriverAt,
 	takePhoto,
+	takeStep,
 } from "./support/driver.js";
 import { useProduct } from "./support/product.js";
 
@@ -49,14 +50,14 @@ describeInBrowser("a driver at work", () => {
 		await button(page, "Message, 1 new").waitFor();
 		await review(page, "driver-job-to-pickup");
 
-		await button(page, "Arrived").click();
+		await takeStep(page, "Arrived");
 		await takePhoto(page, "Pickup photos");
 		await review(page, "driver-job-arrived");
 		await button(page, "Loaded").click();
 		await button(page, "Navigate to the drop-off").waitFor();
 		await takePhoto(page, "Drop-off photos");
 		await review(page, "driver-job-to-drop-off");
-		await button(page, "Delivered").click();
+		await takeStep(page, "Delivered");
 		await review(page, "driver-job-cash");
 		await finishWith(page, "Cash collected");
 		await review(page, "driver-job-complete");
@@ -120,7 +121,7 @@ describeInBrowser("a driver at work", () => {
 		await acceptOffer(page);
 
 		await page.context().setOffline(true);
-		await button(page, "Arrived").click();
+		await takeStep(page, "Arrived");
 		await button(page, "Working").click();
 		await page.getByText("Waiting to send: Arrived, Working").waitFor();
 		await review(page, "driver-job-offline");

@@ -7,7 +7,8 @@ import {
 	MAX_PHOTOS,
 	SAME_PLACE_M,
 } from "../limits.js";
-import { QUESTIONS, SERVICE_NAMES, SERVICES, dropOffOf, pickupOf } from "../services.js";
+import { QUESTIONS, questionsFor, whyTowIsNeeded } from "../questions.js";
+import { SERVICE_NAMES, SERVICES, dropOffOf, pickupOf } from "../services.js";
 import {
 	choice,
 	flag,
@@ -35,20 +36,22 @@ const answerFields = Object.fromEntries(
 const checkRequest = (request, context) => {
 	const refuse = (field, message) =>
 		context.addIssue({ code: "custom", path: [field], message });
-	const { label, dropOff, questions } = SERVICES[request.service];
+	const { label, dropOff } = SERVICES[request.service];
 	const drop = dropOffOf(request);
 
 	if ((request.drop_lat == null) !== (request.drop_lng == null)) {
 		refuse(drop ? "drop_lng" : "drop_lat", "Drop-off needs a latitude and a longitude.");
 	} else if (!drop && dropOff === "required") {
 		refuse("drop_lat", "Drop-off required");
+	} else if (!drop && whyTowIsNeeded(request)) {
+		refuse("drop_lat", `${whyTowIsNeeded(request)} Choose a drop-off.`);
 	} else if (drop && dropOff === "none") {
 		refuse("drop_lat", `${label} help happens on the spot, so it has no drop-off.`);
 	} else if (drop && metresBetween(pickupOf(request), drop) <= SAME_PLACE_M) {
 		refuse("drop_lat", "The drop-off must differ from the pickup.");
 	}
 
-	for (const key of questions) {
+	for (const key of questionsFor(request)) {
 		const { fallback, options } = QUESTIONS[key];
 		if (fallback === undefined && request[key] == null) {
 			refuse(key, `Choose one: ${options.map(option => option.label).join(", ")}.`);
@@ -87,6 +90,11 @@ export const confirmSchema = record({
 });
 
 export const cancelSchema = record({ expected_fee: money("Expected fee").default(0) });
+
+export const keysSchema = record({
+	keys_taken_by: text("Who took the keys", 80),
+	keys_left_at: text("Where the keys are", 200),
+});
 
 export const statusTapSchema = record({
 	status: choice("Status", ["en_route", "arrived", "in_progress", "completed"]),

@@ -5,6 +5,7 @@ export const button = (page, name) =>
 
 export const onlineSwitch = page =>
 	page.getByRole("switch", { name: /^(Go online|Online)/ });
+export const keysDialog = page => page.getByRole("dialog", { name: "Who has the keys?" });
 export const offerSheet = page => page.getByRole("dialog", { name: "Offer" });
 
 /** The Demo driver at Driver home. Their position is simulated. */
@@ -44,9 +45,24 @@ export const acceptOffer = async page => {
 	await button(page, "Arrived").waitFor();
 };
 
+/** Taps a step's button and, if the app asks, insists that the truck is at the place. */
+export const takeStep = async (page, name) => {
+	await button(page, name).click();
+	const insist = button(page, "Yes, I am there");
+	const whatFollows = {
+		Arrived: button(page, /^(Loaded|Working)$/),
+		Delivered: keysDialog(page),
+	}[name];
+	if (!whatFollows) return;
+	await insist.or(whatFollows).waitFor();
+	if (await insist.isVisible()) await insist.click();
+	if (name === "Delivered")
+		await button(keysDialog(page), "The customer has them").click();
+};
+
 /** Taps each named button in turn, and waits for the job to be complete. */
 export const finishWith = async (page, ...names) => {
-	for (const name of names) await button(page, name).click();
+	for (const name of names) await takeStep(page, name);
 	await page.getByRole("heading", { name: "Job complete" }).waitFor();
 };
 

@@ -1,13 +1,33 @@
-import { VEHICLE_TYPES, describeAnswers } from "@towtruck/common";
+import {
+	VEHICLE_TYPES,
+	alertsOf,
+	describeAnswers,
+	isPlannedTrip,
+} from "@towtruck/common";
 import { StyleSheet, View } from "react-native";
 import { Badge } from "./Badge";
 import { formatKm, vehicleName } from "./format";
 import { IconTile } from "./Icon";
 import { Inline, Stack } from "./Layout";
+import { Notice } from "./Notice";
 import { Fact } from "./PriceLines";
 import { Text } from "./Text";
 
-// Both parts take a Job or an Offer.
+// Each part takes a Job or an Offer.
+
+/** Whatever is unusual, and the note: what a driver should read before anything else. */
+export const WorkAlerts = ({ work }) => (
+	<>
+		{alertsOf(work).length > 0 && (
+			<Inline gap="sm" isWrapping>
+				{alertsOf(work).map(label => (
+					<Badge key={label} tone="amber" icon="alert-circle-outline" label={label} />
+				))}
+			</Inline>
+		)}
+		{Boolean(work.note) && <Notice icon="create-outline" message={work.note} />}
+	</>
+);
 
 const Stop = ({ icon, tone, label, address }) => (
 	<Inline>
@@ -43,10 +63,11 @@ export const Stops = ({ work }) => (
 	</Stack>
 );
 
-const conditionOf = ({ type, drivable, needs_flatbed }) =>
+// A saved vehicle's "drivable" says nothing about one that has just broken down.
+const conditionOf = ({ vehicle: { type, drivable, needs_flatbed }, ...work }) =>
 	[
 		VEHICLE_TYPES[type],
-		drivable ? "drivable" : "not drivable",
+		drivable ? isPlannedTrip(work) && "drivable" : "not drivable",
 		needs_flatbed && "needs a flatbed",
 	]
 		.filter(Boolean)
@@ -58,7 +79,7 @@ export const WorkFacts = ({ work, work: { vehicle } }) => (
 			<Fact key={key} label={label} value={value} />
 		))}
 		<Fact label="Vehicle" value={`${vehicleName(vehicle)}, ${vehicle.year}`} />
-		<Fact label="Type" value={conditionOf(vehicle)} />
+		<Fact label="Type" value={conditionOf(work)} />
 		{Boolean(vehicle.plate) && <Fact label="Plate" value={vehicle.plate} />}
 	</Stack>
 );

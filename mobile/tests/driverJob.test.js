@@ -3,7 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import { EVENTS } from "@towtruck/common";
 import { Linking } from "react-native";
 import { useTapQueue } from "../stores/tapQueue";
-import { aJob, hear, passTime, refuse, server, setConnected, tap } from "./support";
+import { aJob, hear, passTime, refuse, server, setConnected, tap, type } from "./support";
 import { renderDriver } from "./support/driver";
 
 const TAP = "POST /jobs/:id/status";
@@ -49,7 +49,9 @@ test("offline taps move the screen on, survive a restart, and are sent in order 
 	await AsyncStorage.setItem("towtruck.tapQueue", saved);
 	await useTapQueue.persist.rehydrate();
 	await openJob(TOW);
-	await step("Delivered");
+	await tap("Delivered");
+	await tap("Yes, I am there");
+	await step("The customer has them");
 	expect(screen.getByText("Job complete")).toBeOnTheScreen();
 	expect(sentTaps()).toEqual([]);
 
@@ -126,12 +128,27 @@ test("the cash asked for includes an earlier debt, and can be reported unpaid", 
 });
 
 test("a repair that fails completes the job as needing a tow", async () => {
-	await openJob({ status: "in_progress" });
+	await openJob({ status: "in_progress", service: "roadside", roadside_kind: "battery" });
 	await tap("Could not fix it: needs a tow");
 	await tap("It needs a tow");
 	await tap("Cash collected");
 	expect(sentTaps()).toMatchObject([
 		{ status: "completed", needs_tow: true, cash_collected: true },
+	]);
+});
+
+test("Delivered far from the drop-off asks first, and records where the keys are", async () => {
+	await openJob({ ...TOW, status: "in_progress" });
+	await tap("Delivered");
+	expect(screen.getByText("You are 12.1 km from the drop-off")).toBeOnTheScreen();
+	await tap("Yes, I am there");
+	await tap("I left them somewhere");
+	await tap("Save and finish");
+	expect(sentTaps()).toEqual([]);
+	await type("Where the keys are", "In the letterbox");
+	await tap("Save and finish");
+	expect(sentTaps()).toMatchObject([
+		{ status: "completed", keys_left_at: "In the letterbox", lat: 62.01, lng: -6.77 },
 	]);
 });
 

@@ -176,4 +176,14 @@ test("a flat tyre with no spare suggests a tow", async () => {
 	await tap("No", "radio");
 	await tap("Ask for a tow instead");
 	expect(screen.getByRole("button", { name: /^Drop-off, / })).toBeOnTheScreen();
+	expect(screen.getByRole("radio", { name: "Flat tyre" })).toBeChecked();
+	expect(screen.getByText("Do the wheels roll?")).toBeOnTheScreen();
+});
+
+test("the wrong fuel leaves no choice but a tow", async () => {
+	await openRequest();
+	await tap("Wrong fuel", "radio");
+	expect(screen.getByText(/^Do not start the engine/)).toBeOnTheScreen();
+	expect(screen.queryByText("Help on the spot")).toBeNull();
+	expect(screen.getByRole("button", { name: /^Drop-off, / })).toBeOnTheScreen();
 });

@@ -40,7 +40,7 @@ const RequestForm = ({ navigation }) => {
 		quoting.run(changes);
 	};
 	const refusal = refusedDraft === draft ? quoting.error : null;
-	const { label, blurb, dropOff } = SERVICES[draft.service];
+	const { label, blurb } = SERVICES[draft.service];
 
 	const footer = (
 		<GetPrice
@@ -57,8 +57,8 @@ const RequestForm = ({ navigation }) => {
 			{request.questions.includes("anyone_hurt") && (
 				<InjuryCheck isHurt={draft.answers.anyone_hurt} />
 			)}
-			{dropOff === "optional" && <TowChoice wantsTow={draft.wantsTow} />}
-			{!request.isTowing && <Questions request={request} errors={shownErrors} />}
+			<Questions part="trouble" request={request} errors={shownErrors} />
+			<TowChoice request={request} />
 			<Places request={request} errors={shownErrors} />
 			<UnsafePlace isUnsafe={draft.unsafe_location} />
 			<VehicleChoice
@@ -66,7 +66,7 @@ const RequestForm = ({ navigation }) => {
 				isAdding={isAddingVehicle}
 				onAddingChange={setIsAddingVehicle}
 			/>
-			{request.isTowing && <Questions request={request} errors={shownErrors} />}
+			<Questions part="vehicle" request={request} errors={shownErrors} />
 			<Extras draft={draft} noteError={errors.note} />
 			<Button
 				kind="link"

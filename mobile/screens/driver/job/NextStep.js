@@ -1,43 +1,60 @@
-import { chargeLinesOf, formatMoney, isTow, nextStepFor } from "@towtruck/common";
+import {
+	AT_PLACE_M,
+	formatMetres,
+	isTow,
+	metresFromPlaceOf,
+	nextStepFor,
+} from "@towtruck/common";
 import { useEffect, useState } from "react";
-import { Button, Dialog, PriceLines, askToConfirm } from "../../../components";
+import { Button, Dialog } from "../../../components";
+import { useDriverPosition } from "../../../stores/driverPosition";
 import { tapStatus } from "../../../stores/tapQueue";
+import { CashDialog } from "./CashDialog";
+import { KeysDialog } from "./KeysDialog";
 
 // The next button appears under the finger at once, where a double tap would hit it too.
 const REST_MS = 700;
 
-const CashDialog = ({ job, onAnswer, onClose }) => {
-	const [isUnpaid, setIsUnpaid] = useState(false);
-	const charges = chargeLinesOf(job);
-	const due = formatMoney(charges.total, job.currency);
-	if (isUnpaid) {
-		return (
-			<Dialog
-				title="Report the cash as not collected?"
-				message="The customer will owe it, and you are credited when they pay."
-				onClose={onClose}
-			>
-				<Button label="Report and finish" kind="danger" onPress={() => onAnswer(false)} />
-				<Button label="Go back" kind="secondary" onPress={() => setIsUnpaid(false)} />
-			</Dialog>
-		);
-	}
-	return (
-		<Dialog title={`Collect ${due} in cash`} onClose={onClose}>
-			{job.amount_owed > 0 && <PriceLines {...charges} currency={job.currency} />}
-			<Button label="Cash collected" onPress={() => onAnswer(true)} />
-			<Button label="Not collected" kind="secondary" onPress={() => setIsUnpaid(true)} />
-			<Button label="Go back" kind="link" onPress={onClose} />
-		</Dialog>
-	);
+const YesOrBack = ({ yes, onAnswer, ...dialog }) => (
+	<Dialog {...dialog}>
+		<Button label={yes} onPress={() => onAnswer({})} />
+		<Button label="Go back" kind="secondary" onPress={dialog.onClose} />
+	</Dialog>
+);
+
+const FarAwayDialog = ({ job, tap, ...props }) => (
+	<YesOrBack
+		title={`You are ${formatMetres(metresFromPlaceOf(job, tap.status, tap))} from the ${tap.status === "arrived" ? "pickup" : "drop-off"}`}
+		message="Go on only if the pin is wrong. The distance is recorded."
+		yes="Yes, I am there"
+		{...props}
+	/>
+);
+
+const NeedsTowDialog = props => (
+	<YesOrBack
+		title="Does it need a tow?"
+		message="This visit ends at its full price, and the customer gets a separate quote for a tow."
+		yes="It needs a tow"
+		{...props}
+	/>
+);
+
+/** The dialogs that a tap has to pass, in order. Each may add to what the tap says. */
+const dialogsFor = (job, tap) => {
+	const isLast = tap.status === "completed";
+	return [
+		tap.needs_tow && NeedsTowDialog,
+		metresFromPlaceOf(job, tap.status, tap) > AT_PLACE_M && FarAwayDialog,
+		isLast && isTow(job) && KeysDialog,
+		isLast && job.payment_method === "cash" && CashDialog,
+	].filter(Boolean);
 };
 
 export const NextStep = ({ job }) => {
 	const step = nextStepFor(job);
 	const [isResting, setIsResting] = useState(false);
-	const [awaitingCash, setAwaitingCash] = useState(null);
-	const mayFail =
-		step.status === "completed" && job.service === "breakdown" && !isTow(job);
+	const [asking, setAsking] = useState(null);
 
 	useEffect(() => {
 		if (!isResting) return;
@@ -45,42 +62,38 @@ export const NextStep = ({ job }) => {
 		return () => clearTimeout(timer);
 	}, [isResting]);
 
-	const take = outcome => {
-		const needsCash = step.status === "completed" && job.payment_method === "cash";
-		if (needsCash) return setAwaitingCash(outcome);
+	const proceed = (tap, [Ask, ...later]) => {
+		setAsking(Ask ? { tap, Ask, later } : null);
+		if (Ask) return;
 		setIsResting(true);
-		tapStatus(job, step, outcome);
+		tapStatus(job, tap);
 	};
 
-	const handleFailedRepair = async () => {
-		const isSure = await askToConfirm({
-			title: "Does it need a tow?",
-			message:
-				"This visit ends at its full price, and the customer gets a separate quote for a tow.",
-			confirmLabel: "It needs a tow",
-		});
-		if (isSure) take({ needs_tow: true });
+	// The tap may wait for a signal, so it carries the place where it was made.
+	const take = outcome => {
+		const { lat, lng } = useDriverPosition.getState().position ?? {};
+		const tap = { ...step, lat, lng, ...outcome };
+		proceed(tap, dialogsFor(job, tap));
 	};
 
 	return (
 		<>
-			{mayFail && (
+			{step.status === "completed" && !isTow(job) && (
 				<Button
 					label="Could not fix it: needs a tow"
 					kind="secondary"
 					isCompact
 					isDisabled={isResting}
-					onPress={handleFailedRepair}
+					onPress={() => take({ needs_tow: true })}
 				/>
 			)}
 			<Button label={step.label} isDisabled={isResting} onPress={() => take({})} />
-			{awaitingCash && (
-				<CashDialog
+			{asking && (
+				<asking.Ask
 					job={job}
-					onAnswer={cash_collected =>
-						tapStatus(job, step, { ...awaitingCash, cash_collected })
-					}
-					onClose={() => setAwaitingCash(null)}
+					tap={asking.tap}
+					onAnswer={answer => proceed({ ...asking.tap, ...answer }, asking.later)}
+					onClose={() => setAsking(null)}
 				/>
 			)}
 		</>

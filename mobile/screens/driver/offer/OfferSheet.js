@@ -25,7 +25,7 @@ import {
 import { respondToOffer } from "../../../stores/offerResponse";
 import { showError } from "../../../stores/toast";
 import { COLUMN, RADIUS, SCRIM, SPACE, useTheme } from "../../../theme";
-import { Stops, WorkFacts } from "../../../components/WorkDetails";
+import { Stops, WorkAlerts, WorkFacts } from "../../../components/WorkDetails";
 import { Countdown } from "./Countdown";
 
 const OfferMap = ({ offer }) => {
@@ -89,6 +89,7 @@ export const OfferSheet = ({ offer, secondsLeft }) => {
 			<View style={styles.fill}>
 				<Sheet label="Offer details" maxShare={0.78}>
 					<Headline offer={offer} />
+					<WorkAlerts work={offer} />
 					<OfferMap offer={offer} />
 					<Stops work={offer} />
 					<Divider />

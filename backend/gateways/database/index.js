@@ -21,9 +21,13 @@ const OPTIONS = {
 const open = async (sequelize, { isShared, closeEngine, isBare }) => {
 	const query = createPreparedQuery(sequelize);
 	const queryBlind = (sql, values) => leaveUnanswered(() => query(sql, values));
+	const transactions = createTransactions(sequelize);
 	const db = {
 		...defineModels(sequelize, { query, queryBlind }),
-		...createTransactions(sequelize),
+		afterCommit: transactions.afterCommit,
+		transaction: work => transactions.transaction(() => work(db)),
+		/** Runs SQL that has no values, and gives the rows of its last statement. */
+		script: sql => sequelize.query(sql).then(([rows]) => rows),
 		sequelize,
 		/** Whether other processes may be using this database too. */
 		isShared,

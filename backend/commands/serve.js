@@ -1,25 +1,12 @@
-import { Refusal } from "@towtruck/common";
-import { readSettings } from "../config/settings.js";
+import { readServeSettings } from "../config/settings.js";
 import { loadProcessor } from "../gateways/cards/loadProcessor.js";
 import { createCodeSenders } from "../gateways/codes/index.js";
 import { prepareRegion } from "../gateways/region/index.js";
 import { createMetrics } from "../metrics.js";
 import { regionOptions, runService } from "./runtime.js";
 
-const checkSenders = ({ smtpUrl, mailFrom, smsUrl, smsBody = "" }) => {
-	const faults = [
-		!smtpUrl && !smsUrl && "Set SMTP_URL or SMS_URL, or nobody could get a sign-in code.",
-		smtpUrl && !mailFrom && "MAIL_FROM must be set to the address that sends the codes.",
-		smsUrl &&
-			!["{to}", "{text}"].every(part => (smsUrl + smsBody).includes(part)) &&
-			"SMS_URL or SMS_BODY must hold {to} and {text}.",
-	].filter(Boolean);
-	if (faults.length > 0) throw new Refusal("bad_settings", faults.join("\n"));
-};
-
 export const runServe = () => {
-	const settings = readSettings("serve", process.env);
-	checkSenders(settings);
+	const settings = readServeSettings(process.env);
 	const { metricsPort, metricsHost, cardProcessor } = settings;
 	return runService({
 		settings,

@@ -3,6 +3,7 @@ import { Refusal } from "@towtruck/common";
 import envPaths from "env-paths";
 import { isSupportedCountry } from "libphonenumber-js";
 import { z } from "zod";
+import { isNearby } from "./addresses.js";
 
 const PACKAGE_DIR = path.resolve(import.meta.dirname, "../..");
 
@@ -10,6 +11,12 @@ const setting = (schema, rule) => ({ schema, rule });
 const wholeNumber = max => z.coerce.number().int().min(0).max(max);
 const folder = z.string().transform(dir => path.resolve(dir));
 const upperCase = z.string().toUpperCase();
+
+// A request to the gateway carries its password and a sign-in code.
+const isGuarded = address => {
+	const { protocol, hostname } = new URL(address);
+	return protocol === "https:" || isNearby(hostname);
+};
 
 const describeSettings = mode => {
 	const inDemo = (schema, value) => (mode === "demo" ? schema.prefault(value) : schema);
@@ -64,11 +71,24 @@ const describeSettings = mode => {
 		),
 		MAIL_FROM: setting(z.string().includes("@").optional(), "an e-mail address"),
 		SMS_URL: setting(
-			z.url({ protocol: /^https?$/ }).optional(),
-			"an http:// or https:// address",
+			z
+				.url({ protocol: /^https?$/, abort: true })
+				.refine(isGuarded)
+				.optional(),
+			"an https:// address, or an http:// one on this machine or a private network",
 		),
 		SMS_BODY: setting(z.string().optional(), "text"),
-		SMS_AUTHORIZATION: setting(z.string().optional(), "text"),
+		SMS_AUTHORIZATION: setting(
+			z
+				.string()
+				.regex(/^[ -~]+$/)
+				.optional(),
+			"one line of ASCII text",
+		),
+		SMS_DAILY_BUDGET: setting(
+			z.coerce.number().int().min(1).default(2000),
+			"a number of messages",
+		),
 		CARD_PROCESSOR: setting(z.string().optional(), "a file"),
 		METRICS_PORT: setting(wholeNumber(65535).optional(), "a port number"),
 		METRICS_HOST: setting(
@@ -90,6 +110,10 @@ const describeSettings = mode => {
 	};
 };
 
+const refuseFaults = faults => {
+	if (faults.length > 0) throw new Refusal("bad_settings", faults.join("\n"));
+};
+
 const camelCase = name =>
 	name.toLowerCase().replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 
@@ -107,6 +131,26 @@ export const readSettings = (mode, env, named) => {
 		if (success) settings[camelCase(name)] = data;
 		else faults.push(`${name} must be ${given ? "" : "set to "}${rule}.`);
 	}
-	if (faults.length > 0) throw new Refusal("bad_settings", faults.join("\n"));
+	refuseFaults(faults);
+	return settings;
+};
+
+/** The settings of the real service, which also needs a way to send sign-in codes. */
+export const readServeSettings = env => {
+	const settings = readSettings("serve", env);
+	const { smtpUrl, mailFrom, smsUrl, smsBody = "" } = settings;
+	refuseFaults(
+		[
+			!smtpUrl &&
+				!smsUrl &&
+				"Set SMTP_URL or SMS_URL, or nobody could get a sign-in code.",
+			smtpUrl &&
+				!mailFrom &&
+				"MAIL_FROM must be set to the address that sends the codes.",
+			smsUrl &&
+				!["{to}", "{text}"].every(part => (smsUrl + smsBody).includes(part)) &&
+				"SMS_URL or SMS_BODY must hold {to} and {text}.",
+		].filter(Boolean),
+	);
 	return settings;
 };

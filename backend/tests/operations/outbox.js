@@ -3,25 +3,40 @@ import { createServer } from "node:http";
 import { text } from "node:stream/consumers";
 import { SMTPServer } from "smtp-server";
 
-/** A mail server and an SMS gateway on loopback, which keep what they are given. */
-export const openOutbox = async () => {
+const PLAIN = { disabledCommands: ["AUTH", "STARTTLS"] };
+
+const accept = (_request, response) => response.writeHead(202).end();
+
+/**
+ * A mail server and an SMS gateway on loopback, which keep what they are given. `mail` is
+ * the mail server's options, and `answerSms` the gateway's reply.
+ */
+export const openOutbox = async ({ mail = PLAIN, answerSms = accept } = {}) => {
 	const sent = [];
 	const smtp = new SMTPServer({
-		disabledCommands: ["AUTH", "STARTTLS"],
+		...mail,
+		disableReverseLookup: true,
 		onRcptTo: ({ address }, _session, done) =>
 			done(address.startsWith("bounce") ? new Error(`No ${address} here`) : null),
-		async onData(stream, { envelope }, done) {
+		async onData(stream, { envelope, secure }, done) {
 			sent.push({
 				to: envelope.rcptTo[0].address,
 				text: (await text(stream)).split("\r\n\r\n")[1],
+				isSecure: secure,
 			});
 			done();
 		},
 	});
+	// A client that distrusts the certificate hangs up.
+	smtp.on("error", () => {});
 	const sms = createServer(async (request, response) => {
 		const { searchParams } = new URL(request.url, "http://gateway");
-		sent.push({ ...Object.fromEntries(searchParams), body: await text(request) });
-		response.writeHead(202).end();
+		sent.push({
+			...Object.fromEntries(searchParams),
+			body: await text(request),
+			authorization: request.headers.authorization,
+		});
+		answerSms(request, response);
 	});
 	await Promise.all(
 		[smtp.listen(0, "127.0.0.1"), sms.listen(0, "127.0.0.1")].map(server =>
@@ -36,7 +51,7 @@ export const openOutbox = async () => {
 			MAIL_FROM: "no-reply@example.com",
 			SMS_URL: `http://127.0.0.1:${sms.address().port}/send?to={to}&text={text}`,
 		},
-		codeFor: address => sent.findLast(({ to }) => to === address).text.match(/\d{6}/)[0],
+		codeFor: address => sent.findLast(({ to }) => to === address).text.match(/\d{6,}/)[0],
 		close: () => [smtp.close(), sms.close()],
 	};
 };

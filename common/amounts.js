@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { currencyExponent, wholeUnit } from "./money.js";
+import { MAX_AMOUNT, currencyExponent, formatMoney, wholeUnit } from "./money.js";
 import { text } from "./schemas/fields.js";
 
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
@@ -13,37 +13,58 @@ export const amountText = (amount, currency) => {
 	return AMBIGUOUS.test(written) ? `${written}0` : written;
 };
 
+const signsOf = currency =>
+	["code", "symbol", "narrowSymbol"].map(currencyDisplay =>
+		new Intl.NumberFormat("en", { style: "currency", currency, currencyDisplay })
+			.formatToParts(0)
+			.find(part => part.type === "currency")
+			.value.toUpperCase(),
+	);
+
+/** A sign stands before or after the figure, or for its decimal point, as in 2€50. */
 const withoutCurrency = (typed, currency) => {
-	const options = { style: "currency", currency, currencyDisplay: "narrowSymbol" };
-	const parts = new Intl.NumberFormat("en", options).formatToParts(0);
-	const symbol = parts.find(part => part.type === "currency").value;
-	return typed
-		.toUpperCase()
-		.replace(currency, "")
-		.replace(symbol.toUpperCase(), "")
-		.trim();
+	const sign = signsOf(currency).find(candidate => typed.includes(candidate));
+	if (!sign) return typed;
+	const [before, after, ...more] = typed.split(sign).map(part => part.trim());
+	if (more.length > 0) return typed;
+	if (!/\d/.test(before) || !after) return before + after;
+	const isDecimals = /^\d+$/.test(after) && after.length === currencyExponent(currency);
+	return isDecimals && /^\d+$/.test(before) ? `${before}.${after}00` : typed;
+};
+
+/** For a figure like 1,250, whose mark may stand before thousands or before decimals. */
+const describeDoubt = (figure, currency) => {
+	const [units, rest] = figure.split(/[.,]/);
+	const places = currencyExponent(currency);
+	if (rest.replace(/0+$/, "").length > places) {
+		return `can have at most ${places} decimal places in ${currency}; for thousands, write ${units}${rest}`;
+	}
+	const decimals = rest.endsWith("0") ? rest.slice(0, -1) : `${rest}0`;
+	return `is ambiguous: write ${units}${rest} or ${units}.${decimals}`;
 };
 
 /** Gives `{ amount }` in minor units, or a `{ fault }` that follows the field's label. */
 const readAmount = (typed, currency) => {
-	const figure = withoutCurrency(typed.normalize("NFKC"), currency);
-	if (/^[-−]/.test(figure)) return { fault: "cannot be negative" };
-	if (AMBIGUOUS.test(figure)) {
-		const [units, rest] = figure.split(/[.,]/);
-		const decimals = rest.endsWith("0") ? rest.slice(0, -1) : `${rest}0`;
-		return { fault: `is ambiguous: write ${units}${rest} or ${units}.${decimals}` };
-	}
-	const parts = (PLAIN.exec(figure) ?? GROUPED.exec(figure))?.groups;
-	if (!parts || !/\d/.test(figure)) {
-		return { fault: `must be an amount in ${currency}, such as 2.50 or 2,50` };
-	}
+	const figure = withoutCurrency(typed.normalize("NFKC").toUpperCase(), currency);
 	const places = currencyExponent(currency);
+	if (/^[-−]/.test(figure)) return { fault: "cannot be negative" };
+	if (places > 0 && AMBIGUOUS.test(figure)) {
+		return { fault: describeDoubt(figure, currency) };
+	}
+	const parts = (GROUPED.exec(figure) ?? PLAIN.exec(figure))?.groups;
+	if (!parts || !/\d/.test(figure)) {
+		const example = places > 0 ? "2.50 or 2,50" : "2500";
+		return { fault: `must be an amount in ${currency}, such as ${example}` };
+	}
 	const fraction = (parts.fraction ?? "").replace(/0+$/, "");
 	if (fraction.length > places) {
-		return { fault: `can have at most ${places} decimal places in ${currency}` };
+		const limit = places > 0 ? `at most ${places}` : "no";
+		return { fault: `can have ${limit} decimal places in ${currency}` };
 	}
+	const amount = Number(parts.whole.replace(/\D/g, "") + fraction.padEnd(places, "0"));
+	if (amount <= MAX_AMOUNT) return { amount };
 	return {
-		amount: Number(parts.whole.replace(/\D/g, "") + fraction.padEnd(places, "0")),
+		fault: `can be at most ${formatMoney(MAX_AMOUNT, currency, { locale: "en" })}`,
 	};
 };
 

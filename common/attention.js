@@ -6,7 +6,24 @@ export const UNSERVED_SHOWN_MS = 30 * MINUTE_MS;
 
 export const isOnLiveBoard = (job, now) =>
 	isActive(job) ||
-	(job.status === "no_driver" && now - new Date(job.ended_at) < UNSERVED_SHOWN_MS);
+	(job.status === "no_driver" &&
+		!job.is_dismissed &&
+		now - new Date(job.ended_at) < UNSERVED_SHOWN_MS);
+
+/** Leaves out a job that found no driver once its customer has confirmed another. */
+export const withoutServed = jobs => {
+	const latest = new Map();
+	for (const { customer_id, confirmed_at } of jobs) {
+		latest.set(
+			customer_id,
+			Math.max(latest.get(customer_id) ?? 0, new Date(confirmed_at)),
+		);
+	}
+	return jobs.filter(
+		job =>
+			job.status !== "no_driver" || latest.get(job.customer_id) < new Date(job.ended_at),
+	);
+};
 
 export const isPositionDelayed = (truck, now) =>
 	now - new Date(truck.last_seen) >= PING_STALE_MS;

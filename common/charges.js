@@ -1,3 +1,4 @@
+import { accountOf } from "./account.js";
 import { PRICE_LINE_LABELS } from "./price.js";
 
 const labelOf = (kind, job) =>
@@ -5,18 +6,21 @@ const labelOf = (kind, job) =>
 		? `Distance, ${job.distance_km.toFixed(1)} km`
 		: PRICE_LINE_LABELS[kind];
 
-/** What a Job asks of its customer: `lines` of `{ label, amount }`, and their `total`. */
-export const chargeLinesOf = job => {
+/** The lines, as `{ label, amount }`, that add up to what a Job itself costs. */
+export const dueLinesOf = job => {
 	if (job.status === "cancelled" || job.status === "no_driver") {
-		const lines =
-			job.cancel_fee > 0 ? [{ label: "Cancel fee", amount: job.cancel_fee }] : [];
-		return { lines, total: job.cancel_fee };
+		return job.cancel_fee > 0 ? [{ label: "Cancel fee", amount: job.cancel_fee }] : [];
 	}
-	const lines = job.price_lines.map(({ kind, amount }) => ({
+	return job.price_lines.map(({ kind, amount }) => ({
 		label: labelOf(kind, job),
 		amount,
 	}));
-	if (job.amount_owed > 0)
-		lines.push({ label: "Owed from an earlier job", amount: job.amount_owed });
-	return { lines, total: job.price + job.amount_owed };
+};
+
+/** All that is collected with a Job: its `lines` and their `total`. */
+export const chargeLinesOf = job => {
+	const { due, earlier } = accountOf(job);
+	const owed =
+		earlier > 0 ? [{ label: "Owed from an earlier job", amount: earlier }] : [];
+	return { lines: [...dueLinesOf(job), ...owed], total: due + earlier };
 };

@@ -1,3 +1,4 @@
+export * from "./account.js";
 export * from "./amounts.js";
 export * from "./atTheScene.js";
 export * from "./attention.js";
@@ -17,9 +18,11 @@ export * from "./statuses.js";
 export * from "./truckFit.js";
 export * from "./trucks.js";
 export * from "./schemas/accounts.js";
+export * from "./schemas/company.js";
 export * from "./schemas/driving.js";
 export * from "./schemas/geo.js";
 export * from "./schemas/jobs.js";
+export * from "./schemas/money.js";
 export * from "./schemas/operator.js";
 export * from "./schemas/parse.js";
 export { idParamsSchema, pageSchema } from "./schemas/fields.js";

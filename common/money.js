@@ -25,3 +25,12 @@ export const formatMoney = (amount, currency, { locale, isCompact = false } = {}
 		maximumFractionDigits: digits,
 	}).format(amount / unit);
 };
+
+/** The most that one field may hold, in minor units. */
+export const MAX_AMOUNT = 1_000_000_000;
+
+/** The tax that `amount` includes, to the nearest minor unit. */
+export const taxIncludedIn = (amount, ratePct) => {
+	const thousandths = Math.round(ratePct * 1000);
+	return Math.round((amount * thousandths) / (100_000 + thousandths));
+};

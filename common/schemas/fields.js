@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { MAX_PAGE_SIZE } from "../limits.js";
+import { MAX_AMOUNT } from "../money.js";
 
 const complaint = (label, rule) => ({
 	error: ({ input }) =>
@@ -21,7 +22,7 @@ export const text = (label, max, min = 1) =>
 
 export const optionalText = (label, max) => text(label, max, 0).nullish();
 
-const number = (label, min, max) =>
+export const number = (label, min, max) =>
 	z
 		.number(complaint(label, `must be a number from ${min} to ${max}`))
 		.min(min)
@@ -47,7 +48,7 @@ export const flag = label => z.boolean(complaint(label, "must be true or false")
 export const id = label => z.guid(complaint(label, "must be a UUID")).toLowerCase();
 export const latitude = (label = "Latitude") => number(label, -90, 90);
 export const longitude = (label = "Longitude") => number(label, -180, 180);
-export const money = label => integer(label, 0, 1_000_000_000);
+export const money = label => integer(label, 0, MAX_AMOUNT);
 
 export const timestamp = label =>
 	z.iso.datetime({ offset: true, ...complaint(label, "must be an ISO 8601 time") });

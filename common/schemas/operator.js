@@ -45,6 +45,7 @@ export const tariffSchema = record({
 	cancel_fee: money(TARIFF_AMOUNTS.cancel_fee),
 	commission_pct: integer("Commission", 0, 100).default(DEFAULT_COMMISSION_PCT),
 	currency: text("Currency", 3, 3).toUpperCase(),
+	version: integer("Version", 0, 2 ** 31).optional(),
 	reason: optionalText("Reason", 500),
 });
 
@@ -83,12 +84,6 @@ export const debtClosureSchema = reasonSchema.extend({
 	status: choice("Status", ["paid", "written_off"]),
 });
 
-export const transferSchema = reasonSchema.extend({
-	id: id("Id"),
-	kind: choice("Kind", ["payout", "settlement"]),
-	amount: money("Amount").refine(amount => amount > 0, "Amount must be more than zero."),
-});
-
 export const resolutionSchema = record({
 	resolution: text("Note", 500),
 	refund: money("Refund").default(0),
@@ -105,9 +100,9 @@ export const withTypedAmounts = (schema, amounts, currency) =>
 		),
 	);
 
-const typedPercent = schema =>
+export const typedPercent = schema =>
 	text("Percentage", 10)
-		.transform(value => value.replace(/%$/, ""))
+		.transform(value => value.replace(/\s*%$/, "").replace(",", "."))
 		.pipe(typed(schema));
 
 export const tariffFormSchema = currency =>

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { MINUTE_MS, isOnLiveBoard, triage } from "../index.js";
+import { MINUTE_MS, isOnLiveBoard, triage, withoutServed } from "../index.js";
 
 const now = Date.parse("2027-01-12T12:00:00Z");
 const ago = minutes => new Date(now - minutes * MINUTE_MS).toISOString();
@@ -33,4 +33,14 @@ test("a job that found no driver leaves the board after half an hour", () => {
 			isOnLiveBoard({ status: "no_driver", ended_at: ago(minutes) }, now),
 		),
 	).toEqual([true, false]);
+});
+
+test("it leaves sooner once its customer has asked again", () => {
+	const unserved = { status: "no_driver", confirmed_at: ago(10), ended_at: ago(5) };
+	const jobs = [
+		{ ...unserved, id: "served", customer_id: "a" },
+		{ ...unserved, id: "stranded", customer_id: "b" },
+		{ id: "again", customer_id: "a", status: "completed", confirmed_at: ago(4) },
+	];
+	expect(withoutServed(jobs).map(({ id }) => id)).toEqual(["stranded", "again"]);
 });

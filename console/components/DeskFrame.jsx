@@ -17,6 +17,7 @@ import { endSession } from "../services/api";
 import { followLive, useIsConnected } from "../services/live";
 import { useSession } from "../services/session";
 import { chooseScheme, useScheme } from "../services/theme";
+import { ActionDialog } from "./Action";
 import { Badge } from "./Badge";
 import { Brand } from "./Brand";
 import { ErrorBoundary } from "./ErrorBoundary";
@@ -89,6 +90,7 @@ export const DeskFrame = () => {
 					<Outlet />
 				</ErrorBoundary>
 			</main>
+			<ActionDialog />
 			<Toast />
 		</div>
 	);

@@ -4,7 +4,9 @@ import workerUrl from "maplibre-gl/dist/maplibre-gl-worker.mjs?url";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useNavigate } from "react-router";
 import styles from "../css/Map.module.css";
+import { useIsConnected } from "../services/live";
 import { useScheme } from "../services/theme";
+import { Button } from "./Button";
 import { Failure } from "./Fields";
 import { MARKS, layersIn } from "./mapLayers";
 
@@ -31,6 +33,8 @@ export const DeskMap = ({
 	const [map, setMap] = useState(null);
 	const [hasFailed, setHasFailed] = useState(false);
 	const [isDrawn, setIsDrawn] = useState(false);
+	const [attempt, setAttempt] = useState(0);
+	const isConnected = useIsConnected();
 	const theme = useScheme();
 	const navigate = useNavigate();
 
@@ -79,7 +83,14 @@ export const DeskMap = ({
 			setIsDrawn(false);
 			setHasFailed(false);
 		};
-	}, [theme]);
+	}, [theme, attempt]);
+
+	// MapLibre never asks again for a style or a tile that failed, so it starts afresh.
+	const redraw = () => setAttempt(count => count + 1);
+	const redrawIfFailed = useEffectEvent(() => hasFailed && redraw());
+	useEffect(() => {
+		if (isConnected) redrawIfFailed();
+	}, [isConnected]);
 
 	useSource(map, "trucks", trucks);
 	useSource(map, "places", places);
@@ -105,9 +116,12 @@ export const DeskMap = ({
 						</li>
 					))}
 				</ul>
-				<Failure>
-					{hasFailed && "Part of the map did not load. Reload the page to try again."}
-				</Failure>
+				{hasFailed && (
+					<>
+						<Failure>Part of the map did not load.</Failure>
+						<Button onClick={redraw}>Load the map again</Button>
+					</>
+				)}
 			</div>
 		</div>
 	);

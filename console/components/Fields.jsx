@@ -30,6 +30,18 @@ export const Field = ({
 	);
 };
 
+export const Check = ({ label, name, value, onChange }) => (
+	<label className={styles.check}>
+		<input
+			type="checkbox"
+			name={name}
+			checked={value}
+			onChange={event => onChange(event.target.checked)}
+		/>
+		{label}
+	</label>
+);
+
 export const Failure = ({ children }) =>
 	children && (
 		<p role="alert" className={styles.failure}>

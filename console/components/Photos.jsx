@@ -1,9 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
-import { useCallback, useState } from "react";
+import { useCallback, useRef, useState } from "react";
+import { flushSync } from "react-dom";
 import styles from "../css/Parts.module.css";
 import { call } from "../services/api";
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
+import { Row } from "./Page";
 import { Loaded } from "./States";
 
 const Picture = ({ jpeg, label }) => {
@@ -16,6 +18,50 @@ const Picture = ({ jpeg, label }) => {
 		[jpeg],
 	);
 	return <img ref={show} alt={label} />;
+};
+
+const ZOOMS = [1, 2, 4];
+
+/** Zooming keeps the middle of the view where it is, and the rest scrolls. */
+const Viewer = ({ jpeg, label, onClose }) => {
+	const frame = useRef(null);
+	const [zoom, setZoom] = useState(1);
+	const zoomTo = next => {
+		const { scrollLeft, scrollTop, clientWidth, clientHeight } = frame.current;
+		const centred = (start, size) => ((start + size / 2) * next) / zoom - size / 2;
+		flushSync(() => setZoom(next));
+		frame.current.scrollTo(
+			centred(scrollLeft, clientWidth),
+			centred(scrollTop, clientHeight),
+		);
+	};
+	return (
+		<>
+			<div
+				ref={frame}
+				role="group"
+				aria-label={label}
+				tabIndex={0}
+				className={styles.viewer}
+				style={{ "--zoom": zoom }}
+			>
+				<Picture jpeg={jpeg} label={label} />
+			</div>
+			<Row>
+				{ZOOMS.map(level => (
+					<Button
+						key={level}
+						kind={level === zoom ? "primary" : "plain"}
+						aria-pressed={level === zoom}
+						onClick={() => zoomTo(level)}
+					>
+						{level === 1 ? "Fit" : `Zoom ${level}×`}
+					</Button>
+				))}
+				<Button onClick={onClose}>Close</Button>
+			</Row>
+		</>
+	);
 };
 
 // A photo needs the token, so it cannot be a plain address.
@@ -40,8 +86,7 @@ const Photo = ({ url, label }) => {
 							<Picture jpeg={jpeg} label={label} />
 						</button>
 						<Dialog isWide title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-							<Picture jpeg={jpeg} label={label} />
-							<Button onClick={() => setIsOpen(false)}>Close</Button>
+							<Viewer jpeg={jpeg} label={label} onClose={() => setIsOpen(false)} />
 						</Dialog>
 					</>
 				)}

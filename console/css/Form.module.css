@@ -35,6 +35,10 @@
 	display: grid;
 	gap: 12px;
 }
+.narrowForm {
+	composes: form;
+	max-width: 560px;
+}
 .field {
 	display: flex;
 	flex-direction: column;
@@ -96,7 +100,7 @@
 	> * {
 		flex: 0 1 180px;
 	}
-	> :first-child {
+	> :has([type="search"]) {
 		flex: 1 1 280px;
 	}
 }
@@ -147,11 +151,4 @@
 .wideDialog {
 	composes: dialog;
 	width: 1100px;
-	img {
-		display: block;
-		width: 100%;
-		height: 70vh;
-		margin-bottom: 12px;
-		object-fit: contain;
-	}
 }

@@ -31,6 +31,9 @@
 	justify-items: start;
 	gap: 8px;
 	pointer-events: none;
+	button {
+		pointer-events: auto;
+	}
 	ul {
 		display: flex;
 		flex-wrap: wrap;

@@ -110,6 +110,7 @@
 		white-space: nowrap;
 	}
 	td {
+		min-width: 96px;
 		max-width: 380px;
 		border-top: 1px solid var(--border);
 	}
@@ -121,6 +122,7 @@
 		padding-right: 4px;
 	}
 	.figure {
+		min-width: 0;
 		font-variant-numeric: tabular-nums;
 		text-align: right;
 		white-space: nowrap;
@@ -159,6 +161,17 @@
 		display: block;
 		width: 100%;
 		aspect-ratio: 8 / 5;
+		object-fit: contain;
+	}
+}
+.viewer {
+	height: 70vh;
+	margin-bottom: 12px;
+	overflow: auto;
+	img {
+		display: block;
+		width: calc(100% * var(--zoom));
+		height: calc(100% * var(--zoom));
 		object-fit: contain;
 	}
 }

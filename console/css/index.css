@@ -9,13 +9,13 @@ body {
 	font:
 		14px/1.4 system-ui,
 		sans-serif;
-	overflow-wrap: break-word;
+	/* Unlike break-word, this lets a column be narrower than its longest word. */
+	overflow-wrap: anywhere;
 }
 h1 {
 	font-size: 24px;
 	font-weight: 800;
 	letter-spacing: -0.3px;
-	overflow-wrap: anywhere;
 }
 h2 {
 	font-size: 16px;

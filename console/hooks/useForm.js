@@ -16,8 +16,15 @@ export const useForm = ({ schema, initial, send, onDone }) => {
 		},
 	});
 
+	// A fault on a field that is not on screen would otherwise be shown nowhere.
+	const [, unseenFault] =
+		Object.entries(form.errors).find(
+			([name]) => !controls.current.some(control => control.name === name),
+		) ?? [];
+
 	return {
 		...form,
+		error: form.error ?? (unseenFault && { message: unseenFault }),
 		field: name => ({ name, ...form.field(name) }),
 		handleSubmit(event) {
 			event.preventDefault();

@@ -1,5 +1,5 @@
 import { serverNow } from "@towtruck/client";
-import { EVENTS, SECOND_MS, isOnLiveBoard } from "@towtruck/common";
+import { EVENTS, SECOND_MS, isOnLiveBoard, withoutServed } from "@towtruck/common";
 import { create } from "zustand";
 import {
 	call,
@@ -34,7 +34,10 @@ export const followLive = () => {
 	let retryTimer;
 
 	const takeJob = job => {
-		if (!(jobs.get(job.id)?.version > job.version)) jobs.set(job.id, job);
+		const known = jobs.get(job.id);
+		if (known?.version > job.version) return;
+		if (known && known.driver_id !== job.driver_id) pings.delete(job.id);
+		jobs.set(job.id, job);
 		isDirty = true;
 	};
 
@@ -51,8 +54,9 @@ export const followLive = () => {
 	const draw = () => {
 		if (!isDirty || !isLoaded) return;
 		isDirty = false;
+		const unserved = new Set(withoutServed([...jobs.values()]));
 		for (const job of jobs.values()) {
-			if (isOnLiveBoard(job, serverNow())) continue;
+			if (unserved.has(job) && isOnLiveBoard(job, serverNow())) continue;
 			pings.delete(job.id);
 			if (useIsConnected.getState()) jobs.delete(job.id);
 		}
@@ -80,6 +84,9 @@ export const followLive = () => {
 		onSocketEvent(EVENTS.jobStatus, job => {
 			takeJob(job);
 			queryClient.invalidateQueries({ queryKey: [`/operator/jobs/${job.id}`] });
+			queryClient.invalidateQueries({
+				queryKey: ["/operator/actions", { subject_id: job.id }],
+			});
 		}),
 		onSocketEvent(EVENTS.driverPing, ping => pings.set(ping.job_id, ping)),
 		onSocketEvent(EVENTS.driverAccount, ({ profile_id, verification }) => {

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { Action } from "../../components/Action";
 import { call } from "../../services/api";
 
@@ -43,23 +42,20 @@ const DECISIONS = {
 	suspended: [REINSTATE],
 };
 
-export const Review = ({ driver }) => {
-	const [versionSeen, setVersionSeen] = useState(null);
-	return DECISIONS[driver.verification].map(({ verification, ...words }) => (
+export const Review = ({ driver }) =>
+	DECISIONS[driver.verification].map(({ verification, ...words }) => (
 		<Action
 			key={words.label}
 			{...words}
-			onOpen={() => setVersionSeen(driver.version)}
 			send={({ reason }) =>
 				call("PUT", `/operator/drivers/${driver.profile_id}/verification`, {
 					// A working driver's version moves all day, which must not block a suspension.
 					data: {
 						verification,
 						reason,
-						version: verification === "suspended" ? undefined : versionSeen,
+						version: verification === "suspended" ? undefined : driver.version,
 					},
 				})
 			}
 		/>
 	));
-};

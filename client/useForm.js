@@ -4,10 +4,12 @@ import { useAction } from "./useAction.js";
 
 /**
  * A form checked by one of the shared schemas. A refusal from the server shows beside the
- * field that it names, and otherwise is `error`. `onInvalid` gets the faults of a failed check.
+ * field that it names, and otherwise is `error`. `onInvalid` gets the faults of a failed check,
+ * and `keptEdits` stands in for the state that holds what was typed.
  */
-export const useForm = ({ schema, initial, onSubmit, onInvalid }) => {
-	const [edits, setEdits] = useState({});
+export const useForm = ({ schema, initial, onSubmit, onInvalid, keptEdits }) => {
+	const ownEdits = useState({});
+	const [edits, setEdits] = keptEdits ?? ownEdits;
 	const [errors, setErrors] = useState({});
 	const values = { ...initial, ...edits };
 	const fieldOf = refusal => {
@@ -33,7 +35,7 @@ export const useForm = ({ schema, initial, onSubmit, onInvalid }) => {
 	};
 
 	const discard = () => {
-		setEdits({});
+		setEdits(() => ({}));
 		setErrors({});
 		saving.clearError();
 	};

@@ -1,13 +1,13 @@
 import { SECOND_MS } from "@towtruck/common";
-import { useEffect, useReducer } from "react";
+import { useEffect, useState } from "react";
 import { serverNow } from "./serverClock.js";
 
-/** The server's time in milliseconds, renewed at each interval. */
+/** The server's time in milliseconds. It holds still between intervals, so renders settle. */
 export const useNow = (intervalMs = SECOND_MS) => {
-	const [, tick] = useReducer(count => count + 1, 0);
+	const [now, setNow] = useState(serverNow);
 	useEffect(() => {
-		const timer = setInterval(tick, intervalMs);
+		const timer = setInterval(() => setNow(serverNow()), intervalMs);
 		return () => clearInterval(timer);
 	}, [intervalMs]);
-	return serverNow();
+	return now;
 };

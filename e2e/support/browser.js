@@ -1,9 +1,10 @@
+import axe from "axe-core";
 import { existsSync } from "node:fs";
 import path from "node:path";
-import axe from "axe-core";
 import { chromium } from "playwright-core";
 import { afterAll, afterEach, expect } from "vitest";
 import { describeNeeding } from "../../backend/tests/support/needs.js";
+import { REST_MS } from "../../mobile/components/rest.js";
 
 const SCREENSHOT_DIR = path.resolve(import.meta.dirname, "../screenshots");
 const PHONE = { width: 390, height: 844 };
@@ -49,10 +50,18 @@ export const describeInBrowser = (name, suite) =>
 		},
 	);
 
+/** Playwright would wait out every rest of the app's controls, which adds minutes to the suite. */
+const skipRests = restMs => {
+	const wait = window.setTimeout;
+	window.setTimeout = (run, ms, ...values) =>
+		wait(run, ms === restMs ? 0 : ms, ...values);
+};
+
 /** Opens `url` with storage of its own. `options` are those of a Playwright context. */
-export const openPage = async (url, options) => {
+export const openPage = async (url, { hasRests, ...options } = {}) => {
 	launching ??= chromium.launch({ executablePath, args: ARGUMENTS });
 	const context = await (await launching).newContext({ locale: "en-GB", ...options });
+	if (!hasRests) await context.addInitScript(skipRests, REST_MS);
 	const page = await context.newPage();
 	page.on("pageerror", error => pageErrors.push(error.stack ?? error.message));
 	await page.goto(url);

@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { RADIUS, SIZE, SPACE, useTheme } from "../theme";
 import { Icon } from "./Icon";
+import { useIsResting } from "./rest";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -15,10 +16,11 @@ const looksOf = ({ colours, tint }) => {
 	};
 };
 
-/** `kind` is "main", "secondary", "danger" or "link". */
+/** `kind` is "main", "secondary", "danger" or "link". It rests when its `meaning` changes. */
 export const Button = ({
 	label,
 	spokenLabel = label,
+	meaning = label,
 	kind = "main",
 	icon,
 	isBusy,
@@ -28,6 +30,7 @@ export const Button = ({
 	style,
 }) => {
 	const theme = useTheme();
+	const isResting = useIsResting(meaning);
 	const looks = looksOf(theme);
 	const [box] = looks[isDisabled && kind !== "link" ? "disabled" : kind];
 	const [, colour] = looks[isDisabled ? "disabled" : kind];
@@ -35,7 +38,7 @@ export const Button = ({
 		<Touchable
 			label={spokenLabel}
 			aria-busy={Boolean(isBusy)}
-			isDisabled={isDisabled || isBusy}
+			isDisabled={isDisabled || isBusy || isResting}
 			onPress={() => onPress()}
 			style={[styles.button, isCompact && styles.compact, box, style]}
 		>

@@ -4,10 +4,18 @@ import { Dialog } from "./Dialog";
 
 const useQuestion = createUserStore({ question: null });
 
+const answer = isConfirmed => {
+	const { question } = useQuestion.getState();
+	useQuestion.setState({ question: null });
+	question?.resolve(isConfirmed);
+};
+
+export const withdrawQuestion = () => answer(false);
+
 /** Asks `{ title, message, confirmLabel, cancelLabel?, isDanger? }`. Resolves true on a yes. */
 export const askToConfirm = question =>
 	new Promise(resolve => {
-		useQuestion.getState().question?.resolve(false);
+		withdrawQuestion();
 		useQuestion.setState({ question: { ...question, resolve } });
 	});
 
@@ -15,18 +23,14 @@ export const ConfirmHost = () => {
 	const { question } = useQuestion();
 	if (!question) return null;
 	const { title, message, confirmLabel, cancelLabel = "Go back", isDanger } = question;
-	const answer = isConfirmed => () => {
-		useQuestion.setState({ question: null });
-		question.resolve(isConfirmed);
-	};
 	return (
-		<Dialog title={title} message={message} onClose={answer(false)}>
+		<Dialog title={title} message={message} onClose={withdrawQuestion}>
 			<Button
 				label={confirmLabel}
 				kind={isDanger ? "danger" : "main"}
-				onPress={answer(true)}
+				onPress={() => answer(true)}
 			/>
-			<Button label={cancelLabel} kind="secondary" onPress={answer(false)} />
+			<Button label={cancelLabel} kind="secondary" onPress={withdrawQuestion} />
 		</Dialog>
 	);
 };

@@ -1,7 +1,10 @@
+import { useEffect } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN, SPACE, useTheme } from "../theme";
+import { withdrawQuestion } from "./ConfirmDialog";
 import { Header } from "./Header";
+import { useNewScene } from "./rest";
 
 /**
  * The shell of a screen: a header if it has a `title`, a body, and a sticky `footer`.
@@ -10,6 +13,9 @@ import { Header } from "./Header";
 export const Screen = ({ body = "scroll", footer, scrollRef, children, ...header }) => {
 	const { colours } = useTheme();
 	const insets = useSafeAreaInsets();
+	useNewScene();
+	// A question is about the screen that asked it.
+	useEffect(() => withdrawQuestion, []);
 	const clearance = {
 		paddingTop: header.title ? 0 : insets.top,
 		paddingBottom: footer ? 0 : insets.bottom,

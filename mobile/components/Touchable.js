@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { Animated, Platform, Pressable } from "react-native";
 import { SIZE } from "../theme";
+import { useIsSceneNew } from "./rest";
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const TARGET = { minWidth: SIZE.target, minHeight: SIZE.target };
@@ -15,6 +16,7 @@ export const Touchable = ({
 	style,
 	...props
 }) => {
+	const isResting = useIsSceneNew();
 	const [press] = useState(() => new Animated.Value(0));
 	const springTo = toValue =>
 		Animated.spring(press, {
@@ -30,7 +32,7 @@ export const Touchable = ({
 		<AnimatedPressable
 			role="button"
 			aria-label={label}
-			disabled={Boolean(isDisabled)}
+			disabled={Boolean(isDisabled) || isResting}
 			onPressIn={() => springTo(1)}
 			onPressOut={() => springTo(0)}
 			style={[

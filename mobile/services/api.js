@@ -17,5 +17,9 @@ export const api = {
 	post: (url, data, options) => request({ method: "post", url, data, ...options }),
 	put: (url, data) => request({ method: "put", url, data }),
 	patch: (url, data) => request({ method: "patch", url, data }),
-	delete: url => request({ method: "delete", url }),
+	// What is not found is gone, as it is when only the first reply was lost.
+	delete: url =>
+		request({ method: "delete", url }).catch(error => {
+			if (error.status !== 404) throw error;
+		}),
 };

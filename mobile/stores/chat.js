@@ -1,11 +1,13 @@
 import { isRetryable } from "@towtruck/client";
 import { EVENTS, MAX_PAGE_SIZE, messageSchema, parseOrRefuse } from "@towtruck/common";
 import { randomUUID } from "expo-crypto";
+import { z } from "zod";
 import { api } from "../services/api";
 import { onSocketEvent } from "../services/socket";
 import { createUserStore } from "./createStore";
 import { useCurrentJob } from "./currentJob";
 import { onCatchUp } from "./live";
+import { listOf } from "./savedShapes";
 import { useSession } from "./session";
 
 const EMPTY = {
@@ -18,10 +20,22 @@ const EMPTY = {
 	error: null,
 };
 
+const messageShape = z.looseObject({
+	id: z.string(),
+	job_id: z.string(),
+	body: z.string(),
+});
+
 /** The current job's chat, oldest first. An `unsent` message has an `error` once it failed. */
 export const useChat = createUserStore(EMPTY, {
 	saveAs: "chat",
-	keys: ["jobId", "messages", "unsent", "typed", "readCount"],
+	saved: {
+		jobId: z.string(),
+		messages: listOf(messageShape),
+		unsent: listOf(messageShape),
+		typed: z.string(),
+		readCount: z.number(),
+	},
 });
 
 const countIncoming = ({ messages }) =>

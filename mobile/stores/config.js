@@ -1,11 +1,19 @@
+import { z } from "zod";
 import { api } from "../services/api";
 import { SERVER_URL } from "../services/serverUrl";
 import { createDeviceStore } from "./createStore";
+import { pointShape } from "./savedShapes";
+
+const configShape = z.looseObject({
+	sign_in_channels: z.array(z.string()),
+	payment_methods: z.array(z.string()),
+	region: z.looseObject({ bounds: z.array(z.number()), start: pointShape }),
+});
 
 /** The reply of `GET /config`. The last one is kept, so that the app starts offline. */
 export const useConfigStore = createDeviceStore(
 	{ config: null, error: null },
-	{ saveAs: "config", keys: ["config"] },
+	{ saveAs: "config", saved: { config: configShape } },
 );
 
 export const useConfig = () => useConfigStore(state => state.config);

@@ -5,28 +5,33 @@ import { queryClient } from "./queryClient";
 
 const savedStores = [];
 const userStores = [];
-let restoring = null;
 
-/** Reads every saved store back, the first time that it is called. */
-export const restoreStores = () =>
-	(restoring ??= Promise.all(savedStores.map(store => store.persist.rehydrate())));
+const mapSaved = (saved, valueOf) =>
+	Object.fromEntries(
+		Object.entries(saved).map(([key, schema]) => [key, valueOf(key, schema)]),
+	);
 
-export const clearUserData = () => {
-	for (const store of userStores) store.setState(store.getInitialState(), true);
-	queryClient.clear();
-};
-
-/** A store that outlives sign-out. With `saveAs`, it (or its `keys`) survives a restart. */
-export const createDeviceStore = (
-	initial,
-	{ saveAs, keys = Object.keys(initial) } = {},
-) => {
+/**
+ * A store that outlives sign-out. With `saveAs`, the keys of `saved` survive a restart. Each is
+ * read back through its schema, and one that fails keeps its initial value. To change a shape,
+ * add to `upgrades` a function from the old state to the new: their count is the version.
+ */
+export const createDeviceStore = (initial, { saveAs, saved, upgrades = [] } = {}) => {
 	if (!saveAs) return create(() => initial);
 	const store = create(
 		persist(() => initial, {
 			name: `towtruck.${saveAs}`,
 			storage: createJSONStorage(() => AsyncStorage),
-			partialize: state => Object.fromEntries(keys.map(key => [key, state[key]])),
+			version: upgrades.length,
+			migrate: (old, version) =>
+				upgrades.slice(version).reduce((state, upgrade) => upgrade(state), old),
+			partialize: state => mapSaved(saved, key => state[key]),
+			merge: (found, state) => ({
+				...state,
+				...mapSaved(saved, (key, schema) =>
+					schema.catch(initial[key]).parse(found?.[key] ?? initial[key]),
+				),
+			}),
 			skipHydration: true,
 		}),
 	);
@@ -39,4 +44,20 @@ export const createUserStore = (initial, options) => {
 	const store = createDeviceStore(initial, options);
 	userStores.push(store);
 	return store;
+};
+
+export const resetStores = stores =>
+	stores.forEach(store => store.setState(store.getInitialState(), true));
+
+export const readSavedStores = () =>
+	Promise.all(savedStores.map(store => store.persist.rehydrate()));
+
+let restoring = null;
+
+/** Reads the stores back once, whether the screens or the location task need them first. */
+export const restoreStores = () => (restoring ??= readSavedStores());
+
+export const clearUserData = () => {
+	resetStores(userStores);
+	queryClient.clear();
 };

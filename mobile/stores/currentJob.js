@@ -1,6 +1,8 @@
 import { hasDriver, isActive } from "@towtruck/common";
+import { z } from "zod";
 import { api } from "../services/api";
 import { createUserStore } from "./createStore";
+import { jobShape } from "./savedShapes";
 import { useSession } from "./session";
 
 /**
@@ -9,7 +11,14 @@ import { useSession } from "./session";
  */
 export const useCurrentJob = createUserStore(
 	{ job: null, truck: null, dismissed: null },
-	{ saveAs: "currentJob" },
+	{
+		saveAs: "currentJob",
+		saved: {
+			job: jobShape,
+			truck: z.looseObject({ job_id: z.string() }),
+			dismissed: z.object({ id: z.string(), version: z.number() }),
+		},
+	},
 );
 
 export const useJob = () => useCurrentJob(state => state.job);

@@ -1,5 +1,7 @@
 import { HOUR_MS, QUESTIONS, SERVICES, dropOffOf, pickupOf } from "@towtruck/common";
+import { z } from "zod";
 import { createUserStore } from "./createStore";
+import { listOf, pointShape, serviceShape } from "./savedShapes";
 
 // After this long a saved pin would more likely send the truck to the wrong place.
 const DRAFT_LIFE_MS = 3 * HOUR_MS;
@@ -19,7 +21,21 @@ const BLANK = {
 	changedAt: null,
 };
 
-export const useDraft = createUserStore(BLANK, { saveAs: "draft" });
+export const useDraft = createUserStore(BLANK, {
+	saveAs: "draft",
+	saved: {
+		service: serviceShape,
+		pickup: pointShape,
+		drop: pointShape,
+		wantsTow: z.boolean(),
+		answers: z.looseObject({}),
+		vehicle_id: z.string(),
+		unsafe_location: z.boolean(),
+		note: z.string(),
+		photos: listOf(z.string()),
+		changedAt: z.number(),
+	},
+});
 
 export const changeDraft = changes =>
 	useDraft.setState({ ...changes, changedAt: Date.now() });

@@ -1,10 +1,20 @@
+import { TRUCK_TYPES } from "@towtruck/common";
+import { z } from "zod";
 import { api } from "../services/api";
 import { createUserStore } from "./createStore";
+import { listOf, serviceShape } from "./savedShapes";
+
+const accountShape = z.looseObject({
+	version: z.number(),
+	truck_type: z.enum(TRUCK_TYPES),
+	services_offered: listOf(serviceShape),
+	doc_photo_urls: z.array(z.string()),
+});
 
 /** Once `isLoaded`, a null `account` means that the driver has not been through onboarding. */
 export const useDriverAccount = createUserStore(
 	{ account: null, isLoaded: false, error: null },
-	{ saveAs: "driverAccount", keys: ["account", "isLoaded"] },
+	{ saveAs: "driverAccount", saved: { account: accountShape, isLoaded: z.boolean() } },
 );
 
 export const receiveDriverAccount = incoming =>

@@ -1,4 +1,5 @@
 import { isInRegion, Refusal, SECOND_MS } from "@towtruck/common";
+import { z } from "zod";
 import {
 	askLocationPermission,
 	readFix,
@@ -6,6 +7,7 @@ import {
 } from "../services/location";
 import { useConfigStore } from "./config";
 import { createUserStore } from "./createStore";
+import { pointShape } from "./savedShapes";
 import { useSession } from "./session";
 
 const REREAD_AFTER_MS = 10 * SECOND_MS;
@@ -14,7 +16,7 @@ const LOST_AFTER_MS = 30 * SECOND_MS;
 /** Where the driver's own truck is. `isLost` means that the GPS has stopped saying. */
 export const useDriverPosition = createUserStore(
 	{ position: null, fixedAt: 0, isSimulated: false, isLost: false, permission: null },
-	{ saveAs: "driverPosition", keys: ["position", "isSimulated"] },
+	{ saveAs: "driverPosition", saved: { position: pointShape, isSimulated: z.boolean() } },
 );
 
 export const moveTruck = ({ lat, lng, heading = null }) =>

@@ -1,11 +1,13 @@
 import { isRetryable } from "@towtruck/client";
 import { SECOND_MS } from "@towtruck/common";
+import { z } from "zod";
 import { api } from "../services/api";
 import { uploadPhoto } from "../services/photos";
 import { createUserStore } from "./createStore";
 import { receiveJob } from "./currentJob";
 import { onCatchUp } from "./live";
 import { isStoredPhoto } from "./photos";
+import { listOf } from "./savedShapes";
 import { showError } from "./toast";
 
 const RETRY_MS = 15 * SECOND_MS;
@@ -13,7 +15,14 @@ const RETRY_MS = 15 * SECOND_MS;
 /** Photos that are not on their job yet. They are sent in the background. */
 export const useJobPhotos = createUserStore(
 	{ unsent: [], error: null },
-	{ saveAs: "jobPhotos", keys: ["unsent"] },
+	{
+		saveAs: "jobPhotos",
+		saved: {
+			unsent: listOf(
+				z.looseObject({ jobId: z.string(), stage: z.string(), uri: z.string() }),
+			),
+		},
+	},
 );
 
 const forget = photo =>

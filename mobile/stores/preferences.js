@@ -1,9 +1,15 @@
+import { z } from "zod";
 import { createDeviceStore } from "./createStore";
 
-/** `theme` is "system", "light" or "dark". */
 export const usePreferences = createDeviceStore(
 	{ theme: "system", wantsNotifications: true },
-	{ saveAs: "preferences" },
+	{
+		saveAs: "preferences",
+		saved: {
+			theme: z.enum(["system", "light", "dark"]),
+			wantsNotifications: z.boolean(),
+		},
+	},
 );
 
 export const setPreferences = changes => usePreferences.setState(changes);

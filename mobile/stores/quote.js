@@ -1,4 +1,5 @@
 import { randomUUID } from "expo-crypto";
+import { z } from "zod";
 import { api } from "../services/api";
 import { tapFeedback } from "../services/haptics";
 import { createUserStore } from "./createStore";
@@ -7,11 +8,20 @@ import { changeDraft, discardDraft, useDraft } from "./draft";
 import { addJobPhotos } from "./jobPhotos";
 import { onCatchUp } from "./live";
 import { queryClient } from "./queryClient";
+import { jobShape, serviceShape } from "./savedShapes";
 
 /** The latest `quote`, the `request` that it answers, and how the customer paid last. */
 export const useQuote = createUserStore(
 	{ quote: null, request: null, unanswered: null, lastPaymentMethod: null },
-	{ saveAs: "quote" },
+	{
+		saveAs: "quote",
+		saved: {
+			quote: jobShape,
+			request: z.looseObject({ service: serviceShape }),
+			unanswered: z.object({ question: z.string(), id: z.string() }),
+			lastPaymentMethod: z.string(),
+		},
+	},
 );
 
 /** Asking again after a lost reply uses the same id, so the server makes one quote. */

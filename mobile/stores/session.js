@@ -1,4 +1,5 @@
 import { Refusal } from "@towtruck/common";
+import { z } from "zod";
 import { api } from "../services/api";
 import { forgetTokens, readTokens, saveTokens } from "../services/tokens";
 import { clearUserData, createUserStore } from "./createStore";
@@ -6,7 +7,14 @@ import { clearUserData, createUserStore } from "./createStore";
 /** `contact` is where the code went. `profile` is null until Profile setup is done. */
 export const useSession = createUserStore(
 	{ isSignedIn: false, contact: null, profile: null },
-	{ saveAs: "session" },
+	{
+		saveAs: "session",
+		saved: {
+			isSignedIn: z.boolean(),
+			contact: z.string(),
+			profile: z.looseObject({ id: z.string(), role: z.string(), name: z.string() }),
+		},
+	},
 );
 
 export const useProfile = () => useSession(state => state.profile);

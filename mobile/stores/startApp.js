@@ -8,16 +8,25 @@ import { reconnectSocket } from "../services/socket";
 import { followChat } from "./chat";
 import { loadConfig } from "./config";
 import { useConnection } from "./connection";
-import { clearUserData, createDeviceStore, restoreStores } from "./createStore";
+import {
+	resetStores,
+	clearUserData,
+	createDeviceStore,
+	restoreStores,
+} from "./createStore";
+import { useCurrentJob } from "./currentJob";
 import { dropLostPhotos } from "./draft";
+import { useDriverAccount } from "./driverAccount";
 import { followDuty } from "./duty";
 import { followEarnings } from "./earnings";
 import { followJobPhotos } from "./jobPhotos";
 import { followHistory } from "./jobs";
 import { followSocket, catchUp, goLiveAs } from "./live";
+import { usePendingOffer } from "./offer";
 import { followExpiries } from "./offerResponse";
 import { usePreferences } from "./preferences";
-import { followQuote } from "./quote";
+import { queryClient } from "./queryClient";
+import { useQuote, followQuote } from "./quote";
 import { restoreSession, useSession } from "./session";
 import { followTaps } from "./tapQueue";
 import { showToast } from "./toast";
@@ -80,6 +89,14 @@ const connectStores = () => [
 	),
 	followDuty(),
 ];
+
+/** The way out of a screen that cannot be drawn. What is unsent, and the draft, stay. */
+export const forgetServerCopies = () => {
+	resetStores([useCurrentJob, usePendingOffer, useQuote, useDriverAccount]);
+	queryClient.clear();
+	loadConfig();
+	catchUp();
+};
 
 /** Restores what was saved and starts listening. Returns the function that stops it all. */
 export const startApp = () => {

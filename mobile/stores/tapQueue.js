@@ -2,10 +2,12 @@ import { isRetryable } from "@towtruck/client";
 import { DRIVING_STATUSES, hasDriver } from "@towtruck/common";
 import { randomUUID } from "expo-crypto";
 import { useMemo } from "react";
+import { z } from "zod";
 import { api } from "../services/api";
 import { createUserStore } from "./createStore";
 import { receiveJob, refreshJob, useCurrentJob } from "./currentJob";
 import { onCatchUp } from "./live";
+import { listOf } from "./savedShapes";
 
 const STEPS = [...DRIVING_STATUSES, "completed"];
 
@@ -15,7 +17,15 @@ const STEPS = [...DRIVING_STATUSES, "completed"];
  */
 export const useTapQueue = createUserStore(
 	{ taps: [], isHeldUp: false, refused: null },
-	{ saveAs: "tapQueue", keys: ["taps", "refused"] },
+	{
+		saveAs: "tapQueue",
+		saved: {
+			taps: listOf(
+				z.looseObject({ job_id: z.string(), tap_id: z.string(), status: z.enum(STEPS) }),
+			),
+			refused: z.object({ job_id: z.string(), label: z.string(), reason: z.string() }),
+		},
+	},
 );
 
 /** The job as it will be once the taps arrive. One that has ended or was lost stays so. */

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, screen } from "@testing-library/react-native";
+import { fireEvent, act, screen } from "@testing-library/react-native";
 import { EVENTS } from "@towtruck/common";
 import { Linking } from "react-native";
 import { useTapQueue } from "../stores/tapQueue";
@@ -98,7 +98,9 @@ test("a refused tap is explained, and the taps behind it are dropped", async () 
 test("a double tap takes one step", async () => {
 	await openJob();
 	await tap("Arrived");
-	await tap("Working");
+	await passTime(800);
+	fireEvent.press(screen.getByRole("button", { name: "Working" }));
+	await passTime();
 	expect(sentTaps().map(body => body.status)).toEqual(["arrived"]);
 });
 

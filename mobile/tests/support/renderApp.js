@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { isActive } from "@towtruck/common";
 import { App } from "../../App";
+import { REST_MS } from "../../components/rest";
 import { saveTokens } from "../../services/tokens";
 import { restoreStores } from "../../stores/createStore";
 import { useCurrentJob } from "../../stores/currentJob";
@@ -35,8 +36,11 @@ export const renderApp = async ({ profile, job } = {}) => {
 	await passTime();
 };
 
+/** Waits, as a person does, until the control has had its rest. */
 export const tap = async (name, role = "button") => {
-	fireEvent.press(await screen.findByRole(role, { name }));
+	await screen.findByRole(role, { name });
+	if (screen.queryByRole(role, { name, disabled: true })) await passTime(REST_MS);
+	fireEvent.press(screen.getByRole(role, { name }));
 	await passTime();
 };
 

@@ -1,17 +1,26 @@
 import { useEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { useNewScene, withdrawQuestion } from "../../../components";
 import { useCountdown } from "../../../stores/clock";
 import { refreshOffer, usePendingOffer } from "../../../stores/offer";
 import { OfferSheet } from "./OfferSheet";
 
+const OpenOffer = props => {
+	useNewScene();
+	useEffect(() => {
+		Keyboard.dismiss();
+		withdrawQuestion();
+	}, []);
+	return <OfferSheet {...props} />;
+};
+
 const PendingOffer = ({ offer }) => {
 	const secondsLeft = useCountdown(offer.expires_at);
 	useEffect(() => {
-		Keyboard.dismiss();
 		// The reply resets the server's clock here, in case the phone's has been changed.
 		refreshOffer().catch(() => {});
 	}, []);
-	return secondsLeft > 0 && <OfferSheet offer={offer} secondsLeft={secondsLeft} />;
+	return secondsLeft > 0 && <OpenOffer offer={offer} secondsLeft={secondsLeft} />;
 };
 
 /** Raises the Offer sheet over whichever screen the driver is on. */

@@ -1,9 +1,13 @@
-/** Height and weight decide which roads a truck may use. */
+const TOW_TRUCK = { height_m: 3.2, width_m: 2.3, length_m: 8, weight_t: 7.5 };
+const CARRIER = { height_m: 4, width_m: 2.55, length_m: 12, weight_t: 18 };
+const VAN = { height_m: 2.6, width_m: 2, length_m: 6, weight_t: 3.5 };
+
+/** Size and weight decide which roads a truck may use. */
 export const TRUCKS = {
-	flatbed: { label: "Flatbed", height_m: 3.2, weight_t: 7.5, canTow: true },
-	wheel_lift: { label: "Wheel-lift", height_m: 3.2, weight_t: 7.5, canTow: true },
-	carrier: { label: "Car carrier", height_m: 4, weight_t: 18, canTow: true },
-	service_van: { label: "Service van", height_m: 2.6, weight_t: 3.5, canTow: false },
+	flatbed: { label: "Flatbed", ...TOW_TRUCK, canTow: true },
+	wheel_lift: { label: "Wheel-lift", ...TOW_TRUCK, canTow: true },
+	carrier: { label: "Car carrier", ...CARRIER, canTow: true },
+	service_van: { label: "Service van", ...VAN, canTow: false },
 };
 
 export const TRUCK_TYPES = Object.keys(TRUCKS);

@@ -1,12 +1,14 @@
-import { MAX_ROAD_GAP_M, TRUCKS } from "@towtruck/common";
+import { TRUCKS } from "@towtruck/common";
 import pLimit from "p-limit";
 import { engineConfig } from "./config.js";
 import { checkPlatform } from "./platform.js";
 
-export const NO_ROAD_NEARBY = 171;
-export const NO_ROUTE = 442;
+const NO_ROAD_NEARBY = 171;
+const NO_ROUTE = 442;
 
 export const TOP_SPEED_KPH = 100;
+const HEAVIEST_CAR_T = 3.5;
+const ON_ITS_ROAD_M = 10;
 
 // The addon keys its per-thread graphs on an Actor's address. If one were collected, the
 // next Actor at that address would answer from the old graph, so they are all kept.
@@ -15,38 +17,53 @@ const actors = new Map();
 // The addon works on Node's thread pool. One thread stays free for files and DNS.
 const limit = pLimit(Math.max(1, (Number(process.env.UV_THREADPOOL_SIZE) || 4) - 1));
 
-/** A point as the engine takes it. Left alone, it would snap to a road 35 km away. */
-export const toLocation = ({ lat, lng }, options) => ({
+/** A spot from `roadsOf` as the engine takes it, so that it stays on the road that was chosen. */
+export const toLocation = ({ lat, lng, isTunnel }) => ({
 	lat,
 	lon: lng,
-	search_cutoff: MAX_ROAD_GAP_M,
-	search_filter: { exclude_ferry: true },
-	...options,
+	search_cutoff: ON_ITS_ROAD_M,
+	minimum_reachability: 0,
+	search_filter: { exclude_tunnel: !isTunnel, exclude_restricted: true },
 });
 
-/** Takes a point's nearest road without the slow check that it leads anywhere. */
-export const UNCHECKED = { minimum_reachability: 0 };
+/** Bans on lorries apply to this truck. */
+export const isLorry = truckType => TRUCKS[truckType].weight_t > HEAVIEST_CAR_T;
+
+const QUICKEST = {
+	top_speed: TOP_SPEED_KPH,
+	// Otherwise it shuns every road whose limit is above that speed.
+	speed_penalty_factor: 0,
+	// Of two routes that are nearly as quick, the shorter.
+	use_distance: 0.5,
+	// Offsets that liking for short routes on motorways, where a detour costs little time.
+	use_highways: 0.9,
+	service_penalty: 15,
+	country_crossing_cost: 0,
+};
 
 export const costingFor = truckType => {
-	const { height_m, weight_t } = TRUCKS[truckType];
+	const { height_m, width_m, length_m, weight_t } = TRUCKS[truckType];
+	const size = { height: height_m, width: width_m, length: length_m, weight: weight_t };
+	if (!isLorry(truckType)) {
+		return { costing: "auto", costing_options: { auto: { ...size, ...QUICKEST } } };
+	}
 	const truck = {
-		height: height_m,
-		weight: weight_t,
+		...size,
 		// The engine's defaults for these describe an articulated lorry.
 		axle_load: weight_t / 2,
 		axle_count: 2,
-		width: 2,
-		length: 6,
-		top_speed: TOP_SPEED_KPH,
-		// Otherwise it shuns every road whose limit is above that speed.
-		speed_penalty_factor: 0,
-		exclude_ferries: true,
-		// Cars break down in streets that are closed to lorries, too.
-		hgv_no_access_penalty: 600,
-		// A tow truck takes a side street when that is quicker.
-		low_class_factor: 0.1,
+		// A side street is neither sought out nor shunned.
+		low_class_factor: 1,
+		low_class_penalty: 0,
+		...QUICKEST,
 	};
 	return { costing: "truck", costing_options: { truck } };
+};
+
+/** Turns the engine's "there is no way" into null. */
+export const orNoWay = error => {
+	if (error.code === NO_ROUTE || error.code === NO_ROAD_NEARBY) return null;
+	throw error;
 };
 
 /** Resolves to `ask(action, request)` over the graph that was built in `dir`. */

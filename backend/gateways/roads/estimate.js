@@ -1,5 +1,6 @@
 import { TRUCKS } from "@towtruck/common";
 import { costingFor, toLocation } from "./engine.js";
+import { findBetween } from "./stand.js";
 
 // Small calls run side by side, and each source takes a megabyte that is never given back.
 const LARGEST_CALL = 8;
@@ -8,12 +9,12 @@ const LARGEST_CALL = 8;
  * This is the engine's `costmatrix`. Its `timedistancematrix` is quicker, but searching
  * backwards from one target it overstates many times, some of them tenfold.
  */
-const matrixFor = (ask, truckType) => async (sources, target, each) => {
+const matrixFor = (ask, truckType) => async (sources, target) => {
 	const { sources_to_targets: answer } = await ask("matrix", {
 		...costingFor(truckType),
 		verbose: false,
-		sources: sources.map(source => toLocation(source, each)),
-		targets: [toLocation(target, each)],
+		sources: sources.map(toLocation),
+		targets: [toLocation(target)],
 	});
 	return answer.durations.map(([duration_s], index) =>
 		duration_s === null
@@ -40,14 +41,14 @@ const smallestOf = trucks =>
  * is no route. It usually agrees with `route`, at a fraction of the cost. All are timed as the
  * smallest of them, so a larger truck may turn out to be slower.
  */
-export const estimateTrips = async ({ ask, snap, rejoining }, { trucks, to }) => {
-	const timeCall = async share => {
-		// A point with no road would spoil the answers for the others.
-		const [target, ...spots] = await snap([to, ...share]);
-		const sources = spots.filter(Boolean);
-		if (!target || sources.length === 0) return share.map(() => null);
-		const trips = await rejoining(sources, target, matrixFor(ask, smallestOf(trucks)));
-		return spots.map(spot => spot && trips.shift());
+export const estimateTrips = async (engine, { trucks, to }) => {
+	const timeCall = starts => {
+		const truckType = smallestOf(trucks);
+		return findBetween(
+			engine,
+			{ starts, end: to, truckType },
+			matrixFor(engine.ask, truckType),
+		);
 	};
 	return (await Promise.all(splitIntoCalls(trucks).map(timeCall))).flat();
 };

@@ -1,10 +1,10 @@
 import { MAX_ROAD_GAP_M, Refusal } from "@towtruck/common";
+import { carriagewaysOf, levelsAt } from "./choices.js";
 import { openEngine, TOP_SPEED_KPH } from "./engine.js";
 import { estimateTrips } from "./estimate.js";
-import { nearestRoad } from "./locate.js";
-import { createRejoining } from "./rejoin.js";
+import { createRoadsOf } from "./pinRoad.js";
 import { findRoute } from "./route.js";
-import { createSnap } from "./snap.js";
+import { createStandFor } from "./stand.js";
 
 const ENDS = ["from", "to"];
 
@@ -16,39 +16,48 @@ const MESSAGES = {
 
 const refuse = (code, end) => new Refusal(code, MESSAGES[code], end && { end });
 
-/** The roads of the region built in `dir`. `covers(point)` says what lies inside it. */
-export const openRoads = async ({ dir, covers }) => {
+/**
+ * The roads of the region built in `dir`. `covers(point)` says what lies inside it, and
+ * `anchorAt(point)` which street or entrance a place off the road belongs to.
+ */
+export const openRoads = async ({ dir, covers, anchorAt = () => null }) => {
 	const ask = await openEngine(dir);
-	const snap = createSnap(ask);
-	const engine = { ask, snap, rejoining: createRejoining(ask) };
+	const roadsOf = createRoadsOf({ ask, anchorAt });
+	const engine = { ask, roadsOf, standFor: createStandFor({ ask, roadsOf }) };
 
 	const route = async ({ from, to, truckType }) => {
 		const ends = [from, to];
 		const outside = ends.findIndex(end => !covers(end));
 		if (outside >= 0) throw refuse("outside_region", ENDS[outside]);
 
-		const found = await findRoute(engine, ends, truckType);
+		const found = await findRoute(engine, { from, to, truckType });
 		if (found) return found;
-		const offRoad = (await snap(ends)).indexOf(null);
+		const offRoad = (await roadsOf(ends)).indexOf(null);
 		throw offRoad >= 0 ? refuse("no_road_nearby", ENDS[offRoad]) : refuse("no_route");
 	};
 
-	const locate = async point => {
+	/** The spot on the road that a pin belongs to, with that road's `names`. */
+	const roadOf = async point => {
 		if (!covers(point)) throw refuse("outside_region");
-		const road = await nearestRoad(ask, point);
+		const [road] = await roadsOf([point]);
 		if (!road) throw refuse("no_road_nearby");
 		return road;
 	};
 
-	/** Refuses as `locate` does, at a fraction of the cost. */
-	const assertNearRoad = async point => {
-		if (!covers(point)) throw refuse("outside_region");
-		if ((await snap([point])).includes(null)) throw refuse("no_road_nearby");
+	/** A pin's road, with the `carriageways` and `levels` that the customer may choose from. */
+	const locate = async point => {
+		const road = await roadOf(point);
+		const [carriageways, levels] = await Promise.all([
+			carriagewaysOf(ask, road),
+			levelsAt(ask, point, road),
+		]);
+		return { ...road, carriageways, levels };
 	};
 
 	return {
 		route,
-		assertNearRoad,
+		roadOf,
+		assertNearRoad: roadOf,
 		locate,
 		estimate: request => estimateTrips(engine, request),
 		topSpeedMps: TOP_SPEED_KPH / 3.6,

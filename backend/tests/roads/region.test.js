@@ -163,7 +163,7 @@ describe("preparing a region", () => {
 
 test("a region that has lost its graph is refused at start-up", async () => {
 	const dir = await prepareFrom(STRAIGHT);
-	await rm(path.join(dir, "graph"), { recursive: true });
+	await rm(path.join(dir, "graph.tar"));
 	await expect(openRegion(dir)).rejects.toMatchObject({ code: "region_damaged" });
 });
 

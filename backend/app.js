@@ -18,7 +18,8 @@ const securityHeaders = helmet({
 	},
 });
 
-export const createApp = ({ services, settings, clock, log, processor, metrics }) => {
+export const createApp = world => {
+	const { settings, clock, log, processor, metrics } = world;
 	const app = express()
 		.disable("etag")
 		.set("trust proxy", settings.trustProxy ?? false);
@@ -27,7 +28,7 @@ export const createApp = ({ services, settings, clock, log, processor, metrics }
 		response.set("X-Server-Time", clock.now().toISOString());
 		next();
 	});
-	app.use(createRouter(services));
+	app.use(createRouter(world));
 	if (processor?.pages) app.use(processor.pages);
 	app.use("/app", serveWebApp(settings.appDir));
 	app.use("/console", serveWebApp(settings.consoleDir));

@@ -5,7 +5,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 const LONGEST_FIRST_WAIT_MS = 60_000;
 
 /** Repeats each chore until the returned function is called. A failure only skips a turn. */
-export const startChores = (chores, log) => {
+export const startChores = (chores, world) => {
 	const stopping = new AbortController();
 	setMaxListeners(chores.length, stopping.signal);
 	const pause = ms => sleep(ms, null, { signal: stopping.signal }).catch(() => {});
@@ -13,9 +13,9 @@ export const startChores = (chores, log) => {
 		await pause(Math.min(everyMs, LONGEST_FIRST_WAIT_MS));
 		while (!stopping.signal.aborted) {
 			try {
-				await run();
+				await run(world);
 			} catch (err) {
-				log.error({ err, chore: name }, "a chore failed");
+				world.log.error({ err, chore: name }, "a chore failed");
 			}
 			await pause(everyMs);
 		}

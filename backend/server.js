@@ -2,9 +2,10 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import { Refusal, SECOND_MS } from "@towtruck/common";
 import { createApp } from "./app.js";
-import { createServices } from "./services/index.js";
+import { joinCluster } from "./cluster.js";
+import * as positions from "./services/drivers/positions.js";
 import { openInstallation } from "./services/installation.js";
-import { joinCluster } from "./sockets/cluster.js";
+import { createWorld } from "./services/world.js";
 import { acceptSockets, createSocketServer } from "./sockets/index.js";
 import { createPublisher } from "./sockets/publisher.js";
 
@@ -32,25 +33,26 @@ export const listen = async (server, { port, host }, settingName = "PORT") => {
 };
 
 /**
- * Puts the services behind HTTP and the socket. `world` holds db, region, clock, log,
- * settings, processor and codeSenders. The caller owns those, and starts the chores.
+ * Puts the services behind HTTP and the socket, and gives their `world`. `outside` holds db,
+ * region, clock, log, settings, processor and codeSenders. The caller owns those, and starts
+ * the chores.
  */
-export const assembleServer = async world => {
-	const { db, settings, log } = world;
+export const assembleServer = async outside => {
+	const { db, settings, log } = outside;
 	const { secretKey } = await openInstallation(db, settings);
 	const io = createSocketServer();
 	const cluster = db.isShared ? joinCluster(io, { ...settings, log }) : null;
-	const services = createServices({
-		...world,
+	const world = createWorld({
+		...outside,
 		secretKey,
 		events: createPublisher(io, cluster),
 	});
-	const http = createServer(createApp({ ...world, services }));
-	const stopSockets = acceptSockets(io, { services, log });
+	const http = createServer(createApp(world));
+	const stopSockets = acceptSockets(io, world);
 	io.attach(http);
 
 	return {
-		services,
+		world,
 		http,
 		async close() {
 			await stopSockets();
@@ -58,9 +60,10 @@ export const assembleServer = async world => {
 			const cutOff = setTimeout(() => http.closeAllConnections(), STOP_GRACE_MS);
 			await io.close();
 			clearTimeout(cutOff);
-			await services.matching.runDue.settled();
-			await services.settlement.runDue.settled();
-			await services.positions.flush();
+			await positions
+				.flush(world)
+				.catch(err => log.error({ err }, "the last positions were lost"));
+			await world.background.settled();
 			await cluster?.leave();
 		},
 	};

@@ -1,8 +1,7 @@
 import { readSettings } from "../config/settings.js";
 import { restoreBackup, writeBackup } from "../gateways/database/backup.js";
 import { prepareRegion } from "../gateways/region/index.js";
-import { createProfiles } from "../services/accounts/profiles.js";
-import { createSessions } from "../services/accounts/sessions.js";
+import * as profiles from "../services/accounts/profiles.js";
 import { systemClock } from "../services/support/time.js";
 import { openDatabase, regionOptions } from "./runtime.js";
 
@@ -10,7 +9,7 @@ const STORAGE = ["DATA_DIR", "DATABASE_URL", "COUNTRY"];
 
 const withDatabase = async (work, options) => {
 	const settings = readSettings("serve", process.env, STORAGE);
-	const db = await openDatabase(settings, options);
+	const db = await openDatabase(settings, { ...options, isPatient: true });
 	try {
 		console.log(await work(db, settings));
 	} finally {
@@ -18,22 +17,21 @@ const withDatabase = async (work, options) => {
 	}
 };
 
-const withProfiles = work =>
+const withWorld = work =>
 	withDatabase((db, settings) => {
 		// This process has no sockets. Running servers check their operators' by themselves.
-		const context = { db, settings, clock: systemClock, events: { disconnect() {} } };
-		return work(createProfiles(context, { sessions: createSessions(context) }));
+		return work({ db, settings, clock: systemClock, events: { disconnect() {} } });
 	});
 
 export const addOperator = contact =>
-	withProfiles(
-		async profiles =>
-			`${(await profiles.addOperator(contact)).name} can sign in to the console.`,
+	withWorld(
+		async world =>
+			`${(await profiles.addOperator(world, contact)).name} can sign in to the console.`,
 	);
 
 export const removeOperator = contact =>
-	withProfiles(async profiles => {
-		await profiles.removeOperator(contact);
+	withWorld(async world => {
+		await profiles.removeOperator(world, contact);
 		return `${contact} is no longer an operator.`;
 	});
 

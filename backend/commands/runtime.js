@@ -10,7 +10,7 @@ import { connectEmbedded, connectPostgres } from "../gateways/database/index.js"
 import { openRegion } from "../gateways/region/index.js";
 import { startChores } from "../scheduler.js";
 import { assembleServer, listen } from "../server.js";
-import { listChores } from "../services/chores.js";
+import { CHORES } from "../services/chores.js";
 import { systemClock } from "../services/support/time.js";
 
 const HEAP_GROWTH_PCT = 30;
@@ -76,15 +76,15 @@ export const runService = async ({
 		const db = keep(await openDatabase(settings));
 		const region = keep(await openRegion(regionDir));
 		const basics = { db, region, settings, log, clock: systemClock };
-		const world = { ...basics, ...(await equip(basics)) };
-		const { services, http } = keep(await assembleServer(world));
+		const outside = { ...basics, ...(await equip(basics)) };
+		const { world, http } = keep(await assembleServer(outside));
 		const stopped = new Promise(resolve =>
 			process.on("SIGINT", resolve).on("SIGTERM", resolve),
 		);
-		await beforeListening?.({ ...world, services });
+		await beforeListening?.(world);
 		const port = await listen(http, address);
-		closers.unshift(startChores(listChores(services), log));
-		closers.unshift(await onListening({ ...world, services, port }));
+		closers.unshift(startChores(CHORES, world));
+		closers.unshift(await onListening({ ...world, port }));
 		await stopped;
 	} finally {
 		for (const close of closers) await close?.();

@@ -1,27 +1,31 @@
-export const handleSendCode = ({ services, input }) =>
-	services.signIn.sendCode(input.contact);
+import * as deletion from "../services/accounts/deletion.js";
+import * as photos from "../services/accounts/photos.js";
+import * as profiles from "../services/accounts/profiles.js";
+import * as sessions from "../services/accounts/sessions.js";
+import * as signIn from "../services/accounts/signIn.js";
 
-export const handleCheckCode = ({ services, input }) => services.signIn.checkCode(input);
+export const handleSendCode = ({ world, input }) => signIn.sendCode(world, input.contact);
 
-export const handleRefresh = ({ services, input }) =>
-	services.sessions.refresh(input.refresh_token);
+export const handleCheckCode = ({ world, input }) => signIn.checkCode(world, input);
 
-export const handleSignOut = ({ services, input }) =>
-	services.signOut(input.refresh_token);
+export const handleRefresh = ({ world, input }) =>
+	sessions.refresh(world, input.refresh_token);
 
-export const handleReadProfile = ({ services, user }) => services.profiles.read(user);
+export const handleSignOut = ({ world, input }) =>
+	signIn.signOut(world, input.refresh_token);
 
-export const handleSaveProfile = ({ services, user, input }) =>
-	services.profiles.save(user, input);
+export const handleReadProfile = ({ world, user }) => profiles.read(world, user);
 
-export const handleDeleteAccount = ({ services, user }) =>
-	services.deletion.request(user);
+export const handleSaveProfile = ({ world, user, input }) =>
+	profiles.save(world, user, input);
 
-export const handleUploadPhoto = ({ services, user, request }) =>
-	services.photos.store(user, request.file.buffer);
+export const handleDeleteAccount = ({ world, user }) => deletion.request(world, user);
 
-export const handleReadPhoto = async ({ services, user, params, response }) => {
-	const jpeg = await services.photos.read(user, params.id);
+export const handleUploadPhoto = ({ world, user, request }) =>
+	photos.store(world, user, request.file.buffer);
+
+export const handleReadPhoto = async ({ world, user, params, response }) => {
+	const jpeg = await photos.read(world, user, params.id);
 	response
 		.type("jpeg")
 		.set("Cache-Control", "private, max-age=3600")

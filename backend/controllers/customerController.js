@@ -1,24 +1,28 @@
-export const handleListServices = ({ services, user, input }) =>
-	services.quotes.listServices(user, input);
+import * as vehicles from "../services/accounts/vehicles.js";
+import * as history from "../services/jobs/history.js";
+import * as serviceTiles from "../services/jobs/serviceTiles.js";
+import * as cards from "../services/payments/cards.js";
 
-export const handleReadSpending = ({ services, user }) =>
-	services.history.summariseSpending(user);
+export const handleListServices = ({ world, user, input }) =>
+	serviceTiles.list(world, user, input);
 
-export const handleListVehicles = ({ services, user }) => services.vehicles.list(user);
+export const handleReadSpending = ({ world, user }) =>
+	history.summariseSpending(world, user);
 
-export const handleAddVehicle = ({ services, user, input }) =>
-	services.vehicles.add(user, input);
+export const handleListVehicles = ({ world, user }) => vehicles.list(world, user);
 
-export const handleChangeVehicle = ({ services, user, params, input }) =>
-	services.vehicles.change(user, params.id, input);
+export const handleAddVehicle = ({ world, user, input }) =>
+	vehicles.add(world, user, input);
 
-export const handleRemoveVehicle = ({ services, user, params }) =>
-	services.vehicles.remove(user, params.id);
+export const handleChangeVehicle = ({ world, user, params, input }) =>
+	vehicles.change(world, user, params.id, input);
 
-export const handleListCards = ({ services, user }) => services.cards.list(user);
+export const handleRemoveVehicle = ({ world, user, params }) =>
+	vehicles.remove(world, user, params.id);
 
-export const handleStartCardSetup = ({ services, user }) =>
-	services.cards.startSetup(user);
+export const handleListCards = ({ world, user }) => cards.list(world, user);
 
-export const handleRemoveCard = ({ services, user, params }) =>
-	services.cards.remove(user, params.id);
+export const handleStartCardSetup = ({ world, user }) => cards.startSetup(world, user);
+
+export const handleRemoveCard = ({ world, user, params }) =>
+	cards.remove(world, user, params.id);

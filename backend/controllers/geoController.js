@@ -1,20 +1,22 @@
-export const handleSearch = ({ services, input }) => services.geo.search(input);
+import * as geo from "../services/geo/geo.js";
 
-export const handleReverse = ({ services, input }) => services.geo.describe(input);
+export const handleSearch = ({ world, input }) => geo.search(world, input);
 
-export const handleRoute = ({ services, input }) => services.geo.route(input);
+export const handleReverse = ({ world, input }) => geo.describe(world, input);
 
-export const handleListServiceCentres = ({ services, input }) =>
-	services.geo.listServiceCentres(input);
+export const handleRoute = ({ world, input }) => geo.route(world, input);
 
-export const handleMapStyle = ({ services, input, request }) =>
-	services.baseMap.style({
+export const handleListServiceCentres = ({ world, input }) =>
+	geo.listServiceCentres(world, input);
+
+export const handleMapStyle = ({ world, input, request }) =>
+	geo.mapStyle(world, {
 		theme: input.theme,
 		tileUrl: `${request.protocol}://${request.host}/map/tiles/{z}/{x}/{y}.pbf`,
 	});
 
-export const handleMapTile = async ({ services, params: { z, x, y }, response }) => {
-	const tile = await services.baseMap.tile(z, x, y);
+export const handleMapTile = async ({ world, params, response }) => {
+	const tile = await geo.mapTile(world, params);
 	response.set("Cache-Control", "public, max-age=600");
 	if (!tile) return;
 	response.type("application/vnd.mapbox-vector-tile").set("Content-Encoding", "gzip");

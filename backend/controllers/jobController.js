@@ -1,35 +1,45 @@
-export const handleQuote = ({ services, user, input }) =>
-	services.quotes.create(user, input);
+import * as cancellation from "../services/jobs/cancellation.js";
+import * as chat from "../services/jobs/chat.js";
+import * as confirmation from "../services/jobs/confirmation.js";
+import * as disputes from "../services/jobs/disputes.js";
+import * as history from "../services/jobs/history.js";
+import * as jobPhotos from "../services/jobs/jobPhotos.js";
+import * as progress from "../services/jobs/progress.js";
+import * as quotes from "../services/jobs/quotes.js";
+import * as ratings from "../services/jobs/ratings.js";
+import * as tracking from "../services/jobs/tracking.js";
 
-export const handleListJobs = ({ services, user, input }) =>
-	services.history.list(user, input);
+export const handleQuote = ({ world, user, input }) => quotes.create(world, user, input);
 
-export const handleReadJob = ({ services, user, params }) =>
-	services.history.read(user, params.id);
+export const handleListJobs = ({ world, user, input }) =>
+	history.list(world, user, input);
 
-export const handleConfirm = ({ services, user, params, input }) =>
-	services.confirmation.confirm(user, params.id, input);
+export const handleReadJob = ({ world, user, params }) =>
+	history.read(world, user, params.id);
 
-export const handleCancel = ({ services, user, params, input }) =>
-	services.cancellation.cancel(user, params.id, input);
+export const handleConfirm = ({ world, user, params, input }) =>
+	confirmation.confirm(world, user, params.id, input);
 
-export const handleStatusTap = ({ services, user, params, input }) =>
-	services.progress.tap(user, params.id, input);
+export const handleCancel = ({ world, user, params, input }) =>
+	cancellation.cancel(world, user, params.id, input);
 
-export const handleAttachPhoto = ({ services, user, params, input }) =>
-	services.progress.attachPhoto(user, params.id, input);
+export const handleStatusTap = ({ world, user, params, input }) =>
+	progress.tap(world, user, params.id, input);
 
-export const handleReadTracking = ({ services, user, params }) =>
-	services.tracking.read(user, params.id);
+export const handleAttachPhoto = ({ world, user, params, input }) =>
+	jobPhotos.attach(world, user, params.id, input);
 
-export const handleRate = ({ services, user, params, input }) =>
-	services.ratings.rate(user, params.id, input);
+export const handleReadTracking = ({ world, user, params }) =>
+	tracking.read(world, user, params.id);
 
-export const handleListMessages = ({ services, user, params, input }) =>
-	services.chat.list(user, params.id, input);
+export const handleRate = ({ world, user, params, input }) =>
+	ratings.rate(world, user, params.id, input);
 
-export const handleSendMessage = ({ services, user, params, input }) =>
-	services.chat.send(user, { ...input, job_id: params.id });
+export const handleListMessages = ({ world, user, params, input }) =>
+	chat.list(world, user, params.id, input);
 
-export const handleOpenDispute = ({ services, user, params, input }) =>
-	services.disputes.open(user, params.id, input);
+export const handleSendMessage = ({ world, user, params, input }) =>
+	chat.send(world, user, { ...input, job_id: params.id });
+
+export const handleOpenDispute = ({ world, user, params, input }) =>
+	disputes.open(world, user, params.id, input);

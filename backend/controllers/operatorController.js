@@ -1,58 +1,60 @@
+import * as earnings from "../services/drivers/earnings.js";
+import * as tariffs from "../services/jobs/tariffs.js";
+import * as claims from "../services/operator/claims.js";
+import * as driverDesk from "../services/operator/driverDesk.js";
+import * as jobDesk from "../services/operator/jobDesk.js";
+import * as jobDetails from "../services/operator/jobDetails.js";
+import * as overview from "../services/operator/overview.js";
 import { wholeList } from "../services/support/pick.js";
 
-export const handleListTrucks = ({ services }) => services.overview.listTrucks();
+export const handleListTrucks = ({ world }) => overview.listTrucks(world);
 
-export const handleListLiveJobs = ({ services, user }) =>
-	services.overview.listLiveJobs(user);
+export const handleListLiveJobs = ({ world, user }) => overview.listLiveJobs(world, user);
 
-export const handleCountWaiting = ({ services }) => services.overview.countWaiting();
+export const handleCountWaiting = ({ world }) => overview.countWaiting(world);
 
-export const handleSearchJobs = ({ services, user, input }) =>
-	services.jobFiles.search(user, input);
+export const handleSearchJobs = ({ world, user, input }) =>
+	jobDetails.search(world, user, input);
 
-export const handleReadJob = ({ services, user, params }) =>
-	services.jobFiles.read(user, params.id);
+export const handleReadJob = ({ world, user, params }) =>
+	jobDetails.read(world, user, params.id);
 
-export const handleCancelJob = ({ services, user, params, input }) =>
-	services.jobDesk.cancel(user, params.id, input);
+export const handleCancelJob = ({ world, user, params, input }) =>
+	jobDesk.cancel(world, user, params.id, input);
 
-export const handleReassignJob = ({ services, user, params, input }) =>
-	services.jobDesk.reassign(user, params.id, input);
+export const handleReassignJob = ({ world, user, params, input }) =>
+	jobDesk.reassign(world, user, params.id, input);
 
-export const handleSearchDrivers = ({ services, input }) =>
-	services.driverDesk.search(input);
+export const handleSearchDrivers = ({ world, input }) => driverDesk.search(world, input);
 
-export const handleReadDriver = ({ services, params }) =>
-	services.driverDesk.read(params.id);
+export const handleReadDriver = ({ world, params }) => driverDesk.read(world, params.id);
 
-export const handleSetVerification = ({ services, user, params, input }) =>
-	services.driverDesk.review(user, params.id, input);
+export const handleSetVerification = ({ world, user, params, input }) =>
+	driverDesk.review(world, user, params.id, input);
 
-export const handleListLedger = ({ services, params, input }) =>
-	services.earnings.listEntries(params.id, input);
+export const handleListLedger = ({ world, params, input }) =>
+	earnings.listEntries(world, params.id, input);
 
-export const handleRecordTransfer = ({ services, user, params, input }) =>
-	services.driverDesk.recordTransfer(user, params.id, input);
+export const handleRecordTransfer = ({ world, user, params, input }) =>
+	driverDesk.recordTransfer(world, user, params.id, input);
 
-export const handleListTariffs = async ({ services }) =>
-	wholeList(await services.tariffs.list());
+export const handleListTariffs = async ({ world }) =>
+	wholeList(await tariffs.list(world));
 
-export const handleSaveTariff = ({ services, user, params, input }) =>
-	services.tariffs.save(user, params.service, input);
+export const handleSaveTariff = ({ world, user, params, input }) =>
+	tariffs.save(world, user, params.service, input);
 
-export const handleListDisputes = ({ services, input }) =>
-	services.claims.listDisputes(input);
+export const handleListDisputes = ({ world, input }) => claims.listDisputes(world, input);
 
-export const handleResolveDispute = ({ services, user, params, input }) =>
-	services.claims.resolveDispute(user, params.id, input);
+export const handleResolveDispute = ({ world, user, params, input }) =>
+	claims.resolveDispute(world, user, params.id, input);
 
-export const handleListDebts = ({ services, input }) => services.claims.listDebts(input);
+export const handleListDebts = ({ world, input }) => claims.listDebts(world, input);
 
-export const handleCloseDebt = ({ services, user, params, input }) =>
-	services.claims.closeDebt(user, params.id, input);
+export const handleCloseDebt = ({ world, user, params, input }) =>
+	claims.closeDebt(world, user, params.id, input);
 
-export const handleListDeletions = ({ services, input }) =>
-	services.overview.listDeletions(input);
+export const handleListDeletions = ({ world, input }) =>
+	overview.listDeletions(world, input);
 
-export const handleListActions = ({ services, input }) =>
-	services.overview.listActions(input);
+export const handleListActions = ({ world, input }) => overview.listActions(world, input);

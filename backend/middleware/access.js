@@ -1,4 +1,5 @@
 import { Refusal } from "@towtruck/common";
+import * as sessions from "../services/accounts/sessions.js";
 
 /** Who may call a route or send an event. A null role is an account with no profile yet. */
 export const ACCESS = {
@@ -18,9 +19,9 @@ export const assertAccess = (user, roles) => {
 		: new Refusal("profile_required", "Set up your profile first.", { status: 403 });
 };
 
-export const requireAccess = (services, roles) => async (request, _response, next) => {
+export const requireAccess = (world, roles) => async (request, _response, next) => {
 	const token = request.headers.authorization?.replace(/^Bearer +/i, "");
-	request.user = await services.sessions.identify(token);
+	request.user = await sessions.identify(world, token);
 	assertAccess(request.user, roles);
 	next();
 };

@@ -1,99 +1,116 @@
-import { randomUUID } from "node:crypto";
-import { Model, Op } from "sequelize";
-import { givenEntries, isSimple, statementsFor } from "./statements.js";
+import { Op, Transaction } from "sequelize";
+
+/** Sequelize drops a value whose column it does not know, which would hide a misspelling. */
+export const assertColumns = ({ tableName, columns }, values) => {
+	const unknown = Object.keys(values).find(name => !Object.hasOwn(columns, name));
+	if (unknown) throw new Error(`${tableName} has no column ${unknown}.`);
+};
 
 /**
- * A model that deals in plain rows. Wherever it takes `where`, a string stands for the
- * primary key. Simple conditions run as prepared statements, and the rest through Sequelize.
+ * A Sequelize model that gives plain rows, and runs in the transaction of the handle that it
+ * was taken from. Wherever it takes `where`, a string stands for the primary key.
  */
-export class Table extends Model {
-	/** Both take `(sql, values)`, and run a prepared statement. */
-	static prepareWith({ query, queryBlind }) {
-		const statements = statementsFor(this);
-		this.run = async (kind, ...parts) => {
-			const [sql, values] = statements[kind](...parts);
-			return (await query(statements.givingRows(kind, sql), values)).map(
-				statements.revive,
-			);
-		};
-		this.runBlind = (kind, ...parts) => queryBlind(...statements[kind](...parts));
-		return this;
+export class Table {
+	#model;
+	#db;
+
+	constructor(model, db) {
+		this.#model = model;
+		this.#db = db;
 	}
 
-	static whereOf(where) {
-		return typeof where === "string" ? { [this.primaryKeyAttribute]: where } : where;
+	get name() {
+		return this.#model.name;
 	}
 
-	static rows(given, options) {
-		const where = this.whereOf(given);
-		return isSimple(where) && !options
-			? this.run("select", where, "")
-			: this.findAll({ where, raw: true, ...options });
+	get key() {
+		return this.#model.primaryKeyAttribute;
 	}
 
-	static async row(given, options) {
-		const where = this.whereOf(given);
-		if (options || !isSimple(where))
-			return this.findOne({ where, raw: true, ...options });
-		const [row = null] = await this.run("select", where, "LIMIT 1");
-		return row;
+	#whereOf(where) {
+		return typeof where === "string" ? { [this.key]: where } : where;
 	}
 
-	/** Reads a row by a simple condition, and holds it until the transaction ends. */
-	static async lock(where) {
-		const [row = null] = await this.run(
-			"select",
-			this.whereOf(where),
-			"FOR NO KEY UPDATE",
+	#checked(values) {
+		const model = this.#model;
+		assertColumns({ tableName: model.tableName, columns: model.getAttributes() }, values);
+		return values;
+	}
+
+	/** Calls the model's `method`, whose last argument is always its options. */
+	#call(method, leading, options) {
+		return this.#db.send(transaction =>
+			this.#model[method](...leading, { ...options, transaction }),
 		);
-		return row;
 	}
 
-	static async insert(values) {
-		const [row] = await this.run("insert", { ...values, id: values.id ?? randomUUID() });
-		return row;
+	async rows(where, options) {
+		return this.#call("findAll", [], {
+			where: this.#whereOf(where),
+			raw: true,
+			...options,
+		});
+	}
+
+	async row(where, options) {
+		return this.#call("findOne", [], {
+			where: this.#whereOf(where),
+			raw: true,
+			...options,
+		});
+	}
+
+	/** Reads a row, and holds it until the transaction ends. */
+	async lock(where) {
+		this.#db.assertInTransaction();
+		return this.row(where, { lock: Transaction.LOCK.NO_KEY_UPDATE });
+	}
+
+	async count(where) {
+		return this.#call("count", [], { where });
+	}
+
+	async sum(column, where) {
+		return (await this.#call("sum", [column], { where })) ?? 0;
+	}
+
+	async insert(values) {
+		const made = await this.#call("create", [this.#checked(values)], { validate: false });
+		return made.get({ plain: true });
+	}
+
+	/** Does nothing where a unique column already has that value. */
+	async insertIfNew(values) {
+		await this.#call("bulkCreate", [[this.#checked(values)]], { ignoreDuplicates: true });
+	}
+
+	async upsert(values) {
+		await this.#call("upsert", [this.#checked(values)], { validate: false });
 	}
 
 	/** Changes the rows that match, and gives them as they now are. */
-	static async patchAll(given, changes) {
-		const where = this.whereOf(given);
-		if (isSimple(where)) return this.run("update", where, changes);
-		const options = { where, returning: true, raw: true, validate: false };
-		const [, rows] = await this.update(changes, options);
+	async patchAll(where, changes) {
+		const [, rows] = await this.#call("update", [this.#checked(changes)], {
+			where: this.#whereOf(where),
+			returning: true,
+			raw: true,
+			validate: false,
+		});
 		return rows;
 	}
 
-	static async patch(where, changes) {
+	async patch(where, changes) {
 		const [row = null] = await this.patchAll(where, changes);
 		return row;
 	}
 
-	/**
-	 * Blind writes belong to a transaction, and save it a round trip by giving no answer.
-	 * Later queries see them, and the commit fails if they do.
-	 */
-	static insertBlind(values) {
-		const row = { ...values, id: randomUUID() };
-		this.runBlind("insert", row);
-		return row;
-	}
-
-	static patchBlind(where, changes) {
-		this.runBlind("update", this.whereOf(where), changes);
-	}
-
-	/** Changes a locked row to plain values, and gives it as it will be. */
-	static amend(row, changes) {
-		this.patchBlind(row[this.primaryKeyAttribute], changes);
-		return { ...row, ...Object.fromEntries(givenEntries(changes)) };
-	}
-
-	static remove(where) {
-		return this.destroy({ where: this.whereOf(where) });
+	/** Gives the number of rows removed. */
+	async remove(where) {
+		return this.#call("destroy", [], { where: this.#whereOf(where) });
 	}
 
 	/** One page of rows, newest first. */
-	static async page(where, { cursor, limit }, options) {
+	async page(where, { cursor, limit }, options) {
 		const rows = await this.rows(
 			cursor ? { ...where, seq: { [Op.lt]: cursor } } : where,
 			{ order: [["seq", "DESC"]], limit: limit + 1, ...options },

@@ -3,6 +3,7 @@ import {
 	BOOLEAN,
 	DATE,
 	DOUBLE,
+	ID,
 	INTEGER,
 	JSONB,
 	SEQ,
@@ -23,7 +24,7 @@ export const Installation = {
 export const Account = {
 	tableName: "accounts",
 	columns: {
-		id: key(UUID),
+		id: ID,
 		contact: TEXT,
 		created_at: DATE,
 	},
@@ -42,7 +43,7 @@ export const SignInCode = {
 export const Session = {
 	tableName: "sessions",
 	columns: {
-		id: key(UUID),
+		id: ID,
 		account_id: UUID,
 		token_hash: TEXT,
 		previous_hash: TEXT,
@@ -53,7 +54,7 @@ export const Session = {
 export const Profile = {
 	tableName: "profiles",
 	columns: {
-		id: key(UUID),
+		id: ID,
 		role: TEXT,
 		name: TEXT,
 		phone: TEXT,
@@ -65,7 +66,7 @@ export const Profile = {
 export const DeletionRequest = {
 	tableName: "deletion_requests",
 	columns: {
-		id: key(UUID),
+		id: ID,
 		seq: SEQ,
 		profile_id: UUID,
 		requested_at: DATE,
@@ -76,7 +77,7 @@ export const DeletionRequest = {
 export const Photo = {
 	tableName: "photos",
 	columns: {
-		id: key(UUID),
+		id: ID,
 		owner_id: UUID,
 		jpeg: BLOB,
 		created_at: DATE,
@@ -86,7 +87,7 @@ export const Photo = {
 export const Vehicle = {
 	tableName: "vehicles",
 	columns: {
-		id: key(UUID),
+		id: ID,
 		seq: SEQ,
 		owner_id: UUID,
 		make: TEXT,
@@ -132,7 +133,7 @@ export const DriverAccount = {
 export const OperatorAction = {
 	tableName: "operator_actions",
 	columns: {
-		id: key(UUID),
+		id: ID,
 		seq: SEQ,
 		operator_id: UUID,
 		action: TEXT,

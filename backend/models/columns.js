@@ -7,3 +7,7 @@ export const SEQ = DataTypes.BIGINT;
 export const TEXTS = DataTypes.ARRAY(TEXT);
 export const UUIDS = DataTypes.ARRAY(UUID);
 export const key = type => ({ type, primaryKey: true });
+export const ID = { ...key(UUID), defaultValue: DataTypes.UUIDV4 };
+
+/** A model's columns, for the statements that are written by hand. */
+export const columnsOf = ({ columns }) => Object.keys(columns).join(", ");

@@ -2,6 +2,7 @@ import {
 	BOOLEAN,
 	DATE,
 	DOUBLE,
+	ID,
 	INTEGER,
 	JSONB,
 	MONEY,
@@ -16,7 +17,7 @@ import {
 export const Job = {
 	tableName: "jobs",
 	columns: {
-		id: key(UUID),
+		id: ID,
 		seq: SEQ,
 		version: INTEGER,
 		status: TEXT,
@@ -85,7 +86,7 @@ export const Job = {
 export const Offer = {
 	tableName: "offers",
 	columns: {
-		id: key(UUID),
+		id: ID,
 		seq: SEQ,
 		job_id: UUID,
 		driver_id: UUID,
@@ -118,7 +119,7 @@ export const LocationPing = {
 export const Message = {
 	tableName: "messages",
 	columns: {
-		id: key(UUID),
+		id: ID,
 		seq: SEQ,
 		job_id: UUID,
 		driver_id: UUID,
@@ -142,7 +143,7 @@ export const Rating = {
 export const Dispute = {
 	tableName: "disputes",
 	columns: {
-		id: key(UUID),
+		id: ID,
 		seq: SEQ,
 		job_id: UUID,
 		opened_by: UUID,

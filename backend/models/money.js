@@ -1,4 +1,15 @@
-import { BOOLEAN, DATE, INTEGER, JSONB, MONEY, SEQ, TEXT, UUID, key } from "./columns.js";
+import {
+	BOOLEAN,
+	DATE,
+	ID,
+	INTEGER,
+	JSONB,
+	MONEY,
+	SEQ,
+	TEXT,
+	UUID,
+	key,
+} from "./columns.js";
 
 export const Tariff = {
 	tableName: "tariffs",
@@ -17,7 +28,7 @@ export const Tariff = {
 export const Payment = {
 	tableName: "payments",
 	columns: {
-		id: key(UUID),
+		id: ID,
 		seq: SEQ,
 		job_id: UUID,
 		provider_ref: TEXT,
@@ -33,7 +44,7 @@ export const Payment = {
 export const PaymentCall = {
 	tableName: "payment_calls",
 	columns: {
-		id: key(UUID),
+		id: ID,
 		seq: SEQ,
 		payment_id: UUID,
 		kind: TEXT,
@@ -48,7 +59,7 @@ export const PaymentCall = {
 export const Debt = {
 	tableName: "debts",
 	columns: {
-		id: key(UUID),
+		id: ID,
 		seq: SEQ,
 		job_id: UUID,
 		customer_id: UUID,
@@ -64,7 +75,7 @@ export const Debt = {
 export const LedgerEntry = {
 	tableName: "ledger_entries",
 	columns: {
-		id: key(UUID),
+		id: ID,
 		seq: SEQ,
 		driver_id: UUID,
 		job_id: UUID,
@@ -74,5 +85,12 @@ export const LedgerEntry = {
 		cash_held: MONEY,
 		amount: MONEY,
 		at: DATE,
+	},
+};
+
+export const UnannouncedCustomer = {
+	tableName: "unannounced_customers",
+	columns: {
+		profile_id: key(UUID),
 	},
 };

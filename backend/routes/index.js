@@ -1,6 +1,7 @@
 import { parseOrRefuse } from "@towtruck/common";
 import express from "express";
 import { requireAccess } from "../middleware/access.js";
+import { spendLimit } from "../middleware/spendLimit.js";
 import { accountRoutes } from "./accountRoutes.js";
 import { customerRoutes } from "./customerRoutes.js";
 import { driverRoutes } from "./driverRoutes.js";
@@ -21,21 +22,11 @@ export const ROUTES = [
 
 const readJson = express.json({ limit: "64kb" });
 
-const spendLimit = (route, services) => async (request, _response, next) => {
-	const caller = {
-		address: request.ip,
-		user: request.user,
-		contact: request.body?.contact,
-	};
-	await services.limits.spend(route.limit, caller);
-	next();
-};
-
 /** A controller returns its reply, nothing for a 204, or sends bytes by itself. */
-const callController = (route, services) => async (request, response) => {
+const callController = (route, world) => async (request, response) => {
 	const given = route.method === "GET" ? request.query : (request.body ?? {});
 	const reply = await route.handle({
-		services,
+		world,
 		request,
 		response,
 		user: request.user,
@@ -47,15 +38,15 @@ const callController = (route, services) => async (request, response) => {
 	else response.status(route.status).json(reply);
 };
 
-export const createRouter = services => {
+export const createRouter = world => {
 	const router = express.Router();
 	for (const route of ROUTES) {
 		const steps = [
-			route.access && requireAccess(services, route.access),
+			route.access && requireAccess(world, route.access),
 			route.method !== "GET" && !route.receive && readJson,
-			spendLimit(route, services),
+			spendLimit(world, route.limit),
 			route.receive,
-			callController(route, services),
+			callController(route, world),
 		];
 		router[route.method.toLowerCase()](route.path, steps.filter(Boolean));
 	}

@@ -1,19 +1,30 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@towtruck/common";
+import * as deletion from "./accounts/deletion.js";
+import * as sessions from "./accounts/sessions.js";
+import * as signIn from "./accounts/signIn.js";
+import * as positions from "./drivers/positions.js";
+import * as quotes from "./jobs/quotes.js";
+import * as dispatch from "./matching/dispatch.js";
+import * as limits from "./operations/limits.js";
+import * as upkeep from "./operations/upkeep.js";
+import * as fleetFeed from "./operator/fleetFeed.js";
+import * as holds from "./payments/holds.js";
+import * as paymentCalls from "./payments/paymentCalls.js";
 
 /** The work that no request starts, and how often to look for it. */
-export const listChores = services => [
-	{ name: "matching", everyMs: 250, run: services.matching.runDue },
-	{ name: "positions", everyMs: SECOND_MS, run: services.positions.flush },
-	{ name: "payments", everyMs: SECOND_MS, run: services.settlement.runDue },
-	{ name: "fleet", everyMs: 2 * SECOND_MS, run: services.fleetFeed.publish },
-	{ name: "holds", everyMs: 30 * SECOND_MS, run: services.holds.releaseUnclaimed },
-	{ name: "deletions", everyMs: 10 * MINUTE_MS, run: services.deletion.purgeDue },
-	{ name: "quotes", everyMs: 10 * MINUTE_MS, run: services.quotes.purgeUnconfirmed },
-	{ name: "codes", everyMs: 10 * MINUTE_MS, run: services.signIn.pruneExpired },
-	{ name: "sessions", everyMs: 10 * MINUTE_MS, run: services.sessions.pruneExpired },
-	{ name: "limits", everyMs: 10 * MINUTE_MS, run: services.limits.pruneExpired },
-	{ name: "old positions", everyMs: HOUR_MS, run: services.upkeep.prunePositions },
-	{ name: "loose photos", everyMs: HOUR_MS, run: services.upkeep.prunePhotos },
-	{ name: "vacuum", everyMs: 5 * MINUTE_MS, run: services.upkeep.vacuum },
-	{ name: "statistics", everyMs: HOUR_MS, run: services.upkeep.analyse },
+export const CHORES = [
+	{ name: "matching", everyMs: 250, run: dispatch.runDue },
+	{ name: "positions", everyMs: SECOND_MS, run: positions.flush },
+	{ name: "payments", everyMs: SECOND_MS, run: paymentCalls.runDue },
+	{ name: "fleet", everyMs: 2 * SECOND_MS, run: fleetFeed.publish },
+	{ name: "holds", everyMs: 30 * SECOND_MS, run: holds.releaseUnclaimed },
+	{ name: "deletions", everyMs: 10 * MINUTE_MS, run: deletion.purgeDue },
+	{ name: "quotes", everyMs: 10 * MINUTE_MS, run: quotes.purgeUnconfirmed },
+	{ name: "codes", everyMs: 10 * MINUTE_MS, run: signIn.pruneExpired },
+	{ name: "sessions", everyMs: 10 * MINUTE_MS, run: sessions.pruneExpired },
+	{ name: "limits", everyMs: 10 * MINUTE_MS, run: limits.pruneExpired },
+	{ name: "old positions", everyMs: HOUR_MS, run: upkeep.prunePositions },
+	{ name: "loose photos", everyMs: HOUR_MS, run: upkeep.prunePhotos },
+	{ name: "vacuum", everyMs: 5 * MINUTE_MS, run: upkeep.vacuum },
+	{ name: "statistics", everyMs: HOUR_MS, run: upkeep.analyse },
 ];

@@ -1,22 +1,14 @@
 /** What an app must know about this installation before anyone signs in. */
-export const createClientConfig = ({
-	settings,
-	region,
-	processor,
-	codeSenders,
-	demo,
-}) => ({
-	read: () => ({
-		currency: settings.currency,
-		country: settings.country ?? null,
-		emergency_number: settings.emergencyNumber,
-		sign_in_channels: Object.keys(codeSenders),
-		payment_methods: processor ? ["card", "cash"] : ["cash"],
-		region: {
-			name: region.name,
-			bounds: region.places.bounds,
-			start: region.places.start,
-		},
-		demo: demo ?? null,
-	}),
+export const read = ({ settings, region, processor, codeSenders, demo }) => ({
+	currency: settings.currency,
+	country: settings.country ?? null,
+	emergency_number: settings.emergencyNumber,
+	sign_in_channels: Object.keys(codeSenders),
+	payment_methods: processor ? ["card", "cash"] : ["cash"],
+	region: {
+		name: region.name,
+		bounds: region.places.bounds,
+		start: region.places.start,
+	},
+	demo: demo ?? null,
 });

@@ -3,6 +3,11 @@ import { Server } from "socket.io";
 import { ACCESS, assertAccess } from "../middleware/access.js";
 import { describeError } from "../middleware/errors.js";
 import { startChores } from "../scheduler.js";
+import * as sessions from "../services/accounts/sessions.js";
+import * as history from "../services/jobs/history.js";
+import * as responses from "../services/matching/responses.js";
+import * as limits from "../services/operations/limits.js";
+import * as fleetFeed from "../services/operator/fleetFeed.js";
 import { CLIENT_EVENTS } from "./clientEvents.js";
 import { jsonParser } from "./jsonParser.js";
 import { operatorSockets, roomsOf } from "./publisher.js";
@@ -19,10 +24,11 @@ export const createSocketServer = () =>
 	});
 
 /** Gives a function to call before the server closes. */
-export const acceptSockets = (io, { services, log }) => {
+export const acceptSockets = (io, world) => {
+	const { log } = world;
 	const authenticate = async (socket, next) => {
 		try {
-			socket.user = await services.sessions.identify(socket.handshake.auth.token);
+			socket.user = await sessions.identify(world, socket.handshake.auth.token);
 			assertAccess(socket.user, ACCESS.member);
 			next();
 		} catch (thrown) {
@@ -38,8 +44,8 @@ export const acceptSockets = (io, { services, log }) => {
 	) => {
 		try {
 			assertAccess(user, access);
-			await services.limits.spend(limit, { user, address: handshake.address });
-			await handle({ services, user, input: parseOrRefuse(input, payload) });
+			await limits.spend(world, limit, { user, address: handshake.address });
+			await handle({ world, user, input: parseOrRefuse(input, payload) });
 			return { ok: true };
 		} catch (thrown) {
 			return { error: describeError(thrown, log).error };
@@ -47,8 +53,7 @@ export const acceptSockets = (io, { services, log }) => {
 	};
 
 	const dropIfSignedOut = async socket => {
-		if (!(await services.sessions.isOpen(socket.user.session_id)))
-			socket.disconnect(true);
+		if (!(await sessions.isOpen(world, socket.user.session_id))) socket.disconnect(true);
 	};
 
 	// The command that removes an operator runs in a process of its own.
@@ -60,13 +65,13 @@ export const acceptSockets = (io, { services, log }) => {
 		// A sign-out between the handshake and the joining of rooms would have missed it.
 		await dropIfSignedOut(socket);
 		if (user.role === "operator") {
-			await services.fleetFeed.greet(fleet => socket.emit(EVENTS.fleet, fleet));
+			await fleetFeed.greet(world, fleet => socket.emit(EVENTS.fleet, fleet));
 			return;
 		}
-		const jobs = await services.history.list(user, { status: "active", limit: 1 });
+		const jobs = await history.list(world, user, { status: "active", limit: 1 });
 		for (const job of jobs.items) socket.emit(EVENTS.jobStatus, job);
 		if (user.role !== "driver") return;
-		const offers = await services.responses.listPending(user);
+		const offers = await responses.listPending(world, user);
 		for (const offer of offers.items) socket.emit(EVENTS.offer, offer);
 	};
 
@@ -90,6 +95,6 @@ export const acceptSockets = (io, { services, log }) => {
 
 	return startChores(
 		[{ name: "operators", everyMs: SECOND_MS, run: checkOperators }],
-		log,
+		world,
 	);
 };

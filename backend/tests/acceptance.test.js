@@ -1,6 +1,8 @@
 import { DAY_MS, EVENTS, MINUTE_MS, SECOND_MS } from "@towtruck/common";
 import { expect, test } from "vitest";
 import { SAMPLE_PLACES } from "../demo/sampleRegion/index.js";
+import * as deletion from "../services/accounts/deletion.js";
+import * as fleet from "../services/drivers/fleet.js";
 import { describeOnEachDatabase } from "./support/databases.js";
 import { useService } from "./support/service.js";
 
@@ -87,11 +89,11 @@ describeOnEachDatabase("the specification, through the API", engine => {
 
 	test("acceptance check 8: the customer hears the truck move", async () => {
 		const { customer, driver, job } = await service.assignJob();
-		await Promise.all(service.nodes.map(node => node.services.fleet.refresh()));
+		await Promise.all(service.nodes.map(node => fleet.refresh(node.world)));
 		await service.advance(5 * SECOND_MS);
 		await driver.ping(tenKmFrom);
 		await service.settle();
-		await Promise.all(service.nodes.map(node => node.services.fleet.refresh()));
+		await Promise.all(service.nodes.map(node => fleet.refresh(node.world)));
 
 		const ping = await customer.hears(EVENTS.driverPing, {
 			job_id: job.id,
@@ -153,7 +155,7 @@ describeOnEachDatabase("the specification, through the API", engine => {
 		expect(await customer.signIn()).toMatchObject({ profile: null });
 
 		await service.advance(30 * DAY_MS);
-		await service.services.deletion.purgeDue();
+		await deletion.purgeDue(service.world);
 		expect(await service.db.DeletionRequest.row(request.id)).toMatchObject({
 			status: "done",
 		});

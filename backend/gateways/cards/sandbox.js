@@ -6,20 +6,20 @@ import { SANDBOX_PATH, TEST_CARDS, createSandboxPage } from "./sandboxPage.js";
 export const openSandbox = async db => {
 	const ledger = await openSandboxLedger(db);
 
-	const saveCard = (customerId, { number, brand, behaviour }) =>
-		db.query(
+	const saveCard = (tx, customerId, { number, brand, behaviour }) =>
+		tx.query(
 			`INSERT INTO sandbox.cards (id, customer_id, brand, last4, behaviour)
 			VALUES ($1, $2, $3, $4, $5)`,
 			[`card_${randomUUID()}`, customerId, brand, number.slice(-4), behaviour],
 		);
 
 	const finishSetup = (setupId, card) =>
-		db.transaction(async () => {
-			const [setup] = await db.query(
+		db.transaction(async tx => {
+			const [setup] = await tx.query(
 				"DELETE FROM sandbox.setups WHERE id = $1 RETURNING *",
 				[setupId],
 			);
-			if (setup) await saveCard(setup.customer_id, card);
+			if (setup) await saveCard(tx, setup.customer_id, card);
 			return Boolean(setup);
 		});
 
@@ -28,7 +28,7 @@ export const openSandbox = async db => {
 		pages: createSandboxPage({ finishSetup }),
 
 		// A working card from the start lets a visitor try a card job at once.
-		addCustomer: customerId => saveCard(customerId, TEST_CARDS[0]),
+		addCustomer: customerId => saveCard(db, customerId, TEST_CARDS[0]),
 
 		async removeCustomer(customerId) {
 			await db.query("DELETE FROM sandbox.cards WHERE customer_id = $1", [customerId]);

@@ -16,36 +16,37 @@ const TABLES = `
 	CREATE TABLE IF NOT EXISTS sandbox.answers (key text PRIMARY KEY, answer jsonb NOT NULL);`;
 
 export const openSandboxLedger = async db => {
-	await db.transaction(async () => {
-		await db.query("SELECT pg_advisory_xact_lock(hashtext('sandbox'))");
-		await db.sequelize.query(TABLES);
+	await db.transaction(async tx => {
+		await tx.query("SELECT pg_advisory_xact_lock(hashtext('sandbox'))");
+		await tx.script(TABLES);
 	});
 
 	/** Acts on a key's first call, and gives every later call the same answer. */
 	const once = act => request =>
-		db.transaction(async () => {
+		db.transaction(async tx => {
 			const { key } = request;
-			await db.query("SELECT pg_advisory_xact_lock(hashtext($1))", [key]);
-			const [earlier] = await db.query("SELECT * FROM sandbox.answers WHERE key = $1", [
+			await tx.query("SELECT pg_advisory_xact_lock(hashtext($1))", [key]);
+			const [earlier] = await tx.query("SELECT * FROM sandbox.answers WHERE key = $1", [
 				key,
 			]);
 			if (earlier) return earlier.answer;
-			const answer = await act(request);
-			await db.query("INSERT INTO sandbox.answers VALUES ($1, $2)", [
+			const answer = await act(tx, request);
+			await tx.query("INSERT INTO sandbox.answers VALUES ($1, $2)", [
 				key,
 				JSON.stringify(answer),
 			]);
 			return answer;
 		});
 
-	const approveIfAny = async (sql, values) => {
-		const [charge] = await db.query(`${sql} RETURNING reference`, values);
+	const approveIfAny = async (tx, sql, values) => {
+		const [charge] = await tx.query(`${sql} RETURNING reference`, values);
 		return { isApproved: Boolean(charge), reference: charge?.reference ?? null };
 	};
 
 	return {
-		authorise: once(({ customerId, cardId, amount, currency }) =>
+		authorise: once((tx, { customerId, cardId, amount, currency }) =>
 			approveIfAny(
+				tx,
 				`INSERT INTO sandbox.charges (reference, behaviour, currency, held)
 				SELECT $1, behaviour, $2, $3 FROM sandbox.cards
 				WHERE id = $4 AND customer_id = $5 AND behaviour <> 'declines'`,
@@ -53,23 +54,26 @@ export const openSandboxLedger = async db => {
 			),
 		),
 
-		capture: once(({ reference, amount }) =>
+		capture: once((tx, { reference, amount }) =>
 			approveIfAny(
+				tx,
 				`UPDATE sandbox.charges SET captured = $2, held = 0
 				WHERE reference = $1 AND held >= $2 AND behaviour <> 'fails_at_capture'`,
 				[reference, amount],
 			),
 		),
 
-		release: once(({ reference }) =>
+		release: once((tx, { reference }) =>
 			approveIfAny(
+				tx,
 				"UPDATE sandbox.charges SET held = 0 WHERE reference = $1 AND captured = 0",
 				[reference],
 			),
 		),
 
-		refund: once(({ reference, amount }) =>
+		refund: once((tx, { reference, amount }) =>
 			approveIfAny(
+				tx,
 				`UPDATE sandbox.charges SET refunded = refunded + $2
 				WHERE reference = $1 AND refunded + $2 <= captured`,
 				[reference, amount],

@@ -34,15 +34,17 @@ const readTables = async db => {
 
 /** Every stored row, as `[table, json]`. It needs a transaction around it. */
 export async function* readRows(db) {
-	const run = sql => db.sequelize.query(sql).then(([rows]) => rows);
 	for (const [table, columns] of await readTables(db)) {
-		await run(
+		await db.script(
 			`DECLARE backup CURSOR FOR SELECT to_jsonb(t)::text AS json FROM (SELECT ${columns} FROM ${table}) t`,
 		);
-		for (let rows; (rows = await run(`FETCH ${ROWS_AT_ONCE} FROM backup`)).length > 0;) {
+		for (
+			let rows;
+			(rows = await db.script(`FETCH ${ROWS_AT_ONCE} FROM backup`)).length > 0;
+		) {
 			for (const { json } of rows) yield [table, json];
 		}
-		await run("CLOSE backup");
+		await db.script("CLOSE backup");
 	}
 }
 
@@ -50,21 +52,21 @@ export async function* readRows(db) {
 export const writeBackup = async (db, file) => {
 	const draft = `${file}.partial`;
 	let count = 0;
-	const lines = async function* () {
-		const migrations = (await db.query("SELECT name FROM migrations ORDER BY name")).map(
+	const lines = async function* (tx) {
+		const migrations = (await tx.query("SELECT name FROM migrations ORDER BY name")).map(
 			({ name }) => name,
 		);
 		yield `${JSON.stringify({ format: FORMAT, migrations })}\n`;
-		for await (const row of readRows(db)) {
+		for await (const row of readRows(tx)) {
 			count += 1;
 			yield `${row.join("\t")}\n`;
 		}
 	};
 	try {
-		await db.transaction(async () => {
-			await db.query("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ");
+		await db.transaction(async tx => {
+			await tx.query("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ");
 			await pipeline(
-				lines,
+				lines(tx),
 				createGzip(),
 				createWriteStream(draft, { mode: 0o600, flush: true }),
 			);
@@ -134,8 +136,8 @@ const resumeSequences = async db => {
 
 /** Fills a database that has no tables, all or nothing, and gives the number of rows. */
 export const restoreBackup = (db, file) =>
-	db.transaction(async () => {
-		if ((await readTables(db)).size > 0) {
+	db.transaction(async tx => {
+		if ((await readTables(tx)).size > 0) {
 			throw new Refusal(
 				"not_empty",
 				"Restore needs a new DATA_DIR or an empty database, so that it overwrites nothing.",
@@ -147,9 +149,9 @@ export const restoreBackup = (db, file) =>
 			throw new Refusal("bad_backup", `${file} is not a whole towtruck backup.`);
 		}
 		// The rows go into the schema that they came from, which is then brought up to date.
-		await migrate(db, JSON.parse(header).migrations);
-		const count = await loadRows(db, lines);
-		await resumeSequences(db);
-		await migrate(db);
+		await migrate(tx, JSON.parse(header).migrations);
+		const count = await loadRows(tx, lines);
+		await resumeSequences(tx);
+		await migrate(tx);
 		return count;
 	});

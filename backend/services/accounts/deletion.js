@@ -1,7 +1,11 @@
 import { ACTIVE_STATUSES, DAY_MS, conflict } from "@towtruck/common";
 import { Op } from "sequelize";
+import * as duty from "../drivers/duty.js";
+import * as cards from "../payments/cards.js";
 import { pick } from "../support/pick.js";
 import { after } from "../support/time.js";
+import { inTransaction } from "../support/transaction.js";
+import * as sessions from "./sessions.js";
 
 // Long enough for a last dispute or payout, and well inside the promised 30 days.
 export const PURGE_AFTER_MS = 7 * DAY_MS;
@@ -40,54 +44,50 @@ const PURGES = [
 	WHERE customer_id = $1`,
 ];
 
-export const createDeletion = ({ db, clock, processor }, { sessions, duty }) => {
-	const purge = async request => {
-		await processor?.removeCustomer(request.profile_id);
-		await db.transaction(async () => {
-			for (const sql of PURGES) await db.query(sql, [request.profile_id]);
-			await db.Account.remove(request.profile_id);
-			await db.DeletionRequest.patch(request.id, { status: "done" });
-		});
-	};
+/** Detaches the sign-in at once, and leaves the rest to the purge. */
+export const request = (world, user) =>
+	inTransaction(world, async tx => {
+		const { db, clock } = tx;
+		const now = clock.now();
+		// Both steps take the locks that a racing confirm or accept would need.
+		if (user.role === "driver") await duty.standDown(tx, user.id);
+		await db.Job.patchAll(
+			{ customer_id: user.id, status: ["quoted", "no_driver"] },
+			{ expires_at: now },
+		);
+		if (await db.Job.row({ [`${user.role}_id`]: user.id, status: ACTIVE_STATUSES })) {
+			throw conflict("job_active", "Finish or cancel your current job first.");
+		}
 
-	return {
-		/** Detaches the sign-in at once, and leaves the rest to the purge. */
-		request: user =>
-			db.transaction(async () => {
-				const now = clock.now();
-				// Both steps take the locks that a racing confirm or accept would need.
-				if (user.role === "driver") await duty.standDown(user.id);
-				await db.Job.patchAll(
-					{ customer_id: user.id, status: ["quoted", "no_driver"] },
-					{ expires_at: now },
-				);
-				if (await db.Job.row({ [`${user.role}_id`]: user.id, status: ACTIVE_STATUSES })) {
-					throw conflict("job_active", "Finish or cancel your current job first.");
-				}
+		const isFirst = await db.Profile.patch(
+			{ id: user.id, deleted_at: null },
+			{ deleted_at: now },
+		);
+		await db.Account.patch(user.id, { contact: null });
+		await sessions.endAll(tx, user.id);
+		const ofUser = { profile_id: user.id };
+		const stored = isFirst
+			? await db.DeletionRequest.insert({ ...ofUser, requested_at: now, status: "open" })
+			: await db.DeletionRequest.row(ofUser);
+		return pick(stored, ["id", "profile_id", "requested_at", "status"]);
+	});
 
-				const isFirst = await db.Profile.patch(
-					{ id: user.id, deleted_at: null },
-					{ deleted_at: now },
-				);
-				await db.Account.patch(user.id, { contact: null });
-				await sessions.endAll(user.id);
-				const ofUser = { profile_id: user.id };
-				const request = isFirst
-					? await db.DeletionRequest.insert({
-							...ofUser,
-							requested_at: now,
-							status: "open",
-						})
-					: await db.DeletionRequest.row(ofUser);
-				return pick(request, ["id", "profile_id", "requested_at", "status"]);
-			}),
+/** Our own data goes first. The request stays open until the processor's has gone too. */
+const purge = async (world, { id, profile_id }) => {
+	await world.db.transaction(async db => {
+		for (const sql of PURGES) await db.query(sql, [profile_id]);
+		await db.Account.remove(profile_id);
+	});
+	await cards.forgetCustomer(world, profile_id);
+	await world.db.DeletionRequest.patch(id, { status: "done" });
+};
 
-		async purgeDue() {
-			const due = await db.DeletionRequest.rows({
-				status: "open",
-				requested_at: { [Op.lte]: after(clock.now(), -PURGE_AFTER_MS) },
-			});
-			for (const request of due) await purge(request);
-		},
-	};
+export const purgeDue = async world => {
+	const due = await world.db.DeletionRequest.rows({
+		status: "open",
+		requested_at: { [Op.lte]: after(world.clock.now(), -PURGE_AFTER_MS) },
+	});
+	for (const each of due) {
+		await world.background.isolate(`purge ${each.id}`, () => purge(world, each));
+	}
 };

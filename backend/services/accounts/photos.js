@@ -38,46 +38,41 @@ const toJpeg = async upload => {
 		.catch(notAnImage);
 };
 
-export const createPhotos = ({ db, clock }) => {
-	const isOnJobOf = async (user, url) => {
-		const jobs = await db.query(
-			`SELECT 1 FROM jobs WHERE (customer_id = $1 OR driver_id = $1) AND (
-				$2 = ANY (photo_urls || pickup_photo_urls || drop_photo_urls)
-				OR $2 = driver ->> 'portrait_url'
-			) LIMIT 1`,
-			[user.id, url],
-		);
-		return jobs.length > 0;
-	};
+const isOnJobOf = async (db, user, url) => {
+	const jobs = await db.query(
+		`SELECT 1 FROM jobs WHERE (customer_id = $1 OR driver_id = $1) AND (
+			$2 = ANY (photo_urls || pickup_photo_urls || drop_photo_urls)
+			OR $2 = driver ->> 'portrait_url'
+		) LIMIT 1`,
+		[user.id, url],
+	);
+	return jobs.length > 0;
+};
 
-	return {
-		async store(owner, upload) {
-			const jpeg = await toJpeg(upload);
-			const photo = { owner_id: owner.id, jpeg, created_at: clock.now() };
-			return { url: urlOf((await db.Photo.insert(photo)).id) };
-		},
+export const store = async ({ db, clock }, owner, upload) => {
+	const jpeg = await toJpeg(upload);
+	const photo = { owner_id: owner.id, jpeg, created_at: clock.now() };
+	return { url: urlOf((await db.Photo.insert(photo)).id) };
+};
 
-		async read(user, id) {
-			const photo = await db.Photo.row(id);
-			const isVisible =
-				photo &&
-				(photo.owner_id === user.id ||
-					user.role === "operator" ||
-					(await isOnJobOf(user, urlOf(id))));
-			if (!isVisible) throw notFound("photo");
-			return photo.jpeg;
-		},
+export const read = async ({ db }, user, id) => {
+	const photo = await db.Photo.row(id);
+	const isVisible =
+		photo &&
+		(photo.owner_id === user.id ||
+			user.role === "operator" ||
+			(await isOnJobOf(db, user, urlOf(id))));
+	if (!isVisible) throw notFound("photo");
+	return photo.jpeg;
+};
 
-		/** Attaching a photo shows it to others, so only its owner may. */
-		async assertOwned(owner, urls, field) {
-			const ids = [...new Set(urls.map(idOf))];
-			if (ids.length === 0) return;
-			const owned = await db.Photo.count({ where: { id: ids, owner_id: owner.id } });
-			if (owned < ids.length) {
-				throw new Refusal("unknown_photo", "A photo was not found. Upload it again.", {
-					field,
-				});
-			}
-		},
-	};
+/** Attaching a photo shows it to others, so only its owner may. */
+export const assertOwned = async ({ db }, owner, urls, field) => {
+	const ids = [...new Set(urls.map(idOf))];
+	if (ids.length === 0) return;
+	if ((await db.Photo.count({ id: ids, owner_id: owner.id })) < ids.length) {
+		throw new Refusal("unknown_photo", "A photo was not found. Upload it again.", {
+			field,
+		});
+	}
 };

@@ -15,46 +15,42 @@ export const VEHICLE_DETAILS = [
 
 const vehicleView = vehicle => pick(vehicle, ["id", "owner_id", ...VEHICLE_DETAILS]);
 
-export const createVehicles = ({ db, clock }) => ({
-	/** Most recently used or added first, so that a request can start with the first. */
-	async list(owner) {
-		const vehicles = await db.query(
-			`SELECT v.* FROM vehicles v
-			LEFT JOIN (
-				SELECT vehicle_id, max(confirmed_at) AS used_at FROM jobs
-				WHERE customer_id = $1 GROUP BY vehicle_id
-			) used ON used.vehicle_id = v.id
-			WHERE v.owner_id = $1
-			ORDER BY greatest(used.used_at, v.created_at) DESC, used.used_at DESC NULLS LAST, v.seq DESC`,
-			[owner.id],
-		);
-		return wholeList(vehicles.map(vehicleView));
-	},
+const BY_LAST_USE = `
+	SELECT v.* FROM vehicles v
+	LEFT JOIN (
+		SELECT vehicle_id, max(confirmed_at) AS used_at FROM jobs
+		WHERE customer_id = $1 GROUP BY vehicle_id
+	) used ON used.vehicle_id = v.id
+	WHERE v.owner_id = $1
+	ORDER BY greatest(used.used_at, v.created_at) DESC, used.used_at DESC NULLS LAST, v.seq DESC`;
 
-	async own(owner, id) {
-		const vehicle = await db.Vehicle.row({ id, owner_id: owner.id });
-		if (vehicle) return vehicle;
-		throw new Refusal("not_found", "That vehicle was not found.", {
-			status: 404,
-			field: "vehicle_id",
-		});
-	},
+/** Most recently used or added first, so that a request can start with the first. */
+export const list = async ({ db }, owner) =>
+	wholeList((await db.query(BY_LAST_USE, [owner.id])).map(vehicleView));
 
-	async add(owner, details) {
-		if ((await db.Vehicle.count({ where: { owner_id: owner.id } })) >= MAX_VEHICLES) {
-			throw new Refusal("too_many_vehicles", `You can save ${MAX_VEHICLES} vehicles.`);
-		}
-		const vehicle = { ...details, owner_id: owner.id, created_at: clock.now() };
-		return vehicleView(await db.Vehicle.insert(vehicle));
-	},
+export const own = async ({ db }, owner, id) => {
+	const vehicle = await db.Vehicle.row({ id, owner_id: owner.id });
+	if (vehicle) return vehicle;
+	throw new Refusal("not_found", "That vehicle was not found.", {
+		status: 404,
+		field: "vehicle_id",
+	});
+};
 
-	async change(owner, id, details) {
-		const vehicle = await db.Vehicle.patch({ id, owner_id: owner.id }, details);
-		if (!vehicle) throw notFound("vehicle");
-		return vehicleView(vehicle);
-	},
+export const add = async ({ db, clock }, owner, details) => {
+	if ((await db.Vehicle.count({ owner_id: owner.id })) >= MAX_VEHICLES) {
+		throw new Refusal("too_many_vehicles", `You can save ${MAX_VEHICLES} vehicles.`);
+	}
+	const vehicle = { ...details, owner_id: owner.id, created_at: clock.now() };
+	return vehicleView(await db.Vehicle.insert(vehicle));
+};
 
-	async remove(owner, id) {
-		if (!(await db.Vehicle.remove({ id, owner_id: owner.id }))) throw notFound("vehicle");
-	},
-});
+export const change = async ({ db }, owner, id, details) => {
+	const vehicle = await db.Vehicle.patch({ id, owner_id: owner.id }, details);
+	if (!vehicle) throw notFound("vehicle");
+	return vehicleView(vehicle);
+};
+
+export const remove = async ({ db }, owner, id) => {
+	if (!(await db.Vehicle.remove({ id, owner_id: owner.id }))) throw notFound("vehicle");
+};

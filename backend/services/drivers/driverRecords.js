@@ -1,8 +1,17 @@
+// All writes to a driver's row, so that the fleet and the driver's app always hear.
 import { EVENTS, notFound } from "@towtruck/common";
 import { literal } from "sequelize";
+import {
+	noteDriverAnswered,
+	reserveDriver,
+	setDriverJob,
+} from "../../models/driverStatements.js";
+import { lockJob } from "../../models/jobStatements.js";
 import { pick } from "../support/pick.js";
+import { wakeMatching } from "../support/signals.js";
+import * as fleet from "./fleet.js";
 
-export const driverView = account =>
+export const view = account =>
 	pick(account, [
 		"profile_id",
 		"version",
@@ -24,69 +33,75 @@ export const driverView = account =>
 		"last_seen",
 	]);
 
-/** All writes to a driver's row, so that the fleet and the driver's app always hear. */
-export const createDriverRecords = ({ db, events, signals }, { fleet }) => {
-	const announce = account =>
-		db.afterCommit(() => {
-			events.toUser(account.profile_id, EVENTS.driverAccount, driverView(account));
-			events.toOperators(EVENTS.driverAccount, driverView(account));
-		});
+const announce = ({ db, events }, account) =>
+	db.afterCommit(() => {
+		events.toUser(account.profile_id, EVENTS.driverAccount, view(account));
+		events.toOperators(EVENTS.driverAccount, view(account));
+	});
 
-	const wakeMatching = () => db.afterCommit(() => signals.emit("match"));
+export const read = async ({ db }, driverId) => {
+	const account = await db.DriverAccount.row(driverId);
+	if (!account) throw notFound("driver account");
+	return account;
+};
 
-	/** For what only matching cares about. Gives null if no row matched. */
-	const engage = async (where, changes) => {
-		const account = await db.DriverAccount.patch(where, changes);
-		fleet.noteChange();
-		if (account?.online && !account.job_id) wakeMatching();
-		return account;
-	};
+export const create = async (world, values) => {
+	const account = await world.db.DriverAccount.insert(values);
+	announce(world, account);
+	return account;
+};
 
-	return {
-		engage,
+/** For what only matching cares about. */
+export const changeQuietly = async (world, driverId, changes) => {
+	const account = await world.db.DriverAccount.patch(driverId, changes);
+	fleet.noteChange(world);
+	if (account.online && !account.job_id) wakeMatching(world);
+	return account;
+};
 
-		/** Call it whenever that job changes, too. A null `jobId` frees the driver. */
-		tieToJob(driverId, jobId) {
-			db.DriverAccount.patchBlind(driverId, { job_id: jobId });
-			fleet.noteChange();
-			if (!jobId) wakeMatching();
-		},
+/** For what the driver sees. */
+export const change = async (world, driverId, changes) => {
+	const version = literal("version + 1");
+	const account = await changeQuietly(world, driverId, { ...changes, version });
+	announce(world, account);
+	return account;
+};
 
-		async read(driverId) {
-			const account = await db.DriverAccount.row(driverId);
-			if (!account) throw notFound("driver account");
-			return account;
-		},
+/** Holds a driver for a job's offer. Gives false if they are no longer free. */
+export const reserve = (tx, driverId, jobId) => {
+	fleet.noteChange(tx);
+	return reserveDriver(tx.db, driverId, jobId);
+};
 
-		async create(values) {
-			const account = await db.DriverAccount.insert(values);
-			announce(account);
-			return account;
-		},
+/** Touches the driver's row, which is how each process's fleet learns that their job moved. */
+export const noteJobMoved = (tx, driverId, jobId) => {
+	fleet.noteChange(tx);
+	return setDriverJob(tx.db, driverId, jobId);
+};
 
-		/** For what the driver sees. */
-		async change(driverId, changes) {
-			const account = await engage(driverId, {
-				...changes,
-				version: literal("version + 1"),
-			});
-			announce(account);
-			return account;
-		},
+/** Ends a run of missed offers, and gives what a customer is shown about the driver. */
+export const noteAnswer = (tx, driverId) => {
+	fleet.noteChange(tx);
+	return noteDriverAnswered(tx.db, driverId);
+};
 
-		/**
-		 * Locks a driver together with the job that holds them. Jobs are always locked
-		 * before drivers, so if that job changes meanwhile, this lets go and starts over.
-		 */
-		async lockWithJob(driverId) {
-			await db.query("SAVEPOINT before_locks");
-			for (;;) {
-				const seen = await db.DriverAccount.row(driverId);
-				const job = seen?.job_id ? await db.Job.lock(seen.job_id) : null;
-				const account = await db.DriverAccount.lock(driverId);
-				if (account?.job_id === seen?.job_id) return { account, job };
-				await db.query("ROLLBACK TO before_locks");
-			}
-		},
-	};
+export const free = (tx, driverId) => {
+	fleet.noteChange(tx);
+	wakeMatching(tx);
+	return setDriverJob(tx.db, driverId, null);
+};
+
+/**
+ * Locks a driver together with the job that holds them. Jobs are always locked before
+ * drivers, so if that job changes meanwhile, this lets go and starts over.
+ */
+export const lockWithJob = async ({ db }, driverId) => {
+	await db.query("SAVEPOINT before_locks");
+	for (;;) {
+		const seen = await db.DriverAccount.row(driverId);
+		const job = seen?.job_id ? await lockJob(db, seen.job_id) : null;
+		const account = await db.DriverAccount.lock(driverId);
+		if (account?.job_id === seen?.job_id) return { account, job };
+		await db.query("ROLLBACK TO before_locks");
+	}
 };

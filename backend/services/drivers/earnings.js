@@ -17,35 +17,28 @@ const dayFormatIn = timeZone => {
 	}
 };
 
-export const createEarnings = ({ db, clock, settings, region }) => {
-	const { currency } = settings;
+export const balanceOf = ({ db }, driver_id) =>
+	db.LedgerEntry.sum("amount", { driver_id });
 
-	const balanceOf = async driver_id =>
-		(await db.LedgerEntry.sum("amount", { where: { driver_id } })) ?? 0;
-
+export const summarise = async (world, driver, timeZone) => {
+	const { db, clock, settings, region } = world;
+	const day = dayFormatIn(timeZone ?? timeZoneAt(region.places.start));
+	const now = clock.now();
+	const recent = await db.LedgerEntry.rows({
+		driver_id: driver.id,
+		at: { [Op.gt]: after(now, -LONGEST_DAY_MS) },
+	});
+	const today = recent.filter(entry => day.format(entry.at) === day.format(now));
 	return {
-		balanceOf,
-
-		async summarise(driver, timeZone = timeZoneAt(region.places.start)) {
-			const day = dayFormatIn(timeZone);
-			const now = clock.now();
-			const recent = await db.LedgerEntry.rows({
-				driver_id: driver.id,
-				at: { [Op.gt]: after(now, -LONGEST_DAY_MS) },
-			});
-			const today = recent.filter(entry => day.format(entry.at) === day.format(now));
-			return {
-				today: today.reduce((sum, entry) => sum + entry.earned, 0),
-				today_jobs: today.filter(entry => entry.kind === "job").length,
-				balance: await balanceOf(driver.id),
-				currency,
-			};
-		},
-
-		listEntries: async (driverId, paging) =>
-			mapPage(
-				await db.LedgerEntry.page({ driver_id: driverId }, paging),
-				({ seq, driver_id, ...entry }) => ({ ...entry, currency }),
-			),
+		today: today.reduce((sum, entry) => sum + entry.earned, 0),
+		today_jobs: today.filter(entry => entry.kind === "job").length,
+		balance: await balanceOf(world, driver.id),
+		currency: settings.currency,
 	};
 };
+
+export const listEntries = async ({ db, settings: { currency } }, driverId, paging) =>
+	mapPage(
+		await db.LedgerEntry.page({ driver_id: driverId }, paging),
+		({ seq, driver_id, ...entry }) => ({ ...entry, currency }),
+	);

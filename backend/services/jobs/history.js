@@ -1,38 +1,41 @@
 import { ACTIVE_STATUSES } from "@towtruck/common";
 import { Op } from "sequelize";
+import * as debts from "../payments/debts.js";
 import { mapPage } from "../support/pick.js";
 import { disputeView } from "./disputes.js";
-import { jobsOf } from "./jobRecords.js";
+import * as jobRecords from "./jobRecords.js";
 import { ratingView } from "./ratings.js";
 
-export const createHistory = ({ db, settings }, { jobRecords, debts }) => ({
-	async read(user, jobId) {
-		const job = await jobRecords.read(user, jobId);
-		const [rating, dispute] = await Promise.all([
-			job.completed_at && db.Rating.row(jobId),
-			db.Dispute.row({ job_id: jobId, opened_by: user.id }, { order: [["seq", "DESC"]] }),
-		]);
-		return {
-			...jobRecords.view(job, user),
-			rating: rating && ratingView(rating),
-			dispute: dispute && disputeView(dispute),
-		};
-	},
+export const read = async (world, user, jobId) => {
+	const { db } = world;
+	const job = await jobRecords.read(world, user, jobId);
+	const [rating, dispute] = await Promise.all([
+		job.completed_at && db.Rating.row(jobId),
+		db.Dispute.row({ job_id: jobId, opened_by: user.id }, { order: [["seq", "DESC"]] }),
+	]);
+	return {
+		...jobRecords.view(world, job, user),
+		rating: rating && ratingView(rating),
+		dispute: dispute && disputeView(dispute),
+	};
+};
 
-	async list(user, { status, ...paging }) {
-		const statuses = status === "active" ? ACTIVE_STATUSES : { [Op.ne]: "quoted" };
-		const page = await db.Job.page({ ...jobsOf(user), status: statuses }, paging);
-		return mapPage(page, job => jobRecords.view(job, user));
-	},
+export const list = async (world, user, { status, ...paging }) => {
+	const statuses = status === "active" ? ACTIVE_STATUSES : { [Op.ne]: "quoted" };
+	const page = await world.db.Job.page(
+		{ ...jobRecords.visibleTo(user), status: statuses },
+		paging,
+	);
+	return mapPage(page, job => jobRecords.view(world, job, user));
+};
 
-	async summariseSpending(customer) {
-		const [totals] = await db.query(
-			`SELECT count(completed_at) AS completed_jobs,
-				coalesce(sum(amount_charged - amount_refunded), 0) AS total
-			FROM jobs WHERE customer_id = $1`,
-			[customer.id],
-		);
-		const amount_owed = debts.totalOf(await debts.listOpen(customer.id));
-		return { ...totals, amount_owed, currency: settings.currency };
-	},
-});
+export const summariseSpending = async (world, customer) => {
+	const totals = await world.db.queryOne(
+		`SELECT count(completed_at) AS completed_jobs,
+			coalesce(sum(amount_charged - amount_refunded), 0) AS total
+		FROM jobs WHERE customer_id = $1`,
+		[customer.id],
+	);
+	const amount_owed = debts.totalOf(await debts.listOpen(world, customer.id));
+	return { ...totals, amount_owed, currency: world.settings.currency };
+};

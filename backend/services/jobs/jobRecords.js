@@ -1,3 +1,4 @@
+// Reads and writes of a job's row. A write needs the row locked, and is announced.
 import {
 	EVENTS,
 	STATUS_BADGES,
@@ -7,13 +8,20 @@ import {
 	isActive,
 	notFound,
 } from "@towtruck/common";
+import { LOCK_WAIT_MS } from "../../gateways/database/index.js";
+import { lockJob, saveJob } from "../../models/jobStatements.js";
+import * as driverRecords from "../drivers/driverRecords.js";
+import { inTransaction } from "../support/transaction.js";
 import { jobView, lostJobView } from "./jobView.js";
 
 export const SYSTEM = { role: "system" };
 
-/** The jobs that a user may see. */
-export const jobsOf = user =>
-	user.role === "operator" ? {} : { [`${user.role}_id`]: user.id };
+// Long enough for one ahead to wait for the lock, and to use it.
+const LONGEST_QUEUE_MS = 1.5 * LOCK_WAIT_MS;
+
+/** The columns that the jobs which a user may see have in common. */
+export const visibleTo = user =>
+	["operator", "system"].includes(user.role) ? {} : { [`${user.role}_id`]: user.id };
 
 export const wrongStatus = job =>
 	conflict(
@@ -22,60 +30,72 @@ export const wrongStatus = job =>
 		{ job_status: job.status },
 	);
 
-const found = job => {
-	if (!job) throw notFound("job");
+const seenBy = (user, job) => {
+	const isVisible =
+		job && Object.entries(visibleTo(user)).every(([column, id]) => job[column] === id);
+	if (!isVisible) throw notFound("job");
 	return job;
 };
 
-/** Reads and writes of a job's row. A write needs the row locked, and is announced. */
-export const createJobRecords = ({ db, clock, events }, { driverRecords }) => {
-	const view = (job, user) => jobView(job, user.role, clock.now());
+export const view = ({ clock }, job, user) => jobView(job, user.role, clock.now());
 
-	const announce = (job, formerDriverId) =>
-		db.afterCommit(() => {
-			const now = clock.now();
-			const tell = (id, payload) => events.toUser(id, EVENTS.jobStatus, payload);
-			tell(job.customer_id, jobView(job, "customer", now));
-			if (job.driver_id) tell(job.driver_id, jobView(job, "driver", now));
-			else if (formerDriverId) tell(formerDriverId, lostJobView(job));
-			if (job.confirmed_at) {
-				events.toOperators(EVENTS.jobStatus, jobView(job, "operator", now));
-			}
-		});
+export const read = async ({ db }, user, id) => seenBy(user, await db.Job.row(id));
 
-	/** For what only matching cares about. */
-	const changeQuietly = (job, changes) =>
-		db.Job.amend(job, { ...changes, version: job.version + 1 });
+/**
+ * Runs `work(tx, job)` in a new transaction that holds the job's lock. Callers queue here and
+ * not in the database, so a job that is stuck can tie up one connection and no more.
+ */
+export const withLock = (world, user, id, work) => {
+	const askedAt = performance.now();
+	return world.background.inTurn(`job ${id}`, () => {
+		if (performance.now() - askedAt > LONGEST_QUEUE_MS) {
+			throw new Error(`Job ${id} stayed locked for too long.`);
+		}
+		return inTransaction(world, async tx =>
+			work(tx, seenBy(user, await lockJob(tx.db, id))),
+		);
+	});
+};
 
-	const change = (job, changes) => {
-		const changed = changeQuietly(job, changes);
-		announce(changed, job.driver_id);
-		return changed;
-	};
+const announce = ({ db, clock, events }, job, formerDriverId) =>
+	db.afterCommit(() => {
+		const now = clock.now();
+		const tell = (id, payload) => events.toUser(id, EVENTS.jobStatus, payload);
+		tell(job.customer_id, jobView(job, "customer", now));
+		if (job.driver_id) tell(job.driver_id, jobView(job, "driver", now));
+		else if (formerDriverId) tell(formerDriverId, lostJobView(job));
+		if (job.confirmed_at) {
+			events.toOperators(EVENTS.jobStatus, jobView(job, "operator", now));
+		}
+	});
 
-	return {
-		view,
-		announce,
-		change,
-		changeQuietly,
-		read: async (user, id) => found(await db.Job.row({ id, ...jobsOf(user) })),
-		lock: async (user, id) => found(await db.Job.lock({ id, ...jobsOf(user) })),
+/** For what only matching cares about. */
+export const changeQuietly = (tx, job, changes) => saveJob(tx.db, job, changes);
 
-		/** The only way that a status changes. `remarks` go into the timeline. */
-		move(job, status, actor, changes = {}, remarks = {}) {
-			if (!canMove(job.status, status, actor.role)) throw wrongStatus(job);
-			const now = clock.now();
-			const moved = change(job, {
-				...changes,
-				status,
-				timeline: [...job.timeline, { status, at: now, by: actor.role, ...remarks }],
-				due_at: status === "searching" ? now : null,
-				ended_at: isActive({ status }) ? null : now,
-			});
-			if (job.driver_id) {
-				driverRecords.tieToJob(job.driver_id, hasDriver(moved) ? job.id : null);
-			}
-			return moved;
-		},
-	};
+export const change = async (tx, job, changes) => {
+	const changed = await changeQuietly(tx, job, changes);
+	announce(tx, changed, job.driver_id);
+	return changed;
+};
+
+const updateDriver = (tx, { id, driver_id }, status) =>
+	hasDriver({ status })
+		? driverRecords.noteJobMoved(tx, driver_id, id)
+		: driverRecords.free(tx, driver_id);
+
+/** The only way that a status changes. `remarks` go into the timeline. */
+export const move = async (tx, job, status, actor, changes = {}, remarks = {}) => {
+	if (!canMove(job.status, status, actor.role)) throw wrongStatus(job);
+	const now = tx.clock.now();
+	const [moved] = await Promise.all([
+		change(tx, job, {
+			...changes,
+			status,
+			timeline: [...job.timeline, { status, at: now, by: actor.role, ...remarks }],
+			due_at: status === "searching" ? now : null,
+			ended_at: isActive({ status }) ? null : now,
+		}),
+		job.driver_id && updateDriver(tx, job, status),
+	]);
+	return moved;
 };

@@ -17,72 +17,68 @@ const BLIND_SECONDS_PER_METRE = 0.12;
  * The route that each truck is driving, and its ETA. A ping on the route costs only
  * arithmetic; the road engine is asked again when the truck leaves it.
  */
-export const createLegs = ({ clock, log, region: { roads } }) => {
-	const legs = new WeakMap();
-	let reroutes = 0;
+export const createLegs = () => ({ byTruck: new WeakMap(), reroutes: 0 });
 
-	const plan = async (leg, truck, to) => {
-		const from = { lat: truck.lat, lng: truck.lng, heading: truck.heading };
-		leg.plannedAt = clock.now();
-		reroutes += 1;
-		try {
-			const route = await roads.route({ from, to, truckType: truck.truck_type });
-			leg.route = { ...route, path: measurePath(polylineCodec.decode(route.polyline)) };
-		} catch (error) {
-			log.debug({ err: error }, "a truck's leg could not be routed");
-		} finally {
-			reroutes -= 1;
-			leg.planning = null;
-		}
-	};
+const plan = async ({ clock, log, region, memory: { legs } }, leg, truck, to) => {
+	const from = { lat: truck.lat, lng: truck.lng, heading: truck.heading };
+	leg.plannedAt = clock.now();
+	legs.reroutes += 1;
+	try {
+		const route = await region.roads.route({ from, to, truckType: truck.truck_type });
+		leg.route = { ...route, path: measurePath(polylineCodec.decode(route.polyline)) };
+	} catch (error) {
+		log.debug({ err: error }, "a truck's leg could not be routed");
+	} finally {
+		legs.reroutes -= 1;
+		leg.planning = null;
+	}
+};
 
-	const measure = ({ route }, truck, to) => {
-		if (!route) {
-			return {
-				isOnRoute: false,
-				seconds: metresBetween(truck, to) * BLIND_SECONDS_PER_METRE,
-			};
-		}
-		const { along, gap } = projectOnPath(route.path, truck);
-		const isOnRoute = gap <= ON_ROUTE_M;
-		const shareLeft = 1 - along / route.path.length || 0;
-		const detour = isOnRoute ? 0 : gap * BLIND_SECONDS_PER_METRE;
-		return { isOnRoute, seconds: route.duration_s * shareLeft + detour };
-	};
+const measure = ({ route }, truck, to) => {
+	if (!route) {
+		return {
+			isOnRoute: false,
+			seconds: metresBetween(truck, to) * BLIND_SECONDS_PER_METRE,
+		};
+	}
+	const { along, gap } = projectOnPath(route.path, truck);
+	const isOnRoute = gap <= ON_ROUTE_M;
+	const shareLeft = 1 - along / route.path.length || 0;
+	const detour = isOnRoute ? 0 : gap * BLIND_SECONDS_PER_METRE;
+	return { isOnRoute, seconds: route.duration_s * shareLeft + detour };
+};
 
-	/** A job has two legs at most: to the pickup, and with the vehicle on board. */
-	const legOf = truck => {
-		const { id: jobId, status } = truck.job;
-		const isLoaded = status === "in_progress";
-		const known = legs.get(truck);
-		if (known?.jobId === jobId && known.isLoaded === isLoaded) return known;
-		const leg = { jobId, isLoaded, plannedAt: -Infinity, route: null, planning: null };
-		legs.set(truck, leg);
-		return leg;
-	};
+/** A job has two legs at most: to the pickup, and with the vehicle on board. */
+const legOf = ({ memory: { legs } }, truck) => {
+	const { id: jobId, status } = truck.job;
+	const isLoaded = status === "in_progress";
+	const known = legs.byTruck.get(truck);
+	if (known?.jobId === jobId && known.isLoaded === isLoaded) return known;
+	const leg = { jobId, isLoaded, plannedAt: -Infinity, route: null, planning: null };
+	legs.byTruck.set(truck, leg);
+	return leg;
+};
 
-	const isDueAPlan = leg =>
-		leg.plannedAt === -Infinity ||
-		(clock.now() - leg.plannedAt >= REROUTE_AFTER_MS && reroutes < MAX_REROUTES_AT_ONCE);
+const isDueAPlan = ({ clock, memory: { legs } }, leg) =>
+	leg.plannedAt === -Infinity ||
+	(clock.now() - leg.plannedAt >= REROUTE_AFTER_MS &&
+		legs.reroutes < MAX_REROUTES_AT_ONCE);
 
+/**
+ * The `eta_s` and `polyline` of a truck on a job; both null while it stands. While a better
+ * answer is on its way, `planning` is the promise to wait for before asking again.
+ */
+export const progressOf = (world, truck) => {
+	const to = destinationOf(truck.job);
+	if (!to) return { eta_s: null, polyline: null, planning: null };
+	const leg = legOf(world, truck);
+	const { isOnRoute, seconds } = measure(leg, truck, to);
+	if (!isOnRoute && !leg.planning && isDueAPlan(world, leg)) {
+		leg.planning = plan(world, leg, truck, to);
+	}
 	return {
-		/**
-		 * The `eta_s` and `polyline` of a truck on a job; both null while it stands. While a
-		 * better answer is on its way, `planning` is the promise to wait for before asking again.
-		 */
-		progressOf(truck) {
-			const to = destinationOf(truck.job);
-			if (!to) return { eta_s: null, polyline: null, planning: null };
-			const leg = legOf(truck);
-			const { isOnRoute, seconds } = measure(leg, truck, to);
-			if (!isOnRoute && !leg.planning && isDueAPlan(leg)) {
-				leg.planning = plan(leg, truck, to);
-			}
-			return {
-				eta_s: Math.round(seconds),
-				polyline: leg.route?.polyline ?? null,
-				planning: isOnRoute ? null : leg.planning,
-			};
-		},
+		eta_s: Math.round(seconds),
+		polyline: leg.route?.polyline ?? null,
+		planning: isOnRoute ? null : leg.planning,
 	};
 };

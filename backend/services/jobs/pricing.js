@@ -29,70 +29,63 @@ const explainRoadFault = (error, { isAtDropOff }) => {
 	return new Refusal(error.code, ROAD_FAULTS[error.code](place), { field });
 };
 
-export const createPricing = ({ db, clock, region: { roads } }) => {
-	const isNightAt = point => isNight(clock.now(), timeZoneAt(point));
+const isNightAt = ({ clock }, point) => isNight(clock.now(), timeZoneAt(point));
 
-	const planTrip = async request => {
-		const [from, to] = [pickupOf(request), dropOffOf(request)];
-		try {
-			if (!to) return await roads.assertNearRoad(from).then(() => ON_THE_SPOT);
-			const truckType = SERVICES[request.service].pricedAs;
-			const { distance_m, duration_s, polyline } = await roads.route({
-				from,
-				to,
-				truckType,
-			});
-			return { distance_km: roundedKm(distance_m), duration_s, polyline };
-		} catch (error) {
-			throw explainRoadFault(error, { isAtDropOff: to && error.details?.end !== "from" });
-		}
-	};
-
-	const priceTrip = async (request, tariff) => {
-		const trip = await planTrip(request);
-		if (request.service === "intercity" && trip.distance_km < INTERCITY_MIN_KM) {
-			throw new Refusal(
-				"intercity_too_short",
-				`Intercity starts at ${INTERCITY_MIN_KM} km by road, and this trip is ${trip.distance_km} km. Choose Transport instead.`,
-				{ field: "drop_lat", distance_km: trip.distance_km },
-			);
-		}
-		const isAtNight = isNightAt(pickupOf(request));
-		const { price, lines } = priceFor({
-			tariff,
-			distanceKm: trip.distance_km,
-			isAtNight,
+const planTrip = async ({ region: { roads } }, request) => {
+	const [from, to] = [pickupOf(request), dropOffOf(request)];
+	try {
+		if (!to) return await roads.assertNearRoad(from).then(() => ON_THE_SPOT);
+		const truckType = SERVICES[request.service].pricedAs;
+		const { distance_m, duration_s, polyline } = await roads.route({
+			from,
+			to,
+			truckType,
 		});
-		return { ...trip, price, price_lines: lines };
-	};
+		return { distance_km: roundedKm(distance_m), duration_s, polyline };
+	} catch (error) {
+		throw explainRoadFault(error, { isAtDropOff: to && error.details?.end !== "from" });
+	}
+};
 
-	const findCheaperIntercity = async (request, { distance_km, price }) => {
-		if (request.service !== "transport" || distance_km < INTERCITY_MIN_KM) return null;
-		const tariff = await db.Tariff.row("intercity");
-		const asIntercity = { ...request, service: "intercity" };
-		const other = tariff && (await orIfRefused(priceTrip(asIntercity, tariff), null));
-		return other?.price < price ? other.price : null;
-	};
+const priceTrip = async (world, request, tariff) => {
+	const trip = await planTrip(world, request);
+	if (request.service === "intercity" && trip.distance_km < INTERCITY_MIN_KM) {
+		throw new Refusal(
+			"intercity_too_short",
+			`Intercity starts at ${INTERCITY_MIN_KM} km by road, and this trip is ${trip.distance_km} km. Choose Transport instead.`,
+			{ field: "drop_lat", distance_km: trip.distance_km },
+		);
+	}
+	const isAtNight = isNightAt(world, pickupOf(request));
+	const { price, lines } = priceFor({ tariff, distanceKm: trip.distance_km, isAtNight });
+	return { ...trip, price, price_lines: lines };
+};
 
+const findCheaperIntercity = async (world, request, { distance_km, price }) => {
+	if (request.service !== "transport" || distance_km < INTERCITY_MIN_KM) return null;
+	const tariff = await world.db.Tariff.row("intercity");
+	const asIntercity = { ...request, service: "intercity" };
+	const other =
+		tariff && (await orIfRefused(priceTrip(world, asIntercity, tariff), null));
+	return other?.price < price ? other.price : null;
+};
+
+/** The route, the price and the terms that a quote freezes. */
+export const termsFor = async (world, request, tariff) => {
+	const priced = await priceTrip(world, request, tariff);
 	return {
-		/** The route, the price and the terms that a quote freezes. */
-		async price(request, tariff) {
-			const priced = await priceTrip(request, tariff);
-			return {
-				...priced,
-				currency: tariff.currency,
-				commission_pct: tariff.commission_pct,
-				late_cancel_fee: Math.min(tariff.cancel_fee, priced.price),
-				intercity_price: await findCheaperIntercity(request, priced),
-			};
-		},
-
-		/** The least that a service can cost at this place and hour. */
-		lowestPrice: (tariff, point) =>
-			priceFor({
-				tariff,
-				distanceKm: tariff.service === "intercity" ? INTERCITY_MIN_KM : 0,
-				isAtNight: isNightAt(point),
-			}).price,
+		...priced,
+		currency: tariff.currency,
+		commission_pct: tariff.commission_pct,
+		late_cancel_fee: Math.min(tariff.cancel_fee, priced.price),
+		intercity_price: await findCheaperIntercity(world, request, priced),
 	};
 };
+
+/** The least that a service can cost at this place and hour. */
+export const lowestPrice = (world, tariff, point) =>
+	priceFor({
+		tariff,
+		distanceKm: tariff.service === "intercity" ? INTERCITY_MIN_KM : 0,
+		isAtNight: isNightAt(world, point),
+	}).price;

@@ -8,107 +8,87 @@ import {
 	pickupOf,
 } from "@towtruck/common";
 import { violates } from "../../gateways/database/index.js";
-import { VEHICLE_DETAILS } from "../accounts/vehicles.js";
-import { pick, wholeList } from "../support/pick.js";
+import * as photos from "../accounts/photos.js";
+import * as vehicles from "../accounts/vehicles.js";
+import * as fleet from "../drivers/fleet.js";
+import * as candidates from "../matching/candidates.js";
+import * as debts from "../payments/debts.js";
+import { pick } from "../support/pick.js";
 import { after } from "../support/time.js";
+import * as jobRecords from "./jobRecords.js";
+import * as pricing from "./pricing.js";
+import * as tariffs from "./tariffs.js";
 
 export const jobActive = () =>
 	conflict("job_active", "You already have a job under way. Finish or cancel it first.");
 
-export const createQuotes = (
-	{ db, clock, region: { places } },
-	{ jobRecords, tariffs, pricing, vehicles, photos, fleet, candidates, debts },
-) => {
-	const findRepeat = (customer, { request_id }) =>
-		request_id && db.Job.row({ customer_id: customer.id, request_id });
+const findRepeat = ({ db }, customer, { request_id }) =>
+	request_id && db.Job.row({ customer_id: customer.id, request_id });
 
-	const addressesOf = request => ({
-		pickup_address: request.pickup_address || places.describe(pickupOf(request)),
-		drop_address:
-			dropOffOf(request) && (request.drop_address || places.describe(dropOffOf(request))),
-	});
+const addressesOf = ({ region: { places } }, request) => ({
+	pickup_address: request.pickup_address || places.describe(pickupOf(request)),
+	drop_address:
+		dropOffOf(request) && (request.drop_address || places.describe(dropOffOf(request))),
+});
 
-	const prepare = async (customer, request) => {
-		const [vehicle, tariff, owed, activeJob] = await Promise.all([
-			vehicles.own(customer, request.vehicle_id),
-			tariffs.require(request.service),
-			debts.listOpen(customer.id),
-			db.Job.row({ customer_id: customer.id, status: ACTIVE_STATUSES }),
-			photos.assertOwned(customer, request.photo_urls, "photo_urls"),
-			// Ranking needs this too, and here it shares the round trip.
-			fleet.refresh(),
-		]);
-		if (activeJob) throw jobActive();
+const prepare = async (world, customer, request) => {
+	const [vehicle, tariff, owed, activeJob] = await Promise.all([
+		vehicles.own(world, customer, request.vehicle_id),
+		tariffs.of(world, request.service),
+		debts.listOpen(world, customer.id),
+		world.db.Job.row({ customer_id: customer.id, status: ACTIVE_STATUSES }),
+		photos.assertOwned(world, customer, request.photo_urls, "photo_urls"),
+		fleet.refresh(world),
+	]);
+	if (activeJob) throw jobActive();
 
-		const job = {
-			...request,
-			...answersFor(request, vehicle),
-			customer_id: customer.id,
-			customer: pick(customer, ["name", "phone"]),
-			vehicle: pick(vehicle, VEHICLE_DETAILS),
-			note: request.note || null,
-			debt_ids: owed.map(debt => debt.id),
-			amount_owed: debts.totalOf(owed),
-		};
-		const [terms, [eta_s]] = await Promise.all([
-			pricing.price(request, tariff),
-			candidates.etasFor([job]),
-		]);
-		return { ...job, ...terms, ...addressesOf(request), eta_s };
+	const job = {
+		...request,
+		...answersFor(request, vehicle),
+		customer_id: customer.id,
+		customer: pick(customer, ["name", "phone"]),
+		vehicle: pick(vehicle, vehicles.VEHICLE_DETAILS),
+		note: request.note || null,
+		debt_ids: owed.map(debt => debt.id),
+		amount_owed: debts.totalOf(owed),
 	};
-
-	const store = async (customer, request) => {
-		const job = await prepare(customer, request);
-		const now = clock.now();
-		try {
-			return await db.Job.insert({
-				...job,
-				status: "quoted",
-				timeline: [{ status: "quoted", at: now, by: "customer" }],
-				created_at: now,
-				expires_at: after(now, QUOTE_LIFE_MS),
-			});
-		} catch (error) {
-			if (violates(error, "one_quote_per_request")) return findRepeat(customer, request);
-			throw error;
-		}
-	};
-
-	return {
-		async create(customer, request) {
-			const job =
-				(await findRepeat(customer, request)) || (await store(customer, request));
-			return jobRecords.view(job, customer);
-		},
-
-		/** What Home's tiles show: each service's lowest price, and its nearest truck. */
-		async listServices(customer, { lat, lng, vehicle_id }) {
-			const isPlaced = lat != null && lng != null && places.covers({ lat, lng });
-			const vehicle = vehicle_id && (await vehicles.own(customer, vehicle_id));
-			const [offered] = await Promise.all([tariffs.list(), fleet.refresh()]);
-			const jobs = offered.map(({ service }) => ({
-				service,
-				pickup_lat: lat,
-				pickup_lng: lng,
-				vehicle,
-			}));
-			const etas = isPlaced ? await candidates.etasFor(jobs) : [];
-			const items = offered.map((tariff, index) => ({
-				service: tariff.service,
-				from_price: pricing.lowestPrice(tariff, isPlaced ? { lat, lng } : places.start),
-				currency: tariff.currency,
-				eta_s: etas[index] ?? null,
-			}));
-			return wholeList(items);
-		},
-
-		/** A quote whose card is still being settled stays until that is done. */
-		purgeUnconfirmed: () =>
-			db.query(
-				`DELETE FROM jobs j WHERE status = 'quoted' AND created_at <= $1 AND NOT EXISTS (
-					SELECT FROM payments WHERE job_id = j.id AND status IN ('pending', 'authorised')
-				)`,
-				[after(clock.now(), -DAY_MS)],
-			),
-	};
+	const [terms, [eta_s]] = await Promise.all([
+		pricing.termsFor(world, request, tariff),
+		candidates.etasFor(world, [job]),
+	]);
+	return { ...job, ...terms, ...addressesOf(world, request), eta_s };
 };
+
+const store = async (world, customer, request) => {
+	const job = await prepare(world, customer, request);
+	const now = world.clock.now();
+	try {
+		return await world.db.Job.insert({
+			...job,
+			status: "quoted",
+			timeline: [{ status: "quoted", at: now, by: "customer" }],
+			created_at: now,
+			expires_at: after(now, QUOTE_LIFE_MS),
+		});
+	} catch (error) {
+		if (violates(error, "one_quote_per_request"))
+			return findRepeat(world, customer, request);
+		throw error;
+	}
+};
+
+export const create = async (world, customer, request) => {
+	const job =
+		(await findRepeat(world, customer, request)) ||
+		(await store(world, customer, request));
+	return jobRecords.view(world, job, customer);
+};
+
+/** A quote whose card is still held stays until the hold is released. */
+export const purgeUnconfirmed = ({ db, clock }) =>
+	db.query(
+		`DELETE FROM jobs j WHERE status = 'quoted' AND created_at <= $1 AND NOT EXISTS (
+			SELECT FROM payments WHERE job_id = j.id AND status IN ('pending', 'authorised')
+		)`,
+		[after(clock.now(), -DAY_MS)],
+	);

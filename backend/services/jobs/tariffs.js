@@ -1,36 +1,27 @@
 import { Refusal, SERVICES, SERVICE_NAMES } from "@towtruck/common";
+import * as audit from "../operator/audit.js";
+import { inTransaction } from "../support/transaction.js";
 
-export const createTariffs = ({ db, settings }, { audit }) => ({
-	async list() {
-		const tariffs = await db.Tariff.rows({});
-		return SERVICE_NAMES.flatMap(name =>
-			tariffs.filter(({ service }) => service === name),
-		);
-	},
+export const list = async ({ db }) => {
+	const tariffs = await db.Tariff.rows({});
+	return SERVICE_NAMES.flatMap(name => tariffs.filter(({ service }) => service === name));
+};
 
-	async require(service) {
-		const tariff = await db.Tariff.row(service);
-		if (tariff) return tariff;
-		throw new Refusal(
-			"service_unavailable",
-			`${SERVICES[service].label} is not offered here yet.`,
-			{ field: "service" },
-		);
-	},
+export const of = async ({ db }, service) => {
+	const tariff = await db.Tariff.row(service);
+	if (tariff) return tariff;
+	const message = `${SERVICES[service].label} is not offered here yet.`;
+	throw new Refusal("service_unavailable", message, { field: "service" });
+};
 
-	save: (operator, service, { reason, ...rates }) =>
-		db.transaction(async () => {
-			if (rates.currency !== settings.currency) {
-				throw new Refusal(
-					"wrong_currency",
-					`Every tariff must be in ${settings.currency}.`,
-					{
-						field: "currency",
-					},
-				);
-			}
-			await db.Tariff.upsert({ service, ...rates });
-			await audit.record(operator, "tariff", service, rates, reason);
-			return { service, ...rates };
-		}),
-});
+export const save = (world, operator, service, { reason, ...rates }) =>
+	inTransaction(world, async tx => {
+		const { currency } = tx.settings;
+		if (rates.currency !== currency) {
+			const message = `Every tariff must be in ${currency}.`;
+			throw new Refusal("wrong_currency", message, { field: "currency" });
+		}
+		await tx.db.Tariff.upsert({ service, ...rates });
+		await audit.record(tx, operator, "tariff", service, rates, reason);
+		return { service, ...rates };
+	});

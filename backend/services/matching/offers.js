@@ -1,3 +1,4 @@
+// Opens and closes offers. Each function takes a job that the caller has locked.
 import {
 	EVENTS,
 	MISSED_OFFERS_LIMIT,
@@ -6,6 +7,8 @@ import {
 	roundedKm,
 } from "@towtruck/common";
 import { literal } from "sequelize";
+import { closePendingOffer } from "../../models/jobStatements.js";
+import * as driverRecords from "../drivers/driverRecords.js";
 import { WORK_FIELDS } from "../jobs/jobView.js";
 import { pick } from "../support/pick.js";
 import { after } from "../support/time.js";
@@ -15,76 +18,69 @@ const OFFER_FIELDS = [
 	...["pickup_distance_km", "eta_s", "polyline"],
 ];
 
-/** Opens and closes offers. Each function takes a job that the caller has locked. */
-export const createOffers = ({ db, clock, events }, { driverRecords }) => {
-	const view = (offer, job) => ({
-		...pick(offer, OFFER_FIELDS),
-		...pick(job, WORK_FIELDS),
-		vehicle: { ...job.vehicle, plate: undefined },
-		tow_polyline: job.polyline,
-		payout: payoutOf(job.price, job.commission_pct),
-		server_time: clock.now(),
+export const view = ({ clock }, offer, job) => ({
+	...pick(offer, OFFER_FIELDS),
+	...pick(job, WORK_FIELDS),
+	vehicle: { ...job.vehicle, plate: undefined },
+	tow_polyline: job.polyline,
+	payout: payoutOf(job.price, job.commission_pct),
+	server_time: clock.now(),
+});
+
+const announce = (tx, offer, job) =>
+	tx.db.afterCommit(() =>
+		tx.events.toUser(offer.driver_id, EVENTS.offer, view(tx, offer, job)),
+	);
+
+/** Gives null if the driver turns out to be no longer free. */
+export const open = async (tx, job, { id, eta_s, distance_m, polyline }, considered) => {
+	if (!(await driverRecords.reserve(tx, id, job.id))) return null;
+	const now = tx.clock.now();
+	const offer = await tx.db.Offer.insert({
+		job_id: job.id,
+		driver_id: id,
+		search_number: job.search_number,
+		response: "pending",
+		eta_s,
+		pickup_distance_km: roundedKm(distance_m),
+		polyline,
+		considered,
+		sent_at: now,
+		expires_at: after(now, OFFER_LIFE_MS),
 	});
+	announce(tx, offer, job);
+	return offer;
+};
 
-	const announce = (offer, job) =>
-		db.afterCommit(() => events.toUser(offer.driver_id, EVENTS.offer, view(offer, job)));
+/** Closes the job's pending offer, and gives it; null if there is none. */
+export const close = async (tx, job, outcome) => {
+	const closed = await closePendingOffer(tx.db, job.id, {
+		at: tx.clock.now(),
+		...outcome,
+	});
+	if (closed) announce(tx, closed, job);
+	return closed;
+};
 
-	const findPending = job => db.Offer.row({ job_id: job.id, response: "pending" });
+/** Takes back the pending offer, if there is one, at no cost to the driver. */
+export const withdraw = async (tx, job) => {
+	if (job.status !== "searching") return;
+	const offer = await close(tx, job, { response: "expired", isWithdrawn: true });
+	if (offer) await driverRecords.free(tx, offer.driver_id);
+};
 
-	const close = (offer, job, changes) => {
-		const closed = db.Offer.amend(offer, { ...changes, answered_at: clock.now() });
-		announce(closed, job);
-		return closed;
-	};
-
-	return {
-		view,
-		close,
-
-		/** Gives null if the driver turns out to be no longer free. */
-		async open(job, { id, eta_s, distance_m, polyline }, considered) {
-			const isFree = { profile_id: id, online: true, job_id: null };
-			if (!(await driverRecords.engage(isFree, { job_id: job.id }))) return null;
-			const offer = db.Offer.insertBlind({
-				job_id: job.id,
-				driver_id: id,
-				search_number: job.search_number,
-				response: "pending",
-				eta_s,
-				pickup_distance_km: roundedKm(distance_m),
-				polyline,
-				considered,
-				sent_at: clock.now(),
-				expires_at: after(clock.now(), OFFER_LIFE_MS),
-			});
-			announce(offer, job);
-			return offer;
-		},
-
-		/** Takes back the pending offer, if there is one, at no cost to the driver. */
-		async withdraw(job) {
-			if (job.status !== "searching") return;
-			const offer = await findPending(job);
-			if (!offer) return;
-			close(offer, job, { response: "expired", is_withdrawn: true });
-			driverRecords.tieToJob(offer.driver_id, null);
-		},
-
-		/** Silence counts against a driver only if the offer reached their phone. */
-		async expire(job, { isDriverConnected }) {
-			const offer = await findPending(job);
-			const { driver_id, is_fetched } = close(offer, job, { response: "expired" });
-			const missed = isDriverConnected || is_fetched ? 1 : 0;
-			const account = await driverRecords.engage(driver_id, {
-				job_id: null,
-				missed_offers: literal(`missed_offers + ${missed}`),
-			});
-			if (account.missed_offers >= MISSED_OFFERS_LIMIT) {
-				await driverRecords.change(driver_id, {
-					online: false,
-					offline_reason: "missed_offers",
-				});
-			}
-		},
-	};
+/** Silence counts against a driver only if the offer reached their phone. */
+export const expire = async (tx, job, { isDriverConnected }) => {
+	const { driver_id, is_fetched } = await close(tx, job, { response: "expired" });
+	const missed = isDriverConnected || is_fetched ? 1 : 0;
+	const account = await driverRecords.changeQuietly(tx, driver_id, {
+		job_id: null,
+		missed_offers: literal(`missed_offers + ${missed}`),
+	});
+	if (account.missed_offers >= MISSED_OFFERS_LIMIT) {
+		await driverRecords.change(tx, driver_id, {
+			online: false,
+			offline_reason: "missed_offers",
+		});
+	}
 };

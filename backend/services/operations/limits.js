@@ -37,7 +37,7 @@ const tooMany = ({ msBeforeNext }) => {
 	});
 };
 
-export const createLimits = ({ db, settings, secretKey }) => {
+export const createLimiters = ({ db }) => {
 	const shared = {
 		storeType: "client",
 		storeClient: {
@@ -62,35 +62,34 @@ export const createLimits = ({ db, settings, secretKey }) => {
 					: new RateLimiterPostgres({ ...options, ...shared }),
 			};
 		});
-	const limiters = new Map(
+	return new Map(
 		Object.entries(LIMITS).map(([name, rules]) => [name, limitersOf(name, rules)]),
 	);
-
-	// The table outlives a deleted account, so it holds no contact or address in the clear.
-	const disguise = text =>
-		createHmac("sha256", secretKey).update(`limit:${text}`).digest("base64url");
-	const KEYS = {
-		user: ({ user }) => user.id,
-		address: ({ address }) => disguise(address),
-		contact: ({ contact }) =>
-			typeof contact === "string" &&
-			disguise(normaliseContact(contact, settings.country).address),
-	};
-
-	return {
-		/** Counts one use by a caller: their `address`, and `user` or `contact` if known. */
-		async spend(name, caller) {
-			if (settings.mode === "demo" && isLoopback(caller.address)) return;
-			for (const { per, limiter } of limiters.get(name)) {
-				const key = KEYS[per](caller);
-				if (!key) continue;
-				await limiter.consume(key).catch(result => {
-					throw result instanceof RateLimiterRes ? tooMany(result) : result;
-				});
-			}
-		},
-
-		pruneExpired: () =>
-			db.query("DELETE FROM rate_limits WHERE expire < $1", [Date.now()]),
-	};
 };
+
+// The table outlives a deleted account, so it holds no contact or address in the clear.
+const disguise = ({ secretKey }, text) =>
+	createHmac("sha256", secretKey).update(`limit:${text}`).digest("base64url");
+
+const KEYS = {
+	user: (_world, { user }) => user.id,
+	address: (world, { address }) => disguise(world, address),
+	contact: (world, { contact }) =>
+		typeof contact === "string" &&
+		disguise(world, normaliseContact(contact, world.settings.country).address),
+};
+
+/** Counts one use by a caller: their `address`, and `user` or `contact` if known. */
+export const spend = async (world, name, caller) => {
+	if (world.settings.mode === "demo" && isLoopback(caller.address)) return;
+	for (const { per, limiter } of world.memory.limiters.get(name)) {
+		const key = KEYS[per](world, caller);
+		if (!key) continue;
+		await limiter.consume(key).catch(result => {
+			throw result instanceof RateLimiterRes ? tooMany(result) : result;
+		});
+	}
+};
+
+export const pruneExpired = ({ db }) =>
+	db.query("DELETE FROM rate_limits WHERE expire < $1", [Date.now()]);

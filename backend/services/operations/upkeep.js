@@ -14,30 +14,28 @@ const PRUNE_PHOTOS = `
 			AND '/photos/' || p.id = ANY (d.doc_photo_urls || d.portrait_url)
 	)`;
 
-export const createUpkeep = ({ db, clock }) => {
-	const ago = ms => after(clock.now(), -ms);
+const ago = (clock, ms) => after(clock.now(), -ms);
 
-	/** PostgreSQL does this by itself. Table by table, requests get a turn in between. */
-	const tendEmbedded = command => async () => {
-		if (db.isShared) return;
-		const tables = await db.query(
-			"SELECT relid::regclass::text AS name FROM pg_stat_user_tables",
-		);
-		for (const { name } of tables) await db.sequelize.query(`${command} ${name}`);
-		await db.sequelize.query("CHECKPOINT");
-	};
+export const prunePositions = ({ db, clock }) =>
+	db.query("DELETE FROM location_pings WHERE at < $1", [ago(clock, POSITIONS_KEPT_MS)]);
 
-	return {
-		checkDatabase: () => db.query("SELECT 1"),
+/** Uploads that were never attached. Photos past twice that age are not looked at again. */
+export const prunePhotos = ({ db, clock }) =>
+	db.query(PRUNE_PHOTOS, [
+		ago(clock, LOOSE_PHOTOS_KEPT_MS),
+		ago(clock, 2 * LOOSE_PHOTOS_KEPT_MS),
+	]);
 
-		prunePositions: () =>
-			db.query("DELETE FROM location_pings WHERE at < $1", [ago(POSITIONS_KEPT_MS)]),
-
-		/** Uploads that were never attached. Photos past twice that age are not looked at again. */
-		prunePhotos: () =>
-			db.query(PRUNE_PHOTOS, [ago(LOOSE_PHOTOS_KEPT_MS), ago(2 * LOOSE_PHOTOS_KEPT_MS)]),
-
-		vacuum: tendEmbedded("VACUUM"),
-		analyse: tendEmbedded("ANALYZE"),
-	};
+/** PostgreSQL does this by itself. Table by table, requests get a turn in between. */
+const tendEmbedded = async (db, command) => {
+	if (db.isShared) return;
+	const tables = await db.query(
+		"SELECT relid::regclass::text AS name FROM pg_stat_user_tables",
+	);
+	for (const { name } of tables) await db.script(`${command} ${name}`);
+	await db.script("CHECKPOINT");
 };
+
+export const vacuum = ({ db }) => tendEmbedded(db, "VACUUM");
+
+export const analyse = ({ db }) => tendEmbedded(db, "ANALYZE");

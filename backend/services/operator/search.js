@@ -30,10 +30,7 @@ export const searchPage = async (model, haystack, { q, cursor, limit, ...filters
 	const [, idStart] = START_OF_ID.exec(q) ?? [];
 	const byId =
 		idStart &&
-		(await model.page(
-			{ ...filters, ...startsId(model.primaryKeyAttribute, idStart) },
-			paging,
-		));
+		(await model.page({ ...filters, ...startsId(model.key, idStart) }, paging));
 	if (byId?.items.length > 0) return byId;
 
 	const find = (terms, page) => {

@@ -1,76 +1,68 @@
+// Decides what a job's end means for money. Each function takes a job that the caller has
+// locked, and gives the changes to store with it.
 import { conflict, formatMoney, payoutOf } from "@towtruck/common";
+import * as debts from "./debts.js";
+import * as processor from "./processor.js";
 
 const isCancelFee = job => !job.completed_at;
 const ownAmountOf = job => (isCancelFee(job) ? job.cancel_fee : job.price);
 
-/**
- * Decides what a job's end means for money. Each function takes a job that the caller has
- * locked, and gives the changes to store with it.
- */
-export const createBilling = ({ db, clock }, { paymentCalls, debts }) => {
-	const closeHold = async (job, kind, amount) => {
-		const payment = await db.Payment.patch(
-			{ job_id: job.id, is_open: true, status: "authorised" },
-			{ is_open: false },
-		);
-		await paymentCalls.enqueue(payment, kind, amount ?? payment.amount);
-		return {};
-	};
+export const closeHold = async (tx, job, kind, amount) => {
+	const payment = await tx.db.Payment.patch(
+		{ job_id: job.id, is_open: true, status: "authorised" },
+		{ is_open: false },
+	);
+	await processor.enqueue(tx, payment, kind, amount ?? payment.amount);
+	return {};
+};
 
-	const recordPaid = async (job, amount) => {
-		const earned = payoutOf(ownAmountOf(job), job.commission_pct);
-		const cash_held = job.payment_method === "cash" ? amount : 0;
-		db.LedgerEntry.insertBlind({
-			driver_id: job.driver_id,
-			job_id: job.id,
-			service: job.service,
-			kind: isCancelFee(job) ? "cancel_fee" : "job",
-			earned,
-			cash_held,
-			amount: earned - cash_held,
-			at: clock.now(),
+export const recordPaid = async (tx, job, amount) => {
+	const earned = payoutOf(ownAmountOf(job), job.commission_pct);
+	const cash_held = job.payment_method === "cash" ? amount : 0;
+	await tx.db.LedgerEntry.insert({
+		driver_id: job.driver_id,
+		job_id: job.id,
+		service: job.service,
+		kind: isCancelFee(job) ? "cancel_fee" : "job",
+		earned,
+		cash_held,
+		amount: earned - cash_held,
+		at: tx.clock.now(),
+	});
+	if (!isCancelFee(job)) await debts.markPaid(tx, job.debt_ids, "collecting");
+	return { amount_charged: amount };
+};
+
+export const recordUnpaid = async (tx, job, cause) => {
+	if (!isCancelFee(job)) await debts.stopCollecting(tx, job);
+	return debts.incur(tx, job, ownAmountOf(job), cause);
+};
+
+export const billCompleted = (tx, job) => {
+	const total = job.price + job.amount_owed;
+	if (job.payment_method === "card") return closeHold(tx, job, "capture", total);
+	return job.cash_collected
+		? recordPaid(tx, job, total)
+		: recordUnpaid(tx, job, "cash_not_collected");
+};
+
+/** For a job that is cancelled or finds no driver. */
+export const billUnfinished = async (tx, job, fee) => {
+	await debts.stopCollecting(tx, job);
+	if (job.payment_method === "cash") return debts.incur(tx, job, fee, "cancel_fee");
+	return fee > 0 ? closeHold(tx, job, "capture", fee) : closeHold(tx, job, "release");
+};
+
+/** A card is refunded by the processor. Cash is handed back, and only recorded here. */
+export const refund = async (tx, job, amount) => {
+	const refundable = job.amount_charged - job.amount_refunded;
+	if (amount > refundable) {
+		const most = formatMoney(refundable, job.currency, { locale: "en" });
+		throw conflict("refund_too_large", `At most ${most} can be refunded.`, {
+			field: "refund",
 		});
-		if (!isCancelFee(job)) await debts.markPaid(job.debt_ids, "collecting");
-		return { amount_charged: amount };
-	};
-
-	const recordUnpaid = async (job, cause) => {
-		if (!isCancelFee(job)) await debts.stopCollecting(job);
-		return debts.incur(job, ownAmountOf(job), cause);
-	};
-
-	return {
-		closeHold,
-		recordPaid,
-		recordUnpaid,
-
-		settleCompleted(job) {
-			const total = job.price + job.amount_owed;
-			if (job.payment_method === "card") return closeHold(job, "capture", total);
-			return job.cash_collected
-				? recordPaid(job, total)
-				: recordUnpaid(job, "cash_not_collected");
-		},
-
-		/** For a job that is cancelled or finds no driver. */
-		async settleUnfinished(job, fee) {
-			await debts.stopCollecting(job);
-			if (job.payment_method === "cash") return debts.incur(job, fee, "cancel_fee");
-			return fee > 0 ? closeHold(job, "capture", fee) : closeHold(job, "release");
-		},
-
-		/** A card is refunded by the processor. Cash is handed back, and only recorded here. */
-		async refund(job, amount) {
-			const refundable = job.amount_charged - job.amount_refunded;
-			if (amount > refundable) {
-				const most = formatMoney(refundable, job.currency, { locale: "en" });
-				throw conflict("refund_too_large", `At most ${most} can be refunded.`, {
-					field: "refund",
-				});
-			}
-			const payment = await db.Payment.row({ job_id: job.id, status: "captured" });
-			if (payment) await paymentCalls.enqueue(payment, "refund", amount);
-			return { amount_refunded: job.amount_refunded + amount };
-		},
-	};
+	}
+	const payment = await tx.db.Payment.row({ job_id: job.id, status: "captured" });
+	if (payment) await processor.enqueue(tx, payment, "refund", amount);
+	return { amount_refunded: job.amount_refunded + amount };
 };

@@ -1,34 +1,55 @@
+// Cards live with the processor. We see a reference, a brand and four digits.
 import { Refusal, notFound } from "@towtruck/common";
 import { wholeList } from "../support/pick.js";
+import * as processor from "./processor.js";
 
-/** Cards live with the processor. We see a reference, a brand and four digits. */
-export const createCards = ({ processor }) => {
-	const requireProcessor = () => {
-		if (processor) return processor;
-		throw new Refusal("cards_unavailable", "This service takes cash only.", {
-			field: "payment_method",
-		});
-	};
+const assertTakesCards = world => {
+	if (world.processor) return;
+	throw new Refusal("cards_unavailable", "This service takes cash only.", {
+		field: "payment_method",
+	});
+};
 
-	const listOf = async customer => (await processor?.listCards(customer.id)) ?? [];
+export const noteNewCustomer = (tx, profile_id) =>
+	tx.processor && tx.db.UnannouncedCustomer.insert({ profile_id });
 
-	return {
-		list: async customer => wholeList(await listOf(customer)),
+/** Tells the processor of a new customer, unless that has been done. */
+export const announceCustomer = (world, customerId) =>
+	world.background.afresh(`customer ${customerId}`, async () => {
+		if (!world.processor || !(await world.db.UnannouncedCustomer.row(customerId))) return;
+		await processor.ask(world, "addCustomer", customerId);
+		await world.db.UnannouncedCustomer.remove(customerId);
+	});
 
-		startSetup: customer => requireProcessor().startCardSetup(customer.id),
+export const forgetCustomer = (world, customerId) =>
+	world.processor && processor.ask(world, "removeCustomer", customerId);
 
-		async remove(customer, cardId) {
-			if (!(await processor?.removeCard(customer.id, cardId))) throw notFound("card");
-		},
+const askAbout = async (world, customer, method, ...details) => {
+	await announceCustomer(world, customer.id);
+	return processor.ask(world, method, customer.id, ...details);
+};
 
-		async choose(customer, cardId) {
-			const cards = await requireProcessor().listCards(customer.id);
-			const card = cardId ? cards.find(({ id }) => id === cardId) : cards[0];
-			if (card) return card;
-			throw new Refusal("card_required", "Add a card, or pay in cash.", {
-				status: 402,
-				field: "card_id",
-			});
-		},
-	};
+export const list = async (world, customer) =>
+	wholeList(world.processor ? await askAbout(world, customer, "listCards") : []);
+
+export const startSetup = (world, customer) => {
+	assertTakesCards(world);
+	return askAbout(world, customer, "startCardSetup");
+};
+
+export const remove = async (world, customer, cardId) => {
+	const isRemoved =
+		world.processor && (await askAbout(world, customer, "removeCard", cardId));
+	if (!isRemoved) throw notFound("card");
+};
+
+export const choose = async (world, customer, cardId) => {
+	assertTakesCards(world);
+	const cards = await askAbout(world, customer, "listCards");
+	const card = cardId ? cards.find(({ id }) => id === cardId) : cards[0];
+	if (card) return card;
+	throw new Refusal("card_required", "Add a card, or pay in cash.", {
+		status: 402,
+		field: "card_id",
+	});
 };

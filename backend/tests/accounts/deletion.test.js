@@ -2,6 +2,7 @@ import { DAY_MS, EVENTS } from "@towtruck/common";
 import { expect, test } from "vitest";
 import { DEMO_PHONE } from "../../demo/cast.js";
 import { SAMPLE_PLACES } from "../../demo/sampleRegion/index.js";
+import * as deletion from "../../services/accounts/deletion.js";
 import { describeOnEachDatabase } from "../support/databases.js";
 import { useService } from "../support/service.js";
 
@@ -26,7 +27,7 @@ describeOnEachDatabase("deleting an account", engine => {
 
 	const purge = async () => {
 		await service.advance(30 * DAY_MS);
-		await service.services.deletion.purgeDue();
+		await deletion.purgeDue(service.world);
 	};
 
 	test("leaves nothing personal in any table, and keeps the amounts", async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { DAY_MS, EVENTS } from "@towtruck/common";
 import { describe, expect, test } from "vitest";
 import { SAMPLE_PLACES } from "../../demo/sampleRegion/index.js";
+import * as quotes from "../../services/jobs/quotes.js";
 import { describeOnRealRoads, readCases } from "../support/needs.js";
 import { VEHICLE } from "../support/people.js";
 import { useService } from "../support/service.js";
@@ -193,7 +194,7 @@ describe("a quote", () => {
 		const quote = await customer.quote();
 		expect((await customer.get("/jobs")).items).toEqual([]);
 		await service.advance(DAY_MS);
-		await service.services.quotes.purgeUnconfirmed();
+		await quotes.purgeUnconfirmed(service.world);
 		await expect(customer.get(`/jobs/${quote.id}`)).rejects.toMatchObject({
 			status: 404,
 		});

@@ -42,9 +42,9 @@ const openBare = async engine => {
 };
 
 const recordsIn = db =>
-	db.transaction(async () => {
+	db.transaction(async tx => {
 		const records = [];
-		for await (const [table, json] of readRows(db))
+		for await (const [table, json] of readRows(tx))
 			records.push({ table, ...JSON.parse(json) });
 		return records;
 	});

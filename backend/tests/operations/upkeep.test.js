@@ -1,13 +1,13 @@
 import { DAY_MS } from "@towtruck/common";
 import { expect, test } from "vitest";
-import { listChores } from "../../services/chores.js";
+import { CHORES } from "../../services/chores.js";
 import { describeOnEachDatabase } from "../support/databases.js";
 import { useService } from "../support/service.js";
 
 describeOnEachDatabase("upkeep", engine => {
 	const service = useService({ engine });
 	const runChores = async () => {
-		for (const { run } of listChores(service.services)) await run();
+		for (const { run } of CHORES) await run(service.world);
 	};
 
 	test("prunes loose photos after 7 days and positions after 30, and nothing in use", async () => {

@@ -3,6 +3,8 @@ import { DAY_MS, EVENTS, MINUTE_MS } from "@towtruck/common";
 import { expect, test } from "vitest";
 import { SAMPLE_PLACES } from "../../demo/sampleRegion/index.js";
 import { ROUTES } from "../../routes/index.js";
+import * as deletion from "../../services/accounts/deletion.js";
+import * as fleetFeed from "../../services/operator/fleetFeed.js";
 import { describeOnEachDatabase } from "../support/databases.js";
 import { useService } from "../support/service.js";
 
@@ -203,7 +205,7 @@ describeOnEachDatabase("the operator's desk", engine => {
 
 		await mover.ping(SAMPLE_PLACES.eightKmAway);
 		await leaver.put("/driver/online", { online: false });
-		await service.services.fleetFeed.publish();
+		await fleetFeed.publish(service.world);
 		await expect
 			.poll(() => watcher.heard(EVENTS.fleet).at(-1))
 			.toMatchObject({
@@ -218,7 +220,7 @@ describeOnEachDatabase("the operator's desk", engine => {
 		});
 		await Promise.all([customer.delete("/me"), driver.delete("/me")]);
 		await service.advance(8 * DAY_MS);
-		await service.services.deletion.purgeDue();
+		await deletion.purgeDue(service.world);
 		expect(await get(`/jobs/${job.id}`)).toMatchObject({
 			customer: null,
 			price: 5000,

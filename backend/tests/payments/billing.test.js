@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { HOUR_MS, MINUTE_MS } from "@towtruck/common";
 import { afterEach, describe, expect, test } from "vitest";
+import * as holds from "../../services/payments/holds.js";
 import { submitTestCard, withFaults } from "../support/cards.js";
 import { findUnsettledMoney } from "../support/invariants.js";
 import { useService } from "../support/service.js";
@@ -16,7 +17,7 @@ describe("with a card processor", () => {
 	afterEach(async () => {
 		faults = {};
 		await service.advance(HOUR_MS);
-		await service.services.holds.releaseUnclaimed();
+		await holds.releaseUnclaimed(service.world);
 		await service.settle();
 		expect(await findUnsettledMoney(service.db)).toEqual([]);
 	});
@@ -161,7 +162,7 @@ describe("with a card processor", () => {
 		await customer.confirm(quote, "cash");
 		faults = {};
 		await service.advance(MINUTE_MS);
-		await service.services.holds.releaseUnclaimed();
+		await holds.releaseUnclaimed(service.world);
 		await service.settle();
 		expect(await paymentsOf(quote)).toMatchObject([{ status: "released" }]);
 	});

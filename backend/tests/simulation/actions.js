@@ -7,6 +7,16 @@ import {
 	requestSchema,
 } from "@towtruck/common";
 import { SAMPLE_PLACES } from "../../demo/sampleRegion/index.js";
+import * as duty from "../../services/drivers/duty.js";
+import * as positions from "../../services/drivers/positions.js";
+import * as cancellation from "../../services/jobs/cancellation.js";
+import * as confirmation from "../../services/jobs/confirmation.js";
+import * as progress from "../../services/jobs/progress.js";
+import * as quotes from "../../services/jobs/quotes.js";
+import * as dispatch from "../../services/matching/dispatch.js";
+import * as responses from "../../services/matching/responses.js";
+import * as holds from "../../services/payments/holds.js";
+import * as paymentCalls from "../../services/payments/paymentCalls.js";
 import { tripFields } from "../support/people.js";
 
 const {
@@ -34,22 +44,22 @@ const WAITS_S = [1, 5, 29, 30, 31, 61, 125];
  * What people might do next, each with a weight and those who could do it. People act on
  * what they last heard (`job` and `offer`), which a simultaneous action may have outdated.
  */
-export const listActions = (world, { pick, isOpenForRequests }) => {
-	const { customers, drivers, operator, services } = world;
+export const listActions = (stage, { pick, isOpenForRequests }) => {
+	const { customers, drivers, operator, world } = stage;
 	const oneIn = count => pick(Array.from({ length: count }, (_, index) => index === 0));
 	const isBusy = person => person.job && isActive(person.job);
 	const working = drivers.filter(({ job }) => job?.driver_id && hasDriver(job));
 	const confirm = (customer, job) =>
-		services.confirmation.confirm(customer, job.id, {
+		confirmation.confirm(world, customer, job.id, {
 			payment_method: pick(["card", "cash"]),
 		});
 	const ping = driver =>
-		services.positions.report(driver, {
+		positions.report(world, driver, {
 			...pick(STANDS),
-			at: new Date(world.now).toISOString(),
+			at: new Date(stage.now).toISOString(),
 		});
 	const respond = response => driver =>
-		services.responses.respond(driver, { offer_id: driver.offer.id, response });
+		responses.respond(world, driver, { offer_id: driver.offer.id, response });
 	const offered = drivers.filter(driver => driver.offer?.response === "pending");
 
 	const request = async customer => {
@@ -60,33 +70,34 @@ export const listActions = (world, { pick, isOpenForRequests }) => {
 			vehicle_id: customer.vehicle_id,
 			unsafe_location: oneIn(8),
 		});
-		await confirm(customer, await services.quotes.create(customer, input));
+		await confirm(customer, await quotes.create(world, customer, input));
 	};
 
 	const wait = async () => {
-		world.now += pick(WAITS_S) * SECOND_MS;
+		stage.now += pick(WAITS_S) * SECOND_MS;
 		for (const driver of drivers) if (!oneIn(6)) await ping(driver);
-		await services.positions.flush();
-		await services.settlement.runDue();
-		await services.holds.releaseUnclaimed();
-		await services.matching.runDue();
+		await positions.flush(world);
+		await paymentCalls.runDue(world);
+		await stage.settled();
+		await holds.releaseUnclaimed(world);
+		await dispatch.runDue(world);
 	};
 
 	const tap = driver =>
-		services.progress.tap(driver, driver.job.id, {
+		progress.tap(world, driver, driver.job.id, {
 			status: nextStepFor(driver.job).status,
 			tap_id: randomUUID(),
 			cash_collected: !oneIn(10),
 		});
 
 	const cancel = person =>
-		services.cancellation.cancel(person, person.job.id, {
+		cancellation.cancel(world, person, person.job.id, {
 			expected_fee: pick([0, 1500]),
 		});
 	const verify = verification => driver =>
-		services.duty.setVerification(operator, driver.id, { verification });
+		duty.setVerification(world, operator, driver.id, { verification });
 	const setOnline = online => driver =>
-		services.duty.setOnline(driver, { online, ...pick(STANDS) });
+		duty.setOnline(world, driver, { online, ...pick(STANDS) });
 	const offline = drivers.filter(({ account }) => !account?.online);
 	const requesters = isOpenForRequests
 		? customers.filter(customer => !isBusy(customer))
@@ -133,6 +144,6 @@ export const listActions = (world, { pick, isOpenForRequests }) => {
 			act: verify("approved"),
 		},
 		{ name: "wait", weight: 6, people: [null], act: wait, isAlone: true },
-		{ name: "restart", weight: 1, people: [null], act: world.restart, isAlone: true },
+		{ name: "restart", weight: 1, people: [null], act: stage.restart, isAlone: true },
 	].filter(action => action.people.length > 0);
 };

@@ -8,9 +8,11 @@ import {
 	isActive,
 } from "@towtruck/common";
 import seedrandom from "seedrandom";
+import * as holds from "../../services/payments/holds.js";
+import * as paymentCalls from "../../services/payments/paymentCalls.js";
 import { findBrokenInvariants, findUnsettledMoney } from "../support/invariants.js";
 import { listActions } from "./actions.js";
-import { createWorld } from "./world.js";
+import { createStage } from "./stage.js";
 
 // The tables are emptied between rounds, so that checking all of them stays cheap.
 const JOBS_PER_ROUND = 40;
@@ -41,15 +43,15 @@ const HEARD_AS = {
 export const simulate = async ({ db, region, seed, jobs, mustSee = [] }) => {
 	const random = seedrandom(seed);
 	const pick = items => items[Math.floor(random() * items.length)];
-	const world = await createWorld({ db, region, pick });
+	const stage = await createStage({ db, region, pick });
 	const people = new Map(
-		[...world.customers, ...world.drivers].map(person => [person.id, person]),
+		[...stage.customers, ...stage.drivers].map(person => [person.id, person]),
 	);
 	const counts = {};
 	const count = name => (counts[name] = (counts[name] ?? 0) + 1);
 	const confirmed = new Set();
 
-	world.onEvent = (id, name, payload) => {
+	stage.onEvent = (id, name, payload) => {
 		const [person, kind] = [people.get(id), HEARD_AS[name]];
 		const known = person[kind];
 		if (known && known.id === payload.id && known.version > payload.version) return;
@@ -69,28 +71,29 @@ export const simulate = async ({ db, region, seed, jobs, mustSee = [] }) => {
 	};
 
 	const takeStep = async isOpenForRequests => {
-		const actions = listActions(world, { pick, isOpenForRequests }).flatMap(action =>
+		const actions = listActions(stage, { pick, isOpenForRequests }).flatMap(action =>
 			Array(action.weight).fill(action),
 		);
 		const chosen = Array.from({ length: pick(ACTIONS_AT_ONCE) }, () => pick(actions));
 		const alone = chosen.find(action => action.isAlone);
 		await Promise.all((alone ? [alone] : chosen).map(perform));
-		await world.settled();
+		await stage.settled();
 		count("steps");
 
-		assert.deepEqual([...world.faults, ...(await findBrokenInvariants(db))], []);
-		for (const { job } of world.customers) {
-			const isOverdue = job?.status === "searching" && job.search_ends_at <= world.now;
+		assert.deepEqual([...stage.faults, ...(await findBrokenInvariants(db))], []);
+		for (const { job } of stage.customers) {
+			const isOverdue = job?.status === "searching" && job.search_ends_at <= stage.now;
 			assert.ok(!isOverdue, `A search outlived its ${SEARCH_LIFE_MS} ms.`);
 		}
 	};
 
 	const closeRound = async () => {
-		world.isProcessorFlaky = false;
-		world.now += HOUR_MS;
-		await world.services.settlement.runDue();
-		await world.services.holds.releaseUnclaimed();
-		await world.settled();
+		stage.isProcessorFlaky = false;
+		stage.now += HOUR_MS;
+		await paymentCalls.runDue(stage.world);
+		await stage.settled();
+		await holds.releaseUnclaimed(stage.world);
+		await stage.settled();
 		assert.deepEqual(await findUnsettledMoney(db), []);
 
 		const stored = await db.query(
@@ -112,16 +115,16 @@ export const simulate = async ({ db, region, seed, jobs, mustSee = [] }) => {
 			count(status);
 		}
 		for (const table of EMPTY_TABLES) await db.query(`DELETE FROM ${table}`);
-		await db.sequelize.query("VACUUM");
+		await db.script("VACUUM");
 		confirmed.clear();
 		for (const person of people.values()) person.job = person.offer = null;
 	};
 
 	const jobsWanted = () => (mustSee.every(name => counts[name]) ? jobs : 4 * jobs);
 	while ((counts.jobs ?? 0) < jobsWanted()) {
-		world.isProcessorFlaky = true;
+		stage.isProcessorFlaky = true;
 		const isOpen = () => confirmed.size < JOBS_PER_ROUND;
-		const isUnderWay = () => world.customers.some(({ job }) => job && isActive(job));
+		const isUnderWay = () => stage.customers.some(({ job }) => job && isActive(job));
 		for (let step = 0; isOpen() || isUnderWay(); step += 1) {
 			assert.ok(step < MOST_STEPS_PER_ROUND, "A job is stuck.");
 			await takeStep(isOpen());

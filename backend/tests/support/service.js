@@ -8,12 +8,20 @@ import { SAMPLE_PLACES } from "../../demo/sampleRegion/index.js";
 import { openSandbox } from "../../gateways/cards/sandbox.js";
 import { startChores } from "../../scheduler.js";
 import { assembleServer, listen } from "../../server.js";
-import { listChores } from "../../services/chores.js";
+import * as profiles from "../../services/accounts/profiles.js";
+import { CHORES } from "../../services/chores.js";
+import * as fleet from "../../services/drivers/fleet.js";
+import * as positions from "../../services/drivers/positions.js";
+import * as cancellation from "../../services/jobs/cancellation.js";
+import * as jobRecords from "../../services/jobs/jobRecords.js";
+import * as dispatch from "../../services/matching/dispatch.js";
+import * as paymentCalls from "../../services/payments/paymentCalls.js";
 import { createTestDatabase } from "./databases.js";
 import { TARIFF, createApplicant, createCustomer, createPerson } from "./people.js";
 import { openRealRegion, openSampleRegion } from "./regions.js";
 
 const MIDDAY = Date.parse("2027-01-12T11:00:00Z");
+const OPERATOR = { role: "operator" };
 const NOWHERE = { send: async () => {} };
 
 /** Starts at midday. It stands still between moves, unless it `isLive`. */
@@ -60,16 +68,16 @@ export const startService = async (options = {}) => {
 		const codeSenders = { email: NOWHERE, phone: NOWHERE };
 		const basics = { db, region, clock, settings, log, demo, codeSenders };
 		const standard = { ...basics, processor: await openSandbox(db) };
-		const world = { ...standard, ...(await equip?.(standard)) };
-		const { services, http, close } = await assembleServer(world);
+		const outside = { ...standard, ...(await equip?.(standard)) };
+		const { world, http, close } = await assembleServer(outside);
 		const port = await listen(http, { port: 0, host: "127.0.0.1" });
-		const stopChores = isLive ? startChores(listChores(services), log) : null;
+		const stopChores = isLive ? startChores(CHORES, world) : null;
 		const stop = async () => {
 			await stopChores?.();
 			await close();
 			await db.close();
 		};
-		return { ...world, services, port, origin: `http://127.0.0.1:${port}`, stop };
+		return { ...outside, world, port, origin: `http://127.0.0.1:${port}`, stop };
 	};
 
 	const nodes = await Promise.all(Array.from({ length: nodeCount }, startNode));
@@ -81,7 +89,7 @@ export const startService = async (options = {}) => {
 	// People take turns between the nodes, so that what they share has to cross over.
 	const nextOrigin = () => nodes[people.length % nodes.length].origin;
 
-	await nodes[0].services.profiles.addOperator(OPERATOR_CONTACT);
+	await profiles.addOperator(nodes[0].world, OPERATOR_CONTACT);
 	const operator = createPerson(nodes[0].origin, OPERATOR_CONTACT);
 
 	const service = {
@@ -120,12 +128,14 @@ export const startService = async (options = {}) => {
 
 		/** Runs matching and payments until nothing more is due at this moment. */
 		async settle() {
-			for (const { services } of nodes) await services.positions.flush();
-			for (const { services } of nodes) {
-				for (const run of [services.matching.runDue, services.settlement.runDue]) {
-					await run();
-					await run.settled();
-				}
+			for (const { world } of nodes) {
+				await world.background.settled();
+				await positions.flush(world);
+			}
+			for (const { world } of nodes) {
+				await dispatch.runDue(world);
+				await paymentCalls.runDue(world);
+				await world.background.settled();
 			}
 		},
 
@@ -140,17 +150,18 @@ export const startService = async (options = {}) => {
 		/** Ends what earlier tests left: no open job, nobody online, standard tariffs, midday. */
 		async reset() {
 			for (const person of people.splice(0)) person.socket?.close();
-			const { db, services } = nodes[0];
+			const { db, world } = nodes[0];
 			const open = await db.Job.rows(
 				{ ended_at: null },
 				{ attributes: ["id", "status"] },
 			);
 			for (const { id } of open.filter(job => job.status !== "quoted")) {
-				await db.transaction(async () =>
-					services.cancellation.end(await db.Job.lock(id), { role: "operator" }, 0),
+				await jobRecords.withLock(world, OPERATOR, id, (tx, job) =>
+					cancellation.end(tx, job, OPERATOR, 0),
 				);
 			}
-			await services.driverRecords.engage({ online: true }, { online: false });
+			await db.DriverAccount.patchAll({ online: true }, { online: false });
+			fleet.noteChange(world);
 			await service.settle();
 			clock.set(MIDDAY);
 			const rates = { currency: settings.currency };

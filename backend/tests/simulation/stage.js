@@ -4,7 +4,10 @@ import { LRUCache } from "lru-cache";
 import { enrol, enrolDriver } from "../../demo/enrolment.js";
 import { openSandbox } from "../../gateways/cards/sandbox.js";
 import { TEST_CARDS } from "../../gateways/cards/sandboxPage.js";
-import { createServices } from "../../services/index.js";
+import * as profiles from "../../services/accounts/profiles.js";
+import * as vehicles from "../../services/accounts/vehicles.js";
+import * as tariffs from "../../services/jobs/tariffs.js";
+import { createWorld } from "../../services/world.js";
 import { withFaults } from "../support/cards.js";
 import { TARIFF, VEHICLE } from "../support/people.js";
 
@@ -23,11 +26,11 @@ const remembering = ask => {
 };
 
 /** The real services on a real database, with a clock that is moved by hand. */
-export const createWorld = async ({ db, region, pick }) => {
+export const createStage = async ({ db, region, pick }) => {
 	const sandbox = await openSandbox(db);
 	const { roads } = region;
 	const record = (details, message) =>
-		world.faults.push(`${message}: ${details.err?.stack}`);
+		stage.faults.push(`${message}: ${details.err?.stack}`);
 	const unheard = () => {};
 
 	const outside = {
@@ -41,16 +44,16 @@ export const createWorld = async ({ db, region, pick }) => {
 				),
 			},
 		},
-		clock: { now: () => new Date(world.now) },
+		clock: { now: () => new Date(stage.now) },
 		log: { debug: unheard, warn: unheard, error: record },
 		settings: { mode: "demo", currency: "EUR" },
 		secretKey: createSecretKey(randomBytes(32)),
 		processor: withFaults(
 			sandbox,
-			() => world.isProcessorFlaky && pick(PROCESSOR_FAULTS),
+			() => stage.isProcessorFlaky && pick(PROCESSOR_FAULTS),
 		),
 		events: {
-			toUser: (id, name, payload) => world.onEvent(id, name, payload),
+			toUser: (id, name, payload) => stage.onEvent(id, name, payload),
 			isAlone: () => !db.isShared,
 			toOperators: unheard,
 			toWatchersHere: unheard,
@@ -58,7 +61,7 @@ export const createWorld = async ({ db, region, pick }) => {
 		},
 	};
 
-	const world = {
+	const stage = {
 		db,
 		now: Date.parse("2027-01-12T11:00:00Z"),
 		faults: [],
@@ -69,20 +72,19 @@ export const createWorld = async ({ db, region, pick }) => {
 
 		/** Forgets all that is not in the database, as a new process would. */
 		restart() {
-			world.services = createServices(outside);
+			stage.world = createWorld(outside);
 		},
 
 		/** Waits for the work that the last action set off. */
 		async settled() {
-			await world.services.matching.runDue.settled();
-			await world.services.settlement.runDue.settled();
+			await stage.world.background.settled();
 		},
 	};
-	world.restart();
+	stage.restart();
 
-	world.operator = await world.services.profiles.addOperator("operator@example.com");
+	stage.operator = await profiles.addOperator(stage.world, "operator@example.com");
 	for (const service of SERVICE_NAMES) {
-		await world.services.tariffs.save(world.operator, service, {
+		await tariffs.save(stage.world, stage.operator, service, {
 			...TARIFF,
 			commission_pct: 20,
 		});
@@ -93,8 +95,8 @@ export const createWorld = async ({ db, region, pick }) => {
 			name: `Customer ${number}`,
 			role: "customer",
 		};
-		const customer = await enrol(world, details);
-		const vehicle = await world.services.vehicles.add(customer, {
+		const customer = await enrol(stage.world, details);
+		const vehicle = await vehicles.add(stage.world, customer, {
 			...VEHICLE,
 			needs_flatbed: number % 3 === 0,
 		});
@@ -102,17 +104,17 @@ export const createWorld = async ({ db, region, pick }) => {
 			customer.id,
 			CARD_BEHAVIOURS[number] ?? TEST_CARDS[0].behaviour,
 		]);
-		world.customers.push({ ...customer, vehicle_id: vehicle.id });
+		stage.customers.push({ ...customer, vehicle_id: vehicle.id });
 	}
 	for (let number = 0; number < DRIVERS; number += 1) {
-		const { id } = await enrolDriver(world, {
+		const { id } = await enrolDriver(stage.world, {
 			contact: `driver-${number}@example.com`,
 			name: `Driver ${number}`,
 			truckType: TRUCK_TYPES[number] ?? "flatbed",
 			plate: `SIM ${number}`,
-			approver: world.operator,
+			approver: stage.operator,
 		});
-		world.drivers.push({ id, role: "driver" });
+		stage.drivers.push({ id, role: "driver" });
 	}
-	return world;
+	return stage;
 };

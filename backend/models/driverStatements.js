@@ -1,0 +1,83 @@
+// The statements that every offer, move and batch of pings runs.
+
+const RESERVE = `
+	UPDATE driver_accounts SET job_id = $2
+	WHERE profile_id = $1 AND online AND job_id IS NULL RETURNING profile_id`;
+
+/** Whether the driver was free, and is now held by the job. */
+export const reserveDriver = async (db, driverId, jobId) =>
+	Boolean(await db.queryOne(RESERVE, [driverId, jobId]));
+
+const SET_JOB = "UPDATE driver_accounts SET job_id = $2 WHERE profile_id = $1";
+
+export const setDriverJob = (db, driverId, jobId) => db.query(SET_JOB, [driverId, jobId]);
+
+const NOTE_ANSWER = `
+	UPDATE driver_accounts SET missed_offers = 0 FROM profiles
+	WHERE profile_id = $1 AND id = profile_id
+	RETURNING name, portrait_url, rating_avg, rating_count, truck_type, truck_model, truck_plate`;
+
+/** Ends a run of missed offers, and gives what a customer is shown about the driver. */
+export const noteDriverAnswered = (db, driverId) => db.queryOne(NOTE_ANSWER, [driverId]);
+
+// The upper bound lets PostgreSQL keep one plan, which uses the index.
+const CHANGED_TRUCKS = `
+	SELECT snapshot::text, d.profile_id AS id, d.online, d.truck_type, d.services_offered, d.job_id,
+		d.last_lat AS lat, d.last_lng AS lng, d.last_heading AS heading,
+		d.last_ping_at AS at, d.last_seen,
+		(
+			SELECT json_build_object(
+				'id', j.id, 'status', j.status, 'customer_id', j.customer_id,
+				'pickup_lat', j.pickup_lat, 'pickup_lng', j.pickup_lng,
+				'pickup_heading', j.pickup_heading, 'drop_lat', j.drop_lat, 'drop_lng', j.drop_lng
+			) FROM jobs j WHERE j.id = d.job_id AND j.driver_id = d.profile_id
+		) AS job
+	FROM pg_current_snapshot() AS snapshot
+	LEFT JOIN driver_accounts d ON d.changed_xid
+		BETWEEN pg_snapshot_xmin($1::pg_snapshot) AND pg_snapshot_xmax(pg_current_snapshot())
+		AND NOT pg_visible_in_snapshot(d.changed_xid, $1::pg_snapshot)`;
+
+/** The drivers that the snapshot `since` could not see, so nothing slips between two reads. */
+export const listChangedTrucks = async (db, since = "1:1:") => {
+	const rows = await db.query(CHANGED_TRUCKS, [since]);
+	return {
+		snapshot: rows[0].snapshot,
+		changed: rows.filter(row => row.id).map(({ snapshot, ...truck }) => truck),
+	};
+};
+
+const SAVE_POSITIONS = `
+	WITH sent AS (
+		SELECT * FROM json_to_recordset($1::json)
+			AS p (id uuid, lat float8, lng float8, heading int, at float8, last_seen float8)
+	), free AS (
+		SELECT sent.* FROM sent JOIN driver_accounts ON profile_id = id
+		FOR NO KEY UPDATE OF driver_accounts SKIP LOCKED
+	), saved AS (
+		UPDATE driver_accounts d SET last_lat = p.lat, last_lng = p.lng, last_heading = p.heading,
+			last_ping_at = to_timestamp(p.at / 1000),
+			last_seen = greatest(d.last_seen, to_timestamp(p.last_seen / 1000))
+		FROM free p WHERE d.profile_id = p.id AND d.last_ping_at <= to_timestamp(p.at / 1000)
+	)
+	SELECT id FROM sent EXCEPT SELECT id FROM free`;
+
+/** Waits for no locked row. Gives the ids of the drivers that it passed over. */
+export const savePositions = async (db, trucks) => {
+	const positions = trucks.map(({ id, lat, lng, heading, at, last_seen }) => ({
+		id,
+		lat,
+		lng,
+		heading,
+		at,
+		last_seen,
+	}));
+	return (await db.query(SAVE_POSITIONS, [JSON.stringify(positions)])).map(row => row.id);
+};
+
+const SAVE_TRAIL = `
+	INSERT INTO location_pings (job_id, driver_id, lat, lng, heading, at)
+	SELECT job_id, id, lat, lng, heading, to_timestamp(at / 1000)
+	FROM json_to_recordset($1::json)
+		AS p (job_id uuid, id uuid, lat float8, lng float8, heading int, at float8)`;
+
+export const saveTrail = (db, pings) => db.query(SAVE_TRAIL, [JSON.stringify(pings)]);

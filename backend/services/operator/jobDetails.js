@@ -1,0 +1,79 @@
+// Finds jobs, and gathers all that is known about one.
+import { ACTIVE_STATUSES, ENDED_STATUSES } from "@towtruck/common";
+import { Op } from "sequelize";
+import * as jobRecords from "../jobs/jobRecords.js";
+import { mapPage, pick } from "../support/pick.js";
+import * as claims from "./claims.js";
+import { findPeople, nameRows } from "./names.js";
+import { searchPage } from "./search.js";
+
+const OFFER_FIELDS = [
+	"id",
+	"driver_id",
+	"response",
+	"is_withdrawn",
+	"eta_s",
+	"pickup_distance_km",
+	"polyline",
+	"sent_at",
+];
+const PAYMENT_FIELDS = [
+	"id",
+	"status",
+	"amount",
+	"captured",
+	"refunded",
+	"provider_ref",
+	"created_at",
+];
+const OLDEST_FIRST = { order: ["seq"] };
+
+export const search = async (world, operator, query) => {
+	const page = await searchPage(world.db.Job, "search_text", {
+		// Each half has an index of its own.
+		status: { [Op.or]: [{ [Op.in]: ACTIVE_STATUSES }, { [Op.in]: ENDED_STATUSES }] },
+		...query,
+	});
+	return mapPage(page, job => jobRecords.view(world, job, operator));
+};
+
+export const read = async (world, operator, jobId) => {
+	const { db } = world;
+	const job = await jobRecords.read(world, operator, jobId);
+	const ofJob = { job_id: jobId };
+	const [offers, payments, messages, disputes, debts, rating] = await Promise.all([
+		...[db.Offer, db.Payment, db.Message, db.Dispute, db.Debt].map(model =>
+			model.rows(ofJob, OLDEST_FIRST),
+		),
+		db.Rating.row(jobId),
+	]);
+	const weighed = [...offers, ...job.timeline].flatMap(
+		({ considered = [] }) => considered,
+	);
+	const personOf = await findPeople(db, [
+		...weighed.map(({ id }) => id),
+		...offers.map(offer => offer.driver_id),
+	]);
+	const named = considered =>
+		considered?.map(truck => ({ ...truck, person: personOf(truck.id) }));
+
+	return {
+		...jobRecords.view(world, job, operator),
+		timeline: job.timeline.map(({ status, at, by, considered }) => ({
+			status,
+			at,
+			by,
+			considered: named(considered),
+		})),
+		offers: offers.map(offer => ({
+			...pick(offer, OFFER_FIELDS),
+			person: personOf(offer.driver_id),
+			considered: named(offer.considered),
+		})),
+		payments: payments.map(payment => pick(payment, PAYMENT_FIELDS)),
+		messages: await nameRows(db, messages, "sender_id"),
+		disputes: await claims.describeDisputes(world, disputes),
+		debts: await nameRows(db, debts, "customer_id"),
+		rating: rating && pick(rating, ["stars", "comment"]),
+	};
+};

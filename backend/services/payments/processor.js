@@ -1,0 +1,43 @@
+import { Refusal, SECOND_MS } from "@towtruck/common";
+import { wakePayments } from "../support/signals.js";
+import { waitAtMost } from "../support/time.js";
+
+// A Confirm lists the cards and then moves money, and must answer before the app gives up.
+const LOOK_UP_WITHIN_MS = 4 * SECOND_MS;
+export const MOVE_MONEY_WITHIN_MS = 10 * SECOND_MS;
+
+/** Calls the adapter, and stops waiting at the limit whatever the adapter does. */
+const callWithin = (ms, { processor, log }, method, args) =>
+	waitAtMost(ms, (async () => processor[method](...args))(), () => {
+		log.error({ method }, "the card processor did not answer in time");
+		const message = "Card payments are not answering. Try again, or pay in cash.";
+		throw new Refusal("processor_silent", message, { status: 503 });
+	});
+
+/** For the calls about customers and their cards. */
+export const ask = (world, method, ...args) =>
+	callWithin(LOOK_UP_WITHIN_MS, world, method, args);
+
+/** Makes a stored call. */
+export const send = (world, { id, kind, amount, request }) =>
+	callWithin(MOVE_MONEY_WITHIN_MS, world, kind, [
+		{ ...request, key: id, amount, signal: AbortSignal.timeout(MOVE_MONEY_WITHIN_MS) },
+	]);
+
+/** Stores a call that moves money, in the transaction that makes it necessary. */
+export const enqueue = (
+	tx,
+	payment,
+	kind,
+	amount,
+	request = { reference: payment.provider_ref },
+) => {
+	wakePayments(tx);
+	return tx.db.PaymentCall.insert({
+		payment_id: payment.id,
+		kind,
+		amount,
+		request,
+		due_at: tx.clock.now(),
+	});
+};

@@ -1,0 +1,11 @@
+// world.js says what each signal sets off.
+
+export const wakeMatching = ({ db, signals }) =>
+	db.afterCommit(() => signals.emit("match"));
+
+export const wakePayments = ({ db, signals }) =>
+	db.afterCommit(() => signals.emit("pay"));
+
+/** Another process has heard from this truck, which has a job. */
+export const signalMovedElsewhere = ({ signals }, truck) =>
+	signals.emit("movedElsewhere", truck);

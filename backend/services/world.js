@@ -1,0 +1,50 @@
+import { EventEmitter } from "node:events";
+import { createTokenMemory } from "./accounts/sessions.js";
+import { createFleet } from "./drivers/fleet.js";
+import { createUnsavedPositions } from "./drivers/positions.js";
+import { createLegs } from "./jobs/legs.js";
+import * as tracking from "./jobs/tracking.js";
+import * as dispatch from "./matching/dispatch.js";
+import { createRanking } from "./matching/ranking.js";
+import { createLimiters } from "./operations/limits.js";
+import * as paymentCalls from "./payments/paymentCalls.js";
+import { createBackground } from "./support/background.js";
+
+/** A signal lets a service set off one that imports it. */
+const SIGNALS = {
+	match: dispatch.runDue,
+	pay: paymentCalls.runDue,
+	movedElsewhere: tracking.relay,
+};
+
+/**
+ * The first argument of every service function. `outside` holds db, clock, events, log,
+ * settings, region, processor, codeSenders and secretKey. `memory` is all that this process
+ * keeps between calls, and nothing that a crash may not lose.
+ */
+export const createWorld = outside => {
+	const world = {
+		...outside,
+		signals: new EventEmitter(),
+		background: createBackground(outside.log),
+		memory: {
+			tokens: createTokenMemory(outside),
+			limiters: createLimiters(outside),
+			fleet: createFleet(),
+			positions: createUnsavedPositions(),
+			legs: createLegs(),
+			origins: new WeakMap(),
+			ranking: createRanking({ roads: outside.region.roads }),
+			dispatch: { failingSince: null },
+			fleetFeed: { told: new Map() },
+		},
+	};
+	for (const [signal, handle] of Object.entries(SIGNALS)) {
+		world.signals.on(signal, subject =>
+			handle(world, subject).catch(err =>
+				world.log.error({ err, signal }, "the work that a signal set off failed"),
+			),
+		);
+	}
+	return world;
+};

@@ -17,6 +17,9 @@ export const addCard = async () => {
 	await refreshCards();
 };
 
+/** Where the bank asks the customer to confirm a payment. */
+export const showBankPage = url => showPage(serverUrlOf(url));
+
 export const removeCard = async id => {
 	await api.delete(`/cards/${encodeURIComponent(id)}`);
 	await refreshCards();

@@ -1,19 +1,7 @@
-import { SERVICES, STATUS_BADGES, chargeLinesOf, formatMoney } from "@towtruck/common";
-import { format } from "date-fns/format";
-import { StyleSheet, View } from "react-native";
-import {
-	Badge,
-	Card,
-	Figures,
-	IconTile,
-	Inline,
-	Notice,
-	PagedList,
-	Screen,
-	Stack,
-	Text,
-} from "../../components";
+import { formatMoney } from "@towtruck/common";
+import { Figures, Notice, PagedList, Screen, Stack } from "../../components";
 import { refreshJobs, useHistory, useSpending } from "../../stores/jobs";
+import { PastJob } from "./job/PastJob";
 
 const EMPTY = {
 	icon: "time-outline",
@@ -37,6 +25,7 @@ const Spending = () => {
 					{
 						label: "Paid",
 						value: money(data.total),
+						detail: data.refunded > 0 ? `After ${money(data.refunded)} refunded` : null,
 						icon: "wallet-outline",
 						tone: "green",
 					},
@@ -49,39 +38,6 @@ const Spending = () => {
 				/>
 			)}
 		</Stack>
-	);
-};
-
-const PastJob = ({ job, onPress }) => {
-	const { label, icon, tone } = SERVICES[job.service];
-	const date = format(job.confirmed_at, "d MMM yyyy, HH:mm");
-	const total = formatMoney(chargeLinesOf(job).total, job.currency);
-	return (
-		<Card
-			label={[
-				label,
-				date,
-				STATUS_BADGES[job.status].label,
-				job.pickup_address,
-				total,
-			].join(", ")}
-			onPress={onPress}
-		>
-			<Inline isWrapping>
-				<IconTile name={icon} tone={tone} />
-				<View style={styles.words}>
-					<Text variant="row">{label}</Text>
-					<Text variant="caption">{date}</Text>
-				</View>
-				<Badge {...STATUS_BADGES[job.status]} />
-			</Inline>
-			<Inline>
-				<Text variant="caption" numberOfLines={2} style={styles.words}>
-					{job.pickup_address}
-				</Text>
-				<Text variant="price">{total}</Text>
-			</Inline>
-		</Card>
 	);
 };
 
@@ -101,7 +57,3 @@ export const HistoryScreen = ({ navigation }) => (
 		/>
 	</Screen>
 );
-
-const styles = StyleSheet.create({
-	words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
-});

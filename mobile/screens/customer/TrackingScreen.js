@@ -1,4 +1,4 @@
-import { canMove, chargeLinesOf, formatMoney } from "@towtruck/common";
+import { canMove, formatMoney, meansName } from "@towtruck/common";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import {
@@ -13,6 +13,7 @@ import {
 	TopOverlay,
 } from "../../components";
 import { useUnreadCount } from "../../stores/chat";
+import { HelpButton } from "../account/Company";
 import { CancelButton } from "./job/CancelButton";
 import { DriverSummary } from "./job/DriverSummary";
 import { StatusCard } from "./tracking/StatusCard";
@@ -35,6 +36,7 @@ const MessageButton = ({ onPress }) => {
 /** A ping renders the marker and the status card, and never this screen. */
 export const TrackingScreen = ({ job, navigation }) => {
 	const [sheetHeight, setSheetHeight] = useState(0);
+	const money = amount => formatMoney(amount, job.currency);
 	return (
 		<Screen body="full">
 			<TrackingMap job={job} bottomInset={sheetHeight} />
@@ -53,16 +55,17 @@ export const TrackingScreen = ({ job, navigation }) => {
 			<Sheet label="Your driver" maxShare={0.5} onHeightChange={setSheetHeight}>
 				<DriverSummary driver={job.driver} />
 				<Divider />
-				<Fact
-					label={`Fixed price, by ${job.payment_method}`}
-					value={formatMoney(chargeLinesOf(job).total, job.currency)}
-				/>
+				<Fact label={`Fixed price, by ${meansName(job)}`} value={money(job.price)} />
+				{job.amount_owed > 0 && (
+					<Fact label="Owed from an earlier job" value={money(job.amount_owed)} />
+				)}
 				<Inline gap="sm" isWrapping>
 					<MessageButton onPress={() => navigation.navigate("Chat")} />
 					{canMove(job.status, "cancelled", "customer") && (
 						<CancelButton job={job} label="Cancel job" isCompact style={styles.action} />
 					)}
 				</Inline>
+				<HelpButton isCompact />
 			</Sheet>
 		</Screen>
 	);

@@ -1,3 +1,4 @@
+import { formatMoney } from "@towtruck/common";
 import {
 	Button,
 	Card,
@@ -6,7 +7,8 @@ import {
 	askToConfirm,
 	useAction,
 } from "../../../components";
-import { deleteAccount } from "../../../stores/session";
+import { readBalance } from "../../../stores/balance";
+import { deleteAccount, useProfile } from "../../../stores/session";
 import { showToast } from "../../../stores/toast";
 
 const QUESTION = {
@@ -16,9 +18,19 @@ const QUESTION = {
 	isDanger: true,
 };
 
+const describeBalance = ({ balance, currency }) => {
+	const amount = formatMoney(Math.abs(balance), currency);
+	if (balance < 0)
+		return `You still owe ${amount}, and the company may contact you about it.`;
+	return balance > 0 && `The company still owes you ${amount}. Ask for it before you go.`;
+};
+
 export const DeleteAccount = () => {
+	const profile = useProfile();
 	const { run, isBusy, error } = useAction(async () => {
-		if (!(await askToConfirm(QUESTION))) return;
+		const balance = describeBalance(await readBalance(profile.role));
+		const message = [balance, QUESTION.message].filter(Boolean).join(" ");
+		if (!(await askToConfirm({ ...QUESTION, message }))) return;
 		await deleteAccount();
 		showToast("Your account is being deleted.");
 	});

@@ -1,4 +1,4 @@
-import { chargeLinesOf, formatMoney } from "@towtruck/common";
+import { chargeLinesOf, formatMoney, meansName } from "@towtruck/common";
 import {
 	Button,
 	Inline,
@@ -9,6 +9,7 @@ import {
 } from "../../../components";
 import { useCountdown } from "../../../stores/clock";
 import { confirmJob } from "../../../stores/quote";
+import { ConfirmRefusal } from "./ConfirmRefusal";
 
 export const ConfirmFooter = ({ quote, payment, renewal }) => {
 	const secondsLeft = useCountdown(quote.expires_at);
@@ -23,6 +24,9 @@ export const ConfirmFooter = ({ quote, payment, renewal }) => {
 		);
 	}
 
+	const means = payment.isUndecided
+		? "card"
+		: meansName({ ...payment.body, card: payment.card });
 	const handlePayInCash = () => {
 		payment.pick("cash");
 		run({ payment_method: "cash" });
@@ -30,29 +34,21 @@ export const ConfirmFooter = ({ quote, payment, renewal }) => {
 
 	return (
 		<>
-			{error && (
-				<Notice
-					tone="red"
-					message={error.message}
-					action={
-						error.code.startsWith("card") && {
-							label: "Pay in cash instead",
-							onPress: handlePayInCash,
-						}
-					}
-				/>
-			)}
+			<ConfirmRefusal
+				error={error}
+				onConfirmAgain={() => run(payment.body)}
+				onPayInCash={handlePayInCash}
+			/>
 			<Inline isSpread isWrapping gap="xs">
 				<Text variant="strong">
-					{formatMoney(chargeLinesOf(quote).total, quote.currency)} by{" "}
-					{payment.body.payment_method}
+					{formatMoney(chargeLinesOf(quote).total, quote.currency)} by {means}
 				</Text>
 				<Text variant="caption">Held for {formatCountdown(secondsLeft)}</Text>
 			</Inline>
 			<Button
 				label="Confirm"
 				isBusy={isBusy}
-				isDisabled={renewal.isBusy}
+				isDisabled={renewal.isBusy || payment.isUndecided}
 				onPress={() => run(payment.body)}
 			/>
 		</>

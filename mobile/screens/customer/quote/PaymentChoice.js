@@ -1,5 +1,6 @@
-import { useState } from "react";
-import { Button, Chips, Stack, useAction } from "../../../components";
+import { cardName } from "@towtruck/common";
+import { useEffect, useRef, useState } from "react";
+import { Button, Chips, Notice, Stack, useAction } from "../../../components";
 import { addCard, useCards } from "../../../stores/cards";
 import { useConfig } from "../../../stores/config";
 import { useQuote } from "../../../stores/quote";
@@ -7,42 +8,76 @@ import { showError } from "../../../stores/toast";
 
 const CASH = "cash";
 
-/** Starts from the way that the customer paid last time. */
+/** Starts from the way that the customer paid last time. Only a card on screen is ever sent. */
 export const usePayment = () => {
 	const takesCards = useConfig()?.payment_methods.includes("card");
-	const { data: cards } = useCards();
+	const query = useCards();
+	const cards = (takesCards && query.data) || [];
 	const lastMethod = useQuote(state => state.lastPaymentMethod);
 	const [picked, pick] = useState(null);
 
-	const card = cards?.find(({ id }) => id === picked) ?? cards?.[0];
-	const wantsCard = picked ? picked !== CASH : lastMethod === "card";
-	// Until the cards have loaded, the server picks the newest.
-	const isByCard = takesCards && wantsCard && (!cards || Boolean(card));
+	const wantsCard = takesCards && (picked ? picked !== CASH : lastMethod === "card");
+	const card = wantsCard
+		? (cards.find(({ id }) => id === picked) ??
+			cards.find(({ is_last_used }) => is_last_used) ??
+			cards[0])
+		: null;
 	return {
 		takesCards,
+		query,
 		cards,
+		card,
 		pick,
-		chosen: isByCard ? card?.id : CASH,
-		body: isByCard
-			? { payment_method: "card", card_id: card?.id }
-			: { payment_method: CASH },
+		isUndecided: Boolean(wantsCard) && query.isPending,
+		body: card ? { payment_method: "card", card_id: card.id } : { payment_method: CASH },
 	};
 };
 
-export const PaymentChoice = ({ payment: { takesCards, cards = [], chosen, pick } }) => {
-	const adding = useAction(addCard, { onError: showError });
+/** A card that is added from here is the one to pay with, whenever it turns up. */
+const useAddedCard = ({ cards, pick }) => {
+	const before = useRef(null);
+	useEffect(() => {
+		const added = before.current && cards.find(({ id }) => !before.current.includes(id));
+		if (!added) return;
+		before.current = null;
+		pick(added.id);
+	}, [cards, pick]);
+	return useAction(
+		() => {
+			before.current = cards.map(({ id }) => id);
+			return addCard();
+		},
+		{ onError: showError },
+	);
+};
+
+export const PaymentChoice = ({ payment }) => {
+	const { takesCards, query, cards, card, pick, isUndecided } = payment;
+	const adding = useAddedCard(payment);
 	const options = [
-		...cards.map(({ id, brand, last4 }) => ({
-			value: id,
-			label: `${brand} ${last4}`,
+		...cards.map(each => ({
+			value: each.id,
+			label: cardName(each),
 			icon: "card-outline",
 		})),
 		{ value: CASH, label: "Cash", icon: "cash-outline" },
 	];
 	return (
 		<Stack gap="xs">
-			<Chips label="Pay with" options={options} value={chosen} onChange={pick} />
-			{takesCards && cards.length === 0 && (
+			<Chips
+				label="Pay with"
+				options={options}
+				value={isUndecided ? null : (card?.id ?? CASH)}
+				onChange={pick}
+			/>
+			{takesCards && query.isLoadingError && (
+				<Notice
+					tone="amber"
+					message="Your cards did not load. You can pay in cash."
+					action={{ label: "Load my cards", onPress: () => query.refetch() }}
+				/>
+			)}
+			{takesCards && query.data && (
 				<Button
 					kind="link"
 					icon="add"

@@ -1,13 +1,16 @@
-import { SERVICES, chargeLinesOf, formatMoney } from "@towtruck/common";
+import { SERVICES, accountOf, chargeLinesOf, formatMoney } from "@towtruck/common";
 import { Button, Card, EmptyState, Fact, Screen } from "../../../components";
 import { dismissJob } from "../../../stores/currentJob";
 import { useTapQueue } from "../../../stores/tapQueue";
+import { SHARE_WORDS } from "../../customer/job/Charges";
 import { TapNotices } from "./TapNotices";
 
 const completionMessage = job => {
 	if (job.cash_collected === false) {
 		return "The cash is reported as not collected. You are credited when the customer pays.";
 	}
+	const { state } = accountOf(job);
+	if (state === "owed" || state === "waived") return SHARE_WORDS[state];
 	if (job.needs_tow) return "The customer can now request a tow, as a separate job.";
 	return job.payment_method === "card"
 		? "The customer pays by card, so there is nothing to collect."

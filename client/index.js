@@ -1,4 +1,5 @@
 export * from "./api.js";
+export * from "./codeStep.js";
 export * from "./failures.js";
 export * from "./listeners.js";
 export * from "./serverClock.js";

@@ -31,3 +31,6 @@ export const MAX_MESSAGE_LENGTH = 500;
 export const MAX_COMMENT_LENGTH = 300;
 export const MAX_PAGE_SIZE = 100;
 export const CODE_LENGTH = 6;
+/** For a contact whose short codes somebody keeps guessing at. */
+export const LONG_CODE_LENGTH = 12;
+export const CODE_LIFE_MS = 10 * MINUTE_MS;

@@ -1,9 +1,19 @@
 import { z } from "zod";
-import { CODE_LENGTH } from "../limits.js";
+import { CODE_LENGTH, LONG_CODE_LENGTH } from "../limits.js";
 import { SERVICE_NAMES, SERVICES } from "../services.js";
 import { servicesAllowedFor } from "../truckFit.js";
 import { TRUCK_TYPES, TRUCKS, VEHICLE_TYPES } from "../trucks.js";
-import { choice, flag, integer, photoUrl, plate, record, text, typed } from "./fields.js";
+import {
+	choice,
+	flag,
+	id,
+	integer,
+	photoUrl,
+	plate,
+	record,
+	text,
+	typed,
+} from "./fields.js";
 
 /** In the order of a DriverAccount's `doc_photo_urls`. */
 export const DRIVER_DOCUMENTS = ["Licence", "Registration", "Insurance"];
@@ -16,9 +26,14 @@ export const codeCheckSchema = record({
 	contact,
 	code: text("Code", 20)
 		.transform(code => code.normalize("NFKC").replace(/[\s-]/g, ""))
-		.refine(code => code.length === CODE_LENGTH && /^\d+$/.test(code), {
-			error: `The code has ${CODE_LENGTH} digits.`,
-		}),
+		.refine(
+			code => [CODE_LENGTH, LONG_CODE_LENGTH].includes(code.length) && /^\d+$/.test(code),
+			{
+				error: "Enter all the digits of the code.",
+			},
+		),
+	request_id: id("Request id").optional(),
+	role: choice("Role", ["operator"]).optional(),
 });
 
 export const refreshSchema = record({ refresh_token: text("Refresh token", 500) });

@@ -1,10 +1,7 @@
-import {
-	CODE_LENGTH,
-	Refusal,
-	codeRequestSchema,
-	codeCheckSchema,
-} from "@towtruck/common";
+import { codeStepAfter, codeStepDespite } from "@towtruck/client";
+import { Refusal, codeRequestSchema, codeCheckSchema } from "@towtruck/common";
 import { useState } from "react";
+import { v4 as newId } from "uuid";
 import { Brand } from "../components/Brand";
 import { Button } from "../components/Button";
 import { Failure, Field } from "../components/Fields";
@@ -32,10 +29,15 @@ const signIn = async attempt => {
 
 const ContactForm = ({ onSent }) => {
 	const { demo, sign_in_channels } = useConfig();
+	const [doubtfulStep, setDoubtfulStep] = useState(null);
 	const form = useForm({
 		schema: codeRequestSchema,
 		initial: { contact: demo?.operator_contact ?? "" },
-		send: async data => ({ ...data, ...(await call("POST", "/auth/code", { data })) }),
+		send: data =>
+			codeStepAfter(data.contact, call("POST", "/auth/code", { data })).catch(refusal => {
+				setDoubtfulStep(codeStepDespite(data.contact, refusal));
+				throw refusal;
+			}),
 		onDone: onSent,
 	});
 	return (
@@ -50,28 +52,28 @@ const ContactForm = ({ onSent }) => {
 			<Button type="submit" kind="primary" isBusy={form.isBusy}>
 				Send the code
 			</Button>
+			{doubtfulStep && (
+				<Button onClick={() => onSent(doubtfulStep)}>A code did arrive</Button>
+			)}
 		</form>
 	);
 };
 
-const CodeForm = ({ contact, demo_code, onBack }) => {
+const CodeForm = ({ contact, code_length, notice, onBack }) => {
+	const [request_id] = useState(newId);
 	const form = useForm({
 		schema: codeCheckSchema,
-		initial: { contact, code: "" },
+		initial: { contact, code: "", request_id },
 		send: signIn,
 	});
 	return (
 		<form className={forms.form} onSubmit={form.handleSubmit}>
 			<Field
 				autoFocus
-				label={`${CODE_LENGTH}-digit code`}
+				label={`${code_length}-digit code`}
 				inputMode="numeric"
 				autoComplete="one-time-code"
-				hint={
-					demo_code
-						? `The demo sends nothing. Your code is ${demo_code}.`
-						: `Sent to ${contact}.`
-				}
+				hint={notice ?? `Sent to ${contact}.`}
 				{...form.field("code")}
 			/>
 			<Failure>{form.error?.message}</Failure>

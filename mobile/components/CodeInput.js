@@ -3,11 +3,12 @@ import { StyleSheet, TextInput, View } from "react-native";
 import OtpTextInput from "react-native-otp-textinput";
 import { RADIUS, SIZE, SPACE, useTheme } from "../theme";
 import { Field } from "./Field";
+import { Input } from "./Input";
 
-const digitsOf = text => text.normalize("NFKC").replace(/\D/g, "").slice(0, CODE_LENGTH);
+const digitsOf = text => text.normalize("NFKC").replace(/\D/g, "");
 
 /** The boxes cannot take a paste or an autofill, so one clear field lies over all six. */
-export const CodeInput = ({ value, onChange, error }) => {
+const Boxes = ({ value, onChange, error, ...props }) => {
 	const { colours, ink, scheme } = useTheme();
 	const edges = Array.from({ length: CODE_LENGTH }, (_, index) =>
 		ink((error && "red") || (index === value.length ? "action" : "outline")),
@@ -34,17 +35,29 @@ export const CodeInput = ({ value, onChange, error }) => {
 				<TextInput
 					aria-label="Code"
 					value={value}
-					onChangeText={text => onChange(digitsOf(text))}
-					inputMode="numeric"
-					autoComplete="one-time-code"
+					onChangeText={onChange}
 					keyboardAppearance={scheme}
-					autoFocus
 					caretHidden
+					{...props}
 					style={[StyleSheet.absoluteFill, styles.field]}
 				/>
 			</View>
 		</Field>
 	);
+};
+
+/** A code longer than usual gets a plain field, since its boxes would not fit a phone. */
+export const CodeInput = ({ length, onChange, ...props }) => {
+	const field = {
+		inputMode: "numeric",
+		autoComplete: "one-time-code",
+		autoFocus: true,
+		onChange: text => onChange(digitsOf(text).slice(0, length)),
+		...props,
+	};
+	if (length === CODE_LENGTH) return <Boxes {...field} />;
+	const hint = `After many wrong tries, this code has ${length} digits.`;
+	return <Input label="Code" hint={hint} {...field} />;
 };
 
 const styles = StyleSheet.create({

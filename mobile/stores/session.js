@@ -1,7 +1,6 @@
-import { Refusal } from "@towtruck/common";
 import { z } from "zod";
 import { api } from "../services/api";
-import { forgetTokens, readTokens, saveTokens } from "../services/tokens";
+import { forgetTokens, readTokens } from "../services/tokens";
 import { clearUserData, createUserStore } from "./createStore";
 
 /** `contact` is where the code went. `profile` is null until Profile setup is done. */
@@ -28,24 +27,6 @@ export const restoreSession = async () => {
 		() => {},
 	);
 };
-
-/** Gives `{ demo_code }` in the demo. */
-export const requestCode = contact => api.post("/auth/code", { contact });
-
-export const verifyCode = async (contact, code) => {
-	const { profile, ...tokens } = await api.post("/auth/verify", { contact, code });
-	if (profile?.role === "operator") {
-		throw new Refusal(
-			"operator_account",
-			"Operators sign in to the console, not the app.",
-		);
-	}
-	await saveTokens(tokens);
-	useSession.setState({ isSignedIn: true, contact, profile });
-};
-
-export const signInToDemo = async contact =>
-	verifyCode(contact, (await requestCode(contact)).demo_code);
 
 export const saveProfile = async values =>
 	useSession.setState({ profile: await api.put("/me", values) });

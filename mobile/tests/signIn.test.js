@@ -1,6 +1,8 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
 import { readTokens } from "../services/tokens";
 import { useSession } from "../stores/session";
+import { leaveCodeStep, useCodeStep } from "../stores/signIn";
 import {
 	BROKEN_LINK,
 	CODE,
@@ -40,6 +42,54 @@ test("a wrong code is refused beside the boxes, and a new one can be sent", asyn
 	await tap("Resend code");
 	expect(server.requestsTo("POST /auth/code")).toHaveLength(2);
 	expect(await readTokens()).toBeNull();
+});
+
+test("the code step survives a restart, and a lost reply is asked for with the same id", async () => {
+	server.on("POST /auth/verify", BROKEN_LINK);
+	await askForCode();
+	await type("Code", CODE);
+	await tap("Try again");
+
+	screen.unmount();
+	const saved = await AsyncStorage.getItem("towtruck.codeStep");
+	leaveCodeStep();
+	await AsyncStorage.setItem("towtruck.codeStep", saved);
+	await useCodeStep.persist.rehydrate();
+	server.on("POST /auth/verify", { ...TOKENS, profile: CUSTOMER });
+	await renderApp();
+	expect(screen.getByText("Sent to someone@example.org")).toBeOnTheScreen();
+	await type("Code", CODE);
+
+	const [first, ...others] = server
+		.requestsTo("POST /auth/verify")
+		.map(({ body }) => body);
+	expect(first.request_id).toEqual(expect.any(String));
+	expect(others).toEqual([first, first]);
+	expect(await readTokens()).toEqual(TOKENS);
+	expect(useCodeStep.getState().step).toBeNull();
+});
+
+test("a code that comes although it could not be sent can be entered", async () => {
+	server.on(
+		"POST /auth/code",
+		refuse(424, "code_not_sent", "Not sent.", { field: "contact" }),
+	);
+	await askForCode();
+	await tap("A code did arrive");
+	await type("Code", CODE);
+	expect(await readTokens()).toEqual(TOKENS);
+});
+
+test("a long code that was sent already is asked for, and submits itself when whole", async () => {
+	const details = { has_code: true, code_length: 12 };
+	server.on("POST /auth/code", refuse(429, "rate_limited", "Use the newest.", details));
+	await askForCode();
+	expect(screen.getByText("Use the newest.")).toBeOnTheScreen();
+	await type("Code", "123456");
+	await type("Code", "123456 789012");
+	expect(server.requestsTo("POST /auth/verify").map(({ body }) => body.code)).toEqual([
+		"123456789012",
+	]);
 });
 
 test("a newcomer sets up a profile, and a refusal shows beside its field", async () => {

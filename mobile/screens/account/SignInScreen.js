@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { ErrorNotice, Screen, Skeleton, Stack } from "../../components";
 import { loadConfig, useConfigStore } from "../../stores/config";
+import { leaveCodeStep, useCodeStep } from "../../stores/signIn";
 import { SPACE } from "../../theme";
 import { Brand } from "./signIn/Brand";
 import { CodeCard } from "./signIn/CodeCard";
@@ -10,8 +11,13 @@ import { DemoAccounts } from "./signIn/DemoAccounts";
 
 export const SignInScreen = () => {
 	const { config, error } = useConfigStore();
-	const [sent, setSent] = useState(null);
-	const isAwaitingCode = sent && !sent.isAbandoned;
+	const step = useCodeStep(state => state.step);
+	const [contact, setContact] = useState("");
+
+	const handleBack = () => {
+		setContact(step.contact);
+		leaveCodeStep();
+	};
 
 	return (
 		<Screen>
@@ -23,23 +29,13 @@ export const SignInScreen = () => {
 					) : (
 						<Skeleton count={1} height={240} />
 					))}
-				{config && !isAwaitingCode && (
+				{config && !step && (
 					<>
-						<ContactCard
-							channels={config.sign_in_channels}
-							contact={sent?.contact}
-							onSent={setSent}
-						/>
+						<ContactCard channels={config.sign_in_channels} contact={contact} />
 						{config.demo && <DemoAccounts demo={config.demo} />}
 					</>
 				)}
-				{isAwaitingCode && (
-					<CodeCard
-						sent={sent}
-						onSent={setSent}
-						onBack={() => setSent({ ...sent, isAbandoned: true })}
-					/>
-				)}
+				{step && <CodeCard step={step} onBack={handleBack} />}
 			</Stack>
 		</Screen>
 	);

@@ -3,6 +3,7 @@ import { http } from "../../services/api";
 import { useConfigStore } from "../../stores/config";
 import { clearUserData } from "../../stores/createStore";
 import { usePreferences } from "../../stores/preferences";
+import { useCodeStep } from "../../stores/signIn";
 import { useStartUp } from "../../stores/startApp";
 import { resetPhone } from "./fakePhone";
 import { adapter, server } from "./fakeServer";
@@ -23,7 +24,7 @@ afterEach(async () => {
 	cleanup();
 	await act(() => jest.advanceTimersByTimeAsync(0));
 	clearUserData();
-	for (const store of [useConfigStore, usePreferences, useStartUp]) {
+	for (const store of [useCodeStep, useConfigStore, usePreferences, useStartUp]) {
 		store.setState(store.getInitialState(), true);
 	}
 	jest.clearAllTimers();

@@ -1,4 +1,3 @@
-import { CODE_LENGTH } from "@towtruck/common";
 import { useState } from "react";
 import {
 	Button,
@@ -12,13 +11,13 @@ import {
 	useAction,
 } from "../../../components";
 import { isRetryable } from "../../../stores/connection";
-import { requestCode, verifyCode } from "../../../stores/session";
+import { requestCode, verifyCode } from "../../../stores/signIn";
 import { showToast } from "../../../stores/toast";
 
-export const CodeCard = ({ sent: { contact, demo_code }, onSent, onBack }) => {
+export const CodeCard = ({ step: { contact, code_length, notice }, onBack }) => {
 	const [code, setCode] = useState("");
 	// A refused code is cleared for the next try. One that never got through is kept.
-	const verifying = useAction(digits => verifyCode(contact, digits), {
+	const verifying = useAction(verifyCode, {
 		onError: error => isRetryable(error) || setCode(""),
 	});
 	const isRefused = verifying.error && !isRetryable(verifying.error);
@@ -26,13 +25,13 @@ export const CodeCard = ({ sent: { contact, demo_code }, onSent, onBack }) => {
 	const handleChange = digits => {
 		setCode(digits);
 		verifying.clearError();
-		if (digits.length === CODE_LENGTH) verifying.run(digits);
+		if (digits.length === code_length) verifying.run(digits);
 	};
 
 	const resending = useAction(async () => {
-		onSent({ contact, ...(await requestCode(contact)) });
+		const isSent = await requestCode(contact);
 		handleChange("");
-		showToast("A new code is on its way.");
+		if (isSent) showToast("The code is on its way.");
 	});
 
 	return (
@@ -41,10 +40,9 @@ export const CodeCard = ({ sent: { contact, demo_code }, onSent, onBack }) => {
 				<Text variant="heading">Enter your code</Text>
 				<Text colour="quiet">Sent to {contact}</Text>
 			</Stack>
-			{demo_code && (
-				<Notice message={`The demo sends nothing. Your code is ${demo_code}.`} />
-			)}
+			{notice && <Notice message={notice} />}
 			<CodeInput
+				length={code_length}
 				value={code}
 				onChange={handleChange}
 				error={isRefused && verifying.error.message}

@@ -1,4 +1,5 @@
 import { codeRequestSchema } from "@towtruck/common";
+import { useState } from "react";
 import {
 	Button,
 	Card,
@@ -8,7 +9,7 @@ import {
 	Text,
 	useForm,
 } from "../../../components";
-import { requestCode } from "../../../stores/session";
+import { awaitCode, codeStepDespite, requestCode } from "../../../stores/signIn";
 
 const EMAIL = { icon: "mail-outline", inputMode: "email", autoComplete: "email" };
 
@@ -23,12 +24,16 @@ const FIELDS = {
 	both: { ...EMAIL, label: "Phone number or e-mail", icon: "person-outline" },
 };
 
-export const ContactCard = ({ channels, contact = "", onSent }) => {
+export const ContactCard = ({ channels, contact }) => {
+	const [doubtfulStep, setDoubtfulStep] = useState(null);
 	const form = useForm({
 		schema: codeRequestSchema,
 		initial: { contact },
-		onSubmit: async values =>
-			onSent({ ...values, ...(await requestCode(values.contact)) }),
+		onSubmit: values =>
+			requestCode(values.contact).catch(refusal => {
+				setDoubtfulStep(codeStepDespite(values.contact, refusal));
+				throw refusal;
+			}),
 	});
 	return (
 		<Card>
@@ -48,6 +53,13 @@ export const ContactCard = ({ channels, contact = "", onSent }) => {
 			/>
 			<ErrorNotice error={form.error} />
 			<Button label="Send code" isBusy={form.isBusy} onPress={form.submit} />
+			{doubtfulStep && (
+				<Button
+					label="A code did arrive"
+					kind="link"
+					onPress={() => awaitCode(doubtfulStep)}
+				/>
+			)}
 		</Card>
 	);
 };

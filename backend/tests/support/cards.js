@@ -6,6 +6,13 @@ export const submitTestCard = (url, behaviour) => {
 	return fetch(url, { method: "POST", body: new URLSearchParams({ number }) });
 };
 
+/** Plays the customer on the page where the sandbox's bank asks. */
+export const answerBank = (url, isApproved) =>
+	fetch(url, {
+		method: "POST",
+		body: new URLSearchParams({ answer: isApproved ? "approve" : "refuse" }),
+	});
+
 /**
  * Wraps a processor so that calls can fail. `faultFor(kind)` gives "unsent" for a call that
  * never arrives, "unanswered" for one that takes effect and loses its reply, or nothing.
@@ -17,6 +24,6 @@ export const withFaults = (processor, faultFor) => {
 		if (fault) throw new Error(`The ${kind} call timed out.`);
 		return answer;
 	};
-	const kinds = ["authorise", "capture", "release", "refund"];
+	const kinds = ["authorise", "capture", "release", "refund", "check"];
 	return { ...processor, ...Object.fromEntries(kinds.map(kind => [kind, faulty(kind)])) };
 };

@@ -3,6 +3,7 @@ import { DeskFrame } from "./components/DeskFrame";
 import { Loaded } from "./components/States";
 import { useConfigQuery } from "./hooks/queries";
 import { ActionsPage } from "./pages/ActionsPage";
+import { CompanyPage } from "./pages/CompanyPage";
 import { DeletionsPage } from "./pages/DeletionsPage";
 import { DisputesPage } from "./pages/DisputesPage";
 import { DriverPage } from "./pages/DriverPage";
@@ -24,6 +25,7 @@ const Desk = () => (
 			<Route path="drivers/:id" element={<DriverPage />} />
 			<Route path="tariffs" element={<TariffsPage />} />
 			<Route path="disputes" element={<DisputesPage />} />
+			<Route path="company" element={<CompanyPage />} />
 			<Route path="deletions" element={<DeletionsPage />} />
 			<Route path="actions" element={<ActionsPage />} />
 			<Route path="*" element={<Navigate to="/" replace />} />

@@ -1,6 +1,7 @@
 import {
 	BOOLEAN,
 	DATE,
+	DOUBLE,
 	ID,
 	INTEGER,
 	JSONB,
@@ -11,10 +12,26 @@ import {
 	key,
 } from "./columns.js";
 
+export const Company = {
+	tableName: "company",
+	columns: {
+		id: key(BOOLEAN),
+		version: INTEGER,
+		name: TEXT,
+		address: TEXT,
+		help_phone: TEXT,
+		tax_number: TEXT,
+		tax_rate_pct: DOUBLE,
+		terms_url: TEXT,
+		privacy_url: TEXT,
+	},
+};
+
 export const Tariff = {
 	tableName: "tariffs",
 	columns: {
 		service: key(TEXT),
+		version: INTEGER,
 		base_fee: MONEY,
 		per_km: MONEY,
 		intercity_per_km: MONEY,

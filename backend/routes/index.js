@@ -3,6 +3,7 @@ import express from "express";
 import { requireAccess } from "../middleware/access.js";
 import { spendLimit } from "../middleware/spendLimit.js";
 import { accountRoutes } from "./accountRoutes.js";
+import { companyRoutes } from "./companyRoutes.js";
 import { customerRoutes } from "./customerRoutes.js";
 import { driverRoutes } from "./driverRoutes.js";
 import { geoRoutes } from "./geoRoutes.js";
@@ -17,6 +18,7 @@ export const ROUTES = [
 	...geoRoutes,
 	...accountRoutes,
 	...operatorRoutes,
+	...companyRoutes,
 	...systemRoutes,
 ];
 

@@ -1,5 +1,6 @@
-/** What an app must know about this installation before anyone signs in. */
-export const read = ({ settings, region, processor, codeSenders, demo }) => ({
+import * as company from "./company/company.js";
+
+const describe = ({ settings, region, processor, codeSenders, demo }) => ({
 	currency: settings.currency,
 	country: settings.country ?? null,
 	emergency_number: settings.emergencyNumber,
@@ -11,4 +12,10 @@ export const read = ({ settings, region, processor, codeSenders, demo }) => ({
 		start: region.places.start,
 	},
 	demo: demo ?? null,
+});
+
+/** What an app must know about this installation before anyone signs in. */
+export const read = async world => ({
+	...describe(world),
+	company: await company.readPublic(world),
 });

@@ -24,6 +24,13 @@ const link = label =>
 			error: `${label} must be a web address, such as https://example.com/page.`,
 		});
 
+// It is shown as it was typed, and may be a short or free number that only works locally.
+const helpPhone = orNull(optionalText(COMPANY_FIELDS.help_phone, 40))
+	.transform(phone => phone && phone.replace(/\p{Cf}/gu, ""))
+	.refine(phone => !phone || /^\(?\+?(?:[\s\p{Pd}()./]*\d){3,}\)?$/u.test(phone), {
+		error: "Help phone must be a number to dial, such as +44 20 7946 0123.",
+	});
+
 const taxRate = number(COMPANY_FIELDS.tax_rate_pct, 0, 100).multipleOf(0.001, {
 	error: "Tax rate can have at most 3 decimal places.",
 });
@@ -31,7 +38,7 @@ const taxRate = number(COMPANY_FIELDS.tax_rate_pct, 0, 100).multipleOf(0.001, {
 export const companySchema = record({
 	name: text(COMPANY_FIELDS.name, 100),
 	address: orNull(optionalText(COMPANY_FIELDS.address, 300)),
-	help_phone: orNull(optionalText(COMPANY_FIELDS.help_phone, 40)),
+	help_phone: helpPhone,
 	tax_number: orNull(optionalText(COMPANY_FIELDS.tax_number, 40)),
 	tax_rate_pct: taxRate.default(0),
 	terms_url: link(COMPANY_FIELDS.terms_url),

@@ -1,4 +1,4 @@
-import { SERVICES, TARIFF_AMOUNTS } from "@towtruck/common";
+import { COMPANY_FIELDS, SERVICES, TARIFF_AMOUNTS } from "@towtruck/common";
 import { Link } from "react-router";
 import { useMoney, usePages } from "../hooks/queries";
 import { VERIFICATION_BADGES, formatMoment, nameOf } from "../words";
@@ -11,14 +11,17 @@ const ofDriver = id => <Link to={`/drivers/${id}`}>Driver</Link>;
 const ofService = service => <Link to="/tariffs">{SERVICES[service].label}</Link>;
 const itsAmount = ({ amount }, money) => money(amount);
 
-const describeTariff = (rates, money) =>
-	[
-		...Object.entries(TARIFF_AMOUNTS).map(
-			([field, label]) => `${label} ${money(rates[field])}`,
-		),
-		`Night ${rates.night_surcharge_pct}%`,
-		`Commission ${rates.commission_pct}%`,
-	].join(" · ");
+const TARIFF_PERCENTAGES = { night_surcharge_pct: "Night", commission_pct: "Commission" };
+
+/** Only what changed, where the tariff before it is known. */
+const describeTariff = ({ before, ...rates }, money) =>
+	Object.entries({ ...TARIFF_AMOUNTS, ...TARIFF_PERCENTAGES })
+		.filter(([field]) => before?.[field] !== rates[field])
+		.map(([field, label]) => {
+			const show = field in TARIFF_AMOUNTS ? money : percent => `${percent}%`;
+			return `${label} ${before ? `${show(before[field])} → ` : ""}${show(rates[field])}`;
+		})
+		.join(" · ");
 
 const ACTIONS = {
 	verification: {
@@ -29,6 +32,11 @@ const ACTIONS = {
 	payout: { label: "Recorded a payout", link: ofDriver, detail: itsAmount },
 	settlement: { label: "Recorded a settlement", link: ofDriver, detail: itsAmount },
 	tariff: { label: "Set a tariff", link: ofService, detail: describeTariff },
+	company: {
+		label: "Changed the company's details",
+		link: () => <Link to="/company">Company</Link>,
+		detail: ({ changed }) => changed.map(field => COMPANY_FIELDS[field]).join(" · "),
+	},
 	cancel: {
 		label: "Cancelled a job",
 		link: ofJob,

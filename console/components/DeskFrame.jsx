@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import {
+	IoBusinessOutline,
 	IoChatbubblesOutline,
 	IoContrastOutline,
 	IoDocumentTextOutline,
@@ -29,6 +30,7 @@ const SECTIONS = [
 	{ path: "drivers", label: "Drivers", Icon: IoPeopleOutline },
 	{ path: "tariffs", label: "Tariffs", Icon: IoPricetagsOutline },
 	{ path: "disputes", label: "Disputes", Icon: IoChatbubblesOutline },
+	{ path: "company", label: "Company", Icon: IoBusinessOutline },
 	{ path: "deletions", label: "Deletions", Icon: IoTrashOutline },
 	{ path: "actions", label: "Record", Icon: IoDocumentTextOutline },
 ];

@@ -11,6 +11,7 @@ import { useConfig } from "../hooks/queries";
 import { useNow } from "../hooks/useNow";
 import { useBoard, useIsConnected } from "../services/live";
 import { LiveJob } from "./live/LiveJob";
+import { SetupList } from "./live/SetupList";
 
 const MOST_LISTED = 50;
 const LEGEND = ["urgent", "pickup", "free", "busy", "delayed"];
@@ -55,6 +56,7 @@ export const LivePage = () => {
 			<Failure>
 				{isStale && "The connection is lost, so this may be out of date. Reconnecting…"}
 			</Failure>
+			<SetupList />
 			<dl className={styles.figures}>
 				<Figure
 					label="Need a person"

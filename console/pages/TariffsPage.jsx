@@ -18,7 +18,7 @@ import { Loaded } from "../components/States";
 import { showToast } from "../components/Toast";
 import forms from "../css/Form.module.css";
 import { useConfig, useMoney, useRecord } from "../hooks/queries";
-import { useForm } from "../hooks/useForm";
+import { useVersionedForm } from "../hooks/useVersionedForm";
 import { call } from "../services/api";
 
 const TOWN_TOW_KM = 10;
@@ -67,8 +67,9 @@ const TariffForm = ({ service, tariff }) => {
 	const { currency } = useConfig();
 	const { label } = SERVICES[service];
 	const schema = tariffFormSchema(currency);
-	const form = useForm({
+	const form = useVersionedForm({
 		schema,
+		version: tariff?.version ?? 0,
 		initial: typedOf(service, tariff, currency),
 		send: data => call("PUT", `/operator/tariffs/${service}`, { data }),
 		onDone: () => showToast(`${label} tariff saved.`),

@@ -1,5 +1,6 @@
 import { Refusal, SERVICES, SERVICE_NAMES } from "@towtruck/common";
 import * as audit from "../operator/audit.js";
+import { saveSharedRow } from "../operator/sharedEdits.js";
 import { inTransaction } from "../support/transaction.js";
 
 export const list = async ({ db }) => {
@@ -21,7 +22,9 @@ export const save = (world, operator, service, { reason, ...rates }) =>
 			const message = `Every tariff must be in ${currency}.`;
 			throw new Refusal("wrong_currency", message, { field: "currency" });
 		}
-		await tx.db.Tariff.upsert({ service, ...rates });
-		await audit.record(tx, operator, "tariff", service, rates, reason);
-		return { service, ...rates };
+		const { before, saved } = await saveSharedRow(tx, "Tariff", { service }, rates);
+		if (saved !== before) {
+			await audit.record(tx, operator, "tariff", service, { ...saved, before }, reason);
+		}
+		return saved;
 	});

@@ -1,8 +1,8 @@
 import { DAY_MS } from "@towtruck/common";
 import { after } from "../support/time.js";
 
-const POSITIONS_KEPT_MS = 30 * DAY_MS;
-const LOOSE_PHOTOS_KEPT_MS = 7 * DAY_MS;
+export const POSITIONS_KEPT_MS = 30 * DAY_MS;
+export const LOOSE_PHOTOS_KEPT_MS = 7 * DAY_MS;
 
 const PRUNE_PHOTOS = `
 	DELETE FROM photos p WHERE created_at < $1 AND created_at >= $2 AND NOT EXISTS (

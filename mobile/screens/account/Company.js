@@ -15,7 +15,9 @@ export const HelpButton = props => {
 				kind="link"
 				icon="call-outline"
 				label={`Help: ${phone}`}
-				onPress={() => open(`tel:${phone}`, `Dial ${phone} on a phone.`)}
+				onPress={() =>
+					open(`tel:${phone.replace(/\(0\)|[^\d+]/g, "")}`, `Dial ${phone} on a phone.`)
+				}
 				{...props}
 			/>
 		)

@@ -49,7 +49,10 @@ export default [
 		languageOptions: { globals: globals.nodeBuiltin },
 	},
 	{ files: ["**/*.cjs"], languageOptions: { globals: globals.node } },
-	{ files: ["e2e/**", "bench/app.js"], languageOptions: { globals: globals.browser } },
+	{
+		files: ["e2e/**", "**/*.browser.js", "bench/app.js"],
+		languageOptions: { globals: globals.browser },
+	},
 	{
 		files: ["{client,mobile,console}/**/*.{js,jsx}"],
 		plugins: { react, "react-hooks": reactHooks },

@@ -53,6 +53,18 @@ export const priceFor = ({ tariff, distanceKm, isAtNight }) => {
 	};
 };
 
+const LONGEST_TOW_KM = 99_999;
+
+/** The longest distance that would not have cost more than `price`. */
+export const kmCoveredBy = (price, { tariff, isAtNight }) => {
+	const rate = BigInt(tariff[SERVICES[tariff.service].rate]);
+	if (rate === 0n) return LONGEST_TOW_KM;
+	const nightPct = isAtNight ? BigInt(tariff.night_surcharge_pct) : 0n;
+	const dayTenths = (BigInt(price) * 1000n) / (100n + nightPct);
+	const tenthsOfKm = (dayTenths - BigInt(tariff.base_fee) * 10n) / rate;
+	return Math.min(Number(tenthsOfKm) / 10, LONGEST_TOW_KM);
+};
+
 /** The driver's share of a price or a fee. A fraction of a minor unit goes to the driver. */
 export const payoutOf = (amount, commissionPct) =>
 	amount - Math.floor((amount * commissionPct) / 100);

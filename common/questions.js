@@ -1,5 +1,7 @@
 import { SERVICE_NAMES, isPlannedTrip, isTow } from "./services.js";
 
+export const MAX_PASSENGERS = 9;
+
 const yesOrNo = ({ ifYes, ifNo }) => [
 	{ value: true, label: "Yes", alert: ifYes },
 	{ value: false, label: "No", alert: ifNo },
@@ -98,6 +100,31 @@ export const QUESTIONS = {
 		isAsked: (request, vehicle) =>
 			isTow(request) &&
 			(request.wheels_roll === false || !(isPlannedTrip(request) && vehicle?.drivable)),
+	},
+	situation: {
+		services: SERVICE_NAMES,
+		part: "more",
+		prompt: "Where is the vehicle?",
+		summary: "Standing",
+		options: [
+			{ value: "roadside", label: "By the road" },
+			{ value: "low_roof", label: "Under a low roof", alert: "Low roof" },
+			{ value: "off_road", label: "Off the road", alert: "Needs a winch" },
+		],
+		fallback: "roadside",
+	},
+	passengers: {
+		services: SERVICE_NAMES,
+		part: "more",
+		prompt: "How many people need a lift?",
+		summary: "Passengers",
+		options: Array.from({ length: MAX_PASSENGERS + 1 }, (_, value) => ({
+			value,
+			label: String(value || "None"),
+			alert: value > 0 ? `A lift for ${value}` : undefined,
+		})),
+		fallback: 0,
+		isAsked: isTow,
 	},
 };
 

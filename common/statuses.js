@@ -21,7 +21,8 @@ const MOVES = {
 	arrived: {
 		in_progress: ["driver"],
 		searching: ["driver", "operator"],
-		cancelled: ["customer", "operator"],
+		// A driver ends it only when nobody is there.
+		cancelled: ["customer", "operator", "driver"],
 	},
 	in_progress: { completed: ["driver"], cancelled: ["operator"] },
 	completed: {},

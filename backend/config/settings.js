@@ -23,6 +23,13 @@ const describeSettings = mode => {
 	return {
 		PORT: setting(wholeNumber(65535).default(4000), "a port number"),
 		HOST: setting(z.union([z.ipv4(), z.ipv6()]).optional(), "an IP address"),
+		PUBLIC_URL: setting(
+			z
+				.url({ protocol: /^https?$/ })
+				.transform(url => new URL(url).origin)
+				.optional(),
+			"an http:// or https:// address",
+		),
 		TRUST_PROXY: setting(
 			z
 				.string()

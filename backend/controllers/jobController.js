@@ -8,8 +8,10 @@ import * as progress from "../services/jobs/progress.js";
 import * as quotes from "../services/jobs/quotes.js";
 import * as ratings from "../services/jobs/ratings.js";
 import * as tracking from "../services/jobs/tracking.js";
+import { originOf } from "./origin.js";
 
-export const handleQuote = ({ world, user, input }) => quotes.create(world, user, input);
+export const handleQuote = ({ world, request, user, input }) =>
+	quotes.create(world, user, { ...input, origin: originOf(request) });
 
 export const handleListJobs = ({ world, user, input }) =>
 	history.list(world, user, input);
@@ -28,6 +30,9 @@ export const handleStatusTap = ({ world, user, params, input }) =>
 
 export const handleAttachPhoto = ({ world, user, params, input }) =>
 	jobPhotos.attach(world, user, params.id, input);
+
+export const handleRemovePhoto = ({ world, user, params }) =>
+	jobPhotos.remove(world, user, params.id, `/photos/${params.photo_id}`);
 
 export const handleReadTracking = ({ world, user, params }) =>
 	tracking.read(world, user, params.id);

@@ -1,14 +1,28 @@
 import { PALETTES } from "@towtruck/common";
 import escapeHtml from "escape-html";
 
-const variablesOf = ({ page, card, text, quiet, outline, action, onAction, tones }) =>
+const variablesOf = ({
+	page,
+	card,
+	text,
+	quiet,
+	border,
+	outline,
+	action,
+	onAction,
+	tones,
+}) =>
 	Object.entries({
-		...{ page, card, text, quiet, outline, action, onAction },
+		...{ page, card, text, quiet, border, outline, action, onAction },
 		blue: tones.blue.ink,
 		red: tones.red.ink,
 	})
 		.map(([name, colour]) => `--${name}: ${colour};`)
 		.join(" ");
+
+export const THEME_CSS = `
+	:root { ${variablesOf(PALETTES.light)} }
+	@media (prefers-color-scheme: dark) { :root { ${variablesOf(PALETTES.dark)} } }`;
 
 /** A page without scripts, in the product's colours. `title` is text and `body` is HTML. */
 export const plainPage = (title, body) => `<!doctype html>
@@ -17,8 +31,7 @@ export const plainPage = (title, body) => `<!doctype html>
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${escapeHtml(title)}</title>
 <style>
-	:root { ${variablesOf(PALETTES.light)} }
-	@media (prefers-color-scheme: dark) { :root { ${variablesOf(PALETTES.dark)} } }
+	${THEME_CSS}
 	body { margin: 16px; font: 15px/1.5 system-ui; background: var(--page); color: var(--text); overflow-wrap: anywhere; }
 	main { max-width: 560px; margin: auto; padding: 4px 20px 20px; border-radius: 20px; background: var(--card); }
 	input, button { box-sizing: border-box; width: 100%; height: 48px; margin-top: 8px; border-radius: 14px; font: inherit; }

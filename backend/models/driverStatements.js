@@ -1,7 +1,7 @@
 // The statements that every offer, move and batch of pings runs.
 
 const RESERVE = `
-	UPDATE driver_accounts SET job_id = $2
+	UPDATE driver_accounts SET job_id = $2, held_for = NULL, held_until = NULL
 	WHERE profile_id = $1 AND online AND job_id IS NULL RETURNING profile_id`;
 
 /** Whether the driver was free, and is now held by the job. */
@@ -15,7 +15,8 @@ export const setDriverJob = (db, driverId, jobId) => db.query(SET_JOB, [driverId
 const NOTE_ANSWER = `
 	UPDATE driver_accounts SET missed_offers = 0 FROM profiles
 	WHERE profile_id = $1 AND id = profile_id
-	RETURNING name, portrait_url, rating_avg, rating_count, truck_type, truck_model, truck_plate`;
+	RETURNING name, phone, portrait_url, rating_avg, rating_count,
+		truck_type, truck_model, truck_plate, seats`;
 
 /** Ends a run of missed offers, and gives what a customer is shown about the driver. */
 export const noteDriverAnswered = (db, driverId) => db.queryOne(NOTE_ANSWER, [driverId]);
@@ -23,6 +24,7 @@ export const noteDriverAnswered = (db, driverId) => db.queryOne(NOTE_ANSWER, [dr
 // The upper bound lets PostgreSQL keep one plan, which uses the index.
 const CHANGED_TRUCKS = `
 	SELECT snapshot::text, d.profile_id AS id, d.online, d.truck_type, d.services_offered, d.job_id,
+		d.payload_kg, d.has_winch, d.held_for, d.held_until,
 		d.last_lat AS lat, d.last_lng AS lng, d.last_heading AS heading,
 		d.last_ping_at AS at, d.last_seen,
 		(

@@ -3,6 +3,7 @@ import {
 	confirmSchema,
 	disputeSchema,
 	jobListSchema,
+	jobPhotoParamsSchema,
 	jobPhotoSchema,
 	messageSchema,
 	pageSchema,
@@ -13,6 +14,7 @@ import {
 import * as jobs from "../controllers/jobController.js";
 import { ACCESS } from "../middleware/access.js";
 import { CREATED, route } from "./route.js";
+import { underwayRoutes } from "./underwayRoutes.js";
 
 const { member, party, customer, driver } = ACCESS;
 const messageBodySchema = messageSchema.omit({ job_id: true });
@@ -28,6 +30,10 @@ export const jobRoutes = [
 	route("POST /jobs/:id/cancel", party, cancelSchema, jobs.handleCancel),
 	route("POST /jobs/:id/status", driver, statusTapSchema, jobs.handleStatusTap),
 	route("POST /jobs/:id/photos", party, jobPhotoSchema, jobs.handleAttachPhoto),
+	route("DELETE /jobs/:id/photos/:photo_id", driver, null, jobs.handleRemovePhoto, {
+		params: jobPhotoParamsSchema,
+	}),
+	...underwayRoutes,
 	route("GET /jobs/:id/tracking", member, null, jobs.handleReadTracking),
 	route("POST /jobs/:id/rating", customer, ratingSchema, jobs.handleRate, CREATED),
 	route("GET /jobs/:id/messages", member, pageSchema, jobs.handleListMessages),

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { CODE_LENGTH, LONG_CODE_LENGTH } from "../limits.js";
+import { MAX_PASSENGERS } from "../questions.js";
 import { SERVICE_NAMES, SERVICES } from "../services.js";
 import { servicesAllowedFor } from "../truckFit.js";
 import { TRUCK_TYPES, TRUCKS, VEHICLE_TYPES } from "../trucks.js";
@@ -59,6 +60,9 @@ export const driverAccountSchema = record({
 	truck_type: choice("Truck type", TRUCK_TYPES),
 	truck_plate: plate,
 	truck_model: text("Truck model", 60),
+	payload_kg: typed(integer("Payload", 0, 40_000)).optional(),
+	seats: typed(integer("Seats", 0, MAX_PASSENGERS)).optional(),
+	has_winch: flag("Winch").optional(),
 	services_offered: z
 		.array(choice("Service", SERVICE_NAMES), { error: "Choose at least one service." })
 		.min(1)

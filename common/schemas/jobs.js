@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { DRIVER_CANCEL_REASONS } from "../atTheScene.js";
 import { metresBetween } from "../geometry.js";
 import {
 	MAX_COMMENT_LENGTH,
@@ -23,13 +24,15 @@ import {
 	photoUrl,
 	record,
 	text,
+	timestamp,
 } from "./fields.js";
+import { contactFields } from "./underway.js";
 
 const answerFields = Object.fromEntries(
 	Object.entries(QUESTIONS).map(([key, { summary, options }]) => {
 		const values = options.map(option => option.value);
-		const answer = values.includes(true) ? flag(summary) : choice(summary, values);
-		return [key, answer.nullish()];
+		const error = `${summary} must be one of: ${values.join(", ")}.`;
+		return [key, z.literal(values, { error }).nullish()];
 	}),
 );
 
@@ -77,6 +80,8 @@ export const requestSchema = record({
 		.array(photoUrl("Photo"), { error: `A job can have at most ${MAX_PHOTOS} photos.` })
 		.max(MAX_PHOTOS)
 		.default([]),
+	follows_job_id: id("The job that it follows").nullish(),
+	...contactFields,
 	...answerFields,
 }).superRefine(checkRequest);
 
@@ -89,24 +94,37 @@ export const confirmSchema = record({
 	card_id: text("Card", 100).nullish(),
 });
 
-export const cancelSchema = record({ expected_fee: money("Expected fee").default(0) });
+export const cancelSchema = record({
+	expected_fee: money("Expected fee").default(0),
+	driver_reason: choice("Reason", Object.keys(DRIVER_CANCEL_REASONS)).nullish(),
+});
 
 export const keysSchema = record({
 	keys_taken_by: text("Who took the keys", 80),
 	keys_left_at: text("Where the keys are", 200),
 });
 
+// Where the phone was at the time, since a tap or a photo may wait long for a signal.
+const whereabouts = { lat: latitude().nullish(), lng: longitude().nullish() };
+
 export const statusTapSchema = record({
 	status: choice("Status", ["en_route", "arrived", "in_progress", "completed"]),
 	tap_id: id("Tap id"),
 	cash_collected: flag("Cash collected").nullish(),
 	needs_tow: flag("Needs a tow").nullish(),
+	keys_taken_by: keysSchema.shape.keys_taken_by.nullish(),
+	keys_left_at: keysSchema.shape.keys_left_at.nullish(),
+	...whereabouts,
 });
 
 export const jobPhotoSchema = record({
 	url: photoUrl("Photo"),
 	stage: choice("Stage", ["request", "pickup", "drop"]).default("request"),
+	taken_at: timestamp("Time taken").nullish(),
+	...whereabouts,
 });
+
+export const jobPhotoParamsSchema = record({ id: id("Id"), photo_id: id("Photo") });
 
 export const ratingSchema = record({
 	stars: integer("Stars", 1, 5),

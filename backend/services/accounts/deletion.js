@@ -34,10 +34,16 @@ const PURGES = [
 		RETURNING job_id
 	)
 	UPDATE jobs SET amount_unpaid = 0, is_debt_closed = true FROM closed WHERE id = job_id`,
-	`UPDATE jobs SET driver = NULL, pickup_photo_urls = '{}', drop_photo_urls = '{}'
+	`UPDATE jobs SET driver = NULL, pickup_photo_urls = '{}', drop_photo_urls = '{}',
+		photo_stamps = '{}'
 	WHERE driver_id = $1`,
+	"UPDATE jobs SET first_driver_id = NULL WHERE first_driver_id = $1",
+	"UPDATE driver_accounts SET held_for = NULL, held_until = NULL WHERE held_for = $1",
 	`UPDATE jobs SET customer = NULL, vehicle = NULL, vehicle_id = NULL, note = NULL,
-		anyone_hurt = NULL, polyline = NULL,
+		answers = answers - 'anyone_hurt', polyline = NULL,
+		contact_name = NULL, contact_phone = NULL, keys_taken_by = NULL, keys_left_at = NULL,
+		confirmed_pickup = NULL, onward = NULL, drop_opening_hours = NULL, photo_stamps = '{}',
+		origin = NULL, share_token = NULL,
 		photo_urls = '{}', pickup_photo_urls = '{}', drop_photo_urls = '{}',
 		pickup_lat = NULL, pickup_lng = NULL, pickup_heading = NULL, pickup_address = NULL,
 		drop_lat = NULL, drop_lng = NULL, drop_address = NULL

@@ -6,13 +6,14 @@ import * as jobRecords from "./jobRecords.js";
 import { lostJobView } from "./jobView.js";
 
 /** Ends a locked job. The fee, if any, is the caller's decision. */
-export const end = async (tx, job, actor, fee) => {
+export const end = async (tx, job, actor, fee, outcome) => {
 	if (!canMove(job.status, "cancelled", actor.role)) throw jobRecords.wrongStatus(job);
 	await offers.withdraw(tx, job);
 	return jobRecords.move(tx, job, "cancelled", actor, {
 		...(await billing.billUnfinished(tx, job, fee)),
 		cancelled_by: actor.role,
 		cancel_fee: fee,
+		...outcome,
 	});
 };
 
@@ -26,9 +27,9 @@ const cancelAsCustomer = (tx, job, customer, expectedFee) => {
 	return end(tx, job, customer, fee);
 };
 
-export const cancel = (world, user, jobId, { expected_fee }) =>
+export const cancel = (world, user, jobId, { expected_fee, driver_reason }) =>
 	jobRecords.withLock(world, user, jobId, async (tx, job) =>
 		user.role === "driver"
-			? lostJobView(await searches.restart(tx, job, user))
+			? lostJobView(await searches.restart(tx, job, user, { driver_reason }))
 			: jobRecords.view(tx, await cancelAsCustomer(tx, job, user, expected_fee), user),
 	);

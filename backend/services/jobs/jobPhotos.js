@@ -1,5 +1,14 @@
-import { MAX_PHOTOS, Refusal, notFound } from "@towtruck/common";
+import {
+	MAX_PHOTOS,
+	Refusal,
+	dropOffOf,
+	hasDriver,
+	metresBetween,
+	notFound,
+	pickupOf,
+} from "@towtruck/common";
 import * as photos from "../accounts/photos.js";
+import { omit } from "../support/pick.js";
 import * as jobRecords from "./jobRecords.js";
 
 const STAGES = {
@@ -8,8 +17,21 @@ const STAGES = {
 	drop: { role: "driver", field: "drop_photo_urls" },
 };
 
-export const attach = (world, user, jobId, { url, stage }) =>
+/** When and where the phone says that it took a photo, beside the server's own time. */
+const stampOf = ({ clock }, job, { stage, taken_at, lat, lng }) => {
+	const place = (stage === "drop" && dropOffOf(job)) || pickupOf(job);
+	const isPlaced = taken_at && lat != null && lng != null && place.lat !== null;
+	const now = clock.now();
+	return {
+		received_at: now,
+		taken_at: taken_at ? new Date(Math.min(Date.parse(taken_at), now)) : null,
+		distance_m: isPlaced ? Math.round(metresBetween(place, { lat, lng })) : null,
+	};
+};
+
+export const attach = (world, user, jobId, photo) =>
 	jobRecords.withLock(world, user, jobId, async (tx, job) => {
+		const { url, stage } = photo;
 		const { role, field } = STAGES[stage];
 		if (user.role !== role) throw notFound("job");
 		if (job[field].includes(url)) return jobRecords.view(tx, job, user);
@@ -18,6 +40,22 @@ export const attach = (world, user, jobId, { url, stage }) =>
 			throw new Refusal("too_many_photos", message, { field: "url" });
 		}
 		await photos.assertOwned(tx, user, [url], "url");
-		const changed = await jobRecords.change(tx, job, { [field]: [...job[field], url] });
+		const changed = await jobRecords.change(tx, job, {
+			[field]: [...job[field], url],
+			photo_stamps: { [url]: stampOf(tx, job, photo), ...job.photo_stamps },
+		});
 		return jobRecords.view(tx, changed, user);
+	});
+
+/** A driver can take back a wrong photo until the job ends. After that it is evidence. */
+export const remove = (world, driver, jobId, url) =>
+	jobRecords.withLock(world, driver, jobId, async (tx, job) => {
+		if (!hasDriver(job)) throw jobRecords.wrongStatus(job);
+		const without = urls => urls.filter(other => other !== url);
+		const changed = await jobRecords.change(tx, job, {
+			pickup_photo_urls: without(job.pickup_photo_urls),
+			drop_photo_urls: without(job.drop_photo_urls),
+			photo_stamps: omit(job.photo_stamps, [url]),
+		});
+		return jobRecords.view(tx, changed, driver);
 	});

@@ -1,17 +1,17 @@
 import {
-	QUESTIONS,
 	SEARCH_LIFE_MS,
+	answersIn,
 	cancelFeeAt,
 	freeCancelUntil,
+	hasDriver,
 	payoutOf,
 } from "@towtruck/common";
 import { pick } from "../support/pick.js";
 import { after } from "../support/time.js";
 
-/** What the work is and where: all that a driver may know before accepting. */
-export const WORK_FIELDS = [
+const WORK_FIELDS = [
 	"service",
-	...Object.keys(QUESTIONS),
+	"note",
 	"unsafe_location",
 	"pickup_lat",
 	"pickup_lng",
@@ -29,8 +29,12 @@ export const WORK_FIELDS = [
 const JOB_FIELDS = [
 	...["id", "status", "version", "customer_id", "driver_id", "vehicle_id"],
 	...WORK_FIELDS,
-	...["customer", "driver", "vehicle", "note", "polyline", "eta_s", "needs_tow"],
+	...["customer", "vehicle", "polyline", "eta_s", "needs_tow"],
 	...["photo_urls", "pickup_photo_urls", "drop_photo_urls"],
+	...["contact_name", "contact_phone", "drop_opening_hours", "is_closed_on_arrival"],
+	...["covered_km", "correction", "is_no_show", "drop_closed_at", "onward"],
+	...["keys_taken_by", "keys_left_at", "photo_stamps"],
+	...["follows_job_id", "truck_waits_until"],
 	...["price", "price_lines", "intercity_price", "amount_owed", "cash_collected"],
 	...["amount_charged", "amount_unpaid", "is_debt_closed", "amount_refunded"],
 	...["late_cancel_fee", "cancel_fee", "cancelled_by"],
@@ -46,9 +50,16 @@ const JOB_FIELDS = [
 
 export const searchEndOf = job => after(job.search_started_at, SEARCH_LIFE_MS);
 
+/** What the work is and where: all that a driver may know before accepting. */
+export const workOf = job =>
+	Object.assign(pick(job, WORK_FIELDS), answersIn(job.answers));
+
 export const jobView = (job, role, now) => {
 	const isSearching = job.status === "searching";
-	return Object.assign(pick(job, JOB_FIELDS), {
+	return Object.assign(pick(job, JOB_FIELDS), answersIn(job.answers), {
+		driver: job.driver && (hasDriver(job) ? job.driver : { ...job.driver, phone: null }),
+		priced_km: job.priced_km ?? job.distance_km,
+		no_show_from: job.status === "arrived" ? job.no_show_from : null,
 		search_radius_km: isSearching ? job.search_radius_km : null,
 		search_ends_at: isSearching ? searchEndOf(job) : null,
 		has_lost_driver: isSearching && job.barred_driver_ids.length > 0,

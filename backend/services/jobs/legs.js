@@ -48,13 +48,12 @@ const measure = ({ route }, truck, to) => {
 	return { isOnRoute, seconds: route.duration_s * shareLeft + detour };
 };
 
-/** A job has two legs at most: to the pickup, and with the vehicle on board. */
+/** A leg lasts until the truck has somewhere else to go: once loaded, or after a correction. */
 const legOf = ({ memory: { legs } }, truck) => {
-	const { id: jobId, status } = truck.job;
-	const isLoaded = status === "in_progress";
+	const key = JSON.stringify([truck.job.id, destinationOf(truck.job)]);
 	const known = legs.byTruck.get(truck);
-	if (known?.jobId === jobId && known.isLoaded === isLoaded) return known;
-	const leg = { jobId, isLoaded, plannedAt: -Infinity, route: null, planning: null };
+	if (known?.key === key) return known;
+	const leg = { key, plannedAt: -Infinity, route: null, planning: null };
 	legs.byTruck.set(truck, leg);
 	return leg;
 };

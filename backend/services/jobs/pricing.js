@@ -5,6 +5,7 @@ import {
 	SERVICES,
 	dropOffOf,
 	isNight,
+	kmCoveredBy,
 	pickupOf,
 	priceFor,
 	roundedKm,
@@ -31,7 +32,8 @@ const explainRoadFault = (error, { isAtDropOff }) => {
 
 const isNightAt = ({ clock }, point) => isNight(clock.now(), timeZoneAt(point));
 
-const planTrip = async ({ region: { roads } }, request) => {
+/** The tow's `distance_km`, `duration_s` and `polyline`. */
+export const planTrip = async ({ region: { roads } }, request) => {
 	const [from, to] = [pickupOf(request), dropOffOf(request)];
 	try {
 		if (!to) return await roads.assertNearRoad(from).then(() => ON_THE_SPOT);
@@ -47,7 +49,7 @@ const planTrip = async ({ region: { roads } }, request) => {
 	}
 };
 
-const priceTrip = async (world, request, tariff) => {
+export const priceTrip = async (world, request, tariff) => {
 	const trip = await planTrip(world, request);
 	if (request.service === "intercity" && trip.distance_km < INTERCITY_MIN_KM) {
 		throw new Refusal(
@@ -58,7 +60,8 @@ const priceTrip = async (world, request, tariff) => {
 	}
 	const isAtNight = isNightAt(world, pickupOf(request));
 	const { price, lines } = priceFor({ tariff, distanceKm: trip.distance_km, isAtNight });
-	return { ...trip, price, price_lines: lines };
+	const covered_km = dropOffOf(request) && kmCoveredBy(price, { tariff, isAtNight });
+	return { ...trip, price, price_lines: lines, covered_km };
 };
 
 const findCheaperIntercity = async (world, request, { distance_km, price }) => {

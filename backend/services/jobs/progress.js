@@ -1,24 +1,33 @@
-import { DRIVING_STATUSES, isTow } from "@towtruck/common";
+import { DRIVING_STATUSES, isTow, metresFromPlaceOf } from "@towtruck/common";
+import * as fleet from "../drivers/fleet.js";
 import * as billing from "../payments/billing.js";
+import * as followUps from "./followUps.js";
 import * as jobRecords from "./jobRecords.js";
 
 const stepOf = status => [...DRIVING_STATUSES, "completed"].indexOf(status);
 
-const complete = async (tx, job, driver, { tap_id, cash_collected, needs_tow }) => {
+/** The timeline's note of a tap, with how far from its place the truck was. */
+const remarksOn = (tx, job, { tap_id, status, lat, lng }) => {
+	const point = lat != null && lng != null ? { lat, lng } : fleet.find(tx, job.driver_id);
+	return { tap_id, distance_m: metresFromPlaceOf(job, status, point) ?? undefined };
+};
+
+const complete = async (tx, job, driver, sent) => {
+	const { cash_collected, needs_tow, keys_taken_by, keys_left_at } = sent;
 	const outcome = {
 		completed_at: tx.clock.now(),
 		cash_collected: job.payment_method === "cash" ? (cash_collected ?? true) : null,
-		needs_tow: Boolean(needs_tow) && !isTow(job),
+		// Keys that were handed over mean that the vehicle stays here after all.
+		needs_tow: isTow(job)
+			? Boolean(job.onward) && !keys_taken_by && !keys_left_at
+			: Boolean(needs_tow),
+		keys_taken_by,
+		keys_left_at,
 	};
 	const amounts = await billing.billCompleted(tx, { ...job, ...outcome });
-	return jobRecords.move(
-		tx,
-		job,
-		"completed",
-		driver,
-		{ ...outcome, ...amounts },
-		{ tap_id },
-	);
+	const wait = outcome.needs_tow && (await followUps.holdTruck(tx, job));
+	const changes = { ...outcome, ...amounts, ...wait };
+	return jobRecords.move(tx, job, "completed", driver, changes, remarksOn(tx, job, sent));
 };
 
 const applyTap = async (tx, job, driver, sent) => {
@@ -32,7 +41,7 @@ const applyTap = async (tx, job, driver, sent) => {
 	}
 	const isSkipping = status === "arrived" && job.status === "assigned";
 	const from = isSkipping ? await jobRecords.move(tx, job, "en_route", driver) : job;
-	return jobRecords.move(tx, from, status, driver, {}, { tap_id });
+	return jobRecords.move(tx, from, status, driver, {}, remarksOn(tx, job, sent));
 };
 
 export const tap = (world, driver, jobId, sent) =>

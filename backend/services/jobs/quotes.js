@@ -1,6 +1,7 @@
 import {
 	ACTIVE_STATUSES,
 	DAY_MS,
+	QUESTIONS,
 	QUOTE_LIFE_MS,
 	answersFor,
 	conflict,
@@ -8,13 +9,15 @@ import {
 	pickupOf,
 } from "@towtruck/common";
 import { violates } from "../../gateways/database/index.js";
+import { tidyContact } from "../accounts/contactPerson.js";
 import * as photos from "../accounts/photos.js";
 import * as vehicles from "../accounts/vehicles.js";
 import * as fleet from "../drivers/fleet.js";
 import * as candidates from "../matching/candidates.js";
 import * as debts from "../payments/debts.js";
-import { pick } from "../support/pick.js";
+import { omit, pick } from "../support/pick.js";
 import { after } from "../support/time.js";
+import * as followUps from "./followUps.js";
 import * as jobRecords from "./jobRecords.js";
 import * as pricing from "./pricing.js";
 import * as tariffs from "./tariffs.js";
@@ -32,19 +35,22 @@ const addressesOf = ({ region: { places } }, request) => ({
 });
 
 const prepare = async (world, customer, request) => {
-	const [vehicle, tariff, owed, activeJob] = await Promise.all([
+	const [vehicle, tariff, owed, activeJob, earlier] = await Promise.all([
 		vehicles.own(world, customer, request.vehicle_id),
 		tariffs.of(world, request.service),
 		debts.listOpen(world, customer.id),
 		world.db.Job.row({ customer_id: customer.id, status: ACTIVE_STATUSES }),
+		followUps.readEarlier(world, customer, request),
 		photos.assertOwned(world, customer, request.photo_urls, "photo_urls"),
 		fleet.refresh(world),
 	]);
 	if (activeJob) throw jobActive();
 
 	const job = {
-		...request,
-		...answersFor(request, vehicle),
+		...omit(request, Object.keys(QUESTIONS)),
+		...tidyContact(world, request),
+		answers: answersFor({ ...earlier.answers, ...request }, vehicle),
+		first_driver_id: earlier.driverId,
 		customer_id: customer.id,
 		customer: pick(customer, ["name", "phone"]),
 		vehicle: pick(vehicle, vehicles.VEHICLE_DETAILS),

@@ -9,7 +9,7 @@ import {
 import { literal } from "sequelize";
 import { closePendingOffer } from "../../models/jobStatements.js";
 import * as driverRecords from "../drivers/driverRecords.js";
-import { WORK_FIELDS } from "../jobs/jobView.js";
+import { workOf } from "../jobs/jobView.js";
 import { pick } from "../support/pick.js";
 import { after } from "../support/time.js";
 
@@ -20,7 +20,7 @@ const OFFER_FIELDS = [
 
 export const view = ({ clock }, offer, job) => ({
 	...pick(offer, OFFER_FIELDS),
-	...pick(job, WORK_FIELDS),
+	...workOf(job),
 	vehicle: { ...job.vehicle, plate: undefined },
 	tow_polyline: job.polyline,
 	payout: payoutOf(job.price, job.commission_pct),
@@ -60,6 +60,12 @@ export const close = async (tx, job, outcome) => {
 	});
 	if (closed) announce(tx, closed, job);
 	return closed;
+};
+
+/** Shows the pending offer again, after its job was corrected. */
+export const restate = async (tx, job) => {
+	const offer = await tx.db.Offer.row({ job_id: job.id, response: "pending" });
+	if (offer) announce(tx, offer, job);
 };
 
 /** Takes back the pending offer, if there is one, at no cost to the driver. */

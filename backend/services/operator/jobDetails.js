@@ -59,10 +59,8 @@ export const read = async (world, operator, jobId) => {
 
 	return {
 		...jobRecords.view(world, job, operator),
-		timeline: job.timeline.map(({ status, at, by, considered }) => ({
-			status,
-			at,
-			by,
+		timeline: job.timeline.map(({ tap_id, considered, ...entry }) => ({
+			...entry,
 			considered: named(considered),
 		})),
 		offers: offers.map(offer => ({

@@ -1,0 +1,2 @@
+/** The address by which a caller reached this server. */
+export const originOf = request => `${request.protocol}://${request.host}`;

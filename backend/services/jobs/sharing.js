@@ -1,0 +1,67 @@
+// A link by which anyone can follow a job while it lasts.
+import { randomBytes } from "node:crypto";
+import {
+	PING_STALE_MS,
+	TRUCKS,
+	destinationOf,
+	formatEta,
+	hasDriver,
+	isActive,
+	isTow,
+	notFound,
+	pickupOf,
+} from "@towtruck/common";
+import { orIfRefused } from "../geo/geo.js";
+import { pick } from "../support/pick.js";
+import * as jobRecords from "./jobRecords.js";
+import * as tracking from "./tracking.js";
+
+const TOKEN_BYTES = 16;
+
+/** The same link each time, until it is withdrawn. */
+export const share = (world, user, jobId, origin) =>
+	jobRecords.withLock(world, user, jobId, async (tx, job) => {
+		if (!isActive(job)) throw jobRecords.wrongStatus(job);
+		const share_token = job.share_token ?? randomBytes(TOKEN_BYTES).toString("base64url");
+		if (!job.share_token) await jobRecords.changeQuietly(tx, job, { share_token });
+		return { url: `${tx.settings.publicUrl ?? origin}/track/${share_token}` };
+	});
+
+export const withdraw = (world, customer, jobId) =>
+	jobRecords.withLock(world, customer, jobId, async (tx, job) => {
+		await jobRecords.changeQuietly(tx, job, { share_token: null });
+	});
+
+const headlineOf = job =>
+	({
+		searching: "Finding a driver",
+		assigned: "A driver has the job",
+		en_route: "The truck is on its way",
+		arrived: "The truck has arrived",
+		in_progress: isTow(job) ? "On the way to the drop-off" : "The driver is at work",
+	})[job.status];
+
+/** All that a link shows. One that is unknown, withdrawn or over gets the same answer. */
+export const readStatus = async (world, token) => {
+	const job = await world.db.Job.row({ share_token: token });
+	if (!job || !isActive(job)) throw notFound("link");
+	// A visitor sees no more of the truck than the customer does.
+	const customer = { role: "customer", id: job.customer_id };
+	const leg = hasDriver(job)
+		? await orIfRefused(tracking.read(world, customer, job.id), null)
+		: null;
+	const { driver } = job;
+	const isDelayed = leg && world.clock.now() - Date.parse(leg.at) > PING_STALE_MS;
+	return {
+		status: job.status,
+		words: {
+			headline: headlineOf(job),
+			eta: leg?.eta_s == null ? null : formatEta(leg.eta_s),
+			truck: driver && `${TRUCKS[driver.truck_type].label} · ${driver.truck_model}`,
+			plate: driver && driver.truck_plate,
+			remark: isDelayed ? "Location delayed" : null,
+		},
+		truck: leg?.lat == null ? null : pick(leg, ["lat", "lng"]),
+		goal: pick(destinationOf(job) ?? pickupOf(job), ["lat", "lng"]),
+	};
+};

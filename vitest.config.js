@@ -4,6 +4,8 @@ export default defineConfig({
 	test: {
 		// The road engine's addon crashes when two threads of one process load it.
 		pool: "forks",
+		// A worker keeps its imports, its compiled code and its PGlite from one file to the next.
+		isolate: false,
 		testTimeout: 60_000,
 		hookTimeout: 180_000,
 		projects: [

@@ -16,14 +16,14 @@ const execute = (...words) => {
  * Starts the installed PostgreSQL in a folder of its own, until this process ends, and gives
  * its URL. Gives nothing if none is installed.
  */
-export const startThrowawayPostgres = async () => {
+export const startThrowawayPostgres = async ({ isDurable = true } = {}) => {
 	const bin = spawnSync("pg_config", ["--bindir"], { encoding: "utf8" }).stdout?.trim();
 	if (!bin || !existsSync(path.join(bin, "initdb"))) return undefined;
 
 	const dir = execute("mktemp", "-d");
 	const port = await findFreePort();
 	const tool = (name, ...options) => execute(path.join(bin, name), "-D", dir, ...options);
-	const settings = `-p ${port} -k ${dir} -c listen_addresses=127.0.0.1 -c max_connections=300`;
+	const settings = `-p ${port} -k ${dir} -c listen_addresses=127.0.0.1 -c max_connections=300 -c fsync=${isDurable}`;
 
 	tool("initdb", "--auth=trust", "--username=postgres", "-E", "UTF8", "--locale=C.UTF-8");
 	tool("pg_ctl", "start", "--log", path.join(dir, "log"), "--options", settings);

@@ -1,6 +1,5 @@
-import { createHash } from "node:crypto";
 import { existsSync } from "node:fs";
-import { readFile, readdir, rename, writeFile } from "node:fs/promises";
+import { readFile, rename, writeFile } from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
 import { describe } from "vitest";
@@ -9,38 +8,44 @@ import { connectEmbedded, connectPostgres } from "../../gateways/database/index.
 import { describeOnPostgres } from "./needs.js";
 import { createScratchPostgres } from "./scratchPostgres.js";
 
-const MIGRATIONS_DIR = path.resolve(import.meta.dirname, "../../migrations");
+const SNAPSHOT = path.join(os.tmpdir(), `towtruck-test-blank-${os.userInfo().uid}.tar`);
 
-/** A fresh PGlite takes seconds, so one migrated copy is kept for each schema. */
+const WIPE = `
+	ROLLBACK;
+	DROP SCHEMA IF EXISTS public, sandbox CASCADE;
+	CREATE SCHEMA public`;
+
+/** Making a database takes longer than loading one, so one blank copy is kept. */
 const loadSnapshot = async () => {
-	const hash = createHash("sha256");
-	for (const name of await readdir(MIGRATIONS_DIR)) {
-		hash.update(await readFile(path.join(MIGRATIONS_DIR, name)));
-	}
-	const file = path.join(
-		os.tmpdir(),
-		`towtruck-test-${hash.digest("hex").slice(0, 16)}.tar`,
-	);
-	if (!existsSync(file)) {
+	if (!existsSync(SNAPSHOT)) {
 		const pglite = await createPglite();
-		const db = await connectEmbedded({ pglite, close: () => pglite.close() });
 		const dump = await pglite.dumpDataDir("none");
-		await db.close();
-		await writeFile(`${file}.${process.pid}`, dump.stream());
-		await rename(`${file}.${process.pid}`, file);
+		await pglite.close();
+		await writeFile(`${SNAPSHOT}.${process.pid}`, dump.stream());
+		await rename(`${SNAPSHOT}.${process.pid}`, SNAPSHOT);
 	}
-	return new Blob([await readFile(file)]);
+	return new Blob([await readFile(SNAPSHOT)]);
 };
+
+// Starting PGlite takes seconds, so a suite wipes its own and leaves it for the next.
+const spares = [];
 
 const ENGINES = {
 	async embedded() {
-		const pglite = await createPglite({ loadDataDir: await loadSnapshot() });
-		return { connect: () => connectEmbedded({ pglite }), drop: () => pglite.close() };
+		const pglite =
+			spares.pop() ?? (await createPglite({ loadDataDir: await loadSnapshot() }));
+		return {
+			connect: options => connectEmbedded({ pglite }, options),
+			async drop() {
+				await pglite.exec(WIPE);
+				spares.push(pglite);
+			},
+		};
 	},
 
 	async postgres() {
 		const database = await createScratchPostgres(process.env.TEST_DATABASE_URL);
-		return { ...database, connect: () => connectPostgres(database.url) };
+		return { ...database, connect: options => connectPostgres(database.url, options) };
 	},
 };
 

@@ -10,10 +10,14 @@ const complaint = (label, rule) => ({
 // PostgreSQL stores neither NUL nor half a surrogate pair.
 const isStorable = value => !value.includes("\0") && !/\p{Surrogate}/u.test(value);
 
+// Zero-width and filler characters, which pass for a name and show nothing.
+const INVISIBLE = /^[\s\p{Default_Ignorable_Code_Point}\p{Cf}\p{M}\u2800]*$/u;
+
 export const text = (label, max, min = 1) =>
 	z
 		.string(complaint(label, "must be text"))
 		.trim()
+		.overwrite(value => (INVISIBLE.test(value) ? "" : value))
 		.min(min, complaint(label, `must have at least ${min} characters`))
 		.refine(value => [...value].length <= max, {
 			error: `${label} can have at most ${max} characters.`,

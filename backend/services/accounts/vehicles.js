@@ -1,5 +1,6 @@
-import { Refusal, notFound } from "@towtruck/common";
+import { conflict, Refusal, notFound } from "@towtruck/common";
 import { pick, wholeList } from "../support/pick.js";
+import { inTransaction } from "../support/transaction.js";
 
 const MAX_VEHICLES = 500;
 
@@ -37,13 +38,21 @@ export const own = async ({ db }, owner, id) => {
 	});
 };
 
-export const add = async ({ db, clock }, owner, details) => {
-	if ((await db.Vehicle.count({ owner_id: owner.id })) >= MAX_VEHICLES) {
-		throw new Refusal("too_many_vehicles", `You can save ${MAX_VEHICLES} vehicles.`);
-	}
-	const vehicle = { ...details, owner_id: owner.id, created_at: clock.now() };
-	return vehicleView(await db.Vehicle.insert(vehicle));
-};
+/** Sending an `id` again changes that vehicle, so a lost reply never stores two. */
+export const add = (world, owner, { id, ...details }) =>
+	inTransaction(world, async tx => {
+		const { db, clock } = tx;
+		await db.Profile.lock(owner.id);
+		const earlier = id && (await db.Vehicle.row(id));
+		if (earlier?.owner_id === owner.id) return change(tx, owner, id, details);
+		if (earlier)
+			throw conflict("id_taken", "Choose another vehicle id.", { field: "id" });
+		if ((await db.Vehicle.count({ owner_id: owner.id })) >= MAX_VEHICLES) {
+			throw new Refusal("too_many_vehicles", `You can save ${MAX_VEHICLES} vehicles.`);
+		}
+		const vehicle = { ...details, id, owner_id: owner.id, created_at: clock.now() };
+		return vehicleView(await db.Vehicle.insert(vehicle));
+	});
 
 export const change = async ({ db }, owner, id, details) => {
 	const vehicle = await db.Vehicle.patch({ id, owner_id: owner.id }, details);

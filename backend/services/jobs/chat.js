@@ -2,7 +2,8 @@ import { EVENTS, conflict, hasDriver } from "@towtruck/common";
 import { mapPage, pick } from "../support/pick.js";
 import * as jobRecords from "./jobRecords.js";
 
-const messageView = message => pick(message, ["id", "job_id", "sender_id", "body", "at"]);
+const messageView = message =>
+	pick(message, ["id", "job_id", "driver_id", "sender_id", "body", "at"]);
 
 export const send = (world, sender, { id, job_id, body }) =>
 	jobRecords.withLock(world, sender, job_id, async ({ db, clock, events }, job) => {

@@ -6,17 +6,24 @@ import { disputeView } from "./disputes.js";
 import * as jobRecords from "./jobRecords.js";
 import { ratingView } from "./ratings.js";
 
+/** The user's own reports about these jobs, oldest first. */
+const reportsBy = async ({ db }, user, jobs) => {
+	const theirs = { job_id: jobs.map(job => job.id), opened_by: user.id };
+	return (await db.Dispute.rows(theirs, { order: [["seq", "ASC"]] })).map(disputeView);
+};
+
 export const read = async (world, user, jobId) => {
 	const { db } = world;
 	const job = await jobRecords.read(world, user, jobId);
-	const [rating, dispute] = await Promise.all([
+	const [rating, disputes] = await Promise.all([
 		job.completed_at && db.Rating.row(jobId),
-		db.Dispute.row({ job_id: jobId, opened_by: user.id }, { order: [["seq", "DESC"]] }),
+		reportsBy(world, user, [job]),
 	]);
 	return {
 		...jobRecords.view(world, job, user),
 		rating: rating && ratingView(rating),
-		dispute: dispute && disputeView(dispute),
+		disputes,
+		dispute: disputes.at(-1) ?? null,
 	};
 };
 
@@ -26,7 +33,12 @@ export const list = async (world, user, { status, ...paging }) => {
 		{ ...jobRecords.visibleTo(user), status: statuses },
 		paging,
 	);
-	return mapPage(page, job => jobRecords.view(world, job, user));
+	if (status === "active") return mapPage(page, job => jobRecords.view(world, job, user));
+	const reports = await reportsBy(world, user, page.items);
+	return mapPage(page, job => ({
+		...jobRecords.view(world, job, user),
+		dispute: reports.findLast(({ job_id }) => job_id === job.id) ?? null,
+	}));
 };
 
 export const summariseSpending = async (world, customer) => {

@@ -1,4 +1,5 @@
 import { MAX_ROAD_GAP_M, Refusal } from "@towtruck/common";
+import { findApproaches } from "./approaches.js";
 import { carriagewaysOf, levelsAt } from "./choices.js";
 import { openEngine, TOP_SPEED_KPH } from "./engine.js";
 import { estimateTrips } from "./estimate.js";
@@ -59,6 +60,7 @@ export const openRoads = async ({ dir, covers, anchorAt = () => null }) => {
 		roadOf,
 		assertNearRoad: roadOf,
 		locate,
+		approaches: request => findApproaches(engine, request),
 		estimate: request => estimateTrips(engine, request),
 		topSpeedMps: TOP_SPEED_KPH / 3.6,
 	};

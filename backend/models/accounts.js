@@ -110,6 +110,7 @@ export const DriverAccount = {
 		version: INTEGER,
 		verification: TEXT,
 		verification_reason: TEXT,
+		session_id: UUID,
 		licence_number: TEXT,
 		truck_type: TEXT,
 		truck_plate: TEXT,

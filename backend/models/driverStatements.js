@@ -25,7 +25,7 @@ export const noteDriverAnswered = (db, driverId) => db.queryOne(NOTE_ANSWER, [dr
 const CHANGED_TRUCKS = `
 	SELECT snapshot::text, d.profile_id AS id, d.online, d.truck_type, d.services_offered, d.job_id,
 		d.payload_kg, d.has_winch, d.held_for, d.held_until,
-		d.last_lat AS lat, d.last_lng AS lng, d.last_heading AS heading,
+		d.session_id, d.last_lat AS lat, d.last_lng AS lng, d.last_heading AS heading,
 		d.last_ping_at AS at, d.last_seen,
 		(
 			SELECT json_build_object(

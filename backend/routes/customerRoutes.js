@@ -1,4 +1,9 @@
-import { cardParamsSchema, serviceListSchema, vehicleSchema } from "@towtruck/common";
+import {
+	cardParamsSchema,
+	newVehicleSchema,
+	serviceListSchema,
+	vehicleSchema,
+} from "@towtruck/common";
 import * as customers from "../controllers/customerController.js";
 import { ACCESS } from "../middleware/access.js";
 import { CREATED, route } from "./route.js";
@@ -11,7 +16,13 @@ export const customerRoutes = [
 	}),
 	route("GET /me/spending", customer, null, customers.handleReadSpending),
 	route("GET /vehicles", customer, null, customers.handleListVehicles),
-	route("POST /vehicles", customer, vehicleSchema, customers.handleAddVehicle, CREATED),
+	route(
+		"POST /vehicles",
+		customer,
+		newVehicleSchema,
+		customers.handleAddVehicle,
+		CREATED,
+	),
 	route("PUT /vehicles/:id", customer, vehicleSchema, customers.handleChangeVehicle),
 	route("DELETE /vehicles/:id", customer, null, customers.handleRemoveVehicle),
 	route("GET /cards", customer, null, customers.handleListCards),

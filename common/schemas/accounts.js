@@ -48,12 +48,18 @@ export const profileSchema = record({
 export const vehicleSchema = record({
 	make: text("Make", 40),
 	model: text("Model", 40),
-	year: typed(integer("Year", 1900, 2100)),
+	year: typed(
+		integer("Year", 1900, 2100).refine(year => year <= new Date().getFullYear() + 1, {
+			error: "That year is still to come.",
+		}),
+	),
 	plate,
 	type: choice("Type", Object.keys(VEHICLE_TYPES)),
 	drivable: flag("Drivable"),
 	needs_flatbed: flag("Needs a flatbed").default(false),
 });
+
+export const newVehicleSchema = vehicleSchema.extend({ id: id("Id").optional() });
 
 export const driverAccountSchema = record({
 	licence_number: text("Licence number", 40),

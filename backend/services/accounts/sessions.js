@@ -55,7 +55,7 @@ export const start = async (world, accountId) => {
 		token_hash: hashOf(token),
 		expires_at: after(world.clock.now(), SESSION_LIFE_MS),
 	});
-	return tokensFor(world, id, token);
+	return { id, tokens: tokensFor(world, id, token) };
 };
 
 /**
@@ -90,14 +90,14 @@ export const identify = async (world, accessToken) => {
 export const isOpen = async ({ db }, sessionId) =>
 	Boolean(await findSessionUser(db, sessionId));
 
-/** Gives the account whose session it was, if any. */
+/** Gives the session that has ended, if any. */
 export const end = async (world, token) => {
 	const { db, events } = world;
 	const session = await findByToken(world, token);
 	if (!session) return null;
 	await db.Session.remove(session.id);
 	db.afterCommit(() => events.disconnect({ sessionId: session.id }));
-	return session.account_id;
+	return session;
 };
 
 export const endAll = async ({ db, events }, accountId) => {

@@ -61,17 +61,18 @@ export const checkCode = async (world, { contact, code }) => {
 	const { address } = normaliseContact(contact, world.settings.country);
 	await useCode(world, address, code);
 	const account = await profiles.accountFor(world, address);
+	const session = await sessions.start(world, account.id);
+	await duty.noteSignIn(world, account.id, session.id);
 	return {
-		...(await sessions.start(world, account.id)),
+		...session.tokens,
 		profile: await world.db.Profile.row(account.id),
 	};
 };
 
-/** Signing out also ends a driver's shift, so that no motorist waits on an offer to nobody. */
 export const signOut = (world, refreshToken) =>
 	inTransaction(world, async tx => {
-		const accountId = await sessions.end(tx, refreshToken);
-		if (accountId) await duty.standDown(tx, accountId);
+		const session = await sessions.end(tx, refreshToken);
+		if (session) await duty.noteSignOut(tx, session);
 	});
 
 export const pruneExpired = ({ db, clock }) =>

@@ -16,14 +16,15 @@ export const standDown = async (tx, driverId, changes) => {
 	return { account: offline };
 };
 
-const goOnline = async (tx, driverId, { lat, lng, heading = null }) => {
-	const account = await tx.db.DriverAccount.lock(driverId);
+const goOnline = async (tx, driver, { lat, lng, heading = null }) => {
+	const account = await tx.db.DriverAccount.lock(driver.id);
 	if (account?.verification !== "approved") {
 		const reason = NOT_APPROVED_REASONS[account?.verification ?? "pending"];
 		throw new Refusal("not_approved", reason, { status: 403 });
 	}
-	return driverRecords.change(tx, driverId, {
+	return driverRecords.change(tx, driver.id, {
 		online: true,
+		session_id: driver.session_id,
 		offline_reason: null,
 		missed_offers: 0,
 		last_lat: lat,
@@ -37,11 +38,24 @@ const goOnline = async (tx, driverId, { lat, lng, heading = null }) => {
 export const setOnline = (world, driver, { online, ...position }) =>
 	inTransaction(world, async tx => {
 		const account = online
-			? await goOnline(tx, driver.id, position)
+			? await goOnline(tx, driver, position)
 			: (await standDown(tx, driver.id)).account;
 		if (!account) throw notFound("driver account");
 		return driverRecords.view(account);
 	});
+
+/** One phone reports for a driver: the one that last signed in or went online. */
+export const noteSignIn = async (world, accountId, session_id) => {
+	if (!(await world.db.DriverAccount.row(accountId))) return;
+	await driverRecords.changeQuietly(world, accountId, { session_id });
+};
+
+/** Ends the shift, so that nobody waits on an offer to no phone, unless another one has it. */
+export const noteSignOut = async (tx, { id, account_id }) => {
+	const account = await tx.db.DriverAccount.row(account_id);
+	if ((account?.session_id ?? id) === id)
+		await standDown(tx, account_id, { session_id: null });
+};
 
 export const setVerification = (world, operator, driverId, { verification, reason }) =>
 	inTransaction(world, async tx => {

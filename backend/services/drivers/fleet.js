@@ -6,6 +6,7 @@ import { createTruckGrid } from "./truckGrid.js";
 const newTruck = (id, { lat, lng, heading, at }) => ({
 	id,
 	online: false,
+	session_id: null,
 	truck_type: null,
 	services_offered: [],
 	payload_kg: 0,

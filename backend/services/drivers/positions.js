@@ -1,4 +1,5 @@
 // Pings are relayed from memory, and written in batches.
+import { conflict } from "@towtruck/common";
 import { savePositions, saveTrail } from "../../models/driverStatements.js";
 import * as tracking from "../jobs/tracking.js";
 import * as fleet from "./fleet.js";
@@ -13,6 +14,9 @@ export const report = async (world, driver, { lat, lng, heading = null, at }) =>
 	if (reading) await reading;
 	const truck = fleet.find(world, driver.id);
 	if (!truck) return;
+	if (truck.session_id && truck.session_id !== driver.session_id) {
+		throw conflict("other_phone", "Another phone is reporting your position.");
+	}
 	const unsaved = world.memory.positions;
 	const now = world.clock.now().getTime();
 	const position = { lat, lng, heading, at: Math.min(Date.parse(at), now) };

@@ -164,12 +164,14 @@ describeInBrowser("asking for help", () => {
 		const { page } = await openCustomerAt(product);
 		await tile(page, "Roadside").click();
 		await radio(page, "Jump start").click();
-		const pin = page.getByRole("img", { name: "Pickup" });
-		await pin.hover();
-		const { x, y } = await pin.boundingBox();
+		await page.getByRole("img", { name: "Pickup pin" }).waitFor();
+		const map = page.getByRole("group", { name: "Map for placing the pins" });
+		await map.hover();
+		const { x, y } = await map.boundingBox();
 		await page.mouse.down();
-		await page.mouse.move(x + 90, y + 30, { steps: 5 });
+		await page.mouse.move(x + 120, y + 100, { steps: 5 });
 		await page.mouse.up();
+		await button(page, "Put the pin back").waitFor();
 		await page.getByLabel("Note").fill("By the <b>gate</b>");
 
 		await page.reload();

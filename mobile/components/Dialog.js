@@ -1,21 +1,37 @@
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { useState } from "react";
+import {
+	KeyboardAvoidingView,
+	Platform,
+	ScrollView,
+	StyleSheet,
+	View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCRIM, SPACE } from "../theme";
 import { Card } from "./Card";
+import { DialogLayer } from "./DialogLayer";
 import { useNewScene } from "./rest";
 import { Text } from "./Text";
 
 /** A card over the dimmed screen, shown for as long as it is rendered. */
 export const Dialog = ({ title, message, onClose, children }) => {
 	useNewScene();
+	const { top, bottom } = useSafeAreaInsets();
+	// Android watches the keyboard in the app's window only, and a dialog has its own.
+	const [isRaised, setIsRaised] = useState(false);
 	return (
-		<Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+		<DialogLayer label={title} onClose={onClose}>
 			<View style={[StyleSheet.absoluteFill, SCRIM]} />
 			<KeyboardAvoidingView behavior="padding" style={styles.fill}>
 				<ScrollView
 					keyboardShouldPersistTaps="handled"
-					contentContainerStyle={styles.centre}
+					style={{ marginTop: top, marginBottom: bottom }}
+					contentContainerStyle={[styles.centre, isRaised && styles.raised]}
 				>
-					<Card style={styles.card}>
+					<Card
+						onFocus={() => setIsRaised(Platform.OS === "android")}
+						style={styles.card}
+					>
 						<Text variant="heading" role="heading">
 							{title}
 						</Text>
@@ -24,7 +40,7 @@ export const Dialog = ({ title, message, onClose, children }) => {
 					</Card>
 				</ScrollView>
 			</KeyboardAvoidingView>
-		</Modal>
+		</DialogLayer>
 	);
 };
 
@@ -36,5 +52,6 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 		padding: SPACE.lg,
 	},
+	raised: { justifyContent: "flex-start" },
 	card: { width: "100%", maxWidth: 400, padding: 20 },
 });

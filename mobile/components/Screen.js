@@ -1,10 +1,11 @@
 import { useEffect } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN, SPACE, useTheme } from "../theme";
 import { withdrawQuestion } from "./ConfirmDialog";
 import { Header } from "./Header";
 import { useNewScene } from "./rest";
+import { ScrollingBody } from "./ScrollingBody";
 
 /**
  * The shell of a screen: a header if it has a `title`, a body, and a sticky `footer`.
@@ -28,7 +29,10 @@ export const Screen = ({ body = "scroll", footer, scrollRef, children, ...header
 
 	return (
 		<KeyboardAvoidingView
+			// Edge to edge, Android no longer shrinks the window for the keyboard, so both pad.
 			behavior="padding"
+			// The keyboard covers the home bar, which the body or the footer already keeps clear of.
+			keyboardVerticalOffset={-insets.bottom}
 			style={[styles.fill, { backgroundColor: colours.page }]}
 		>
 			{Boolean(header.title) && <Header {...header} />}
@@ -36,14 +40,9 @@ export const Screen = ({ body = "scroll", footer, scrollRef, children, ...header
 				style={[styles.fill, body !== "full" && clearance, body === "fixed" && COLUMN]}
 			>
 				{body === "scroll" ? (
-					<ScrollView
-						ref={scrollRef}
-						tabIndex={0}
-						keyboardShouldPersistTaps="handled"
-						contentContainerStyle={[COLUMN, styles.content]}
-					>
+					<ScrollingBody ref={scrollRef} contentContainerStyle={[COLUMN, styles.content]}>
 						{children}
-					</ScrollView>
+					</ScrollingBody>
 				) : (
 					children
 				)}

@@ -1,6 +1,7 @@
 import { CommonActions } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { useCurrentJob } from "../stores/currentJob";
+import { useAlertTaps } from "./useAlertTaps";
 
 /** Opens `route` over the first screen for each new current job, and closes it on dismissal. */
 export const FollowJob = ({ route, navigation, children }) => {
@@ -15,6 +16,7 @@ export const FollowJob = ({ route, navigation, children }) => {
 		navigation.dispatch(CommonActions.reset({ index: kept.length - 1, routes: kept }));
 	});
 	useEffect(() => follow(), [jobId]);
+	useAlertTaps(route, navigation);
 
 	return children;
 };

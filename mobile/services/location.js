@@ -1,20 +1,25 @@
 import { Refusal, SECOND_MS } from "@towtruck/common";
 import * as Location from "expo-location";
 
-const FIX_LIMIT_MS = 8 * SECOND_MS;
+// An iPhone under a roof takes 10 s, and Android gives up by itself at about 30.
+const FIX_LIMIT_MS = 30 * SECOND_MS;
 
 // Below walking pace the reported heading is noise.
 const HEADING_MIN_SPEED_MPS = 1;
 
-const denied = () =>
-	new Refusal("location_denied", "Location is turned off for this app.");
+export const FIX_OPTIONS = {
+	accuracy: Location.Accuracy.High,
+	// Left to itself, Android asks to switch location on at every reading.
+	mayShowUserSettingsDialog: false,
+};
+
 const unknown = () =>
 	new Refusal("location_unknown", "Your location could not be found.");
 
 export const fixOf = ({ coords: { latitude, longitude, accuracy, heading, speed } }) => ({
 	lat: latitude,
 	lng: longitude,
-	accuracy_m: accuracy,
+	accuracy_m: accuracy > 0 ? accuracy : undefined,
 	heading:
 		Number.isFinite(heading) &&
 		heading >= 0 &&
@@ -23,24 +28,14 @@ export const fixOf = ({ coords: { latitude, longitude, accuracy, heading, speed 
 			: null,
 });
 
-/** "granted", "denied" or "undetermined", without asking the user. */
-export const readLocationPermission = async () =>
-	(await Location.getForegroundPermissionsAsync()).status;
-
-export const askLocationPermission = async () =>
-	(await Location.requestForegroundPermissionsAsync()).status;
-
-const locate = async () => {
-	if ((await askLocationPermission()) !== "granted") throw denied();
-	const options = { accuracy: Location.Accuracy.High, maximumAge: 0 };
-	return fixOf(await Location.getCurrentPositionAsync(options));
-};
-
-/** One fresh fix, asking for permission if need be. The limit covers an ignored prompt too. */
-export const readFix = (limitMs = FIX_LIMIT_MS) =>
+/** One fresh fix, from a phone that allows it already. */
+export const readFix = () =>
 	new Promise((resolve, reject) => {
-		const timer = setTimeout(() => reject(unknown()), limitMs);
-		locate()
-			.then(resolve, error => reject(error instanceof Refusal ? error : unknown()))
+		const timer = setTimeout(() => reject(unknown()), FIX_LIMIT_MS);
+		Location.getCurrentPositionAsync({ ...FIX_OPTIONS, maximumAge: 0 })
+			.then(
+				position => resolve(fixOf(position)),
+				() => reject(unknown()),
+			)
 			.finally(() => clearTimeout(timer));
 	});

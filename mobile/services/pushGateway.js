@@ -1,11 +1,20 @@
 import { createListeners } from "@towtruck/client";
-import { enableAlerts, showAlert } from "./localAlerts";
+import { EVENTS } from "@towtruck/common";
+import { enableAlerts, showAlert, withdrawAllAlerts } from "./localAlerts";
 import { PUSH_MESSAGES } from "./pushMessages";
 import { onSocketEvent } from "./socket";
 
 const messages = createListeners();
 const delivered = new Set();
 let recipient = null;
+
+/** What an alert is about, which decides how it sounds and what a tap on it opens. */
+const subjectOf = (event, payload) => ({
+	jobId: event === EVENTS.jobStatus ? payload.id : payload.job_id,
+	isOffer: event === EVENTS.offer,
+	isMessage: event === EVENTS.message,
+	canWait: event === EVENTS.rating,
+});
 
 /** Raises the notification for an event, once, however often and by whatever way it came. */
 export const deliverPush = (event, payload) => {
@@ -14,7 +23,7 @@ export const deliverPush = (event, payload) => {
 	delivered.add(message.id);
 	messages.call({ ...message, event, payload });
 	// The screen shows the same news, so an alert that cannot be raised loses nothing.
-	showAlert(message).catch(() => {});
+	showAlert({ ...message, data: subjectOf(event, payload) }).catch(() => {});
 };
 
 export const followPushEvents = () =>
@@ -33,5 +42,6 @@ export const PushGateway = {
 	unregister: () => {
 		recipient = null;
 		delivered.clear();
+		withdrawAllAlerts();
 	},
 };

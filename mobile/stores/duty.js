@@ -6,21 +6,25 @@ import {
 	startLocationTask,
 	stopLocationTask,
 } from "../services/locationTask";
+import { allowOfferSound } from "../services/offerSound";
 import { PushGateway } from "../services/pushGateway";
+import { keepScreenAwake } from "../services/screenAwake";
 import { createDeviceStore, restoreStores } from "./createStore";
 import { useCurrentJob } from "./currentJob";
 import { receiveDriverAccount, useDriverAccount } from "./driverAccount";
 import {
-	checkPermission,
 	keepPositionFresh,
 	locateTruck,
 	moveTruck,
 	useDriverPosition,
 } from "./driverPosition";
 import { onCatchUp } from "./live";
+import { checkLocation, seekLocation, useLocationAccess } from "./locationAccess";
+import { updateOfferAlarm } from "./offerAlarm";
 import { usePreferences } from "./preferences";
 import { isWorking, reportIn } from "./reporting";
 import { useSession } from "./session";
+import { expectSilence, noteAwake } from "./silence";
 import { driveOn } from "./simulatedDrive";
 import { tappedJob } from "./tapQueue";
 
@@ -29,26 +33,36 @@ export const useDuty = createDeviceStore({ isForegroundOnly: false });
 
 const isDriver = () => useSession.getState().profile?.role === "driver";
 
-const isOnDuty = () =>
+const isSimulated = () => useDriverPosition.getState().isSimulated;
+
+export const isOnDuty = () =>
 	isDriver() &&
 	(Boolean(useDriverAccount.getState().account?.online) ||
 		isWorking(useCurrentJob.getState().job));
 
 export const setOnline = async online => {
-	const position = online ? await locateTruck() : null;
+	const position = online ? await locateTruck({ isTap: true }) : null;
 	receiveDriverAccount(await api.put("/driver/online", { online, ...position }));
 };
 
 const takeTurn = () => {
-	if (useDriverPosition.getState().isSimulated) driveOn(tappedJob());
-	else keepPositionFresh();
+	if (isSimulated()) driveOn(tappedJob());
+	else noteAwake();
+	keepPositionFresh();
+	updateOfferAlarm();
 	return reportIn();
 };
 
 const startTask = async () => {
 	// A shift that began on another phone has no position on this one yet.
 	if (!useDriverPosition.getState().position) await locateTruck();
-	if (isOnDuty() && !useDriverPosition.getState().isSimulated) await startLocationTask();
+	if (isSimulated()) return;
+	if ((await seekLocation()) === "granted" && isOnDuty()) await startLocationTask();
+};
+
+const stopTask = () => {
+	expectSilence();
+	return stopLocationTask();
 };
 
 let changing = Promise.resolve();
@@ -56,7 +70,7 @@ let changing = Promise.resolve();
 /** One change at a time, so that a quick online and offline cannot leave the task running. */
 const syncTask = () =>
 	(changing = changing
-		.then(() => (isOnDuty() ? startTask() : stopLocationTask()))
+		.then(() => (isOnDuty() ? startTask() : stopTask()))
 		.then(
 			() => useDuty.setState({ isForegroundOnly: false }),
 			() => useDuty.setState({ isForegroundOnly: isOnDuty() }),
@@ -72,7 +86,9 @@ const handleFix = async fix => {
 		PushGateway.register(useSession.getState().profile.id);
 	}
 	hasAlerts = true;
-	if (fix && !useDriverPosition.getState().isSimulated) moveTruck(fix);
+	// Blurred fixes agree with one another, so the server would come to believe them.
+	const isBlurred = useLocationAccess.getState().state === "approximate";
+	if (fix && !isSimulated() && !isBlurred) moveTruck(fix);
 	await takeTurn();
 };
 
@@ -87,12 +103,14 @@ export const followDuty = () => {
 		wasOnDuty = isOnDuty();
 		clearInterval(timer);
 		if (wasOnDuty) timer = setInterval(takeTurn, SECOND_MS);
+		keepScreenAwake(wasOnDuty);
 		syncTask();
 	};
 	// The permission can change while the app is away, and Android starts a task only in front.
 	const recheck = () => {
 		if (!isDriver()) return;
-		checkPermission();
+		checkLocation();
+		keepScreenAwake(isOnDuty());
 		syncTask();
 	};
 	hasAlerts = true;
@@ -101,6 +119,11 @@ export const followDuty = () => {
 	return [
 		onCatchUp(recheck),
 		...[useSession, useDriverAccount, useCurrentJob].map(store => store.subscribe(check)),
+		useLocationAccess.subscribe(
+			(now, before) => now.state !== before.state && syncTask(),
+		),
+		allowOfferSound(),
 		() => clearInterval(timer),
+		() => keepScreenAwake(false),
 	];
 };

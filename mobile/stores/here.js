@@ -1,18 +1,30 @@
-import { isInRegion } from "@towtruck/common";
-import { readFix } from "../services/location";
+import { MINUTE_MS, isInRegion } from "@towtruck/common";
 import { useConfig } from "./config";
 import { createUserStore } from "./createStore";
+import { locate } from "./locationAccess";
+
+const FIX_LIFE_MS = 2 * MINUTE_MS;
 
 // One fix when it is needed, instead of a watch, spares a low battery.
-const useFix = createUserStore({ fix: null, problem: null, isLocating: false });
+const useFix = createUserStore({
+	fix: null,
+	fixedAt: 0,
+	problem: null,
+	isLocating: false,
+});
 
-export const locateMe = async () => {
+export const locateMe = async options => {
 	if (useFix.getState().isLocating) return;
 	useFix.setState({ isLocating: true });
 	try {
-		useFix.setState({ fix: await readFix(), problem: null, isLocating: false });
+		const fix = await locate(options);
+		useFix.setState({ fix, fixedAt: Date.now(), problem: null, isLocating: false });
 	} catch ({ code }) {
-		useFix.setState({ fix: null, problem: code, isLocating: false });
+		// A GPS that is slow this time says nothing against a recent fix.
+		const { fix, fixedAt } = useFix.getState();
+		const isKept =
+			code === "location_unknown" && fix && Date.now() - fixedAt < FIX_LIFE_MS;
+		useFix.setState({ ...(!isKept && { fix: null, problem: code }), isLocating: false });
 	}
 };
 

@@ -4,6 +4,7 @@ import {
 	EVENTS,
 	PING_IDLE_MS,
 	PING_ON_JOB_MS,
+	REQUEST_TIMEOUT_MS,
 	SECOND_MS,
 	hasDriver,
 } from "@towtruck/common";
@@ -28,8 +29,10 @@ const useChores = createUserStore({});
 const every = (name, intervalMs, work) => {
 	const last = useChores.getState()[name];
 	// The absolute gap, so that setting the phone's clock back silences nobody.
-	const isEarly = last && Math.abs(Date.now() - last.startedAt) < intervalMs - SLACK_MS;
-	if (last?.running || isEarly) return last.running;
+	const gapMs = last ? Math.abs(Date.now() - last.startedAt) : Infinity;
+	// With Android's timers stopped, a request that gets no answer never times out.
+	const isUnderWay = last?.running && gapMs < 2 * REQUEST_TIMEOUT_MS;
+	if (isUnderWay || gapMs < intervalMs - SLACK_MS) return last.running;
 	const chore = { startedAt: Date.now() };
 	useChores.setState({ [name]: chore });
 	// What fails is done again in its next turn.

@@ -5,6 +5,7 @@ import { reportCrash, identifyForCrashes } from "../services/crashReports";
 import { watchForeground, watchNetwork } from "../services/network";
 import { followPushEvents, PushGateway } from "../services/pushGateway";
 import { reconnectSocket } from "../services/socket";
+import { checkAlerts } from "./alertAccess";
 import { followChat } from "./chat";
 import { loadConfig } from "./config";
 import { useConnection } from "./connection";
@@ -23,6 +24,7 @@ import { followJobPhotos } from "./jobPhotos";
 import { followHistory } from "./jobs";
 import { followSocket, catchUp, goLiveAs } from "./live";
 import { usePendingOffer } from "./offer";
+import { followOfferAlarm } from "./offerAlarm";
 import { followExpiries } from "./offerResponse";
 import { usePreferences } from "./preferences";
 import { queryClient } from "./queryClient";
@@ -56,6 +58,7 @@ const handleNetwork = isOnline => {
 
 const handleForeground = () => {
 	focusManager.onFocus();
+	checkAlerts();
 	if (useConnection.getState().isLive) catchUp();
 	else reconnectSocket();
 };
@@ -85,9 +88,10 @@ const connectStores = () => [
 	follow(
 		[useSession, usePreferences],
 		() => usePreferences.getState().wantsNotifications && profileId(),
-		id => (id ? PushGateway.register(id) : PushGateway.unregister()),
+		id => (id ? PushGateway.register(id).then(checkAlerts) : PushGateway.unregister()),
 	),
 	followDuty(),
+	followOfferAlarm(),
 ];
 
 /** The way out of a screen that cannot be drawn. What is unsent, and the draft, stay. */
@@ -105,6 +109,7 @@ export const startApp = () => {
 		.then(() => {
 			dropLostPhotos();
 			loadConfig();
+			checkAlerts();
 			useStartUp.setState({ isRestored: true });
 			return connectStores();
 		});

@@ -1,12 +1,11 @@
-import Constants from "expo-constants";
-import { useRef } from "react";
-import { StyleSheet } from "react-native";
+import { useContext, useEffect, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import MapView from "react-native-maps";
 import { useTheme } from "../../theme";
+import { ScrollLock } from "../ScrollLock";
+import { FloatingMarkers, createFloating } from "./FloatingMarkers";
+import { canDrawMap, mapProvider } from "./provider";
 import { fromCoordinate } from "./shapes";
-
-// Without a key, an iPhone falls back to its own maps.
-const PROVIDER = Constants.expoConfig?.extra?.hasMapsKey ? "google" : undefined;
 
 const regionOf = ([west, south, east, north]) => ({
 	latitude: (south + north) / 2,
@@ -15,22 +14,29 @@ const regionOf = ([west, south, east, north]) => ({
 	longitudeDelta: east - west,
 });
 
-export const MapCanvas = ({
+const NativeMap = ({
 	bounds,
 	isStatic,
 	bottomInset,
 	onPress,
+	onMoved,
 	onReady,
 	children,
 }) => {
-	const view = useRef(null);
+	const map = useRef(null);
 	const { scheme } = useTheme();
+	const lockScroll = useContext(ScrollLock);
+	const [floating] = useState(createFloating);
+	const [isReady, setIsReady] = useState(false);
+	// Apple's map does not say whether a finger moved it.
+	const isByHand = useRef(false);
 
 	// The map already keeps `mapPadding` clear, for its logo.
 	const inset = useRef(bottomInset);
 	inset.current = bottomInset;
-	const fit = ([west, south, east, north], edges, animated) =>
-		view.current?.fitToCoordinates(
+	const fit = ([west, south, east, north], edges, animated) => {
+		isByHand.current = false;
+		map.current?.fitToCoordinates(
 			[
 				{ latitude: south, longitude: west },
 				{ latitude: north, longitude: east },
@@ -40,25 +46,64 @@ export const MapCanvas = ({
 				animated,
 			},
 		);
+	};
+
+	const handleReady = () => {
+		setIsReady(true);
+		onReady({ fit, floating });
+	};
+
+	const handleTouch = ({ nativeEvent: { touches } }) => {
+		isByHand.current ||= touches.length > 0;
+		lockScroll(touches.length > 0);
+	};
+
+	const handleRest = region => {
+		floating.setState({ region });
+		if (isByHand.current) onMoved?.(fromCoordinate(region));
+	};
 
 	return (
-		<MapView
-			ref={view}
-			provider={PROVIDER}
-			initialRegion={bounds && regionOf(bounds)}
-			userInterfaceStyle={scheme}
-			mapPadding={{ top: 0, left: 0, right: 0, bottom: bottomInset }}
-			scrollEnabled={!isStatic}
-			zoomEnabled={!isStatic}
-			rotateEnabled={false}
-			pitchEnabled={false}
-			toolbarEnabled={false}
-			moveOnMarkerPress={false}
-			onMapReady={() => onReady({ fit })}
-			onPress={({ nativeEvent }) => onPress?.(fromCoordinate(nativeEvent.coordinate))}
-			style={StyleSheet.absoluteFill}
+		<View
+			onLayout={({ nativeEvent: { layout } }) => floating.setState(layout)}
+			onTouchStart={handleTouch}
+			onTouchEnd={handleTouch}
+			onTouchCancel={() => lockScroll(false)}
+			style={[StyleSheet.absoluteFill, isStatic && styles.still]}
 		>
-			{children}
-		</MapView>
+			<MapView
+				ref={map}
+				provider={mapProvider()}
+				initialRegion={bounds && regionOf(bounds)}
+				userInterfaceStyle={scheme}
+				// Android has no map to pad until it is ready.
+				mapPadding={{ top: 0, left: 0, right: 0, bottom: isReady ? bottomInset : 0 }}
+				scrollEnabled={!isStatic}
+				zoomEnabled={!isStatic}
+				scrollDuringRotateOrZoomEnabled={!onMoved}
+				rotateEnabled={false}
+				pitchEnabled={false}
+				toolbarEnabled={false}
+				moveOnMarkerPress={false}
+				onMapReady={handleReady}
+				onRegionChange={region => floating.setState({ region })}
+				onRegionChangeComplete={handleRest}
+				onPress={({ nativeEvent }) => onPress?.(fromCoordinate(nativeEvent.coordinate))}
+				style={StyleSheet.absoluteFill}
+			>
+				{children}
+			</MapView>
+			<FloatingMarkers floating={floating} bottomInset={bottomInset} />
+		</View>
 	);
 };
+
+const NoMap = ({ onFailure }) => {
+	useEffect(() => onFailure(true), [onFailure]);
+	return null;
+};
+
+export const MapCanvas = props =>
+	canDrawMap() ? <NativeMap {...props} /> : <NoMap {...props} />;
+
+const styles = StyleSheet.create({ still: { pointerEvents: "none" } });

@@ -5,11 +5,19 @@ import { serverUrlOf } from "../../stores/config";
 import { useConnection } from "../../stores/connection";
 import { useTheme } from "../../theme";
 
+// Zooming must not move a pin that stands at the centre.
+const CENTRED_ZOOM = {
+	scrollZoom: { around: "center" },
+	touchZoomRotate: { around: "center" },
+	doubleClickZoom: false,
+};
+
 export const MapCanvas = ({
 	bounds,
 	isStatic,
 	bottomInset,
 	onPress,
+	onMoved,
 	onReady,
 	onFailure,
 	children,
@@ -26,6 +34,10 @@ export const MapCanvas = ({
 			onPress?.({ lat: lngLat.lat, lng: lngLat.wrap().lng });
 	});
 
+	const handleRest = useEffectEvent(({ target, originalEvent }) => {
+		if (originalEvent) onMoved?.({ ...target.getCenter().wrap() });
+	});
+
 	const create = useEffectEvent(maplibre => {
 		maplibre.setWorkerUrl(serverUrlOf("/app/maplibre-gl-worker.mjs"));
 		const map = new maplibre.Map({
@@ -36,10 +48,12 @@ export const MapCanvas = ({
 			interactive: !isStatic,
 			dragRotate: false,
 			touchPitch: false,
+			...(onMoved && CENTRED_ZOOM),
 			attributionControl: { compact: false },
 		});
 		map.touchZoomRotate.disableRotation();
 		map.on("click", handlePress);
+		map.on("moveend", handleRest);
 		const markBusy = isBusy => () => map.getContainer().setAttribute("aria-busy", isBusy);
 		map.on("dataloading", markBusy(true));
 		map.on("idle", markBusy(false));

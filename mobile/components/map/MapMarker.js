@@ -1,18 +1,25 @@
+import { View } from "react-native";
 import { Marker } from "react-native-maps";
-import { fromCoordinate, toCoordinate } from "./shapes";
+import { FloatingMarker } from "./FloatingMarkers";
+import { hasFloatingMarkers } from "./provider";
+import { toCoordinate } from "./shapes";
 
 const CENTRE = { x: 0.5, y: 0.5 };
 
-/** Centres its child view on `point`. It can be dragged when it has `onDragEnd`. */
-export const MapMarker = ({ point, label, layer = 0, onDragEnd, children }) => (
+const NativeMarker = ({ point, label, layer, children }) => (
 	<Marker
 		coordinate={toCoordinate(point)}
 		accessibilityLabel={label}
 		anchor={CENTRE}
 		zIndex={layer}
-		draggable={Boolean(onDragEnd)}
-		onDragEnd={({ nativeEvent }) => onDragEnd(fromCoordinate(nativeEvent.coordinate))}
 	>
-		{children}
+		{/* A marker is cropped to its first real view, and one with only a layout is not real. */}
+		<View collapsable={false}>{children}</View>
 	</Marker>
 );
+
+/** Centres its child, which is MARKER_SIZE across, on `point`. */
+export const MapMarker = ({ layer = 0, ...props }) => {
+	const Kind = hasFloatingMarkers() ? FloatingMarker : NativeMarker;
+	return <Kind layer={layer} {...props} />;
+};

@@ -1,14 +1,8 @@
-import { useContext, useEffect, useEffectEvent, useState } from "react";
+import { useContext, useEffect, useState } from "react";
 import { createPortal } from "react-dom";
 import { MapContext } from "./MapContext";
 
-export const MapMarker = ({
-	point: { lat, lng },
-	label,
-	layer = 0,
-	onDragEnd,
-	children,
-}) => {
+export const MapMarker = ({ point: { lat, lng }, label, layer = 0, children }) => {
 	const { map, maplibre } = useContext(MapContext);
 	const [marker] = useState(() => {
 		const element = document.createElement("div");
@@ -17,9 +11,6 @@ export const MapMarker = ({
 		return new maplibre.Marker({ element, subpixelPositioning: true });
 	});
 	const element = marker.getElement();
-	const isDraggable = Boolean(onDragEnd);
-
-	const handleDragEnd = useEffectEvent(() => onDragEnd({ ...marker.getLngLat().wrap() }));
 
 	useEffect(() => {
 		marker.setLngLat([lng, lat]);
@@ -28,15 +19,9 @@ export const MapMarker = ({
 	}, [marker, element, lat, lng, label]);
 
 	useEffect(() => {
-		const dragging = marker
-			.setDraggable(isDraggable)
-			.addTo(map)
-			.on("dragend", handleDragEnd);
-		return () => {
-			dragging.unsubscribe();
-			marker.remove();
-		};
-	}, [marker, map, isDraggable]);
+		marker.addTo(map);
+		return () => void marker.remove();
+	}, [marker, map]);
 
 	return createPortal(children, element);
 };

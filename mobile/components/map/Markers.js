@@ -3,6 +3,7 @@ import { RADIUS, useTheme } from "../../theme";
 import { Icon } from "../Icon";
 import { usePulse } from "../usePulse";
 import { MapMarker } from "./MapMarker";
+import { MARKER_SIZE } from "./shapes";
 
 const Disc = ({ size, colour, children }) => {
 	const { colours, ink } = useTheme();
@@ -65,8 +66,37 @@ export const TruckMarker = ({ point, isStale, label = "Truck" }) => {
 	);
 };
 
+const PINS = {
+	pickup: { label: "Pickup pin", colour: "action", icon: "car-sport", ink: "onAction" },
+	drop: { label: "Drop-off pin", colour: "green", icon: "flag", ink: "card" },
+};
+
+/** A map's `overlay`: the pin of one `end` of a trip, whose tip stands on the map's centre. */
+export const CentrePin = ({ end, isUnset }) => {
+	const { label, colour, icon, ink } = PINS[end];
+	const backgroundColor = useTheme().ink(colour);
+	return (
+		<View
+			accessible
+			role="img"
+			aria-label={label}
+			style={[styles.pin, isUnset && styles.faint]}
+		>
+			<Disc size={36} colour={colour}>
+				<Icon name={icon} size={16} colour={ink} />
+			</Disc>
+			<View style={[styles.stem, { backgroundColor }]} />
+		</View>
+	);
+};
+
 const styles = StyleSheet.create({
-	frame: { width: 60, height: 60, alignItems: "center", justifyContent: "center" },
+	frame: {
+		width: MARKER_SIZE,
+		height: MARKER_SIZE,
+		alignItems: "center",
+		justifyContent: "center",
+	},
 	halo: { borderRadius: RADIUS.pill },
 	disc: {
 		alignItems: "center",
@@ -74,6 +104,16 @@ const styles = StyleSheet.create({
 		borderRadius: RADIUS.pill,
 		borderWidth: 3,
 	},
+	pin: {
+		position: "absolute",
+		bottom: "50%",
+		alignSelf: "center",
+		alignItems: "center",
+		zIndex: 3,
+		pointerEvents: "none",
+	},
+	faint: { opacity: 0.5 },
+	stem: { width: 3, height: 14, borderRadius: 2 },
 	dial: { alignItems: "center" },
 	pointer: {
 		borderLeftWidth: 7,

@@ -11,6 +11,7 @@ import { MapContext } from "./MapContext";
 /**
  * Fills its parent, or takes a `height`. Its children are drawn once it is ready, and the
  * screen around it works whether or not it ever is. `bottomInset` lifts the map's credit.
+ * `onMoved` gets the centre after the user has moved the map, and `overlay` lies on top of it.
  */
 export const RegionMap = ({
 	label,
@@ -18,6 +19,8 @@ export const RegionMap = ({
 	isStatic,
 	bottomInset = 0,
 	onPress,
+	onMoved,
+	overlay,
 	style,
 	children,
 }) => {
@@ -59,12 +62,14 @@ export const RegionMap = ({
 					isStatic={isStatic}
 					bottomInset={bottomInset}
 					onPress={onPress}
+					onMoved={onMoved}
 					onReady={setCanvas}
 					onFailure={setHasFailed}
 				>
 					{map && children}
 				</MapCanvas>
 			</MapContext>
+			{map && overlay}
 			{isMissing && (
 				<View style={[StyleSheet.absoluteFill, styles.failure, { bottom: bottomInset }]}>
 					<Icon name="map-outline" size={28} colour="quiet" />
@@ -76,7 +81,7 @@ export const RegionMap = ({
 };
 
 const styles = StyleSheet.create({
-	frame: { overflow: "hidden" },
+	frame: { overflow: "hidden", isolation: "isolate" },
 	fill: { flex: 1 },
 	failure: { alignItems: "center", justifyContent: "center", gap: 4 },
 });

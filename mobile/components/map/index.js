@@ -1,5 +1,5 @@
 export { MapCamera } from "./MapCamera";
-export { DropOffMarker, PickupMarker, TruckMarker } from "./Markers";
+export { CentrePin, DropOffMarker, PickupMarker, TruckMarker } from "./Markers";
 export { RegionMap } from "./RegionMap";
 export { pointsOf, squareAround } from "./shapes";
 export { RadiusCircle, RouteLine } from "./Lines";

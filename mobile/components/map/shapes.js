@@ -1,5 +1,7 @@
 import { decode } from "@googlemaps/polyline-codec";
 
+export const MARKER_SIZE = 60;
+
 const METRES_PER_DEGREE = 111_195;
 const RING_POINTS = 72;
 
@@ -34,6 +36,18 @@ export const boundsOf = points =>
 		],
 		[Infinity, Infinity, -Infinity, -Infinity],
 	);
+
+const mercator = lat => Math.asinh(Math.tan((lat * Math.PI) / 180));
+
+/** Where a flat, north-up map of `region` shows a point, from 0 at its top left to 1. */
+export const shareOfRegion = (region, { lat, lng }) => {
+	const north = mercator(region.latitude + region.latitudeDelta / 2);
+	const south = mercator(region.latitude - region.latitudeDelta / 2);
+	return {
+		across: 0.5 + (lng - region.longitude) / region.longitudeDelta,
+		down: (north - mercator(lat)) / (north - south),
+	};
+};
 
 export const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 export const fromCoordinate = ({ latitude, longitude }) => ({

@@ -9,13 +9,14 @@ import {
 	Screen,
 	Stack,
 	Text,
-	ToggleRow,
 	useAction,
 } from "../../components";
 import { useConfig } from "../../stores/config";
 import { setPreferences, usePreferences } from "../../stores/preferences";
 import { signOut, useProfile } from "../../stores/session";
+import { CompanyFooter } from "./Company";
 import { DeleteAccount } from "./settings/DeleteAccount";
+import { NotificationsRow } from "./settings/NotificationsRow";
 import { ProfileEditor } from "./settings/ProfileEditor";
 
 const ROLES = {
@@ -49,7 +50,7 @@ const screensFor = (role, takesCards) =>
 export const SettingsScreen = ({ navigation }) => {
 	const profile = useProfile();
 	const takesCards = useConfig()?.payment_methods.includes("card");
-	const { theme, wantsNotifications } = usePreferences();
+	const { theme } = usePreferences();
 	const [isEditing, setIsEditing] = useState(false);
 	const signingOut = useAction(signOut);
 	if (!profile) return null;
@@ -82,13 +83,7 @@ export const SettingsScreen = ({ navigation }) => {
 						onPress={() => navigation.navigate(screen)}
 					/>
 				))}
-				<ToggleRow
-					icon="notifications-outline"
-					tone="red"
-					title="Notifications"
-					value={wantsNotifications}
-					onChange={value => setPreferences({ wantsNotifications: value })}
-				/>
+				<NotificationsRow />
 			</RowGroup>
 			<Chips
 				label="Theme"
@@ -104,6 +99,7 @@ export const SettingsScreen = ({ navigation }) => {
 				onPress={signingOut.run}
 			/>
 			<DeleteAccount />
+			<CompanyFooter />
 		</Screen>
 	);
 };

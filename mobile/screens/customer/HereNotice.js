@@ -3,6 +3,7 @@ import { useConfig } from "../../stores/config";
 
 const CAUSES = {
 	location_denied: "Location is turned off",
+	location_off: "Your phone's location is switched off",
 	location_unknown: "Your location could not be found",
 	outside_region: "You are outside the area that we serve",
 };

@@ -37,7 +37,7 @@ export const HomeScreen = ({ navigation }) => {
 	);
 
 	const handleRecentre = () => {
-		locateMe();
+		locateMe({ isTap: true });
 		setRecentres(recentres + 1);
 	};
 

@@ -1,32 +1,42 @@
-import { Linking, Platform } from "react-native";
-import { Notice } from "../../components";
+import { MINUTE_MS } from "@towtruck/common";
+import { Platform } from "react-native";
+import { Button, Notice } from "../../components";
 import { OfflineNotice } from "../../components/OfflineNotice";
 import { useConnection } from "../../stores/connection";
-import { requestPermission, useDriverPosition } from "../../stores/driverPosition";
+import { useDriverPosition } from "../../stores/driverPosition";
 import { useDuty } from "../../stores/duty";
+import { useLocationAccess } from "../../stores/locationAccess";
+import { openSettings } from "../../stores/settingsPage";
+import { dismissSilence, useSilence } from "../../stores/silence";
+import { LocationNotice } from "./LocationNotice";
 
-const isWeb = Platform.OS === "web";
+const SILENCE_ADVICE = Platform.select({
+	android:
+		"Battery saving may have stopped the app. In its settings, choose Battery and then Unrestricted.",
+	ios: "Leave the app running while you are on duty. Swiping it away stops it.",
+	default: "A browser shares your position only while this tab is in front.",
+});
 
-// After a firm refusal the phone shows no prompt, and only its settings can help.
-const handleAllow = async () => {
-	if ((await requestPermission()) !== "granted" && !isWeb) Linking.openSettings();
-};
-
-export const PermissionNotice = () => (
+const SilenceNotice = ({ silentMs }) => (
 	<Notice
 		tone="amber"
-		icon="location-outline"
-		title="Location is off"
-		message={`Jobs go to the nearest truck, so the app needs your position. Allow it in your ${isWeb ? "browser's" : "phone's"} settings.`}
-		action={{ label: "Allow location", onPress: handleAllow }}
-	/>
+		icon="battery-half-outline"
+		title={`Your position was not shared for ${Math.round(silentMs / MINUTE_MS)} min`}
+		message={SILENCE_ADVICE}
+		action={{ label: "Got it", onPress: dismissSilence }}
+	>
+		{Platform.OS === "android" && (
+			<Button label="Open the app's settings" isCompact onPress={openSettings} />
+		)}
+	</Notice>
 );
 
 /** What a driver on duty should know about the position that others see. */
 export const DutyNotices = () => {
 	const isSimulated = useDriverPosition(state => state.isSimulated);
 	const isLost = useDriverPosition(state => state.isLost);
-	const isDenied = useDriverPosition(state => state.permission === "denied");
+	const access = useLocationAccess(({ state }) => state);
+	const silentMs = useSilence(state => state.silentMs);
 	const isConnected = useConnection(state => state.isOnline);
 	const { isForegroundOnly } = useDuty();
 
@@ -44,16 +54,17 @@ export const DutyNotices = () => {
 			/>
 		);
 	}
-	if (isDenied) return <PermissionNotice />;
+	if (access && access !== "granted") return <LocationNotice access={access} />;
 	if (isLost) {
 		return (
 			<Notice
 				tone="amber"
 				title="Your position is unknown"
-				message="Nobody can see where you are, so no offers will come. Check that location is on."
+				message="Nobody can see where you are, so no offers will come. The phone needs a view of the sky."
 			/>
 		);
 	}
+	if (silentMs > 0) return <SilenceNotice silentMs={silentMs} />;
 	return (
 		isForegroundOnly && (
 			<Notice

@@ -19,9 +19,28 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 );
 jest.mock("@react-native-community/netinfo", () => require("./fakePhone").netInfo);
 jest.mock("expo-secure-store", () => require("./fakePhone").secureStore);
-jest.mock("expo-location", () => require("./fakePhone").location);
-jest.mock("expo-task-manager", () => require("./fakePhone").taskManager);
-jest.mock("expo-notifications", () => require("./fakePhone").notifications);
+jest.mock("expo-location", () => require("./phone/location").location);
+jest.mock("expo-task-manager", () => require("./phone/location").taskManager);
+jest.mock("expo-notifications", () => require("./phone/alerts").notifications);
+jest.mock("expo-audio", () => require("./phone/alerts").audio);
+jest.mock("expo-keep-awake", () => require("./phone/alerts").keepAwake);
+jest.mock("react-native/Libraries/Vibration/Vibration", () => ({
+	default: require("./phone/alerts").vibration,
+}));
+jest.mock("react-native/Libraries/AppState/AppState", () => ({
+	default: require("./phone/lifecycle").appState,
+}));
+jest.mock("react-native/Libraries/Linking/Linking", () => ({
+	default: {
+		...jest.requireActual("@react-native/jest-preset/jest/mocks/Linking").default,
+		openSettings: async () => void (require("./phone/state").phone.settingsOpened += 1),
+	},
+}));
+jest.mock("expo-constants", () => ({
+	get expoConfig() {
+		return { extra: { hasMapsKey: require("./phone/state").phone.hasMapsKey } };
+	},
+}));
 jest.mock("expo-haptics", () => ({
 	impactAsync: async () => {},
 	ImpactFeedbackStyle: {},
@@ -31,24 +50,8 @@ jest.mock("socket.io-client", () => ({ io: require("./fakeSocket").io }));
 jest.mock("@expo/vector-icons/Ionicons", () => "Ionicons");
 
 jest.mock("react-native-maps", () => {
-	const { useEffect, useEffectEvent } = require("react");
-	const { View } = require("react-native");
-	const MapView = ({ onMapReady, onPress, children }) => {
-		const handleReady = useEffectEvent(onMapReady);
-		useEffect(() => void handleReady(), []);
-		return (
-			<View testID="map" onPress={onPress}>
-				{children}
-			</View>
-		);
-	};
-	return {
-		__esModule: true,
-		default: MapView,
-		Marker: View,
-		Polyline: View,
-		Polygon: View,
-	};
+	const { MapView, Marker, Shape } = require("./phone/maps");
+	return { __esModule: true, default: MapView, Marker, Polyline: Shape, Polygon: Shape };
 });
 
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {

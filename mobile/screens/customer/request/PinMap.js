@@ -1,51 +1,112 @@
+import { metresBetween } from "@towtruck/common";
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Chips, IconButton, Stack, Text } from "../../../components";
 import {
+	CentrePin,
 	DropOffMarker,
 	MapCamera,
 	PickupMarker,
 	RegionMap,
 } from "../../../components/map";
 import { useConfig } from "../../../stores/config";
-import { changeDraft } from "../../../stores/draft";
-import { RADIUS } from "../../../theme";
+import { changeDraft, useDraft } from "../../../stores/draft";
+import { RADIUS, SPACE } from "../../../theme";
 
 const STREET_SPAN_M = 160;
 const TOWN_SPAN_M = 4000;
 
+// A zoom or a tap shifts the centre by less, and must not cost a searched address its name.
+const LEAST_MOVE_M = 3;
+
+const ENDS = [
+	{ value: "pickup", label: "Pickup pin", icon: "location-outline" },
+	{ value: "drop", label: "Drop-off pin", icon: "flag-outline" },
+];
+
 const keyOf = point => point && `${point.lat},${point.lng}`;
 
-/** Pins are dragged. A tap only places one that is missing, so a stray touch moves nothing. */
-export const PinMap = ({ pickup, drop, isTowing }) => {
-	const start = useConfig()?.region.start;
-	// The camera follows a searched place, but stays put under the user's own finger.
-	const [byHand, setByHand] = useState({});
-	const trip = [keyOf(pickup), keyOf(drop)].join();
-	const moveKey = byHand.trip === trip ? byHand.moveKey : trip;
+/** The map moves under the pin of one `end`. A tap only places a pin that is missing. */
+const EndMap = ({ end, point, near, children }) => {
+	// `before` is what the draft held until the user began to move the map.
+	const [move, setMove] = useState(null);
+	const isByHand = Boolean(move) && move.to === keyOf(point);
+	if (move && !isByHand) setMove(null);
 
-	const place =
-		end =>
-		({ lat, lng }) => {
-			const placed = { pickup, drop, [end]: { lat, lng } };
-			setByHand({ trip: [keyOf(placed.pickup), keyOf(placed.drop)].join(), moveKey });
-			changeDraft({ [end]: { lat, lng } });
-		};
+	const place = ({ lat, lng }) => changeDraft({ [end]: { lat, lng } });
 
-	const missing = pickup ? isTowing && !drop && "drop" : "pickup";
+	const handleMoved = centre => {
+		if (point && metresBetween(point, centre) < LEAST_MOVE_M) return;
+		const before = move ? move.before : useDraft.getState()[end];
+		place(centre);
+		setMove({ to: keyOf(centre), before });
+	};
+
+	// A thumb that meant to scroll the form may have landed on the map.
+	const undo = isByHand && (
+		<View style={styles.undo}>
+			<IconButton
+				isFloating
+				icon="arrow-undo-outline"
+				label="Put the pin back"
+				onPress={() => changeDraft({ [end]: move.before })}
+			/>
+		</View>
+	);
 
 	return (
 		<RegionMap
 			label="Map for placing the pins"
 			height={200}
-			onPress={missing ? place(missing) : undefined}
-			style={{ borderRadius: RADIUS.card }}
+			onPress={point ? undefined : place}
+			onMoved={handleMoved}
+			overlay={
+				<>
+					<CentrePin end={end} isUnset={!point} />
+					{undo}
+				</>
+			}
+			style={styles.map}
 		>
-			<MapCamera
-				points={[pickup ?? start, drop]}
-				spanM={pickup ? STREET_SPAN_M : TOWN_SPAN_M}
-				moveKey={moveKey}
-			/>
-			{pickup && <PickupMarker point={pickup} onDragEnd={place("pickup")} />}
-			{drop && <DropOffMarker point={drop} onDragEnd={place("drop")} />}
+			{!isByHand && (
+				<MapCamera
+					key={keyOf(point)}
+					points={[point ?? near]}
+					spanM={point ? STREET_SPAN_M : TOWN_SPAN_M}
+				/>
+			)}
+			{children}
 		</RegionMap>
 	);
 };
+
+export const PinMap = ({ pickup, drop, isTowing }) => {
+	const start = useConfig()?.region.start;
+	const [chosen, setChosen] = useState("pickup");
+	const end = isTowing ? chosen : "pickup";
+	const isPickup = end === "pickup";
+
+	return (
+		<Stack gap="sm">
+			<EndMap end={end} point={isPickup ? pickup : drop} near={pickup ?? start}>
+				{isPickup && drop && <DropOffMarker point={drop} />}
+				{!isPickup && pickup && <PickupMarker point={pickup} />}
+			</EndMap>
+			{isTowing ? (
+				<Chips
+					label="Move the map to place"
+					options={ENDS}
+					value={end}
+					onChange={setChosen}
+				/>
+			) : (
+				<Text variant="caption">Move the map to place the pin.</Text>
+			)}
+		</Stack>
+	);
+};
+
+const styles = StyleSheet.create({
+	map: { borderRadius: RADIUS.card },
+	undo: { position: "absolute", top: SPACE.sm, right: SPACE.sm, zIndex: 3 },
+});

@@ -33,7 +33,7 @@ export const Places = ({ request, errors }) => {
 
 	const handleUseLocation = () => {
 		changeDraft({ pickup: null });
-		locateMe();
+		locateMe({ isTap: true });
 	};
 
 	return (
@@ -44,7 +44,7 @@ export const Places = ({ request, errors }) => {
 				<Notice
 					tone="amber"
 					title={`Your location may be ${Math.round(pickup.accuracy_m / 50) * 50} m out`}
-					message="Drag the pin to where you are, or search for the place."
+					message="Move the map until the pin is where you are, or search for the place."
 					action={{ label: "The pin is right", onPress: () => setPickup(pickup) }}
 				/>
 			)}

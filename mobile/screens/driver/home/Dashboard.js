@@ -11,7 +11,9 @@ import { isWorking } from "../../../stores/reporting";
 import { useTappedJob } from "../../../stores/tapQueue";
 import { DutyNotices } from "../DutyNotices";
 import { countOf } from "../words";
+import { AlertNotice } from "./AlertNotice";
 import { OnlineCard } from "./OnlineCard";
+import { OwnMap } from "./OwnMap";
 import { VerificationNotice } from "./VerificationNotice";
 
 const DayFigures = ({ account: { rating_avg, rating_count }, onOpenEarnings }) => {
@@ -73,6 +75,8 @@ export const Dashboard = ({ account, navigation }) => {
 			)}
 			<OnlineCard account={account} isBusyOnJob={isWorking(job)} />
 			{account?.online && <DutyNotices />}
+			{account?.online && <AlertNotice />}
+			{account?.verification === "approved" && <OwnMap isOnline={account.online} />}
 			{account && (
 				<>
 					<DayFigures account={account} onOpenEarnings={open("Earnings")} />

@@ -2,10 +2,12 @@ import { NOT_APPROVED_REASONS } from "@towtruck/common";
 import { StyleSheet } from "react-native";
 import { Card, ErrorNotice, ToggleRow, useAction } from "../../../components";
 import { useConfig } from "../../../stores/config";
-import { useDriverPosition } from "../../../stores/driverPosition";
 import { setOnline } from "../../../stores/duty";
+import { useLocationAccess } from "../../../stores/locationAccess";
 import { SPACE } from "../../../theme";
-import { PermissionNotice } from "../DutyNotices";
+import { LocationNotice } from "../LocationNotice";
+
+const LACKING = ["denied", "approximate", "switched_off"];
 
 const describe = ({ isOnline, isBusyOnJob }) => {
 	if (!isOnline) return "You are offline. Switch on to get offers.";
@@ -15,12 +17,13 @@ const describe = ({ isOnline, isBusyOnJob }) => {
 export const OnlineCard = ({ account, isBusyOnJob }) => {
 	const switching = useAction(setOnline);
 	const isOnline = Boolean(account?.online);
-	const isDenied = useDriverPosition(state => state.permission === "denied");
+	const access = useLocationAccess(({ state }) => state);
 	// The demo simulates a position for a driver who gives none.
-	const lacksLocation = !useConfig()?.demo && isDenied && !isOnline;
+	const lacksLocation = !useConfig()?.demo && LACKING.includes(access) && !isOnline;
+	const isSettled = switching.error?.code === "location_denied" && access === "granted";
 	const notApproved = NOT_APPROVED_REASONS[account?.verification ?? "pending"];
 	const obstacle =
-		notApproved ?? (lacksLocation ? "You can go online once location is allowed." : null);
+		notApproved ?? (lacksLocation ? "You can go online with precise location." : null);
 	const progress = switching.isBusy && (isOnline ? "Going offline…" : "Going online…");
 
 	return (
@@ -38,9 +41,9 @@ export const OnlineCard = ({ account, isBusyOnJob }) => {
 				/>
 			</Card>
 			{lacksLocation && !notApproved ? (
-				<PermissionNotice />
+				<LocationNotice access={access} />
 			) : (
-				<ErrorNotice error={switching.error} />
+				!isSettled && <ErrorNotice error={switching.error} />
 			)}
 		</>
 	);

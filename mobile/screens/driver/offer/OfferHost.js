@@ -4,9 +4,11 @@ import { useNewScene, withdrawQuestion } from "../../../components";
 import { useCountdown } from "../../../stores/clock";
 import { refreshOffer, usePendingOffer } from "../../../stores/offer";
 import { OfferSheet } from "./OfferSheet";
+import { useBackHeld } from "./useBackHeld";
 
 const OpenOffer = props => {
 	useNewScene();
+	useBackHeld();
 	useEffect(() => {
 		Keyboard.dismiss();
 		withdrawQuestion();

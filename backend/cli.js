@@ -30,6 +30,12 @@ program
 	.action(from("serve", "runServe"));
 
 program
+	.command("check")
+	.description("try the settings, the database and each gateway, and say what is wrong")
+	.argument("[contacts...]", "where to send test messages (default: to an operator)")
+	.action(from("check", "runCheck"));
+
+program
 	.command("region")
 	.description("build a region ahead of time")
 	.argument("[extract]", "the path or URL of an .osm.pbf file (default: REGION)")
@@ -49,12 +55,12 @@ operator
 program
 	.command("backup <file>")
 	.description("save every record and photo to a new file")
-	.action(from("maintenance", "backUp"));
+	.action(from("backups", "backUp"));
 
 program
 	.command("restore <file>")
 	.description("load a backup into an empty database")
-	.action(from("maintenance", "restore"));
+	.action(from("backups", "restore"));
 
 try {
 	Object.assign(process.env, { ...readEnvFile(".env"), ...process.env });

@@ -1,7 +1,8 @@
 // Records what this release stores, as fixtures that every later release must open whole.
 import { readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { restoreBackup, writeBackup } from "../backend/gateways/database/backup.js";
+import { restoreBackup } from "../backend/gateways/database/backup/restore.js";
+import { dumpDatabase, writeNewFile } from "../backend/gateways/database/backup/write.js";
 import { createPglite } from "../backend/gateways/database/embedded.js";
 import { connectEmbedded } from "../backend/gateways/database/index.js";
 import { makeEveryKindOfRecord } from "../backend/tests/support/everyRecord.js";
@@ -13,7 +14,7 @@ const stem = path.join(ROOT, "backend/tests/fixtures", version);
 
 const service = await startService();
 await makeEveryKindOfRecord(service);
-await writeBackup(service.db, `${stem}.backup`);
+await writeNewFile(`${stem}.backup`, draft => dumpDatabase(service.db, draft));
 await service.close();
 
 const pglite = await createPglite();

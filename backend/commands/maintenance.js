@@ -1,49 +1,18 @@
 import { readSettings } from "../config/settings.js";
-import { restoreBackup, writeBackup } from "../gateways/database/backup.js";
 import { prepareRegion } from "../gateways/region/index.js";
-import * as profiles from "../services/accounts/profiles.js";
-import { systemClock } from "../services/support/time.js";
-import { openDatabase, regionOptions } from "./runtime.js";
+import { regionOptions } from "./runtime.js";
+import { prepareDataDir, readStorageSettings } from "./storage.js";
+import { runTask } from "./tasks.js";
 
-const STORAGE = ["DATA_DIR", "DATABASE_URL", "COUNTRY"];
-
-const withDatabase = async (work, options) => {
-	const settings = readSettings("serve", process.env, STORAGE);
-	const db = await openDatabase(settings, { ...options, isPatient: true });
-	try {
-		console.log(await work(db, settings));
-	} finally {
-		await db.close();
-	}
+export const addOperator = async contact => {
+	const { name } = await runTask(readStorageSettings(), "addOperator", contact);
+	console.log(`${name} can sign in to the console.`);
 };
 
-const withWorld = work =>
-	withDatabase((db, settings) => {
-		// This process has no sockets. Running servers check their operators' by themselves.
-		return work({ db, settings, clock: systemClock, events: { disconnect() {} } });
-	});
-
-export const addOperator = contact =>
-	withWorld(
-		async world =>
-			`${(await profiles.addOperator(world, contact)).name} can sign in to the console.`,
-	);
-
-export const removeOperator = contact =>
-	withWorld(async world => {
-		await profiles.removeOperator(world, contact);
-		return `${contact} is no longer an operator.`;
-	});
-
-export const backUp = file =>
-	withDatabase(async db => `Saved ${await writeBackup(db, file)} records to ${file}.`, {
-		mustExist: true,
-	});
-
-export const restore = file =>
-	withDatabase(async db => `Restored ${await restoreBackup(db, file)} records.`, {
-		isBare: true,
-	});
+export const removeOperator = async contact => {
+	await runTask(readStorageSettings(), "removeOperator", contact);
+	console.log(`${contact} is no longer an operator.`);
+};
 
 export const buildRegion = async (source, { refresh }) => {
 	const settings = readSettings(
@@ -51,6 +20,7 @@ export const buildRegion = async (source, { refresh }) => {
 		{ ...process.env, REGION: source ?? process.env.REGION },
 		["DATA_DIR", "REGION"],
 	);
+	await prepareDataDir(settings);
 	const dir = await prepareRegion({
 		...regionOptions(settings),
 		source: settings.region,

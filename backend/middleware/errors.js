@@ -5,6 +5,12 @@ const FAULT = {
 	message: "Something went wrong on our side. Try again.",
 };
 
+const DISK_FULL_SQLSTATE = "53100";
+const DISK_FULL = {
+	code: "storage_full",
+	message: "The server has no room to save that just now. Try again later.",
+};
+
 /** Express and its body parser mark the client's mistakes with a 4xx status. */
 const refusalFrom = error => {
 	if (error instanceof Refusal) return error;
@@ -22,6 +28,8 @@ export const describeError = (error, log) => {
 	const refusal = refusalFrom(error);
 	if (refusal) return { status: refusal.status, error: refusal.toJSON() };
 	log.error({ err: error }, "a request failed");
+	if ((error.parent ?? error).code === DISK_FULL_SQLSTATE)
+		return { status: 507, error: DISK_FULL };
 	return { status: 500, error: FAULT };
 };
 

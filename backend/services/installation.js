@@ -7,21 +7,31 @@ const agreeOn = async (db, name, value) => {
 	return (await db.Installation.row(name)).value;
 };
 
-/** Checks that the database belongs with these settings, and gives its signing key. */
-export const openInstallation = async (db, { mode, currency }) => {
-	const madeBy = await agreeOn(db, "mode", mode);
-	if (madeBy !== mode) {
+/** The mode and the currency that the database was started with, if it has been. */
+export const readInstallation = async db => ({
+	mode: (await db.Installation.row("mode"))?.value,
+	currency: (await db.Installation.row("currency"))?.value,
+});
+
+export const assertBelongs = (stored, { mode, currency }) => {
+	if ((stored.mode ?? mode) !== mode) {
 		throw new Refusal(
 			"wrong_mode",
-			`This database belongs to "towtruck ${madeBy}", and demo and real data never mix; choose another DATA_DIR or DATABASE_URL.`,
+			`This database belongs to "towtruck ${stored.mode}", and demo and real data never mix; choose another DATA_DIR or DATABASE_URL.`,
 		);
 	}
-	const keptIn = await agreeOn(db, "currency", currency);
-	if (keptIn !== currency) {
+	if ((stored.currency ?? currency) !== currency) {
 		throw new Refusal(
 			"wrong_currency",
-			`CURRENCY is ${currency}, but this database keeps its amounts in ${keptIn}.`,
+			`CURRENCY is ${currency}, but this database keeps its amounts in ${stored.currency}.`,
 		);
+	}
+};
+
+/** Checks that the database belongs with these settings, and gives its signing key. */
+export const openInstallation = async (db, settings) => {
+	for (const name of ["mode", "currency"]) {
+		assertBelongs({ [name]: await agreeOn(db, name, settings[name]) }, settings);
 	}
 	const secret = await agreeOn(db, "secret", randomBytes(32).toString("hex"));
 	return { secretKey: createSecretKey(secret, "hex") };

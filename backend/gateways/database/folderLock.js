@@ -9,7 +9,8 @@ const RETRY_MS = 100;
 // Release 0.1.0 locked with a folder of the same name, which it touched every few seconds.
 const OLD_LOCK_LAPSES_MS = 10 * SECOND_MS;
 
-const tryLockFile = async file => {
+const tryLockFolder = async dir => {
+	const file = `${dir}.lock`;
 	const old = await stat(file).catch(() => null);
 	if (old?.isDirectory()) {
 		if (Date.now() - old.mtimeMs < OLD_LOCK_LAPSES_MS) return null;
@@ -21,13 +22,19 @@ const tryLockFile = async file => {
 	return null;
 };
 
+export const isFolderLocked = async dir => {
+	const unlock = await tryLockFolder(dir);
+	await unlock?.();
+	return !unlock;
+};
+
 /**
  * Two processes on one folder would corrupt it. The system holds this lock for exactly as
  * long as the process lives, paused or not. Gives the function that releases it.
  */
 export const lockFolder = async dir => {
 	for (let waited = 0; waited <= WAIT_MS; waited += RETRY_MS) {
-		const unlock = await tryLockFile(`${dir}.lock`);
+		const unlock = await tryLockFolder(dir);
 		if (unlock) return unlock;
 		await sleep(RETRY_MS);
 	}

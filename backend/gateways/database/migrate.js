@@ -18,18 +18,33 @@ const storageIn = db => ({
 		db.query("DELETE FROM migrations WHERE name = $1", [name]),
 });
 
+const listNames = async () => (await readdir(MIGRATIONS_DIR)).sort();
+
+const assertKnown = (names, applied) => {
+	if (applied.every(name => names.includes(name))) return;
+	throw new Refusal(
+		"database_too_new",
+		"This data was made by a newer towtruck; upgrade before opening it.",
+	);
+};
+
+/** The migrations that a database has had, found without changing it. */
+export const listApplied = async db => {
+	const [{ is_new }] = await db.script(
+		"SELECT to_regclass('migrations') IS NULL AS is_new",
+	);
+	const applied = is_new ? [] : await storageIn(db).executed();
+	assertKnown(await listNames(), applied);
+	return applied;
+};
+
 /** Brings the schema up to date, or up to `wanted`: all or nothing, one process at a time. */
 export const migrate = (db, wanted) =>
 	db.transaction(async tx => {
-		const names = (await readdir(MIGRATIONS_DIR)).sort();
+		const names = await listNames();
 		const storage = storageIn(tx);
 		await tx.script(BEGIN_MIGRATING);
-		if ((wanted ?? (await storage.executed())).some(name => !names.includes(name))) {
-			throw new Refusal(
-				"database_too_new",
-				"This data was made by a newer towtruck; upgrade before opening it.",
-			);
-		}
+		assertKnown(names, wanted ?? (await storage.executed()));
 		const migrations = names.map(name => ({
 			name,
 			up: async () => tx.script(await readFile(path.join(MIGRATIONS_DIR, name), "utf8")),

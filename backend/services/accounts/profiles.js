@@ -56,6 +56,15 @@ export const addOperator = async (world, contact) => {
 	return profile ?? db.Profile.insert(first);
 };
 
+/** The longest-serving comes first. */
+export const listOperatorContacts = async ({ db }) => {
+	const accounts = await db.query(
+		`SELECT contact FROM accounts JOIN profiles p USING (id)
+		WHERE role = 'operator' AND contact IS NOT NULL ORDER BY p.created_at`,
+	);
+	return accounts.map(({ contact }) => contact);
+};
+
 /** The profile stays, detached from its contact, so past actions keep their name. */
 export const removeOperator = (world, contact) =>
 	inTransaction(world, async tx => {

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { openDatabase } from "../../commands/runtime.js";
+import { openDatabase } from "../../commands/storage.js";
 import { findUnsettledMoney } from "../support/invariants.js";
 
 /** Opens a stopped deployment's database, and checks that all acknowledged work is in it. */

@@ -1,4 +1,4 @@
-import { spawn } from "node:child_process";
+import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
 import { mkdir, mkdtemp, rm, symlink } from "node:fs/promises";
 import { createServer } from "node:net";
@@ -9,6 +9,18 @@ import { REGION_CACHE_DIR } from "./regionCache.js";
 import { createScratchPostgres } from "./scratchPostgres.js";
 
 export const CLI = path.resolve(import.meta.dirname, "../../cli.js");
+
+/** Runs a command to its end, and gives its exit `status` and all that it `said`. */
+export const towtruck = (words, { cwd, env }) =>
+	new Promise(resolve => {
+		execFile(
+			process.execPath,
+			[CLI, ...words.split(" ")],
+			{ cwd, env: { ...process.env, ...env } },
+			(error, out, err) =>
+				resolve({ status: error?.code ?? 0, said: (out + err).trim() }),
+		);
+	});
 
 export const findFreePort = async () => {
 	const probe = createServer().listen(0, "127.0.0.1");

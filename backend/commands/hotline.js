@@ -1,6 +1,6 @@
 import { createHash, randomBytes, timingSafeEqual } from "node:crypto";
 import { readFile, rm, writeFile } from "node:fs/promises";
-import { createServer } from "node:http";
+import { Agent, createServer } from "node:http";
 import path from "node:path";
 import { Refusal, SECOND_MS } from "@towtruck/common";
 import { Server } from "socket.io";
@@ -67,7 +67,9 @@ export const callHotline = async (dataDir, work) => {
 	};
 	const { port, key } = await readFile(noteIn(dataDir)).then(JSON.parse).catch(noAnswer);
 	const { io } = await import("socket.io-client");
+	const agent = new Agent();
 	const socket = io(`http://${HOST}:${port}`, {
+		agent,
 		transports: ["websocket"],
 		extraHeaders: { authorization: key },
 		reconnection: false,
@@ -82,5 +84,7 @@ export const callHotline = async (dataDir, work) => {
 		return await work(ask);
 	} finally {
 		socket.close();
+		// That leaves open a connection which was never answered.
+		agent.destroy();
 	}
 };

@@ -53,6 +53,15 @@ const INVARIANTS = {
 		WHERE (SELECT count(*) FROM ledger_entries WHERE job_id = j.id)
 			<> (j.amount_charged > 0 OR coalesce(d.status = 'paid', false))::int`,
 
+	"a driver earns the job's own amount less commission, and owes the cash that they hold": `
+		SELECT e.id FROM ledger_entries e JOIN jobs j ON j.id = e.job_id,
+			LATERAL (SELECT CASE WHEN j.status = 'completed' THEN j.price ELSE j.cancel_fee END) own (amount)
+		WHERE e.kind IN ('job', 'cancel_fee', 'debt_paid') AND (e.earned, e.cash_held, e.amount) <> (
+			own.amount - own.amount * j.commission_pct / 100,
+			CASE WHEN e.kind = 'job' AND j.payment_method = 'cash' THEN j.price + j.amount_owed ELSE 0 END,
+			e.earned - e.cash_held
+		)`,
+
 	"a debt is being collected by one job that is not yet settled": `
 		SELECT d.id FROM debts d WHERE d.status = 'collecting' AND 1 <> (
 			SELECT count(*) FROM jobs j

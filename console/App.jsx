@@ -11,6 +11,8 @@ import { DriversPage } from "./pages/DriversPage";
 import { JobPage } from "./pages/JobPage";
 import { JobsPage } from "./pages/JobsPage";
 import { LivePage } from "./pages/LivePage";
+import { PaymentsPage } from "./pages/PaymentsPage";
+import { ReportsPage } from "./pages/ReportsPage";
 import { SignInPage } from "./pages/SignInPage";
 import { TariffsPage } from "./pages/TariffsPage";
 import { useSession } from "./services/session";
@@ -25,6 +27,8 @@ const Desk = () => (
 			<Route path="drivers/:id" element={<DriverPage />} />
 			<Route path="tariffs" element={<TariffsPage />} />
 			<Route path="disputes" element={<DisputesPage />} />
+			<Route path="payments" element={<PaymentsPage />} />
+			<Route path="reports" element={<ReportsPage />} />
 			<Route path="company" element={<CompanyPage />} />
 			<Route path="deletions" element={<DeletionsPage />} />
 			<Route path="actions" element={<ActionsPage />} />

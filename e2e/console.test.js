@@ -34,6 +34,7 @@ describeInBrowser("the operator's console", () => {
 		expect(await product.operator.get("/operator/waiting")).toEqual({
 			drivers: 1,
 			disputes: 1,
+			payments: 0,
 		});
 
 		await page.route("**/operator/deletions*", route => route.abort(), { times: 1 });

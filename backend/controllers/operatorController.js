@@ -25,6 +25,9 @@ export const handleCancelJob = ({ world, user, params, input }) =>
 export const handleReassignJob = ({ world, user, params, input }) =>
 	jobDesk.reassign(world, user, params.id, input);
 
+export const handleDismissJob = ({ world, user, params, input }) =>
+	jobDesk.dismiss(world, user, params.id, input);
+
 export const handleSearchDrivers = ({ world, input }) => driverDesk.search(world, input);
 
 export const handleReadDriver = ({ world, params }) => driverDesk.read(world, params.id);
@@ -34,9 +37,6 @@ export const handleSetVerification = ({ world, user, params, input }) =>
 
 export const handleListLedger = ({ world, params, input }) =>
 	earnings.listEntries(world, params.id, input);
-
-export const handleRecordTransfer = ({ world, user, params, input }) =>
-	driverDesk.recordTransfer(world, user, params.id, input);
 
 export const handleListTariffs = async ({ world }) =>
 	wholeList(await tariffs.list(world));

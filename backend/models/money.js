@@ -49,8 +49,11 @@ export const Payment = {
 		seq: SEQ,
 		job_id: UUID,
 		provider_ref: TEXT,
+		card: JSONB,
+		confirm_url: TEXT,
 		status: TEXT,
 		is_open: BOOLEAN,
+		is_claimed: BOOLEAN,
 		amount: MONEY,
 		captured: MONEY,
 		refunded: MONEY,
@@ -68,9 +71,32 @@ export const PaymentCall = {
 		amount: MONEY,
 		request: JSONB,
 		attempts: INTEGER,
+		refund_id: UUID,
+		pending_ref: TEXT,
+		silent_since: DATE,
 		due_at: DATE,
 		is_approved: BOOLEAN,
 	},
+};
+
+export const Refund = {
+	tableName: "refunds",
+	columns: {
+		id: ID,
+		seq: SEQ,
+		job_id: UUID,
+		dispute_id: UUID,
+		payment_id: UUID,
+		amount: MONEY,
+		status: TEXT,
+		created_at: DATE,
+		made_at: DATE,
+	},
+};
+
+export const Receipt = {
+	tableName: "receipts",
+	columns: { number: key(INTEGER), job_id: UUID, paid_at: DATE, company: JSONB },
 };
 
 export const Debt = {
@@ -100,6 +126,7 @@ export const LedgerEntry = {
 		kind: TEXT,
 		earned: MONEY,
 		cash_held: MONEY,
+		reverses_id: UUID,
 		amount: MONEY,
 		at: DATE,
 	},

@@ -8,6 +8,7 @@ import { customerRoutes } from "./customerRoutes.js";
 import { driverRoutes } from "./driverRoutes.js";
 import { geoRoutes } from "./geoRoutes.js";
 import { jobRoutes } from "./jobRoutes.js";
+import { moneyRoutes } from "./moneyRoutes.js";
 import { operatorRoutes } from "./operatorRoutes.js";
 import { systemRoutes } from "./systemRoutes.js";
 
@@ -18,6 +19,7 @@ export const ROUTES = [
 	...geoRoutes,
 	...accountRoutes,
 	...operatorRoutes,
+	...moneyRoutes,
 	...companyRoutes,
 	...systemRoutes,
 ];

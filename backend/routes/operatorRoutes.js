@@ -7,11 +7,11 @@ import {
 	jobSearchSchema,
 	operatorCancelSchema,
 	pageSchema,
+	reasonSchema,
 	reassignSchema,
 	resolutionSchema,
 	serviceParamsSchema,
 	tariffSchema,
-	transferSchema,
 	verificationSchema,
 } from "@towtruck/common";
 import * as desk from "../controllers/operatorController.js";
@@ -26,6 +26,7 @@ export const operatorRoutes = [
 	["GET /operator/jobs/:id", null, desk.handleReadJob],
 	["POST /operator/jobs/:id/cancel", operatorCancelSchema, desk.handleCancelJob],
 	["POST /operator/jobs/:id/reassign", reassignSchema, desk.handleReassignJob],
+	["POST /operator/jobs/:id/dismiss", reasonSchema, desk.handleDismissJob],
 	["GET /operator/drivers", driverSearchSchema, desk.handleSearchDrivers],
 	["GET /operator/drivers/:id", null, desk.handleReadDriver],
 	[
@@ -34,7 +35,6 @@ export const operatorRoutes = [
 		desk.handleSetVerification,
 	],
 	["GET /operator/drivers/:id/ledger", pageSchema, desk.handleListLedger],
-	["POST /operator/drivers/:id/transfers", transferSchema, desk.handleRecordTransfer],
 	["GET /operator/tariffs", null, desk.handleListTariffs],
 	[
 		"PUT /operator/tariffs/:service",

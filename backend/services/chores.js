@@ -10,6 +10,7 @@ import * as upkeep from "./operations/upkeep.js";
 import * as fleetFeed from "./operator/fleetFeed.js";
 import * as holds from "./payments/holds.js";
 import * as paymentCalls from "./payments/paymentCalls.js";
+import * as receipts from "./payments/receipts.js";
 
 /** The work that no request starts, and how often to look for it. */
 export const CHORES = [
@@ -18,6 +19,7 @@ export const CHORES = [
 	{ name: "payments", everyMs: SECOND_MS, run: paymentCalls.runDue },
 	{ name: "fleet", everyMs: 2 * SECOND_MS, run: fleetFeed.publish },
 	{ name: "holds", everyMs: 30 * SECOND_MS, run: holds.releaseUnclaimed },
+	{ name: "receipts", everyMs: 30 * SECOND_MS, run: receipts.issueNew },
 	{ name: "deletions", everyMs: 10 * MINUTE_MS, run: deletion.purgeDue },
 	{ name: "quotes", everyMs: 10 * MINUTE_MS, run: quotes.purgeUnconfirmed },
 	{ name: "codes", everyMs: 10 * MINUTE_MS, run: signIn.pruneExpired },

@@ -1,5 +1,10 @@
-import { amountText, resolutionSchema, withTypedAmounts } from "@towtruck/common";
-import { useConfig, useMoney } from "../hooks/queries";
+import {
+	accountOf,
+	describeRefund,
+	resolutionSchema,
+	withTypedAmounts,
+} from "@towtruck/common";
+import { useConfig } from "../hooks/queries";
 import { call } from "../services/api";
 import {
 	DEBT_BADGES,
@@ -11,18 +16,12 @@ import {
 } from "../words";
 import { Action } from "./Action";
 import { Badge } from "./Badge";
-import { Button } from "./Button";
-import { Field } from "./Fields";
 import { Row, TwoLines } from "./Page";
+import { RefundField } from "./Refunds";
 
 const Resolve = ({ dispute: { id, job, reason } }) => {
 	const { currency } = useConfig();
-	const money = useMoney();
-	const refundable = job.amount_charged - job.amount_refunded;
-	const how =
-		job.payment_method === "card"
-			? "It goes back to the card."
-			: "Cash is only recorded here; hand it back yourself.";
+	const account = accountOf(job);
 	return (
 		<Action
 			label="Resolve"
@@ -38,27 +37,7 @@ const Resolve = ({ dispute: { id, job, reason } }) => {
 			}}
 			send={data => call("POST", `/operator/disputes/${id}/resolve`, { data })}
 		>
-			{({ field }) =>
-				refundable > 0 ? (
-					<>
-						<Field
-							label={`Refund (${currency})`}
-							inputMode="decimal"
-							hint={`Up to ${money(refundable)}. ${how}`}
-							{...field("refund")}
-						/>
-						<Row>
-							<Button
-								onClick={() => field("refund").onChange(amountText(refundable, currency))}
-							>
-								Refund in full
-							</Button>
-						</Row>
-					</>
-				) : (
-					<small>There is nothing to refund on this job.</small>
-				)
-			}
+			{({ field }) => <RefundField account={account} field={field("refund")} />}
 		</Action>
 	);
 };
@@ -87,7 +66,11 @@ export const disputeColumns = money => ({
 		) : (
 			<TwoLines
 				first={dispute.resolution ?? ERASED}
-				second={dispute.refund > 0 ? `${money(dispute.refund)} refunded` : "No refund"}
+				second={
+					dispute.refund > 0
+						? describeRefund(money(dispute.refund), dispute.refund_status)
+						: "No refund"
+				}
 			/>
 		),
 });

@@ -1,6 +1,8 @@
 import { useEffect } from "react";
 import {
+	IoBarChartOutline,
 	IoBusinessOutline,
+	IoCardOutline,
 	IoChatbubblesOutline,
 	IoContrastOutline,
 	IoDocumentTextOutline,
@@ -30,6 +32,8 @@ const SECTIONS = [
 	{ path: "drivers", label: "Drivers", Icon: IoPeopleOutline },
 	{ path: "tariffs", label: "Tariffs", Icon: IoPricetagsOutline },
 	{ path: "disputes", label: "Disputes", Icon: IoChatbubblesOutline },
+	{ path: "payments", label: "Payments", Icon: IoCardOutline },
+	{ path: "reports", label: "Reports", Icon: IoBarChartOutline },
 	{ path: "company", label: "Company", Icon: IoBusinessOutline },
 	{ path: "deletions", label: "Deletions", Icon: IoTrashOutline },
 	{ path: "actions", label: "Record", Icon: IoDocumentTextOutline },

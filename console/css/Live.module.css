@@ -61,7 +61,7 @@
 	a:hover {
 		text-decoration: underline;
 	}
-	button {
+	> button {
 		padding: 0;
 		border-color: var(--border);
 		font-size: 18px;

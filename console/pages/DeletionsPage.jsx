@@ -1,9 +1,19 @@
 import { Badge } from "../components/Badge";
-import { DriverLink } from "../components/Links";
+import { DriverLink, PhoneLink } from "../components/Links";
 import { Card, Page, TwoLines } from "../components/Page";
 import { PagedTable } from "../components/Table";
-import { usePages } from "../hooks/queries";
+import { useMoney, usePages } from "../hooks/queries";
 import { DELETION_BADGES, formatMoment, nameOf, sentenceCase } from "../words";
+
+const Unsettled = ({ balance }) => {
+	const money = useMoney();
+	if (balance === 0) return "–";
+	return (
+		<strong>
+			{balance < 0 ? `Owes ${money(-balance)}` : `Is owed ${money(balance)}`}
+		</strong>
+	);
+};
 
 const COLUMNS = {
 	Account: ({ profile_id, person }) => (
@@ -15,9 +25,16 @@ const COLUMNS = {
 					nameOf(person)
 				)
 			}
-			second={person && sentenceCase(person.role)}
+			second={
+				person && (
+					<>
+						{sentenceCase(person.role)} · <PhoneLink phone={person.phone} />
+					</>
+				)
+			}
 		/>
 	),
+	Money: ({ balance }) => <Unsettled balance={balance} />,
 	Asked: ({ requested_at }) => formatMoment(requested_at),
 	"Erasure due": ({ purge_at }) => formatMoment(purge_at),
 	Status: ({ status }) => <Badge {...DELETION_BADGES[status]} />,
@@ -26,7 +43,8 @@ const COLUMNS = {
 export const DeletionsPage = () => (
 	<Page title="Deletions">
 		<small>
-			Erasure happens by itself. Settle any dispute or balance before it is due.
+			Erasure happens by itself. Settle any dispute or balance before it is due: what a
+			customer still owes is then written off.
 		</small>
 		<Card>
 			<PagedTable

@@ -1,4 +1,4 @@
-import { SERVICES, STATUS_BADGES } from "@towtruck/common";
+import { SERVICES, STATUS_BADGES, meansName } from "@towtruck/common";
 import { Badge } from "../components/Badge";
 import { Button } from "../components/Button";
 import { Filter, Filters, Search } from "../components/Fields";
@@ -74,10 +74,7 @@ export const JobsPage = () => {
 						),
 						Status: job => <Badge {...STATUS_BADGES[job.status]} />,
 						Price: job => (
-							<TwoLines
-								first={money(job.price)}
-								second={sentenceCase(job.payment_method)}
-							/>
+							<TwoLines first={money(job.price)} second={sentenceCase(meansName(job))} />
 						),
 					}}
 				/>

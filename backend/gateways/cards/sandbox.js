@@ -4,7 +4,7 @@ import { SANDBOX_PATH, TEST_CARDS, createSandboxPage } from "./sandboxPage.js";
 
 /** A card processor that moves no money. docs/payments.md describes the interface. */
 export const openSandbox = async (db, clock = { now: () => new Date() }) => {
-	const { answerForBank, ...ledger } = await openSandboxLedger(db, clock);
+	const ledger = await openSandboxLedger(db, clock);
 
 	const saveCard = (tx, customerId, { number, brand, behaviour }) =>
 		tx.query(
@@ -25,7 +25,7 @@ export const openSandbox = async (db, clock = { now: () => new Date() }) => {
 
 	return {
 		...ledger,
-		pages: createSandboxPage({ finishSetup, answerForBank }),
+		pages: createSandboxPage({ ...ledger, finishSetup }),
 
 		// A working card from the start lets a visitor try a card job at once.
 		addCustomer: customerId => saveCard(db, customerId, TEST_CARDS[0]),

@@ -37,6 +37,8 @@ const PURGES = [
 	`UPDATE jobs SET driver = NULL, pickup_photo_urls = '{}', drop_photo_urls = '{}',
 		photo_stamps = '{}'
 	WHERE driver_id = $1`,
+	`UPDATE payments SET card = NULL, confirm_url = NULL WHERE job_id IN (${THEIR_JOBS})`,
+	"UPDATE jobs SET card = NULL, paid_late_with = paid_late_with - 'card' WHERE customer_id = $1",
 	"UPDATE jobs SET first_driver_id = NULL WHERE first_driver_id = $1",
 	"UPDATE driver_accounts SET held_for = NULL, held_until = NULL WHERE held_for = $1",
 	`UPDATE jobs SET customer = NULL, vehicle = NULL, vehicle_id = NULL, note = NULL,

@@ -1,6 +1,7 @@
 import { HOUR_MS, Refusal } from "@towtruck/common";
 import { Op } from "sequelize";
 import { timeZoneAt } from "../geo/timeZones.js";
+import * as jobRecords from "../jobs/jobRecords.js";
 import { mapPage } from "../support/pick.js";
 import { after } from "../support/time.js";
 
@@ -37,8 +38,26 @@ export const summarise = async (world, driver, timeZone) => {
 	};
 };
 
-export const listEntries = async ({ db, settings: { currency } }, driverId, paging) =>
-	mapPage(
-		await db.LedgerEntry.page({ driver_id: driverId }, paging),
-		({ seq, driver_id, ...entry }) => ({ ...entry, currency }),
-	);
+export const listEntries = async ({ db, settings: { currency } }, driverId, paging) => {
+	const page = await db.LedgerEntry.page({ driver_id: driverId }, paging);
+	const reversals = await db.LedgerEntry.rows({
+		reverses_id: page.items.map(({ id }) => id),
+	});
+	return mapPage(page, ({ seq, driver_id, ...entry }) => ({
+		...entry,
+		is_reversed: reversals.some(({ reverses_id }) => reverses_id === entry.id),
+		currency,
+	}));
+};
+
+/** Ended jobs whose money has not come in, and which the ledger therefore lacks. */
+export const listUnpaidJobs = async (world, driver, paging) => {
+	const unpaid = {
+		driver_id: driver.id,
+		[Op.or]: [{ status: "completed" }, { cancel_fee: { [Op.gt]: 0 } }],
+		amount_charged: 0,
+		is_debt_closed: false,
+	};
+	const page = await world.db.Job.page(unpaid, paging);
+	return mapPage(page, job => jobRecords.view(world, job, driver));
+};

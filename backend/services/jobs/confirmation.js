@@ -1,4 +1,4 @@
-import { canMove, conflict } from "@towtruck/common";
+import { canMove, conflict, meansName } from "@towtruck/common";
 import { violates } from "../../gateways/database/index.js";
 import * as searches from "../matching/searches.js";
 import * as cards from "../payments/cards.js";
@@ -7,37 +7,80 @@ import * as holds from "../payments/holds.js";
 import * as jobRecords from "./jobRecords.js";
 import { jobActive } from "./quotes.js";
 
-/** Runs `work` on the locked job if it still waits to be confirmed. Gives the job. */
-const ifUnconfirmed = (world, customer, jobId, work) =>
-	jobRecords.withLock(world, customer, jobId, (tx, job) => {
-		if (job.status === "cancelled") throw jobRecords.wrongStatus(job);
-		if (!canMove(job.status, "searching", "customer")) return job;
-		if (tx.clock.now() >= job.expires_at) {
-			throw conflict("quote_expired", "This quote has expired. Get a new price.");
-		}
-		return work(tx, job);
-	});
+// Once the truck is there, its driver must know for sure whether to ask for cash.
+const PAYMENT_MAY_CHANGE = ["searching", "assigned", "en_route"];
 
-const holdCard = async (world, customer, jobId, cardId) => {
-	const card = await cards.choose(world, customer, cardId);
-	let hold;
-	await ifUnconfirmed(world, customer, jobId, async (tx, job) => {
-		hold = await holds.open(tx, job, card);
-	});
-	if (hold) await holds.awaitAnswer(world, hold);
+const isConfirmed = job => !canMove(job.status, "searching", "customer");
+
+/** `card` is null for cash. A job from before cards were named counts as paid by any. */
+const isPaidBy = (job, card) =>
+	card
+		? job.payment_method === "card" && (job.card ?? card).id === card.id
+		: job.payment_method === "cash";
+
+/** Whether confirming with `card` changes anything. It throws if that is too late. */
+const isNewChoice = ({ clock }, job, card) => {
+	if (job.status === "cancelled") throw jobRecords.wrongStatus(job);
+	const isExpired = clock.now() >= job.expires_at;
+	if (!isConfirmed(job)) {
+		if (!isExpired) return true;
+		throw conflict("quote_expired", "This quote has expired. Get a new price.");
+	}
+	if (isPaidBy(job, card)) return false;
+	if (!isExpired && PAYMENT_MAY_CHANGE.includes(job.status)) return true;
+	throw conflict("payment_fixed", `This job is already confirmed, by ${meansName(job)}.`);
 };
 
-export const confirm = async (world, customer, jobId, { payment_method, card_id }) => {
-	if (payment_method === "card") await holdCard(world, customer, jobId, card_id);
-	try {
-		const confirmed = await ifUnconfirmed(world, customer, jobId, async (tx, job) => {
-			if (payment_method === "card") await holds.assertHeld(tx, job);
-			return searches.start(tx, job, customer, {
+/** Starts the search. After a confirm whose reply was lost, only the payment changes. */
+const applyChoice = async (tx, job, customer, payment) =>
+	isConfirmed(job)
+		? jobRecords.change(tx, job, payment)
+		: searches.start(tx, job, customer, {
 				...(await debts.startCollecting(tx, job)),
-				payment_method,
+				...payment,
 				confirmed_at: job.confirmed_at ?? tx.clock.now(),
 			});
-		});
+
+const findCard = async (world, customer, jobId, cardId) => {
+	const earlier = !cardId && (await jobRecords.read(world, customer, jobId)).card;
+	return cards.choose(world, customer, cardId || earlier?.id);
+};
+
+/** Gives the `job`, or the `hold` that must be answered first. Any earlier choice is dropped. */
+const choose = async (world, customer, jobId, { payment_method, card_id }) => {
+	const card =
+		payment_method === "card" ? await findCard(world, customer, jobId, card_id) : null;
+	return jobRecords.withLock(world, customer, jobId, async (tx, job) => {
+		const isNew = isNewChoice(tx, job, card);
+		if (isNew && card) return { hold: await holds.open(tx, job, card) };
+		await holds.dropWaiting(tx, job);
+		if (!isNew) return { job };
+		if (job.payment_method === "card") await holds.dropClaimed(tx, job);
+		return { job: await applyChoice(tx, job, customer, { payment_method, card }) };
+	});
+};
+
+const payWithHold = async (world, customer, hold) => {
+	const { card, amount, job_id } = hold;
+	await holds.awaitAnswer(world, hold);
+	return jobRecords.withLock(world, customer, job_id, async (tx, job) => {
+		if (isNewChoice(tx, job, card) && (await holds.claim(tx, job, hold))) {
+			const payment = { payment_method: "card", card, amount_held: amount };
+			return applyChoice(tx, job, customer, payment);
+		}
+		if (isConfirmed(job)) return job;
+		throw holds.unconfirmed();
+	});
+};
+
+export const confirm = async (world, customer, jobId, choice) => {
+	try {
+		// In turn, so that the last choice wins even if an earlier one is slow to find its card.
+		const { job, hold } = await world.background.inTurn(
+			`choice ${customer.id} ${jobId}`,
+			() => choose(world, customer, jobId, choice),
+		);
+		const confirmed = job ?? (await payWithHold(world, customer, hold));
 		return jobRecords.view(world, confirmed, customer);
 	} catch (error) {
 		throw violates(error, "one_active_job_per_customer") ? jobActive() : error;

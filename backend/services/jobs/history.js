@@ -1,6 +1,5 @@
 import { ACTIVE_STATUSES } from "@towtruck/common";
 import { Op } from "sequelize";
-import * as debts from "../payments/debts.js";
 import { mapPage } from "../support/pick.js";
 import { disputeView } from "./disputes.js";
 import * as jobRecords from "./jobRecords.js";
@@ -41,13 +40,15 @@ export const list = async (world, user, { status, ...paging }) => {
 	}));
 };
 
-export const summariseSpending = async (world, customer) => {
-	const totals = await world.db.queryOne(
-		`SELECT count(completed_at) AS completed_jobs,
-			coalesce(sum(amount_charged - amount_refunded), 0) AS total
-		FROM jobs WHERE customer_id = $1`,
-		[customer.id],
-	);
-	const amount_owed = debts.totalOf(await debts.listOpen(world, customer.id));
-	return { ...totals, amount_owed, currency: world.settings.currency };
-};
+// What a job collected beyond its own price counts towards the job that owed it.
+const SPENDING = `
+	SELECT count(completed_at) AS completed_jobs,
+		coalesce(sum(least(amount_charged, price) + amount_paid_late - amount_refunded), 0) AS total,
+		coalesce(sum(amount_refunded), 0) AS refunded,
+		coalesce(sum(amount_unpaid), 0) AS amount_owed
+	FROM jobs WHERE customer_id = $1`;
+
+export const summariseSpending = async ({ db, settings: { currency } }, customer) => ({
+	...(await db.queryOne(SPENDING, [customer.id])),
+	currency,
+});

@@ -4,8 +4,8 @@ import {
 	cancelFeeAt,
 	freeCancelUntil,
 	hasDriver,
-	payoutOf,
 } from "@towtruck/common";
+import { moneyView } from "../payments/moneyView.js";
 import { pick } from "../support/pick.js";
 import { after } from "../support/time.js";
 
@@ -35,9 +35,13 @@ const JOB_FIELDS = [
 	...["covered_km", "correction", "is_no_show", "drop_closed_at", "onward"],
 	...["keys_taken_by", "keys_left_at", "photo_stamps"],
 	...["follows_job_id", "truck_waits_until"],
-	...["price", "price_lines", "intercity_price", "amount_owed", "cash_collected"],
-	...["amount_charged", "amount_unpaid", "is_debt_closed", "amount_refunded"],
-	...["late_cancel_fee", "cancel_fee", "cancelled_by"],
+	...[
+		"price_lines",
+		"intercity_price",
+		"cash_collected",
+		"late_cancel_fee",
+		"cancelled_by",
+	],
 	...[
 		"created_at",
 		"expires_at",
@@ -56,17 +60,24 @@ export const workOf = job =>
 
 export const jobView = (job, role, now) => {
 	const isSearching = job.status === "searching";
-	return Object.assign(pick(job, JOB_FIELDS), answersIn(job.answers), {
-		driver: job.driver && (hasDriver(job) ? job.driver : { ...job.driver, phone: null }),
-		priced_km: job.priced_km ?? job.distance_km,
-		no_show_from: job.status === "arrived" ? job.no_show_from : null,
-		search_radius_km: isSearching ? job.search_radius_km : null,
-		search_ends_at: isSearching ? searchEndOf(job) : null,
-		has_lost_driver: isSearching && job.barred_driver_ids.length > 0,
-		free_cancel_until: freeCancelUntil(job),
-		cancel_fee_now: role === "driver" ? 0 : cancelFeeAt(job, now),
-		payout: role === "customer" ? undefined : payoutOf(job.price, job.commission_pct),
-	});
+	return Object.assign(
+		pick(job, JOB_FIELDS),
+		answersIn(job.answers),
+		moneyView(job, role),
+		{
+			driver:
+				job.driver && (hasDriver(job) ? job.driver : { ...job.driver, phone: null }),
+			priced_km: job.priced_km ?? job.distance_km,
+			no_show_from: job.status === "arrived" ? job.no_show_from : null,
+			search_radius_km: isSearching ? job.search_radius_km : null,
+			search_ends_at: isSearching ? searchEndOf(job) : null,
+			has_lost_driver: isSearching && job.barred_driver_ids.length > 0,
+			free_cancel_until: freeCancelUntil(job),
+			cancel_fee_now: role === "driver" ? 0 : cancelFeeAt(job, now),
+			is_dismissed:
+				role === "operator" ? job.dismissed_search === job.search_number : undefined,
+		},
+	);
 };
 
 /** All that a driver learns about a job that is no longer theirs. */

@@ -1,20 +1,13 @@
 // Disputes, and the amounts that customers owe.
+import { randomUUID } from "node:crypto";
 import { conflict, notFound } from "@towtruck/common";
 import { disputeView } from "../jobs/disputes.js";
 import * as jobRecords from "../jobs/jobRecords.js";
-import * as billing from "../payments/billing.js";
 import * as debts from "../payments/debts.js";
-import { pick } from "../support/pick.js";
+import { moneyView } from "../payments/moneyView.js";
+import * as refunds from "../payments/refunds.js";
 import * as audit from "./audit.js";
 import { namePage, nameRows } from "./names.js";
-
-const JOB_FIELDS = [
-	"id",
-	"service",
-	"payment_method",
-	"amount_charged",
-	"amount_refunded",
-];
 
 const WHY_CLOSED = {
 	collecting: "This amount is being collected with the customer's current job.",
@@ -22,8 +15,8 @@ const WHY_CLOSED = {
 	written_off: "This amount has already been written off.",
 };
 
-/** Runs `work` on a "Dispute" or a "Debt" as it stands once its job is locked. */
-const withLockedJob = async (world, kind, id, work) => {
+/** Runs `work` on a "Dispute", "Debt" or "Refund" as it stands once its job is locked. */
+export const withLockedJob = async (world, kind, id, work) => {
 	const seen = await world.db[kind].row(id);
 	if (!seen) throw notFound(kind.toLowerCase());
 	return jobRecords.withLock(world, jobRecords.SYSTEM, seen.job_id, async (tx, job) =>
@@ -33,12 +26,10 @@ const withLockedJob = async (world, kind, id, work) => {
 
 export const describeDisputes = async ({ db }, disputes) => {
 	const jobs = await db.Job.rows({ id: disputes.map(dispute => dispute.job_id) });
-	return nameRows(db, disputes, "opened_by", ({ job_id }) => ({
-		job: pick(
-			jobs.find(job => job.id === job_id),
-			JOB_FIELDS,
-		),
-	}));
+	return nameRows(db, disputes, "opened_by", ({ job_id }) => {
+		const job = jobs.find(({ id }) => id === job_id);
+		return { job: { id: job_id, service: job.service, ...moneyView(job, "operator") } };
+	});
 };
 
 export const listDisputes = async (world, { cursor, limit, ...filters }) => {
@@ -54,14 +45,26 @@ export const resolveDispute = (world, operator, id, { resolution, refund }) =>
 		if (dispute.status === "resolved") {
 			if (dispute.resolution === resolution && dispute.refund === refund)
 				return disputeView(dispute);
-			throw conflict("dispute_resolved", "This dispute has already been resolved.");
+			throw conflict(
+				"dispute_resolved",
+				"This dispute has already been resolved, so this note and refund were not saved.",
+			);
 		}
-		await jobRecords.change(
+		const refund_id = refund > 0 ? randomUUID() : undefined;
+		if (refund > 0) {
+			refunds.assertRefundable(job, refund, "refund");
+			await refunds.give(tx, job, { id: refund_id, amount: refund, dispute_id: id });
+		} else {
+			await jobRecords.change(tx, job, {});
+		}
+		await audit.record(
 			tx,
-			job,
-			refund > 0 ? await billing.refund(tx, job, refund) : {},
+			operator,
+			"dispute",
+			job.id,
+			{ refund, refund_id },
+			resolution,
 		);
-		await audit.record(tx, operator, "dispute", job.id, { refund }, resolution);
 		const outcome = {
 			status: "resolved",
 			resolution,
@@ -71,19 +74,13 @@ export const resolveDispute = (world, operator, id, { resolution, refund }) =>
 		return disputeView(await tx.db.Dispute.patch(id, outcome));
 	});
 
-const closeIfOpen = async (tx, id, status) =>
-	status === "paid"
-		? (await debts.markPaid(tx, [id], "open"))[0]
-		: tx.db.Debt.patch({ id, status: "open" }, { status });
-
 export const closeDebt = (world, operator, id, { status, reason }) =>
 	withLockedJob(world, "Debt", id, async (tx, job, debt) => {
 		if (debt.status === status) return { id, status };
-		if (!(await closeIfOpen(tx, id, status))) {
+		if (!(await debts.close(tx, job, id, status))) {
 			// One that was open a moment ago has just been claimed by a new job.
 			throw conflict("debt_not_open", WHY_CLOSED[debt.status] ?? WHY_CLOSED.collecting);
 		}
-		await jobRecords.change(tx, job, { amount_unpaid: 0, is_debt_closed: true });
 		await audit.record(
 			tx,
 			operator,

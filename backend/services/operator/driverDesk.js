@@ -1,35 +1,45 @@
-import { conflict, formatMoney, notFound } from "@towtruck/common";
+import { DRIVING_STATUSES, conflict } from "@towtruck/common";
+import { Op, literal } from "sequelize";
 import * as driverRecords from "../drivers/driverRecords.js";
 import * as duty from "../drivers/duty.js";
-import * as earnings from "../drivers/earnings.js";
-import { mapPage } from "../support/pick.js";
+import { mapPage, pick } from "../support/pick.js";
 import { inTransaction } from "../support/transaction.js";
 import * as audit from "./audit.js";
 import { namePage, nameRows } from "./names.js";
 import { searchPage } from "./search.js";
+import * as transfers from "./transfers.js";
 
 const DRIVER_TEXT = `searchable(concat_ws('|', truck_plate, licence_number,
 	(SELECT concat_ws('|', name, phone) FROM profiles WHERE id = profile_id)))`;
 
-// What each kind of transfer does to the balance, which it may bring to zero but not past.
-const DIRECTIONS = { payout: -1, settlement: 1 };
+// Someone who has asked to be erased no longer waits for anything.
+export const WAITING = {
+	verification: "pending",
+	profile_id: { [Op.notIn]: literal("(SELECT profile_id FROM deletion_requests)") },
+};
 
-export const search = async ({ db }, query) =>
-	namePage(
-		db,
-		mapPage(await searchPage(db.DriverAccount, DRIVER_TEXT, query), driverRecords.view),
-		"profile_id",
-	);
+export const search = async ({ db }, query) => {
+	const filters = query.verification === "pending" ? { ...query, ...WAITING } : query;
+	const page = await searchPage(db.DriverAccount, { text: DRIVER_TEXT }, filters);
+	return namePage(db, mapPage(page, driverRecords.view), "profile_id");
+};
 
-const balanceOf = async (world, driverId) => ({
-	balance: await earnings.balanceOf(world, driverId),
-	currency: world.settings.currency,
-});
+const isLeaving = async ({ db }, profile_id) =>
+	Boolean(await db.DeletionRequest.row({ profile_id }));
+
+const listOpenJobs = ({ db }, driver_id) =>
+	db.Job.rows({ driver_id, status: DRIVING_STATUSES }, { order: ["assigned_at"] });
 
 export const read = async (world, driverId) => {
 	const account = driverRecords.view(await driverRecords.read(world, driverId));
 	const [driver] = await nameRows(world.db, [account], "profile_id");
-	return { ...driver, ...(await balanceOf(world, driverId)) };
+	const jobs = await listOpenJobs(world, driverId);
+	return {
+		...driver,
+		...(await transfers.balanceOf(world, driverId)),
+		is_deleted: await isLeaving(world, driverId),
+		jobs: jobs.map(job => pick(job, ["id", "service", "status"])),
+	};
 };
 
 /** With the `version` that the operator read, papers sent in since are not approved unseen. */
@@ -42,34 +52,15 @@ export const review = (world, operator, driverId, { version, ...decision }) =>
 				"This driver's details have changed. Look at them again.",
 			);
 		}
-		return duty.setVerification(tx, operator, driverId, decision);
-	});
-
-const assertWithinBalance = async (tx, driverId, { kind, amount }) => {
-	const { balance, currency } = await balanceOf(tx, driverId);
-	const most = Math.max(0, -DIRECTIONS[kind] * balance);
-	if (amount <= most) return;
-	const message = `This ${kind} can be at most ${formatMoney(most, currency, { locale: "en" })}.`;
-	throw conflict("amount_too_large", message, { field: "amount" });
-};
-
-/** Money that changed hands outside the service. The same `id` is recorded once. */
-export const recordTransfer = (world, operator, driverId, { id, kind, amount, reason }) =>
-	inTransaction(world, async tx => {
-		const { db, clock } = tx;
-		if (!(await db.DriverAccount.lock(driverId))) throw notFound("driver account");
-		const entry = { id, driver_id: driverId, kind, amount: DIRECTIONS[kind] * amount };
-		if (!(await db.LedgerEntry.row(entry))) {
-			if (await db.LedgerEntry.row(id)) {
-				throw conflict(
-					"id_taken",
-					"This transfer is already recorded, with other details.",
-				);
-			}
-			await assertWithinBalance(tx, driverId, { kind, amount });
-			await db.LedgerEntry.insert({ ...entry, earned: 0, cash_held: 0, at: clock.now() });
-			await audit.record(tx, operator, kind, driverId, { amount }, reason);
-			await driverRecords.change(tx, driverId, {});
+		if (await isLeaving(tx, driverId)) {
+			throw conflict("account_deleted", "This driver has deleted their account.");
 		}
-		return balanceOf(tx, driverId);
+		const held = await listOpenJobs(tx, driverId);
+		const reviewed = await duty.setVerification(tx, operator, driverId, decision);
+		const lost = await tx.db.Job.rows({ id: held.map(job => job.id), driver_id: null });
+		for (const job of lost) {
+			const details = { driver_id: driverId, verification: decision.verification };
+			await audit.record(tx, operator, "reassign", job.id, details, decision.reason);
+		}
+		return reviewed;
 	});

@@ -5,6 +5,7 @@ import * as jobRecords from "../jobs/jobRecords.js";
 import { mapPage, pick } from "../support/pick.js";
 import * as claims from "./claims.js";
 import { findPeople, nameRows } from "./names.js";
+import { refundView } from "./paymentDesk.js";
 import { searchPage } from "./search.js";
 
 const OFFER_FIELDS = [
@@ -23,13 +24,15 @@ const PAYMENT_FIELDS = [
 	"amount",
 	"captured",
 	"refunded",
+	"card",
 	"provider_ref",
 	"created_at",
 ];
+const SEARCHED = { text: "search_text", people: ["customer_id", "driver_id"] };
 const OLDEST_FIRST = { order: ["seq"] };
 
 export const search = async (world, operator, query) => {
-	const page = await searchPage(world.db.Job, "search_text", {
+	const page = await searchPage(world.db.Job, SEARCHED, {
 		// Each half has an index of its own.
 		status: { [Op.or]: [{ [Op.in]: ACTIVE_STATUSES }, { [Op.in]: ENDED_STATUSES }] },
 		...query,
@@ -41,16 +44,18 @@ export const read = async (world, operator, jobId) => {
 	const { db } = world;
 	const job = await jobRecords.read(world, operator, jobId);
 	const ofJob = { job_id: jobId };
-	const [offers, payments, messages, disputes, debts, rating] = await Promise.all([
-		...[db.Offer, db.Payment, db.Message, db.Dispute, db.Debt].map(model =>
-			model.rows(ofJob, OLDEST_FIRST),
-		),
-		db.Rating.row(jobId),
-	]);
+	const [offers, payments, messages, disputes, debts, refunds, rating] =
+		await Promise.all([
+			...[db.Offer, db.Payment, db.Message, db.Dispute, db.Debt, db.Refund].map(model =>
+				model.rows(ofJob, OLDEST_FIRST),
+			),
+			db.Rating.row(jobId),
+		]);
 	const weighed = [...offers, ...job.timeline].flatMap(
 		({ considered = [] }) => considered,
 	);
 	const personOf = await findPeople(db, [
+		job.customer_id,
 		...weighed.map(({ id }) => id),
 		...offers.map(offer => offer.driver_id),
 	]);
@@ -59,6 +64,11 @@ export const read = async (world, operator, jobId) => {
 
 	return {
 		...jobRecords.view(world, job, operator),
+		// An operator needs the number that reaches them now.
+		customer: job.customer && {
+			...job.customer,
+			phone: personOf(job.customer_id)?.phone,
+		},
 		timeline: job.timeline.map(({ tap_id, considered, ...entry }) => ({
 			...entry,
 			considered: named(considered),
@@ -69,6 +79,7 @@ export const read = async (world, operator, jobId) => {
 			considered: named(offer.considered),
 		})),
 		payments: payments.map(payment => pick(payment, PAYMENT_FIELDS)),
+		refunds: refunds.map(refundView),
 		messages: await nameRows(db, messages, "sender_id"),
 		disputes: await claims.describeDisputes(world, disputes),
 		debts: await nameRows(db, debts, "customer_id"),

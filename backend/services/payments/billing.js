@@ -1,18 +1,18 @@
 // Decides what a job's end means for money. Each function takes a job that the caller has
 // locked, and gives the changes to store with it.
-import { conflict, formatMoney, payoutOf } from "@towtruck/common";
+import { payoutOf } from "@towtruck/common";
 import * as debts from "./debts.js";
 import * as processor from "./processor.js";
 
 const isCancelFee = job => !job.completed_at;
 const ownAmountOf = job => (isCancelFee(job) ? job.cancel_fee : job.price);
 
-export const closeHold = async (tx, job, kind, amount) => {
+const closeHold = async (tx, job, kind, amount) => {
 	const payment = await tx.db.Payment.patch(
-		{ job_id: job.id, is_open: true, status: "authorised" },
+		{ job_id: job.id, is_open: true, is_claimed: true },
 		{ is_open: false },
 	);
-	await processor.enqueue(tx, payment, kind, amount ?? payment.amount);
+	await processor.enqueue(tx, payment, kind, { amount });
 	return {};
 };
 
@@ -29,7 +29,7 @@ export const recordPaid = async (tx, job, amount) => {
 		amount: earned - cash_held,
 		at: tx.clock.now(),
 	});
-	if (!isCancelFee(job)) await debts.markPaid(tx, job.debt_ids, "collecting");
+	if (!isCancelFee(job)) await debts.markCollected(tx, job);
 	return { amount_charged: amount };
 };
 
@@ -51,18 +51,4 @@ export const billUnfinished = async (tx, job, fee) => {
 	await debts.stopCollecting(tx, job);
 	if (job.payment_method === "cash") return debts.incur(tx, job, fee, "cancel_fee");
 	return fee > 0 ? closeHold(tx, job, "capture", fee) : closeHold(tx, job, "release");
-};
-
-/** A card is refunded by the processor. Cash is handed back, and only recorded here. */
-export const refund = async (tx, job, amount) => {
-	const refundable = job.amount_charged - job.amount_refunded;
-	if (amount > refundable) {
-		const most = formatMoney(refundable, job.currency, { locale: "en" });
-		throw conflict("refund_too_large", `At most ${most} can be refunded.`, {
-			field: "refund",
-		});
-	}
-	const payment = await tx.db.Payment.row({ job_id: job.id, status: "captured" });
-	if (payment) await processor.enqueue(tx, payment, "refund", amount);
-	return { amount_refunded: job.amount_refunded + amount };
 };

@@ -1,6 +1,6 @@
 // Cards live with the processor. We see a reference, a brand and four digits.
 import { Refusal, notFound } from "@towtruck/common";
-import { wholeList } from "../support/pick.js";
+import { pick, wholeList } from "../support/pick.js";
 import * as processor from "./processor.js";
 
 const assertTakesCards = world => {
@@ -29,8 +29,16 @@ const askAbout = async (world, customer, method, ...details) => {
 	return processor.ask(world, method, customer.id, ...details);
 };
 
-export const list = async (world, customer) =>
-	wholeList(world.processor ? await askAbout(world, customer, "listCards") : []);
+const LAST_USED = `
+	SELECT card ->> 'id' AS id FROM jobs WHERE customer_id = $1 AND card IS NOT NULL
+	ORDER BY seq DESC LIMIT 1`;
+
+export const list = async (world, customer) => {
+	if (!world.processor) return wholeList([]);
+	const cards = await askAbout(world, customer, "listCards");
+	const last = await world.db.queryOne(LAST_USED, [customer.id]);
+	return wholeList(cards.map(card => ({ ...card, is_last_used: card.id === last?.id })));
+};
 
 export const startSetup = (world, customer) => {
 	assertTakesCards(world);
@@ -47,7 +55,7 @@ export const choose = async (world, customer, cardId) => {
 	assertTakesCards(world);
 	const cards = await askAbout(world, customer, "listCards");
 	const card = cardId ? cards.find(({ id }) => id === cardId) : cards[0];
-	if (card) return card;
+	if (card) return pick(card, ["id", "brand", "last4"]);
 	throw new Refusal("card_required", "Add a card, or pay in cash.", {
 		status: 402,
 		field: "card_id",

@@ -18,26 +18,33 @@ const callWithin = (ms, { processor, log }, method, args) =>
 export const ask = (world, method, ...args) =>
 	callWithin(LOOK_UP_WITHIN_MS, world, method, args);
 
-/** Makes a stored call. */
-export const send = (world, { id, kind, amount, request }) =>
-	callWithin(MOVE_MONEY_WITHIN_MS, world, kind, [
-		{ ...request, key: id, amount, signal: AbortSignal.timeout(MOVE_MONEY_WITHIN_MS) },
+/** Makes a stored call, or asks what has become of one that the processor left pending. */
+export const send = async (world, { id, kind, amount, request, pending_ref }) => {
+	const signal = AbortSignal.timeout(MOVE_MONEY_WITHIN_MS);
+	const { currency } = world.settings;
+	const [method, details] = pending_ref
+		? ["check", { kind, reference: pending_ref }]
+		: [kind, { ...request, key: id, amount, currency }];
+	const answer = await callWithin(MOVE_MONEY_WITHIN_MS, world, method, [
+		{ ...details, signal },
 	]);
+	if (answer.isPending ? answer.reference : typeof answer.isApproved === "boolean") {
+		return answer;
+	}
+	throw new Error(
+		`The adapter's ${method} gave neither an outcome nor a pending reference.`,
+	);
+};
 
 /** Stores a call that moves money, in the transaction that makes it necessary. */
-export const enqueue = (
-	tx,
-	payment,
-	kind,
-	amount,
-	request = { reference: payment.provider_ref },
-) => {
+export const enqueue = (tx, payment, kind, details = {}) => {
 	wakePayments(tx);
 	return tx.db.PaymentCall.insert({
 		payment_id: payment.id,
 		kind,
-		amount,
-		request,
+		request: { reference: payment.provider_ref },
 		due_at: tx.clock.now(),
+		...details,
+		amount: details.amount ?? payment.amount,
 	});
 };

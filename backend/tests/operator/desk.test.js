@@ -65,6 +65,9 @@ describeOnEachDatabase("the operator's desk", engine => {
 			"020 7946 0123",
 			"+44 (0)20 7946 0123",
 			"bour lane 12",
+			"0207",
+			"zoe 020 7946 0123",
+			`#${job.id.slice(0, 6)}`,
 			job.id,
 			`#${job.id.slice(0, 8).toUpperCase()}`,
 		];
@@ -76,6 +79,81 @@ describeOnEachDatabase("the operator's desk", engine => {
 		await searchAll();
 		await customer.post(`/jobs/${job.id}/cancel`);
 		await searchAll();
+	});
+
+	test("a job is found by its driver's phone, and in other alphabets and spellings", async () => {
+		const { customer, driver, job } = await service.assignJob({
+			pickup_address: "Hauptstraße 4, ΑΘΉΝΑΣ, Москва",
+		});
+		await driver.put("/me", { name: "Dee", phone: "+442079460456" });
+		await customer.put("/me", { name: "Cy", phone: "+442079460789" });
+		for (const q of ["hauptstrasse", "αθηνας", "МОСКВА", "020 7946 0456", "460789"]) {
+			expect((await get(`/jobs?q=${encodeURIComponent(q)}`)).items, q).toMatchObject([
+				{ id: job.id },
+			]);
+		}
+		expect((await get(`/jobs/${job.id}`)).customer.phone).toBe("+442079460789");
+	});
+
+	test("a suspension shows on the job that it took, and names the driver", async () => {
+		const { driver, job } = await service.assignJob();
+		expect((await get(`/drivers/${driver.id}`)).jobs).toMatchObject([{ id: job.id }]);
+		await service.setVerification(driver, "suspended", reason);
+		expect(await actionsOn(job.id)).toMatchObject([
+			{ reason, details: { verification: "suspended" }, driver: { name: "Test driver" } },
+		]);
+	});
+
+	test("a deleted applicant no longer waits, and cannot be approved", async () => {
+		const { drivers } = await get("/waiting");
+		const driver = await service.addApplicant();
+		await driver.delete("/me");
+		expect(await get("/waiting")).toMatchObject({ drivers });
+		await expect(service.setVerification(driver, "approved")).rejects.toMatchObject({
+			code: "account_deleted",
+		});
+	});
+
+	test("a free cancel after the customer's own is refused, and the debt outlasts a deletion", async () => {
+		const { customer, job } = await service.assignJob();
+		await service.advance(3 * MINUTE_MS);
+		await customer.post(`/jobs/${job.id}/cancel`, { expected_fee: 1500 });
+		await expect(post(`/jobs/${job.id}/cancel`)).rejects.toThrow(
+			"first, with a fee of €15.00",
+		);
+		await customer.delete("/me");
+		expect((await get("/deletions")).items[0]).toMatchObject({ balance: -1500 });
+	});
+
+	test("a job without a driver leaves Live once dismissed, or once its customer asks again", async () => {
+		const customers = [await service.addCustomer(), await service.addCustomer()];
+		const jobs = await Promise.all(customers.map(customer => customer.request()));
+		await service.advance(5 * MINUTE_MS);
+		const countLive = async () =>
+			(await get("/live")).items.filter(({ id }) => jobs.some(job => job.id === id))
+				.length;
+		expect(await countLive()).toBe(2);
+		await post(`/jobs/${jobs[0].id}/dismiss`);
+		await customers[1].request();
+		expect(await countLive()).toBe(0);
+	});
+
+	test("a transfer beyond the balance is recorded when meant, and reversed once", async () => {
+		const driver = await service.addDriver();
+		const payout = {
+			id: randomUUID(),
+			kind: "payout",
+			amount: 900,
+			beyond_balance: true,
+		};
+		expect(await post(`/drivers/${driver.id}/transfers`, payout)).toMatchObject({
+			balance: -900,
+		});
+		await Promise.all([1, 2].map(() => post(`/transfers/${payout.id}/reverse`)));
+		expect((await driver.get("/driver/ledger")).items).toMatchObject([
+			{ kind: "reversal", amount: 900 },
+			{ kind: "payout", is_reversed: true },
+		]);
 	});
 
 	test("a driver is found by name or plate, within a verification", async () => {

@@ -1,47 +1,13 @@
 import { randomUUID } from "node:crypto";
-import { HOUR_MS, MINUTE_MS } from "@towtruck/common";
-import { afterEach, describe, expect, test } from "vitest";
+import { MINUTE_MS } from "@towtruck/common";
+import { describe, expect, test } from "vitest";
 import * as holds from "../../services/payments/holds.js";
-import { submitTestCard, withFaults } from "../support/cards.js";
-import { findUnsettledMoney } from "../support/invariants.js";
 import { useService } from "../support/service.js";
+import { useTill } from "./till.js";
 
 describe("with a card processor", () => {
-	let faults = {};
-	const service = useService({
-		equip: ({ processor }) => ({
-			processor: withFaults(processor, kind => faults[kind]),
-		}),
-	});
-
-	afterEach(async () => {
-		faults = {};
-		await service.advance(HOUR_MS);
-		await holds.releaseUnclaimed(service.world);
-		await service.settle();
-		expect(await findUnsettledMoney(service.db)).toEqual([]);
-	});
-
-	const addCustomerWhoseCard = async behaviour => {
-		const customer = await service.addCustomer();
-		await submitTestCard(
-			service.origin + (await customer.post("/cards/setup")).url,
-			behaviour,
-		);
-		return customer;
-	};
-
-	const doJob = async (customer, driver, request, completion) => {
-		const job = await customer.request(request);
-		await driver.accept(job);
-		await driver.finish(job, completion);
-		await service.settle();
-		return customer.get(`/jobs/${job.id}`);
-	};
-
-	const balanceOf = async driver => (await driver.get("/driver/earnings")).balance;
-	const paymentsOf = job =>
-		service.db.Payment.rows({ job_id: job.id }, { order: ["seq"] });
+	const till = useTill();
+	const { service, addCustomerWhoseCard, doJob, balanceOf, paymentsOf } = till;
 
 	test("a card job pays the driver, and a cash job leaves them owing the commission", async () => {
 		const [customer, driver] = [await service.addCustomer(), await service.addDriver()];
@@ -140,11 +106,11 @@ describe("with a card processor", () => {
 		async fault => {
 			const customer = await service.addCustomer();
 			const quote = await customer.quote();
-			faults.authorise = fault;
+			till.faults.authorise = fault;
 			await expect(customer.confirm(quote, "card")).rejects.toMatchObject({
 				code: "card_unconfirmed",
 			});
-			faults = {};
+			till.faults = {};
 			expect(await customer.confirm(quote, "card")).toMatchObject({
 				status: "searching",
 			});
@@ -155,12 +121,12 @@ describe("with a card processor", () => {
 	test("an authorisation that lands after the customer chose cash is released", async () => {
 		const customer = await service.addCustomer();
 		const quote = await customer.quote();
-		faults.authorise = "unanswered";
+		till.faults.authorise = "unanswered";
 		await expect(customer.confirm(quote, "card")).rejects.toMatchObject({
 			code: "card_unconfirmed",
 		});
 		await customer.confirm(quote, "cash");
-		faults = {};
+		till.faults = {};
 		await service.advance(MINUTE_MS);
 		await holds.releaseUnclaimed(service.world);
 		await service.settle();
@@ -171,14 +137,14 @@ describe("with a card processor", () => {
 		"an %s capture is retried, and charges once",
 		async fault => {
 			const [customer, driver] = [await service.addCustomer(), await service.addDriver()];
-			faults.capture = fault;
+			till.faults.capture = fault;
 			const job = await doJob(customer, driver, { payment_method: "card" });
 			expect(job).toMatchObject({
 				status: "completed",
 				amount_charged: 0,
 				amount_unpaid: 0,
 			});
-			faults = {};
+			till.faults = {};
 			await service.advance(MINUTE_MS);
 			expect(await paymentsOf(job)).toMatchObject([
 				{ status: "captured", captured: 5000 },

@@ -10,7 +10,6 @@ import { SAMPLE_PLACES } from "../../demo/sampleRegion/index.js";
 import * as duty from "../../services/drivers/duty.js";
 import * as positions from "../../services/drivers/positions.js";
 import * as cancellation from "../../services/jobs/cancellation.js";
-import * as confirmation from "../../services/jobs/confirmation.js";
 import * as progress from "../../services/jobs/progress.js";
 import * as quotes from "../../services/jobs/quotes.js";
 import * as dispatch from "../../services/matching/dispatch.js";
@@ -18,6 +17,7 @@ import * as responses from "../../services/matching/responses.js";
 import * as holds from "../../services/payments/holds.js";
 import * as paymentCalls from "../../services/payments/paymentCalls.js";
 import { tripFields } from "../support/people.js";
+import { confirmAnyhow, listMoneyActions } from "./moneyActions.js";
 
 const {
 	pickup,
@@ -49,10 +49,7 @@ export const listActions = (stage, { pick, isOpenForRequests }) => {
 	const oneIn = count => pick(Array.from({ length: count }, (_, index) => index === 0));
 	const isBusy = person => person.job && isActive(person.job);
 	const working = drivers.filter(({ job }) => job?.driver_id && hasDriver(job));
-	const confirm = (customer, job) =>
-		confirmation.confirm(world, customer, job.id, {
-			payment_method: pick(["card", "cash"]),
-		});
+	const confirm = (customer, job) => confirmAnyhow(stage, pick, customer, job);
 	const ping = driver =>
 		positions.report(world, driver, {
 			...pick(STANDS),
@@ -143,6 +140,7 @@ export const listActions = (stage, { pick, isOpenForRequests }) => {
 			people: offline.filter(({ account }) => account?.verification === "suspended"),
 			act: verify("approved"),
 		},
+		...listMoneyActions(stage, pick),
 		{ name: "wait", weight: 6, people: [null], act: wait, isAlone: true },
 		{ name: "restart", weight: 1, people: [null], act: stage.restart, isAlone: true },
 	].filter(action => action.people.length > 0);

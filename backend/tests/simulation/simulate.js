@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import {
+	DAY_MS,
 	EVENTS,
 	HOUR_MS,
 	Refusal,
@@ -12,6 +13,7 @@ import * as holds from "../../services/payments/holds.js";
 import * as paymentCalls from "../../services/payments/paymentCalls.js";
 import { findBrokenInvariants, findUnsettledMoney } from "../support/invariants.js";
 import { listActions } from "./actions.js";
+import { assertAllAgree } from "./agreement.js";
 import { createStage } from "./stage.js";
 
 // The tables are emptied between rounds, so that checking all of them stays cheap.
@@ -21,6 +23,9 @@ const ACTIONS_AT_ONCE = [1, 1, 2, 3];
 
 const EMPTY_TABLES = [
 	"debts",
+	"receipts",
+	"payment_calls",
+	"refunds",
 	"ledger_entries",
 	"jobs",
 	"location_pings",
@@ -94,7 +99,14 @@ export const simulate = async ({ db, region, seed, jobs, mustSee = [] }) => {
 		await stage.settled();
 		await holds.releaseUnclaimed(stage.world);
 		await stage.settled();
+		// Long enough for the sandbox's delayed refunds.
+		stage.now += 2 * DAY_MS;
+		await paymentCalls.runDue(stage.world);
+		await stage.settled();
 		assert.deepEqual(await findUnsettledMoney(db), []);
+		await assertAllAgree(stage);
+		for (const { status } of await db.Refund.rows({})) count(`refund ${status}`);
+		for (const { status } of await db.Debt.rows({})) count(`debt ${status}`);
 
 		const stored = await db.query(
 			"SELECT status, timeline FROM jobs WHERE status <> 'quoted'",

@@ -22,6 +22,9 @@ describeOnEachDatabase("a simulated shift", engine => {
 			"decline",
 			"restart",
 			"refused",
+			"change card",
+			"refund made",
+			"debt paid",
 		];
 		const counts = await simulate({ db, region, seed: engine, jobs: 160, mustSee });
 		for (const name of mustSee) expect(counts[name], name).toBeGreaterThan(0);

@@ -14,7 +14,6 @@ import { TARIFF, VEHICLE } from "../support/people.js";
 const CUSTOMERS = 8;
 const DRIVERS = 6;
 const PROCESSOR_FAULTS = ["unsent", "unanswered", ...Array(18).fill(null)];
-const CARD_BEHAVIOURS = ["declines", "fails_at_capture"];
 
 /** The real engine, asked each question once: the simulation uses only a few places. */
 const remembering = ask => {
@@ -27,7 +26,7 @@ const remembering = ask => {
 
 /** The real services on a real database, with a clock that is moved by hand. */
 export const createStage = async ({ db, region, pick }) => {
-	const sandbox = await openSandbox(db);
+	const sandbox = await openSandbox(db, { now: () => new Date(stage.now) });
 	const { roads } = region;
 	const record = (details, message) =>
 		stage.faults.push(`${message}: ${details.err?.stack}`);
@@ -63,6 +62,7 @@ export const createStage = async ({ db, region, pick }) => {
 
 	const stage = {
 		db,
+		sandbox,
 		now: Date.parse("2027-01-12T11:00:00Z"),
 		faults: [],
 		isProcessorFlaky: false,
@@ -100,11 +100,18 @@ export const createStage = async ({ db, region, pick }) => {
 			...VEHICLE,
 			needs_flatbed: number % 3 === 0,
 		});
-		await db.query("UPDATE sandbox.cards SET behaviour = $2 WHERE customer_id = $1", [
-			customer.id,
-			CARD_BEHAVIOURS[number] ?? TEST_CARDS[0].behaviour,
-		]);
-		stage.customers.push({ ...customer, vehicle_id: vehicle.id });
+		const cardIds = [];
+		for (const { brand, behaviour } of [
+			TEST_CARDS[0],
+			TEST_CARDS[number % TEST_CARDS.length],
+		]) {
+			cardIds.push(`card-${number}-${cardIds.length}`);
+			await db.query(
+				"INSERT INTO sandbox.cards (id, customer_id, brand, last4, behaviour) VALUES ($1, $2, $3, '0000', $4)",
+				[cardIds.at(-1), customer.id, brand, behaviour],
+			);
+		}
+		stage.customers.push({ ...customer, cardIds, vehicle_id: vehicle.id });
 	}
 	for (let number = 0; number < DRIVERS; number += 1) {
 		const { id } = await enrolDriver(stage.world, {

@@ -67,7 +67,7 @@ export const startService = async (options = {}) => {
 		const db = await database.connect();
 		const codeSenders = { email: NOWHERE, phone: NOWHERE };
 		const basics = { db, region, clock, settings, log, demo, codeSenders };
-		const standard = { ...basics, processor: await openSandbox(db) };
+		const standard = { ...basics, processor: await openSandbox(db, clock) };
 		const outside = { ...standard, ...(await equip?.(standard)) };
 		const { world, http, close } = await assembleServer(outside);
 		const port = await listen(http, { port: 0, host: "127.0.0.1" });

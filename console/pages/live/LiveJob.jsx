@@ -7,11 +7,22 @@ import {
 } from "@towtruck/common";
 import { IoLocateOutline } from "react-icons/io5";
 import { Link } from "react-router";
+import { Action } from "../../components/Action";
 import { Badge } from "../../components/Badge";
 import { Button } from "../../components/Button";
 import { Row } from "../../components/Page";
 import styles from "../../css/Live.module.css";
+import { call } from "../../services/api";
 import { jobNumber, nameOf } from "../../words";
+
+const Dismiss = ({ job }) => (
+	<Action
+		label="Dismiss"
+		effect={`Nobody came for ${nameOf(job.customer)}. This takes the job off Live, for your colleagues too.`}
+		done="Taken off Live."
+		send={data => call("POST", `/operator/jobs/${job.id}/dismiss`, { data })}
+	/>
+);
 
 export const LiveJob = ({ job, concerns, ping, now, onLocate }) => {
 	const eta = destinationOf(job) && ping?.eta_s;
@@ -36,6 +47,11 @@ export const LiveJob = ({ job, concerns, ping, now, onLocate }) => {
 					{job.driver && ` · ${job.driver.name}`}
 					{eta > 0 && `, ${formatEta(eta)} away`}
 				</small>
+				{job.status === "no_driver" && (
+					<Row>
+						<Dismiss job={job} />
+					</Row>
+				)}
 			</div>
 			<Button
 				aria-label={`Show ${jobNumber(job.id)} on the map`}

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { ChatScreen } from "../screens/account/ChatScreen";
 import { SettingsScreen } from "../screens/account/SettingsScreen";
+import { HistoryScreen } from "../screens/customer/HistoryScreen";
 import { JobDetailScreen } from "../screens/customer/JobDetailScreen";
 import { DriverHomeScreen } from "../screens/driver/DriverHomeScreen";
 import { DriverJobScreen } from "../screens/driver/DriverJobScreen";
@@ -32,6 +33,7 @@ export const DriverStack = () => (
 		<Stack.Screen name="DriverJob" component={DriverJobRoute} />
 		<Stack.Screen name="Chat" component={ChatScreen} />
 		<Stack.Screen name="Earnings" component={EarningsScreen} />
+		<Stack.Screen name="History" component={HistoryScreen} />
 		<Stack.Screen name="JobDetail" component={JobDetailScreen} />
 		<Stack.Screen name="Settings" component={SettingsScreen} />
 	</Stack.Navigator>

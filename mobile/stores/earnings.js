@@ -29,6 +29,10 @@ export const useEarnings = () =>
 
 export const useLedger = () => usePagedQuery([...queryKey, "ledger"], "/driver/ledger");
 
+/** Ended jobs that the ledger lacks, because their money has not come in. */
+export const useUnpaidJobs = () =>
+	usePagedQuery([...queryKey, "unpaid"], "/driver/unpaid-jobs");
+
 export const refreshEarnings = () => queryClient.invalidateQueries({ queryKey });
 
 export const followEarnings = () => [

@@ -1,7 +1,10 @@
-import { SERVICES, chargeLinesOf, formatMoney } from "@towtruck/common";
+import { SERVICES, formatMoney, meansName } from "@towtruck/common";
 import { format } from "date-fns/format";
 import escapeHtml from "escape-html";
+import { api } from "../services/api";
 import { printPage } from "../services/printPage";
+
+const MOMENT = "d MMMM yyyy, HH:mm";
 
 const rowsOf = pairs =>
 	pairs
@@ -12,12 +15,16 @@ const rowsOf = pairs =>
 		)
 		.join("");
 
-const receiptFor = job => {
+const receiptFor = (job, receipt) => {
 	const { vehicle, driver } = job;
+	const { company, number, lines, total, tax, amount_refunded, amount_refunding } =
+		receipt;
 	const money = amount => formatMoney(amount, job.currency);
 	const facts = [
 		["Job", job.id],
-		["Date", format(job.ended_at, "d MMMM yyyy, HH:mm")],
+		["Date", format(job.ended_at, MOMENT)],
+		["Paid", format(receipt.paid_at, MOMENT)],
+		["Paid by", meansName(receipt)],
 		["Service", SERVICES[job.service].label],
 		["Customer", job.customer?.name],
 		["Vehicle", vehicle && `${vehicle.make} ${vehicle.model}, ${vehicle.plate}`],
@@ -26,18 +33,29 @@ const receiptFor = job => {
 		["Driver", driver && `${driver.name}, ${driver.truck_plate}`],
 	];
 	const amounts = [
-		...chargeLinesOf(job).lines.map(({ label, amount }) => [label, money(amount)]),
-		[`Paid by ${job.payment_method}`, money(job.amount_charged)],
-		["Refunded", job.amount_refunded && money(job.amount_refunded)],
+		...lines.map(({ label, amount }) => [label, money(amount)]),
+		["Total", money(total)],
+		[`Tax included, ${company.tax_rate_pct}%`, company.tax_rate_pct && money(tax)],
+		["Refunded", amount_refunded && money(amount_refunded)],
+		["Refund pending", amount_refunding && money(amount_refunding)],
 	];
-	return `<!doctype html><html lang="en"><meta charset="utf-8"><title>Receipt</title>
+	const issuer = [
+		company.name,
+		company.address,
+		company.help_phone,
+		company.tax_number && `Tax number ${company.tax_number}`,
+	].filter(Boolean);
+	return `<!doctype html><html lang="en"><meta charset="utf-8"><title>Receipt ${number}</title>
 <style>
 	body { margin: 40px; font: 15px/1.6 system-ui, sans-serif; }
+	p { white-space: pre-line; }
 	table { width: 100%; margin-bottom: 24px; border-top: 1px solid; }
 	th { text-align: left; font-weight: 400; }
 	td { text-align: right; font-weight: 600; overflow-wrap: anywhere; }
 </style>
-<h1>Receipt</h1><table>${rowsOf(facts)}</table><table>${rowsOf(amounts)}</table></html>`;
+<h1>Receipt ${number}</h1><p>${escapeHtml(issuer.join("\n"))}</p>
+<table>${rowsOf(facts)}</table><table>${rowsOf(amounts)}</table></html>`;
 };
 
-export const printReceipt = job => printPage(receiptFor(job));
+export const printReceipt = async job =>
+	printPage(receiptFor(job, await api.get(`/jobs/${job.id}/receipt`)));

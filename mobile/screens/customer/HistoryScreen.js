@@ -1,13 +1,10 @@
 import { formatMoney } from "@towtruck/common";
 import { Figures, Notice, PagedList, Screen, Stack } from "../../components";
 import { refreshJobs, useHistory, useSpending } from "../../stores/jobs";
+import { useProfile } from "../../stores/session";
 import { PastJob } from "./job/PastJob";
 
-const EMPTY = {
-	icon: "time-outline",
-	title: "Your history is empty",
-	message: "Each job that you confirm shows here, with its receipt.",
-};
+const EMPTY = { icon: "time-outline", title: "Your history is empty" };
 
 const Spending = () => {
 	const { data } = useSpending();
@@ -41,12 +38,24 @@ const Spending = () => {
 	);
 };
 
+const FOR_ROLE = {
+	customer: {
+		header: Spending,
+		empty: {
+			...EMPTY,
+			message: "Each job that you confirm shows here, with its receipt.",
+		},
+	},
+	driver: {
+		empty: { ...EMPTY, message: "Each job that you take shows here, with your share." },
+	},
+};
+
 export const HistoryScreen = ({ navigation }) => (
 	<Screen title="History" body="fixed">
 		<PagedList
 			query={useHistory()}
-			header={Spending}
-			empty={EMPTY}
+			{...FOR_ROLE[useProfile()?.role]}
 			renderItem={job => (
 				<PastJob
 					job={job}

@@ -1,6 +1,24 @@
+import { useNavigation } from "@react-navigation/native";
 import { formatMoney } from "@towtruck/common";
-import { ErrorNotice, Figures, PagedList, Screen, Skeleton } from "../../components";
-import { refreshEarnings, useEarnings, useLedger } from "../../stores/earnings";
+import {
+	Button,
+	ErrorNotice,
+	Figures,
+	PagedList,
+	Row,
+	RowGroup,
+	Screen,
+	Section,
+	Skeleton,
+	Stack,
+} from "../../components";
+import {
+	refreshEarnings,
+	useEarnings,
+	useLedger,
+	useUnpaidJobs,
+} from "../../stores/earnings";
+import { PastJob } from "../customer/job/PastJob";
 import { EntryCard } from "./earnings/EntryCard";
 import { countOf } from "./words";
 
@@ -45,13 +63,47 @@ const Summary = () => {
 	);
 };
 
+const UnpaidJobs = ({ onOpenJob }) => {
+	const query = useUnpaidJobs();
+	if (!query.data?.length)
+		return <ErrorNotice error={query.error} onRetry={query.refetch} />;
+	return (
+		<Section title="Credited when the customer pays">
+			{query.data.map(job => (
+				<PastJob key={job.id} job={job} onPress={() => onOpenJob(job.id)} />
+			))}
+			{query.hasNextPage && (
+				<Button kind="link" label="Show more" onPress={() => query.fetchNextPage()} />
+			)}
+		</Section>
+	);
+};
+
+const Heading = () => {
+	const navigation = useNavigation();
+	return (
+		<Stack>
+			<Summary />
+			<RowGroup>
+				<Row
+					icon="time-outline"
+					tone="amber"
+					title="All past jobs"
+					onPress={() => navigation.navigate("History")}
+				/>
+			</RowGroup>
+			<UnpaidJobs onOpenJob={jobId => navigation.navigate("JobDetail", { jobId })} />
+		</Stack>
+	);
+};
+
 export const EarningsScreen = ({ navigation }) => {
 	const openJob = jobId => navigation.navigate("JobDetail", { jobId });
 	return (
 		<Screen title="Earnings" body="fixed">
 			<PagedList
 				query={useLedger()}
-				header={Summary}
+				header={Heading}
 				empty={EMPTY}
 				renderItem={entry => <EntryCard entry={entry} onOpenJob={openJob} />}
 				onRefresh={refreshEarnings}

@@ -6,6 +6,7 @@ const KINDS = {
 	cancel_fee: { label: "Cancel fee", icon: "close-circle-outline", tone: "amber" },
 	debt_paid: { label: "Late payment", icon: "time-outline", tone: "amber" },
 	payout: { label: "Payout to you", icon: "wallet-outline", tone: "green" },
+	reversal: { label: "Transfer undone", icon: "arrow-undo-outline", tone: "amber" },
 	settlement: { label: "Commission paid", icon: "receipt-outline", tone: "violet" },
 };
 
@@ -17,6 +18,7 @@ export const EntryCard = ({ entry, onOpenJob }) => {
 	const amount = money(isWork ? entry.earned : entry.amount);
 	const detail = [
 		format(entry.at, "d MMM, HH:mm"),
+		entry.is_reversed && "Undone since",
 		entry.cash_held > 0 &&
 			`${money(entry.cash_held)} cash, ${money(entry.amount)} to hand in`,
 	]

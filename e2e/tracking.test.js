@@ -54,7 +54,7 @@ describeInBrowser("a customer with a job", () => {
 		await button(page, "Cancel and pay €15.00").waitFor();
 		await review(page, "cancel-fee");
 		await button(page, "Cancel and pay €15.00").click();
-		await page.getByText("Paid by card.").waitFor();
+		await page.getByText("Paid by Visa 4242.").waitFor();
 		await review(page, "cancelled");
 		expect(await customer.get(`/jobs/${job.id}`)).toMatchObject({
 			cancel_fee: 1500,
@@ -89,7 +89,7 @@ describeInBrowser("a customer with a job", () => {
 			{ name: HOSTILE },
 		);
 		await driver.finish(job);
-		await page.getByText("Paid by card.").waitFor();
+		await page.getByText("Paid by Visa 4242.").waitFor();
 		await radio(page, "4 stars").click();
 		await page.getByLabel("Comment").fill("Quick and careful");
 		await review(page, "completion");

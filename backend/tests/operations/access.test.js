@@ -52,6 +52,7 @@ const WHO_MAY_CALL = {
 		"DELETE /jobs/:id/share",
 		"GET /services",
 		"GET /me/spending",
+		"GET /jobs/:id/receipt",
 		"GET /vehicles",
 		"POST /vehicles",
 		"PUT /vehicles/:id",
@@ -74,6 +75,7 @@ const WHO_MAY_CALL = {
 		"POST /driver/offers/:id/response",
 		"GET /driver/earnings",
 		"GET /driver/ledger",
+		"GET /driver/unpaid-jobs",
 	],
 	operator: [
 		"GET /operator/trucks",
@@ -99,6 +101,15 @@ const WHO_MAY_CALL = {
 		"GET /operator/company",
 		"PUT /operator/company",
 		"GET /operator/setup",
+		"POST /operator/jobs/:id/dismiss",
+		"POST /operator/jobs/:id/refunds",
+		"POST /operator/transfers/:id/reverse",
+		"GET /operator/refunds",
+		"POST /operator/refunds/:id/retry",
+		"POST /operator/refunds/:id/close",
+		"GET /operator/payment-calls",
+		"POST /operator/payment-calls/:id/answer",
+		"GET /operator/report",
 	],
 };
 

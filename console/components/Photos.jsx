@@ -65,7 +65,7 @@ const Viewer = ({ jpeg, label, onClose }) => {
 };
 
 // A photo needs the token, so it cannot be a plain address.
-const Photo = ({ url, label }) => {
+const Photo = ({ url, label, detail }) => {
 	const [isOpen, setIsOpen] = useState(false);
 	const query = useQuery({
 		queryKey: [url],
@@ -91,7 +91,7 @@ const Photo = ({ url, label }) => {
 					</>
 				)}
 			</Loaded>
-			<figcaption>{label}</figcaption>
+			<figcaption>{detail ? `${label}. ${detail}` : label}</figcaption>
 		</figure>
 	);
 };

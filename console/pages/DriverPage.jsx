@@ -11,6 +11,15 @@ import { VERIFICATION_BADGES, describeRating, formatMoment, nameOf } from "../wo
 import { Balance } from "./driver/Balance";
 import { Review } from "./driver/Review";
 
+const describeEquipment = ({ payload_kg, seats, has_winch }) =>
+	[
+		payload_kg > 0 && `${payload_kg} kg payload`,
+		`seats for ${seats}`,
+		has_winch ? "winch" : "no winch",
+	]
+		.filter(Boolean)
+		.join(", ");
+
 const photosOf = driver => [
 	...driver.doc_photo_urls.map((url, index) => ({
 		url,
@@ -31,6 +40,7 @@ const Details = ({ driver }) => (
 				Licence: driver.licence_number,
 				Truck: `${TRUCKS[driver.truck_type].label}, ${driver.truck_model}`,
 				Plate: driver.truck_plate,
+				Equipment: describeEquipment(driver),
 				Services: (
 					<Row>
 						{driver.services_offered.map(service => (

@@ -1,4 +1,4 @@
-import { STATUS_BADGES } from "@towtruck/common";
+import { STATUS_BADGES, describeProof, proofsOf } from "@towtruck/common";
 import { useParams } from "react-router";
 import { ActionLog } from "../components/ActionLog";
 import { Badge } from "../components/Badge";
@@ -8,17 +8,22 @@ import { Photos } from "../components/Photos";
 import { Loaded } from "../components/States";
 import { Table } from "../components/Table";
 import { useMoney, useRecord } from "../hooks/queries";
-import { formatTime, jobTitle, nameOf } from "../words";
+import { formatMoment, formatTime, jobTitle, nameOf } from "../words";
 import { JobActions } from "./job/JobActions";
 import { Payment, People, Request, Timeline } from "./job/JobFacts";
 import { JobMap } from "./job/JobMap";
 import { MatchingRecord } from "./job/MatchingRecord";
 
-const PHOTO_STAGES = {
-	photo_urls: "Customer's photo",
-	pickup_photo_urls: "At pickup",
-	drop_photo_urls: "At drop-off",
-};
+const photosOf = job => [
+	...job.photo_urls.map((url, index) => ({
+		url,
+		label: `Customer's photo ${index + 1}`,
+	})),
+	...proofsOf(job).map(proof => ({
+		...proof,
+		detail: describeProof(proof, formatMoment),
+	})),
+];
 
 const CHAT_COLUMNS = {
 	From: ({ person, at }) => <TwoLines first={nameOf(person)} second={formatTime(at)} />,
@@ -35,9 +40,7 @@ const Listing = ({ title, ...table }) =>
 
 const JobFile = ({ job }) => {
 	const money = useMoney();
-	const photos = Object.entries(PHOTO_STAGES).flatMap(([field, stage]) =>
-		job[field].map((url, index) => ({ url, label: `${stage} ${index + 1}` })),
-	);
+	const photos = photosOf(job);
 	return (
 		<Columns
 			main={

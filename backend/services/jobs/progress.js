@@ -17,10 +17,7 @@ const complete = async (tx, job, driver, sent) => {
 	const outcome = {
 		completed_at: tx.clock.now(),
 		cash_collected: job.payment_method === "cash" ? (cash_collected ?? true) : null,
-		// Keys that were handed over mean that the vehicle stays here after all.
-		needs_tow: isTow(job)
-			? Boolean(job.onward) && !keys_taken_by && !keys_left_at
-			: Boolean(needs_tow),
+		needs_tow: Boolean(needs_tow) && (!isTow(job) || job.onward !== null),
 		keys_taken_by,
 		keys_left_at,
 	};

@@ -1,9 +1,14 @@
 import {
+	AT_PLACE_M,
+	DRIVER_CANCEL_REASONS,
 	PRICE_LINE_LABELS,
 	STATUS_BADGES,
 	TRUCKS,
 	VEHICLE_TYPES,
 	describeAnswers,
+	describeCorrection,
+	describeKeys,
+	formatMetres,
 	formatEta,
 	formatKm,
 	vehicleName,
@@ -50,6 +55,13 @@ export const People = ({
 	</Card>
 );
 
+const outcomeOf = ({ is_no_show, needs_tow, drop_closed_at }) => {
+	if (is_no_show) return "Nobody was there";
+	if (drop_closed_at)
+		return `The drop-off was closed${needs_tow ? "; it goes on as a new job" : ""}`;
+	return needs_tow && "Not fixed; needs a tow";
+};
+
 export const Request = ({ job }) => (
 	<Card
 		title="Request"
@@ -71,20 +83,38 @@ export const Request = ({ job }) => (
 					describeAnswers(job).map(({ label, value }) => [label, value]),
 				),
 				Note: job.note,
-				Outcome: job.needs_tow && "Not fixed; needs a tow",
+				"With the vehicle": (job.contact_name ?? job.contact_phone) && (
+					<TwoLines
+						first={job.contact_name}
+						second={job.contact_phone && <PhoneLink phone={job.contact_phone} />}
+					/>
+				),
+				Corrected:
+					job.correction &&
+					`${describeCorrection(job.correction)} at ${formatTime(job.correction.at)}`,
+				Outcome: outcomeOf(job),
+				Handover: describeKeys(job),
 			}}
 		/>
 	</Card>
 );
 
+const remarkOn = ({ driver_reason, distance_m }) => {
+	if (driver_reason) return `: “${DRIVER_CANCEL_REASONS[driver_reason]}”`;
+	return distance_m > AT_PLACE_M && `, ${formatMetres(distance_m)} away`;
+};
+
 export const Timeline = ({ job }) => (
 	<Card title="Timeline">
 		<ol className={styles.timeline}>
-			{job.timeline.map(({ status, at, by }, index) => (
+			{job.timeline.map(({ status, at, by, ...remarks }, index) => (
 				<li key={index}>
 					<time dateTime={at}>{formatTime(at)}</time>
 					<Badge {...STATUS_BADGES[status]} />
-					<small>by {by}</small>
+					<small>
+						by {by}
+						{remarkOn(remarks)}
+					</small>
 				</li>
 			))}
 		</ol>

@@ -15,6 +15,7 @@ import {
 	useAction,
 } from "../../components";
 import { TripMap } from "../../components/map";
+import { ProofRecord } from "../../components/ProofRecord";
 import { serverNow } from "../../stores/clock";
 import { useJobDetail } from "../../stores/jobs";
 import { printReceipt } from "../../stores/receipt";
@@ -63,6 +64,7 @@ const Details = ({ job }) => {
 				</Card>
 			)}
 			<Charges job={job} />
+			<ProofRecord job={job} />
 			{job.rating && (
 				<Section title="Rating">
 					<Card>

@@ -2,7 +2,6 @@ import { canMove, formatMoney, meansName } from "@towtruck/common";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import {
-	Button,
 	Divider,
 	Fact,
 	IconButton,
@@ -12,26 +11,13 @@ import {
 	Sheet,
 	TopOverlay,
 } from "../../components";
-import { useUnreadCount } from "../../stores/chat";
 import { HelpButton } from "../account/Company";
 import { CancelButton } from "./job/CancelButton";
 import { DriverSummary } from "./job/DriverSummary";
+import { JobActions } from "./tracking/JobActions";
+import { SceneNotices } from "./tracking/SceneNotices";
 import { StatusCard } from "./tracking/StatusCard";
 import { TrackingMap } from "./tracking/TrackingMap";
-
-const MessageButton = ({ onPress }) => {
-	const unread = useUnreadCount();
-	return (
-		<Button
-			label={unread > 0 ? `Message, ${unread} new` : "Message"}
-			icon="chatbubble-outline"
-			kind={unread > 0 ? "main" : "secondary"}
-			isCompact
-			onPress={onPress}
-			style={styles.action}
-		/>
-	);
-};
 
 /** A ping renders the marker and the status card, and never this screen. */
 export const TrackingScreen = ({ job, navigation }) => {
@@ -53,16 +39,17 @@ export const TrackingScreen = ({ job, navigation }) => {
 				<OfflineNotice message="This is where the truck was last seen." />
 			</TopOverlay>
 			<Sheet label="Your driver" maxShare={0.5} onHeightChange={setSheetHeight}>
+				<SceneNotices job={job} />
 				<DriverSummary driver={job.driver} />
+				<JobActions job={job} onOpenChat={() => navigation.navigate("Chat")} />
 				<Divider />
 				<Fact label={`Fixed price, by ${meansName(job)}`} value={money(job.price)} />
 				{job.amount_owed > 0 && (
 					<Fact label="Owed from an earlier job" value={money(job.amount_owed)} />
 				)}
-				<Inline gap="sm" isWrapping>
-					<MessageButton onPress={() => navigation.navigate("Chat")} />
+				<Inline gap="sm" isWrapping style={styles.links}>
 					{canMove(job.status, "cancelled", "customer") && (
-						<CancelButton job={job} label="Cancel job" isCompact style={styles.action} />
+						<CancelButton job={job} label="Cancel job" kind="link" isCompact />
 					)}
 				</Inline>
 				<HelpButton isCompact />
@@ -73,5 +60,5 @@ export const TrackingScreen = ({ job, navigation }) => {
 
 const styles = StyleSheet.create({
 	top: { alignItems: "flex-start" },
-	action: { flexGrow: 1, flexBasis: 130 },
+	links: { justifyContent: "center" },
 });

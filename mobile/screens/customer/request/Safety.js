@@ -1,16 +1,11 @@
 import { QUESTIONS } from "@towtruck/common";
-import { Linking } from "react-native";
 import { Button, Chips, Notice, RowGroup, Stack, ToggleRow } from "../../../components";
 import { useConfig } from "../../../stores/config";
+import { dial } from "../../../stores/dial";
 import { answerQuestion, changeDraft } from "../../../stores/draft";
-import { showToast } from "../../../stores/toast";
 
 const EmergencyNotice = props => {
 	const number = useConfig()?.emergency_number;
-	const handleCall = () =>
-		Linking.openURL(`tel:${number}`).catch(() =>
-			showToast(`Dial ${number} on a phone.`, "red"),
-		);
 	return (
 		<Notice tone="red" {...props}>
 			{number && (
@@ -18,7 +13,7 @@ const EmergencyNotice = props => {
 					label={`Call ${number}`}
 					icon="call-outline"
 					kind="danger"
-					onPress={handleCall}
+					onPress={() => dial(number)}
 				/>
 			)}
 		</Notice>

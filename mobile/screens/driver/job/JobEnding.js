@@ -1,5 +1,6 @@
 import { SERVICES, accountOf, chargeLinesOf, formatMoney } from "@towtruck/common";
 import { Button, Card, EmptyState, Fact, Screen } from "../../../components";
+import { TruckWait } from "../../../components/TruckWait";
 import { dismissJob } from "../../../stores/currentJob";
 import { useTapQueue } from "../../../stores/tapQueue";
 import { SHARE_WORDS } from "../../customer/job/Charges";
@@ -39,7 +40,7 @@ const endingOf = job => {
 	return {
 		icon: "close",
 		tone: "red",
-		title: `${who} cancelled`,
+		title: job.is_no_show ? "Nobody came" : `${who} cancelled`,
 		message:
 			job.cancel_fee > 0
 				? `A cancel fee of ${fee} applies. Your share shows in Earnings once it is paid.`
@@ -62,6 +63,12 @@ export const JobEnding = ({ job, navigation }) => {
 		>
 			<TapNotices job={job} />
 			<EmptyState {...endingOf(job)} />
+			<TruckWait
+				job={job}
+				title="Stay by the vehicle"
+				message="The customer's tow is offered to you first. Until then you get no other offer."
+				leaveLabel="Stop waiting"
+			/>
 			{job.driver_id && job.status === "completed" && (
 				<Card>
 					<Fact label="Price" value={money(job.price)} />

@@ -5,15 +5,12 @@ import {
 	metresFromPlaceOf,
 	nextStepFor,
 } from "@towtruck/common";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { Button, Dialog } from "../../../components";
 import { useDriverPosition } from "../../../stores/driverPosition";
 import { tapStatus } from "../../../stores/tapQueue";
 import { CashDialog } from "./CashDialog";
 import { KeysDialog } from "./KeysDialog";
-
-// The next button appears under the finger at once, where a double tap would hit it too.
-const REST_MS = 700;
 
 const YesOrBack = ({ yes, onAnswer, ...dialog }) => (
 	<Dialog {...dialog}>
@@ -44,29 +41,20 @@ const NeedsTowDialog = props => (
 const dialogsFor = (job, tap) => {
 	const isLast = tap.status === "completed";
 	return [
-		tap.needs_tow && NeedsTowDialog,
+		tap.needs_tow && !isTow(job) && NeedsTowDialog,
 		metresFromPlaceOf(job, tap.status, tap) > AT_PLACE_M && FarAwayDialog,
-		isLast && isTow(job) && KeysDialog,
+		isLast && isTow(job) && !tap.needs_tow && KeysDialog,
 		isLast && job.payment_method === "cash" && CashDialog,
 	].filter(Boolean);
 };
 
 export const NextStep = ({ job }) => {
 	const step = nextStepFor(job);
-	const [isResting, setIsResting] = useState(false);
 	const [asking, setAsking] = useState(null);
-
-	useEffect(() => {
-		if (!isResting) return;
-		const timer = setTimeout(() => setIsResting(false), REST_MS);
-		return () => clearTimeout(timer);
-	}, [isResting]);
 
 	const proceed = (tap, [Ask, ...later]) => {
 		setAsking(Ask ? { tap, Ask, later } : null);
-		if (Ask) return;
-		setIsResting(true);
-		tapStatus(job, tap);
+		if (!Ask) tapStatus(job, tap);
 	};
 
 	// The tap may wait for a signal, so it carries the place where it was made.
@@ -83,11 +71,20 @@ export const NextStep = ({ job }) => {
 					label="Could not fix it: needs a tow"
 					kind="secondary"
 					isCompact
-					isDisabled={isResting}
 					onPress={() => take({ needs_tow: true })}
 				/>
 			)}
-			<Button label={step.label} isDisabled={isResting} onPress={() => take({})} />
+			{job.onward && (
+				<Button
+					label="Finish, and stay loaded"
+					onPress={() => take({ needs_tow: true })}
+				/>
+			)}
+			<Button
+				label={step.label}
+				kind={job.onward ? "secondary" : "main"}
+				onPress={() => take({})}
+			/>
 			{asking && (
 				<asking.Ask
 					job={job}

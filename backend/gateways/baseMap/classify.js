@@ -67,7 +67,7 @@ export const lineStyleOf = tags => {
 	if (tags.highway) return roadOf(tags);
 	if (isYes(tags.tunnel)) return null;
 	if (tags.railway === "rail") {
-		return { layer: "railways", minZoom: tags.service ? 14 : 10, properties: {} };
+		return { layer: "railways", minZoom: tags.service ? 14 : 10 };
 	}
 	if (!WATERWAY_ZOOMS.has(tags.waterway)) return null;
 	return {
@@ -79,7 +79,7 @@ export const lineStyleOf = tags => {
 
 /** The same for an area. Without a `minZoom`, it appears once it is big enough to see. */
 export const areaStyleOf = tags => {
-	if (isYes(tags.building)) return { layer: "buildings", minZoom: 14, properties: {} };
+	if (isYes(tags.building)) return { layer: "buildings", minZoom: 14 };
 	const kind = [tags.natural, tags.waterway, tags.leisure, tags.landuse]
 		.map(value => GROUNDS.get(value))
 		.find(Boolean);

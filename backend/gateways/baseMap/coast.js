@@ -1,5 +1,5 @@
 import { isClosed, joinLines } from "../places/import/rings.js";
-import { boxOf, centreOf, isInRing, leastBy, squeezeAt } from "../places/shapes.js";
+import { boxOf, centreOf, leastBy, ringTester, squeezeAt } from "../places/shapes.js";
 
 const TURN = 2 * Math.PI;
 const ARC_STEP = TURN / 64;
@@ -48,5 +48,7 @@ export const shoreOf = (coastlines, bounds, dryPoint) => {
 		} while (chain !== first);
 		land.push([...ring, ring[0]]);
 	}
-	return land.some(ring => isInRing(dryPoint, ring)) ? { sea: arc(0, TURN), land } : null;
+	return land.some(ring => ringTester(ring)(dryPoint))
+		? { sea: arc(0, TURN), land }
+		: null;
 };

@@ -1,27 +1,16 @@
-import { readFileSync } from "node:fs";
 import { gzipSync } from "node:zlib";
 import { fromGeojsonVt } from "@maplibre/vt-pbf";
-import Flatbush from "flatbush";
 import GeoJSONVT from "geojson-vt";
-import { groupBy, unpackLine } from "../places/shapes.js";
-import { featuresPath } from "./files.js";
+import { groupBy, isInBox, unpackLine } from "../places/shapes.js";
+import { openDatabase } from "../places/store/database.js";
+import { openShelves } from "../places/store/shelves.js";
+import { BANDS, levelsOf, mapPath } from "./files.js";
 
 // This file runs in a worker thread. Shapes stay packed until a tile needs them.
 const EXTENT = 4096;
 const BUFFER = 128;
 
-const load = dir => {
-	const features = JSON.parse(readFileSync(featuresPath(dir), "utf8"));
-	const tree = new Flatbush(features.length);
-	for (const feature of features) {
-		tree.add(...feature.box);
-		feature.box = null;
-	}
-	tree.finish();
-	return { features, tree };
-};
-
-let loaded;
+let shelves;
 
 const tileBox = (z, x, y) => {
 	const lngAt = column => (column / 2 ** z) * 360 - 180;
@@ -36,18 +25,26 @@ const tileBox = (z, x, y) => {
 	];
 };
 
-const geoJsonOf = ({ type, parts, properties }) => {
+const geoJsonOf = ({ type, lat, lng, parts = [], properties = {} }) => {
 	const lines = parts.map(part => unpackLine(part).map(pair => pair.reverse()));
-	const coordinates = { Point: lines[0][0], LineString: lines[0], Polygon: lines }[type];
+	const coordinates = { Point: [lng, lat], LineString: lines[0], Polygon: lines }[type];
 	return { type: "Feature", properties, geometry: { type, coordinates } };
 };
 
+const widened = ([west, south, east, north], by) => [
+	west - by,
+	south - by,
+	east + by,
+	north + by,
+];
+
 export const cutTile = ({ dir, z, x, y }) => {
-	const { features, tree } = (loaded ??= load(dir));
-	const visible = tree
-		.search(...tileBox(z, x, y), index => features[index].minZoom <= z)
-		.sort((a, b) => a - b)
-		.map(index => features[index]);
+	shelves ??= openShelves(openDatabase(mapPath(dir)));
+	const box = tileBox(z, x, y);
+	const band = BANDS.find(last => last >= z);
+	const visible = levelsOf(shelves, band)
+		.flatMap(({ grid, degrees }) => grid.cellsIn(widened(box, degrees / 2)).flat())
+		.filter(shape => shape.minZoom <= z && isInBox(shape, widened(box, shape.reach)));
 	// The tiler keeps every detail at its `maxZoom`, and simplifies below it.
 	const options = {
 		extent: EXTENT,

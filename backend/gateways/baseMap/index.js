@@ -1,13 +1,10 @@
 import { LRUCache } from "lru-cache";
-import Tinypool from "tinypool";
+import { createWorker } from "../places/store/worker.js";
 import { ZOOMS } from "./files.js";
 import { mapStyle } from "./style.js";
 
 const CACHE_BYTES = 32 * 1024 * 1024;
 const ENTRY_BYTES = 256;
-const IDLE_WORKER_MS = 5 * 60_000;
-// V8 would otherwise keep 48 MB for short-lived objects.
-const WORKER_YOUNG_HEAP_MB = 12;
 const NOTHING = Buffer.alloc(0);
 
 const isTile = (z, x, y) =>
@@ -15,24 +12,15 @@ const isTile = (z, x, y) =>
 	z <= ZOOMS.most &&
 	Math.max(x, y) < 2 ** z;
 
-/** The base map that `buildPlaces` wrote into `dir`. It loads when a tile is first asked for. */
+/** The base map that `buildPlaces` wrote into `dir`. */
 export const openBaseMap = dir => {
-	let pool;
+	const cutter = createWorker(new URL("./cutTile.js", import.meta.url), "cutTile");
 	const cache = new LRUCache({
 		maxSize: CACHE_BYTES,
 		sizeCalculation: bytes => bytes.length + ENTRY_BYTES,
 		ignoreFetchAbort: true,
-		fetchMethod: async (_key, _stale, { context }) => {
-			pool ??= new Tinypool({
-				filename: new URL("./cutTile.js", import.meta.url).href,
-				name: "cutTile",
-				minThreads: 0,
-				maxThreads: 1,
-				idleTimeout: IDLE_WORKER_MS,
-				resourceLimits: { maxYoungGenerationSizeMb: WORKER_YOUNG_HEAP_MB },
-			});
-			return Buffer.from((await pool.run(context)) ?? NOTHING);
-		},
+		fetchMethod: async (_key, _stale, { context }) =>
+			Buffer.from((await cutter.run(context)) ?? NOTHING),
 	});
 
 	return {
@@ -43,8 +31,6 @@ export const openBaseMap = dir => {
 			return bytes.length > 0 ? bytes : null;
 		},
 		style: mapStyle,
-		close: async () => {
-			await pool?.destroy();
-		},
+		close: cutter.close,
 	};
 };

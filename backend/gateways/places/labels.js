@@ -1,4 +1,6 @@
-import { hasHan } from "./words.js";
+import { hasHan } from "./fold.js";
+
+const LONGEST_LABEL = 200;
 
 // An extract does not say how its country writes addresses, but its street names do.
 const NUMBER_FIRST =
@@ -12,13 +14,18 @@ export const addressLine = (street, number) => {
 };
 
 /** "Vaduz", or "near Vaduz" for something outside it, or nothing far from any town. */
-export const whereabouts = ({ town, isOutOfTown }, towns) =>
-	towns[town] && `${isOutOfTown ? "near " : ""}${towns[town].name}`;
+export const whereabouts = ({ isOutOfTown }, town) =>
+	town && `${isOutOfTown ? "near " : ""}${town.name}`;
 
 export const coordinatesLabel = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 
-export const addressLabel = (street, number, towns) =>
-	listed(addressLine(street.name, number), towns[street.town]?.name);
-
 export const roadTitle = ({ name, ref }) =>
 	name && ref && name !== ref ? `${name} (${ref})` : (name ?? ref);
+
+/** A label becomes a job's address, so it must fit there, with its `ending` whole. */
+export const fitted = (label, ending = "") => {
+	const room = LONGEST_LABEL - ending.length;
+	return (
+		(label.length > room ? `${label.slice(0, room - 1)}…`.toWellFormed() : label) + ending
+	);
+};

@@ -10,8 +10,12 @@ export { prepareRegion } from "./prepare.js";
 /** Opens a folder that `prepareRegion` built. */
 export const openRegion = async dir => {
 	const { name } = JSON.parse(await readFile(manifestPath(dir), "utf8"));
-	const places = await openPlaces(dir);
-	const roads = await openRoads({ dir, covers: places.covers });
+	const places = openPlaces(dir);
+	const roads = await openRoads({
+		dir,
+		covers: places.covers,
+		anchorAt: places.anchorAt,
+	});
 
 	// With its graph missing, the engine would only ever say that no road is nearby.
 	const knownRoute = { from: places.start, to: places.start, truckType: "service_van" };
@@ -23,5 +27,11 @@ export const openRegion = async dir => {
 	});
 
 	const baseMap = openBaseMap(dir);
-	return { name, roads, places, baseMap, close: () => baseMap.close() };
+	return {
+		name,
+		roads,
+		places,
+		baseMap,
+		close: () => Promise.all([places.close(), baseMap.close()]),
+	};
 };

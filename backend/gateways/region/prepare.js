@@ -2,11 +2,14 @@ import { createHash } from "node:crypto";
 import { existsSync, statSync } from "node:fs";
 import { mkdir, rename, writeFile } from "node:fs/promises";
 import path from "node:path";
+import { Refusal } from "@towtruck/common";
 import { buildPlaces, PLACES_FORMAT } from "../places/build.js";
 import { buildGraph } from "../roads/build.js";
 import { GRAPH_FORMAT } from "../roads/config.js";
 import { checkPlatform } from "../roads/platform.js";
-import { badExtract, checkExtract, downloadExtract } from "./extract.js";
+import { downloadExtract } from "./download.js";
+import { takeInExtract } from "./intake.js";
+import { ExtractFault } from "./pbf/read.js";
 import { inScratch, listFolders, publish, removeFolders } from "./scratch.js";
 
 /** Raise this when a region's folder changes shape, or the road engine is upgraded. */
@@ -14,10 +17,11 @@ const REGION_FORMAT = 1;
 const BUILD_PREFIX = "build-";
 // A server that is still running reads its graph from the build before the newest.
 const BUILDS_KEPT = 2;
+const PROGRESS_EVERY_MS = 10_000;
 
 const DOWNLOAD_STEP = ["Downloading the extract", downloadExtract];
 const BUILD_STEPS = [
-	["Checking the extract", checkExtract],
+	["Checking the extract", takeInExtract],
 	["Indexing addresses and drawing the map", buildPlaces],
 	["Building the road network", buildGraph],
 ];
@@ -32,7 +36,7 @@ const describeSource = (source, cacheDir) => {
 	const isUrl = /^https?:\/\//i.test(source);
 	const address = isUrl ? source : path.resolve(source);
 	const fileName = path.basename(isUrl ? address.split(/[?#]/)[0] : address);
-	const name = fileName.replace(/(-latest)?(\.osm)?\.pbf$/i, "");
+	const name = fileName.replace(/(-latest)?(\.(osm|osh|pbf|xml|gz|bz2))+$/i, "");
 	const slug = name.replace(/\W+/g, "-").slice(0, 60);
 	const home = path.resolve(cacheDir, `${slug}-${fingerprint(address)}`);
 	const extractPath = isUrl ? path.join(home, "download.osm.pbf") : address;
@@ -45,9 +49,37 @@ const buildDirFor = (home, pbfPath) => {
 	return path.join(home, BUILD_PREFIX + key);
 };
 
+const shellWord = text =>
+	/^[\w./-]+$/.test(text) ? text : `'${text.replaceAll("'", "'\\''")}'`;
+
+/** A fault's advice may hold a command, with FILE where the extract goes. */
+const badExtract = (source, problem) =>
+	new Refusal(
+		"bad_region",
+		`The region file ${source} ${problem.replace("FILE", () => shellWord(source))}.`,
+	);
+
+/** Reports each step as it starts and, while a long one runs, how far it has got. */
+const runSteps = async (steps, work, onProgress) => {
+	for (const [index, [label, run]] of steps.entries()) {
+		const report = more =>
+			onProgress?.({ step: index + 1, steps: steps.length, label, ...more });
+		const began = Date.now();
+		let share = 0;
+		report();
+		const timer = setInterval(() => {
+			const seconds = Math.round((Date.now() - began) / 1000);
+			report({ percent: Math.floor(share * 100), seconds });
+		}, PROGRESS_EVERY_MS);
+		await run({ ...work, onProgress: done => (share = done) }).finally(() =>
+			clearInterval(timer),
+		);
+	}
+};
+
 /**
  * Resolves to the folder of the region built from `source`, the path or URL of an
- * .osm.pbf extract. It builds on first use, and again when the file or the format changes.
+ * OpenStreetMap extract. It builds on first use, and again when the file or the format changes.
  */
 export const prepareRegion = async ({ source, cacheDir, refresh, onProgress }) => {
 	const { isUrl, name, home, extractPath } = describeSource(source, cacheDir);
@@ -63,21 +95,23 @@ export const prepareRegion = async ({ source, cacheDir, refresh, onProgress }) =
 	return inScratch(path.resolve(cacheDir), async (scratch, signal) => {
 		const dir = path.join(scratch, "region");
 		await mkdir(dir);
-		const pbfPath = mustDownload
+		const givenPath = mustDownload
 			? path.join(scratch, path.basename(extractPath))
 			: extractPath;
+		// The road engine tells a file's format by its name, so it gets one of ours.
+		const pbfPath = path.join(scratch, "extract.osm.pbf");
 		const steps = mustDownload ? [DOWNLOAD_STEP, ...BUILD_STEPS] : BUILD_STEPS;
-		for (const [index, [label, run]] of steps.entries()) {
-			onProgress?.({ step: index + 1, steps: steps.length, label });
-			await run({ source, pbfPath, dir, signal });
-		}
+		const work = { source, extractPath: givenPath, pbfPath, dir, signal };
+		await runSteps(steps, work, onProgress).catch(error => {
+			throw error instanceof ExtractFault ? badExtract(source, error.message) : error;
+		});
 		await writeFile(manifestPath(dir), JSON.stringify({ name }));
 
-		const built = buildDirFor(home, pbfPath);
+		const built = buildDirFor(home, givenPath);
 		await mkdir(home, { recursive: true });
 		await publish(dir, built);
 		// Only a download that has built replaces the one before it.
-		if (mustDownload) await rename(pbfPath, extractPath);
+		if (mustDownload) await rename(givenPath, extractPath);
 		await removeFolders((await listFolders(home, BUILD_PREFIX)).slice(BUILDS_KEPT));
 		return built;
 	});

@@ -5,7 +5,7 @@ import { PbfReader } from "pbf";
 import { beforeAll, describe, expect, onTestFinished, test } from "vitest";
 import { shoreOf } from "../../gateways/baseMap/coast.js";
 import { openBaseMap } from "../../gateways/baseMap/index.js";
-import { isInRing } from "../../gateways/places/shapes.js";
+import { ringTester } from "../../gateways/places/shapes.js";
 import { drawExtract, importExtract } from "./madeUpExtract.js";
 
 const square = (east, north, side) => [
@@ -95,7 +95,7 @@ test.each(["light", "dark"])("the %s style is valid and fetches only tiles", the
 describe("the sea", () => {
 	const BOUNDS = [-1, -1, 1, 1];
 	const eastward = lat => [-1, 0, 1].map(lng => [lat, lng]);
-	const isDry = ({ land }, lat) => land.some(ring => isInRing({ lat, lng: 0.1 }, ring));
+	const isDry = ({ land }, lat) => land.some(ring => ringTester(ring)({ lat, lng: 0.1 }));
 
 	test("lies to the right of a coast that the extract cuts off", () => {
 		const shore = shoreOf([eastward(0)], BOUNDS, { lat: 0.5, lng: 0 });

@@ -50,7 +50,8 @@ export const importExtract = async source => {
 		await remove();
 		throw error;
 	}
-	return { dir, places: await openPlaces(dir), remove };
+	const places = openPlaces(dir);
+	return { dir, places, remove: () => places.close().then(remove) };
 };
 
 /** Two towns 10 km apart on a motorway, with the oddities that search must cope with. */

@@ -10,8 +10,9 @@ describeOnRealRoads("address search on real extracts", () => {
 			const { places, remove } = await importExtract(extractPath(name));
 			onTestFinished(remove);
 			const cases = readCases("addresses").filter(({ region }) => region === name);
-			const missed = cases.filter(({ q, near, at }) => {
-				const [first] = places.search(q, near);
+			const found = await Promise.all(cases.map(({ q, near }) => places.search(q, near)));
+			const missed = cases.filter(({ at }, index) => {
+				const [first] = found[index];
 				return first?.kind !== "address" || metresBetween(first, at) > 75;
 			});
 			expect(cases).not.toEqual([]);

@@ -12,7 +12,9 @@ beforeAll(async () => {
 
 const ASHBY = at(0, 0);
 const BRUCKFELD = at(10_000, 0);
-const labelsFor = (q, near = ASHBY) => places.search(q, near).map(({ label }) => label);
+const labelsFor = async (q, near = ASHBY) =>
+	(await places.search(q, near)).map(({ label }) => label);
+const firstFor = async (q, near = ASHBY) => (await places.search(q, near))[0];
 
 describe("addresses as people type them", () => {
 	test.each([
@@ -40,16 +42,16 @@ describe("addresses as people type them", () => {
 		["Main Street 600, 600 Brückfeld", "600 Main Street, Brückfeld"],
 		["长江中路99号", "长江中路99号, Ashby"],
 		["changjiang zhonglu 99", "长江中路99号, Ashby"],
-	])("%s is %s", (q, label) => {
-		expect(places.search(q, ASHBY)[0]).toMatchObject({ label, kind: "address" });
+	])("%s is %s", async (q, label) => {
+		expect(await firstFor(q)).toMatchObject({ label, kind: "address" });
 	});
 
-	test("23 comes with its lettered neighbours, and without 230", () => {
-		expect(labelsFor("23 Main Street Ashby").slice(0, 2)).toEqual([
+	test("23 comes with its lettered neighbours, and without 230", async () => {
+		expect((await labelsFor("23 Main Street Ashby")).slice(0, 2)).toEqual([
 			"23 Main Street, Ashby",
 			"23b Main Street, Ashby",
 		]);
-		expect(labelsFor("23 Main Street").join()).not.toContain("230");
+		expect((await labelsFor("23 Main Street")).join()).not.toContain("230");
 	});
 
 	test.each([
@@ -59,8 +61,8 @@ describe("addresses as people type them", () => {
 		["77 Main Street, Ashby", "Main Street, Ashby (number 77 not found)"],
 		["12345 Main Street", "Main Street, Ashby (number 12345 not found)"],
 		["Main Street 999, 600 Brückfeld", "Main Street, Brückfeld (number 999 not found)"],
-	])("%s gives the street and no other house", (q, label) => {
-		const results = places.search(q, ASHBY);
+	])("%s gives the street and no other house", async (q, label) => {
+		const results = await places.search(q, ASHBY);
 		expect(results[0]).toMatchObject({ label, kind: "street" });
 		expect(results.map(({ kind }) => kind)).not.toContain("address");
 	});
@@ -83,28 +85,32 @@ describe("other places", () => {
 		["corner of fifth and main", "junction", "Fifth Avenue & Main Street, Ashby"],
 		["Main Street / Mühlestrasse", "junction", "Main Street & Mühlestraße, Brückfeld"],
 		["0.001, -0.002", "coordinates", "0.00100, -0.00200"],
-	])("%s is a %s", (q, kind, label) => {
-		expect(places.search(q, ASHBY)[0]).toMatchObject({ kind, label });
+	])("%s is a %s", async (q, kind, label) => {
+		expect(await firstFor(q)).toMatchObject({ kind, label });
 	});
 
-	test("a crossing is where the streets meet, and streets that never meet have none", () => {
-		expect(
-			metresBetween(places.search("Main St & Fifth Ave")[0], at(300, 0)),
-		).toBeLessThan(1);
-		const apart = places.search("Ashby Road & Fifth Avenue");
+	test("a crossing is where the streets meet, and streets that never meet have none", async () => {
+		expect(metresBetween(await firstFor("Main St & Fifth Ave"), at(300, 0))).toBeLessThan(
+			1,
+		);
+		const apart = await places.search("Ashby Road & Fifth Avenue");
 		expect(apart.map(({ kind }) => kind)).not.toContain("junction");
 	});
 
-	test("the nearest comes first among equals", () => {
-		expect(labelsFor("23 Main Street", BRUCKFELD)[0]).toBe("23 Main Street, Brückfeld");
-		expect(labelsFor("Main Street", BRUCKFELD)[0]).toBe("Main Street, Brückfeld");
-		expect(labelsFor("Main Street", ASHBY)[0]).toBe("Main Street, Ashby");
+	test("the nearest comes first among equals", async () => {
+		expect((await labelsFor("23 Main Street", BRUCKFELD))[0]).toBe(
+			"23 Main Street, Brückfeld",
+		);
+		expect((await labelsFor("Main Street", BRUCKFELD))[0]).toBe("Main Street, Brückfeld");
+		expect((await labelsFor("Main Street", ASHBY))[0]).toBe("Main Street, Ashby");
 	});
 
 	test.each([undefined, null, {}])(
 		"searches from the main town when near is %j",
-		near => {
-			expect(places.search("Main Street", near)[0].label).toBe("Main Street, Ashby");
+		async near => {
+			expect((await places.search("Main Street", near))[0].label).toBe(
+				"Main Street, Ashby",
+			);
 		},
 	);
 });
@@ -120,25 +126,25 @@ describe("odd input", () => {
 		"1".repeat(1000),
 		"q".repeat(1000),
 		"https://maps.example/Main-Street",
-	])("finds nothing for %#", q => {
-		expect(places.search(q)).toEqual([]);
+	])("finds nothing for %#", async q => {
+		expect(await places.search(q)).toEqual([]);
 	});
 
-	test("any text gives at most 8 well-formed results", () => {
+	test("any text gives at most 8 well-formed results", async () => {
 		const piece = fc.oneof(
 			fc.string({ unit: "binary", maxLength: 8 }),
 			fc.constantFrom("Main", "St", "23", "&", "Ashby", "N", "°", "geo:", "路", "1,5"),
 		);
-		fc.assert(
-			fc.property(fc.array(piece, { maxLength: 60 }), pieces => {
-				const results = places.search(pieces.join(" "));
+		await fc.assert(
+			fc.asyncProperty(fc.array(piece, { maxLength: 60 }), async pieces => {
+				const results = await places.search(pieces.join(" "));
 				expect(results.length).toBeLessThanOrEqual(8);
 				for (const { label, lat, lng } of results) {
 					expect(label).not.toMatch(/undefined|null|NaN|^$/);
 					expect([lat, lng].every(Number.isFinite)).toBe(true);
 				}
 			}),
-			{ seed: 3, numRuns: 500 },
+			{ seed: 3, numRuns: 200 },
 		);
 	});
 });

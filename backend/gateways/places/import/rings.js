@@ -1,9 +1,10 @@
-import { groupBy, isInRing } from "../shapes.js";
+import { boxOf, groupBy, indexByPlace, ringTester } from "../shapes.js";
 
 const startOf = line => String(line[0]);
 const endOf = line => String(line.at(-1));
 
-export const isClosed = line => line.length > 3 && startOf(line) === endOf(line);
+export const isClosed = line =>
+	line.length > 3 && line[0][0] === line.at(-1)[0] && line[0][1] === line.at(-1)[1];
 
 /** Joins lines that meet end to end. Only undirected lines may be turned round to fit. */
 export const joinLines = (lines, { isDirected = false } = {}) => {
@@ -37,9 +38,14 @@ export const polygonsOf = members => {
 				.filter(({ role }) => (role === "inner") === isInner)
 				.flatMap(({ lines }) => lines),
 		).filter(isClosed);
-	const holes = ringsOf(true);
-	return ringsOf(false).map(outer => [
-		outer,
-		...holes.filter(([[lat, lng]]) => isInRing({ lat, lng }, outer)),
-	]);
+	const polygons = ringsOf(false).map(outer => ({ rings: [outer] }));
+	// A lake district may be one relation, with thousands of shores and islands.
+	const polygonsAt = indexByPlace(polygons, ({ rings }) => boxOf(rings[0]));
+	for (const hole of ringsOf(true)) {
+		const point = { lat: hole[0][0], lng: hole[0][1] };
+		const holds = polygon => (polygon.holds ??= ringTester(polygon.rings[0]))(point);
+		for (const { rings } of polygonsAt(point, { withinM: 0 }).filter(holds))
+			rings.push(hole);
+	}
+	return polygons.map(({ rings }) => rings);
 };

@@ -1,82 +1,119 @@
-import { measurePath, pointAlong } from "@towtruck/common";
-import { groupBy, leastBy, pointOf } from "../shapes.js";
-import { isDrivable, isOrdinary } from "./tags.js";
+import { measurePath, metresBetween, pointAlong } from "@towtruck/common";
+import { LONGEST_STRETCH_M } from "../nearRoads.js";
+import { boxOf, packLine, spotOf, unpackLine } from "../shapes.js";
+import { streetKeyOf } from "../words.js";
+import {
+	isDrivable,
+	isFast,
+	isLink,
+	isOrdinary,
+	isRoundabout,
+	isShut,
+	isYes,
+	refsOf,
+	roadNamesOf,
+	valuesOf,
+} from "./tags.js";
 
-const STRETCH_M = 300;
-const SMALLEST_NETWORK_M = 5000;
+const STEP_M = LONGEST_STRETCH_M / 2;
+const OWN_HOUSE_M = 250;
 
 /** A long straight may be mapped with just its two ends. */
 const withWaypoints = line =>
 	line.flatMap((pair, index) => {
 		if (index === 0) return [pair];
-		const leg = measurePath([line[index - 1], pair]);
-		const steps = Math.floor(leg.length / (2 * STRETCH_M)) + 1;
-		const between = Array.from({ length: steps - 1 }, (_, step) =>
-			pointAlong(leg, (leg.length * (step + 1)) / steps),
-		);
-		return [...between.map(({ lat, lng }) => [lat, lng]), pair];
+		const [[fromLat, fromLng], [lat, lng]] = [line[index - 1], pair];
+		const metres = metresBetween({ lat: fromLat, lng: fromLng }, { lat, lng });
+		const steps = Math.floor(metres / STEP_M) + 1;
+		const between = Array.from({ length: steps - 1 }, (_, step) => [
+			fromLat + ((lat - fromLat) * (step + 1)) / steps,
+			fromLng + ((lng - fromLng) * (step + 1)) / steps,
+		]);
+		return [...between, pair];
 	});
 
-/** Short stretches have tight boxes to search, and each lies in one town. */
+/** Short stretches can be found by their middles, and each lies in one town. */
 const cutUp = line => {
 	const path = measurePath(line);
 	const stretches = [];
 	for (let start = 0, end = 1; end < line.length; end += 1) {
-		const length = path.marks[end] - path.marks[start];
-		if (length < STRETCH_M && end < line.length - 1) continue;
-		const { lat, lng } = pointAlong(path, path.marks[start] + length / 2);
-		stretches.push({ ...pointOf([lat, lng]), line: line.slice(start, end + 1), length });
+		const from = path.marks[start];
+		const length = path.marks[end] - from;
+		if (length < STEP_M && end < line.length - 1) continue;
+		const { lat, lng } = spotOf(pointAlong(path, from + length / 2));
+		stretches.push({
+			lat,
+			lng,
+			line: packLine(line.slice(start, end + 1)),
+			length: Math.ceil(length),
+			from: Math.round(from),
+		});
 		start = end;
 	}
 	return stretches;
 };
 
-/** Union-find over ways that share a point. Gives each way's representative. */
-const connect = ways => {
-	const parents = ways.map((_, index) => index);
-	const rootOf = start => {
-		let index = start;
-		while (parents[index] !== index) index = parents[index] = parents[parents[index]];
-		return index;
+// A flag that is off is left out, since a country has millions of stretches.
+const flags = values =>
+	Object.fromEntries(Object.entries(values).filter(([, isOn]) => isOn));
+
+/** Cuts one line of a way into stretches, and joins it to the ways that it meets. */
+export const draftStretches = ({ tags, line, slots }, { networks, motorways }) => {
+	const stretches = cutUp(withWaypoints(line));
+	const isRoad = isDrivable(tags);
+	const metres = stretches.reduce((sum, { length }) => sum + length, 0);
+	if (isRoad) networks.join(slots, metres);
+	const way = {
+		name: tags.name,
+		ref: refsOf(tags)[0],
+		names: roadNamesOf(tags),
+		postcode: valuesOf(
+			tags.postal_code,
+			tags["addr:postcode"],
+			tags["tiger:zip_left"],
+		)[0],
+		slot: slots[0],
+		carriageway: isRoad ? motorways.addWay(tags, line, slots) : undefined,
+		...flags({
+			isPath: !isRoad,
+			isFast: isFast(tags),
+			isTunnel: isYes(tags.tunnel),
+			isOrdinary: isOrdinary(tags),
+			isShut: isShut(tags),
+			isJoin: isLink(tags) || isRoundabout(tags),
+		}),
 	};
-	const firstWayAt = new Map();
-	ways.forEach(({ tags, line }, index) => {
-		if (!isDrivable(tags)) return;
-		for (const key of line.map(String)) {
-			if (firstWayAt.has(key)) parents[rootOf(index)] = rootOf(firstWayAt.get(key));
-			else firstWayAt.set(key, index);
-		}
-	});
-	return parents.map((_, index) => rootOf(index));
+	return stretches.map(stretch => Object.assign(stretch, way));
 };
 
 /**
- * Cuts ways into stretches. Those where a truck could wait get a `network`: a number
- * shared by all that it could drive to, which is 0 for the largest.
+ * Writes each drafted stretch into the book with its town, its network and its exits, and
+ * hands the named ones on as parts of streets. Gives the box around all roads.
  */
-export const stretchesOf = (ways, townAt) => {
-	const roots = connect(ways);
-	const stretches = ways.flatMap(({ tags, line }, index) =>
-		cutUp(withWaypoints(line)).map(stretch => ({
-			...stretch,
-			...townAt(stretch),
-			tags,
-			root: roots[index],
-		})),
-	);
-	const drivable = stretches.filter(({ tags }) => isDrivable(tags));
-	const networks = [...groupBy(drivable, ({ root }) => root).values()].map(members => ({
-		members,
-		length: members.reduce((sum, { length }) => sum + length, 0),
-	}));
-	const main = leastBy(networks, ({ length }) => -length);
-	[
-		main,
-		...networks.filter(each => each !== main && each.length > SMALLEST_NETWORK_M),
-	].forEach(({ members }, network) => {
-		const ordinary = members.filter(({ tags }) => isOrdinary(tags));
-		for (const stretch of ordinary.length > 0 ? ordinary : members)
-			stretch.network = network;
-	});
-	return stretches;
+export const placeStretches = ({ found, book, townAt, addPart, onProgress }) => {
+	const networkOf = found.networks.number();
+	const exitsAround = found.motorways.link();
+	const bounds = boxOf([]);
+
+	// A street along a town's edge belongs where its own houses do.
+	const townOf = (stretch, street) => {
+		const where = house => streetKeyOf(house.street) === streetKeyOf(street);
+		const [own] = street
+			? book.houses.nearest(stretch, { withinM: OWN_HOUSE_M, where })
+			: [];
+		return own ? { town: own.town, isOutOfTown: own.isOutOfTown } : townAt(stretch);
+	};
+
+	found.stretches.forEach(({ names, postcode, slot, carriageway, from, ...stretch }) => {
+		const street = stretch.name ?? stretch.ref;
+		Object.assign(stretch, townOf(stretch, street));
+		if (street) addPart({ street, names, postcode, ...stretch });
+		if (stretch.isPath) return;
+		stretch.network = networkOf(slot);
+		if (carriageway !== undefined)
+			stretch.exits = exitsAround(carriageway, from, from + stretch.length);
+		book.roads.add(stretch);
+		boxOf(unpackLine(stretch.line), bounds);
+	}, onProgress);
+	return bounds;
 };

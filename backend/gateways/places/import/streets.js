@@ -1,12 +1,9 @@
-import { addTo, groupBy, indexByPlace, middleOf, pointOf } from "../shapes.js";
-import { streetKeyOf } from "../search/spellings.js";
-import { houseKeyOf } from "../words.js";
-import { joinLines } from "./rings.js";
-import { isDrivable, isFast, refsOf, roadNamesOf, valuesOf } from "./tags.js";
-import { postcodesOf } from "./towns.js";
+import { boxOf, groupBy, middleOf, spotOf, unpackLine } from "../shapes.js";
+import { houseKeyOf, postcodeKeyOf, streetKeyOf } from "../words.js";
+import { postcodesOf } from "./postcodes.js";
+import { valuesOf } from "./tags.js";
 
 const CELLS_PER_DEGREE = 100;
-const OWN_HOUSE_M = 250;
 const STEPS = [-1, 0, 1];
 
 /** Splits points into groups that lie about a kilometre or more apart. */
@@ -32,84 +29,64 @@ const clustersOf = points => {
 };
 
 /** One building may carry "76, 76a; 76b". */
-const numbersOf = ({ number, lat, lng }) =>
-	valuesOf(number.replaceAll(",", ";"))
+const numbersOf = ({ number, lat, lng, postcode }) =>
+	(/[,;]/.test(number) ? valuesOf(number.replaceAll(",", ";")) : [number])
 		.filter(each => /\d/.test(each))
-		.map(each => [houseKeyOf(each), each, lat, lng]);
+		.map(each => [houseKeyOf(each), each, lat, lng, postcodeKeyOf(postcode ?? "")]);
 
-const streetOf = parts => {
+const writeStreet = (parts, { book, catalogue }) => {
 	const houses = parts.filter(part => part.number);
 	const stretches = parts.filter(part => part.line);
-	const drivable = stretches.filter(({ tags }) => isDrivable(tags));
-	const { lat, lng } = middleOf(
-		[drivable, stretches, houses].find(some => some.length > 0),
-	);
-	const { street: name, town } = parts[0];
-	const otherNames = stretches.flatMap(({ tags }) => roadNamesOf(tags));
-	return {
+	const roads = stretches.filter(({ isPath }) => !isPath);
+	const surface = roads.filter(({ isTunnel }) => !isTunnel);
+	const best = [surface, roads, stretches, houses].find(some => some.length > 0);
+	const lines = stretches.map(({ line }) => line);
+	const id = catalogue.add({
 		kind: "street",
-		name,
-		names: [...new Set([...parts.map(({ street }) => street), ...otherNames])],
-		ref: refsOf(stretches.find(({ tags }) => isFast(tags))?.tags)[0],
-		lat,
-		lng,
-		town,
+		name: best[0].street,
+		names: [
+			...parts.map(({ street }) => street),
+			...stretches.flatMap(({ names }) => names),
+		],
+		ref: roads.find(({ isFast }) => isFast)?.ref,
+		...spotOf(middleOf(best)),
+		town: parts[0].town,
 		isOutOfTown: parts.every(part => part.isOutOfTown) || undefined,
-		postcodes: postcodesOf(houses),
-		houses: houses.flatMap(numbersOf),
-		crossings: [],
-		stretches,
-	};
+		isTownGuessed:
+			houses.filter(({ city }) => city).length * 2 <= houses.length || undefined,
+		box: lines.length > 0 ? boxOf(lines.flatMap(unpackLine)) : undefined,
+	});
+	book.streets.add(id, { houses: houses.flatMap(numbersOf), lines });
+	return id;
 };
 
-/** Streets meet at a roundabout without sharing a point, so one point stands for it all. */
-const roundaboutPointsOf = stretches =>
-	new Map(
-		joinLines(
-			stretches
-				.filter(({ tags }) => tags.junction === "roundabout")
-				.map(({ line }) => line),
-		).flatMap(ring => ring.map(pair => [String(pair), String(ring[0])])),
-	);
+/**
+ * A street is the roads and houses that share a name and a town, and lie together. Their
+ * parts are sorted on disk by town, so that only one town is in memory at a time.
+ */
+export const createStreets = drafts => ({
+	addPart: part => {
+		// What lies in no town is sorted by its degree of latitude and longitude instead.
+		if (part.town === undefined)
+			drafts.add(part, "country parts", Math.floor(part.lat), Math.floor(part.lng));
+		else drafts.add(part, "town parts", part.town);
+	},
 
-/** Notes on each street the points where it meets another, as indexes into the result. */
-const markCrossings = (streets, roundaboutPoints) => {
-	const meetings = new Map();
-	for (const street of streets) {
-		const points = new Set(
-			street.stretches
-				.flatMap(({ line }) => line.map(String))
-				.map(point => roundaboutPoints.get(point) ?? point),
+	write: ({ book, catalogue, onProgress }) => {
+		const shelves = ["town parts", "country parts"].flatMap(name =>
+			drafts.filled(name).map(cell => [name, ...cell]),
 		);
-		for (const point of points) addTo(meetings, point, street);
-		delete street.stretches;
-	}
-	return [...meetings]
-		.filter(([, met]) => met.some(({ name }) => name !== met[0].name))
-		.map(([point, met], index) => {
-			for (const street of met) street.crossings.push(index);
-			return pointOf(point.split(",").map(Number));
+		shelves.forEach((shelf, index) => {
+			const all = drafts.read(...shelf);
+			const named = all.filter(({ street }) => street);
+			const byName = groupBy(named, ({ street }) => streetKeyOf(street));
+			const streets = [...byName.values()]
+				.flatMap(clustersOf)
+				.map(parts => ({ parts, id: writeStreet(parts, { book, catalogue }) }));
+			const loose = { parts: all.filter(({ street }) => !street) };
+			for (const [key, postcode] of postcodesOf([...streets, loose]))
+				book.postcodes.add(key, postcode);
+			onProgress((index + 1) / shelves.length);
 		});
-};
-
-/** A street is the roads and houses that share a name and a town, and lie together. */
-export const streetsOf = (stretches, houses) => {
-	const named = stretches
-		.map(stretch => ({
-			...stretch,
-			street: stretch.tags.name ?? refsOf(stretch.tags)[0],
-		}))
-		.filter(({ street }) => street);
-	const nearestHouses = indexByPlace(houses);
-	for (const stretch of named) {
-		const where = ({ street }) => street === stretch.street;
-		const [own] = nearestHouses(stretch, { count: 1, withinM: OWN_HOUSE_M, where });
-		if (own) stretch.town = own.town;
-	}
-	const groups = groupBy(
-		[...named, ...houses],
-		part => `${streetKeyOf(part.street)} ${part.town}`,
-	);
-	const streets = [...groups.values()].flatMap(clustersOf).map(streetOf);
-	return { streets, crossings: markCrossings(streets, roundaboutPointsOf(stretches)) };
-};
+	},
+});

@@ -7,12 +7,27 @@ export const isYes = value => value !== undefined && value !== "no";
 export const isDrivable = ({ highway = "", area }) =>
 	area !== "yes" && (ORDINARY.test(highway) || OTHER_DRIVABLE.test(highway));
 
+export const isShut = tags =>
+	SHUT.test(tags.motorcar ?? tags.motor_vehicle ?? tags.vehicle ?? tags.access);
+
 /** A public street where a vehicle could stop. */
 export const isOrdinary = tags =>
 	ORDINARY.test(tags.highway) &&
 	!isYes(tags.tunnel) &&
 	!isYes(tags.bridge) &&
-	!SHUT.test(tags.motorcar ?? tags.motor_vehicle ?? tags.vehicle ?? tags.access);
+	!isShut(tags);
+
+export const isLink = ({ highway }) => highway.endsWith("_link");
+
+export const isRoundabout = ({ junction }) =>
+	["roundabout", "circular"].includes(junction);
+
+/** One side of a divided main road. */
+export const isCarriageway = tags =>
+	isFast(tags) &&
+	!isLink(tags) &&
+	!isRoundabout(tags) &&
+	(tags.oneway ?? (tags.highway === "motorway" ? "yes" : "no")) === "yes";
 
 /** A road that is fenced off from the houses beside it. */
 export const isFast = ({ highway, motorroad }) =>
@@ -34,6 +49,8 @@ export const namesOf = tags =>
 		tags.alt_name,
 		tags.short_name,
 		tags.official_name,
+		tags.loc_name,
+		tags.int_name,
 	);
 
 /** A bare road number in a label would pass for a house number. */
@@ -49,24 +66,15 @@ export const roadNamesOf = tags => [
 		: []),
 ];
 
-export const isRepairShop = tags =>
-	["car_repair", "tyres"].includes(tags.shop) ||
-	tags.craft === "car_repair" ||
-	(tags.shop === "car" && tags["service:vehicle:car_repair"] === "yes");
-
-/** What a stranded driver would ask for without knowing its name, best label first. */
-export const tradeNamesOf = tags => {
-	if (isRepairShop(tags)) return ["Car repair", "Garage", "Mechanic"];
-	if (tags.amenity === "fuel") return ["Fuel station", "Petrol station", "Gas station"];
-	return [];
-};
-
 export const isBusiness = tags =>
 	["shop", "amenity", "office", "craft", "healthcare", "leisure"].some(
 		key => tags[key],
 	) ||
 	(tags.tourism && tags.tourism !== "information") ||
 	["station", "halt"].includes(tags.railway) ||
+	tags.historic ||
+	["industrial", "retail", "commercial", "cemetery"].includes(tags.landuse) ||
+	tags.place === "square" ||
 	["aerodrome", "terminal"].includes(tags.aeroway) ||
 	["services", "rest_area"].includes(tags.highway) ||
 	isYes(tags.building);
@@ -79,9 +87,16 @@ export const SETTLEMENTS = new Map([
 	["hamlet", { reachM: 600, population: 30 }],
 ]);
 
-/** Parts of a town, and named spots: they can be searched for, but name no address. */
-export const isDistrict = ({ place }) =>
-	/^(suburb|borough|quarter|neighbourhood|locality|isolated_dwelling|farm)$/.test(place);
+/** Parts of a town, and named spots. Those with people name the addresses that no town does. */
+export const DISTRICTS = new Map([
+	["borough", { reachM: 3000, population: 2000 }],
+	["suburb", { reachM: 1700, population: 1000 }],
+	["quarter", { reachM: 1200, population: 300 }],
+	["neighbourhood", { reachM: 1200, population: 200 }],
+	...["locality", "isolated_dwelling", "farm"].map(place => [place, { reachM: 300 }]),
+]);
+
+export const isDistrict = ({ place }) => DISTRICTS.has(place);
 
 /** Names that people add after the town. */
 export const isWiderArea = tags =>

@@ -1,97 +1,92 @@
 import { metresBetween } from "@towtruck/common";
-import {
-	addressLabel,
-	coordinatesLabel,
-	listed,
-	roadTitle,
-	whereabouts,
-} from "../labels.js";
-import { pointOf } from "../shapes.js";
+import { openBook } from "../book.js";
+import { coordinatesLabel } from "../labels.js";
+import { spotOf } from "../shapes.js";
+import { isLabelledNumber, tokensOf } from "../tokens.js";
+import { bestFirst, isWhole, resultOf, resultsOf, tokensOutside } from "./answers.js";
+import { rankCrossings } from "./byCrossing.js";
+import { rankByMarker } from "./byMarker.js";
+import { rankByTrade } from "./byTrade.js";
 import { isLink, readCoordinates } from "./coordinates.js";
-import { bestFirst, createRanker } from "./rank.js";
+import { findPlusCode, pointOfPlusCode } from "./plusCodes.js";
+import { rankPlaces } from "./rank.js";
+import { openTermIndex } from "./termIndex.js";
 
+// This file runs in a worker thread.
 const MOST_RESULTS = 8;
 const LONGEST_TEXT = 160;
 const WORST_LAG = 0.95;
-const SAME_RESULT_M = 1500;
-const STREETS_PER_SIDE = 30;
-const CROSSING =
-	/^(?:(?:corner|junction) of )?(.+?)(?:[&+×与和]|\/(?=\D{3})| (?:and|at|x|und|ecke|og|angolo) )(.+?)(?:交叉口|交口|路口)?$/is;
+const SAME_RESULT_M = { business: 150, other: 1500 };
 
-const isSameResult = (a, b) => a.label === b.label && metresBetween(a, b) < SAME_RESULT_M;
+const isSameResult = (a, b) =>
+	a.label === b.label &&
+	metresBetween(a, b) < (SAME_RESULT_M[a.kind] ?? SAME_RESULT_M.other);
 
-/** Gives `search(text, near)`. */
-export const createSearch = ({ entries, towns, names, crossings, start }) => {
-	const rank = createRanker({ entries, towns, names });
+const tokensIn = (text, options) =>
+	tokensOf(text.replace(/\s+/g, " ").trim().slice(0, LONGEST_TEXT), options);
 
-	const addressResult = (street, [, number, lat, lng]) => ({
-		label: addressLabel(street, number, towns),
-		lat,
-		lng,
-		kind: "address",
-	});
+const answerPoint = (point, unread = []) => ({
+	unread,
+	results: [resultOf("coordinates", coordinatesLabel(point), spotOf(point))],
+});
 
-	const resultsOf = ({ entry, house, unknownNumber, point = entry }) => {
-		if (house) {
-			const lettered = entry.houses.filter(
-				([key]) => key.replace(/[a-z]$/, "") === house[0],
-			);
-			return [house, ...lettered.sort()].map(each => addressResult(entry, each));
-		}
-		const label = listed(roadTitle(entry), whereabouts(entry, towns));
-		return {
-			label: unknownNumber ? `${label} (number ${unknownNumber} not found)` : label,
-			lat: point.lat,
-			lng: point.lng,
-			kind: entry.kind,
-		};
-	};
+const answerPlusCode = ({ code, locality }, near, rank) => {
+	const tokens = tokensIn(locality);
+	const [place] = tokens.length > 0 ? rank(tokens, near).filter(isWhole) : [];
+	const point = pointOfPlusCode(code, place?.results[0] ?? near);
+	return point ? [answerPoint(point, place ? [] : tokensOutside(tokens, 0))] : [];
+};
 
-	/** "A Street & B Road": where a street that fits one half meets one that fits the other. */
-	const rankCrossings = (text, near) => {
-		const halves = CROSSING.exec(text)?.slice(1);
-		if (!halves) return [];
-		const [firsts, seconds] = halves.map(half =>
-			rank(half, near)
-				.filter(({ entry }) => entry.crossings)
-				.slice(0, STREETS_PER_SIDE),
+const answerWords = (sources, text, near, rank) => {
+	const tokens = tokensIn(text);
+	if (tokens.length === 0) return [];
+	// "Im Stock 5" is no floor, if the map has that very address.
+	if (tokens.some(({ kind }) => isLabelledNumber(kind))) {
+		const literal = rank(tokensIn(text, { isLiteral: true }), near).filter(
+			answer => answer.hasHouse && answer.isExact && isWhole(answer),
 		);
-		return firsts.flatMap(first =>
-			seconds.flatMap(second => {
-				const [a, b] = [first.entry, second.entry];
-				const point = crossings[a.crossings.find(index => b.crossings.includes(index))];
-				if (!point || a.name === b.name) return [];
-				return {
-					entry: { ...b, kind: "junction", ref: null, name: `${a.name} & ${b.name}` },
-					point,
-					score: first.score + second.score,
-					metres: metresBetween(point, near),
-				};
-			}),
-		);
-	};
-
-	return (query, from) => {
-		const near = [from?.lat, from?.lng].every(Number.isFinite) ? from : start;
-		const point = readCoordinates(query);
-		if (point) {
-			const { lat, lng } = pointOf([point.lat, point.lng]);
-			return [{ label: coordinatesLabel(point), lat, lng, kind: "coordinates" }];
-		}
-		if (isLink(query)) return [];
-
-		const text = query.replace(/\s+/g, " ").trim().slice(0, LONGEST_TEXT);
-		const ranked = [...rankCrossings(text, near), ...rank(text, near)].sort(bestFirst);
-		const [best] = ranked;
-		const results = [];
-		for (const each of ranked) {
-			if (results.length >= MOST_RESULTS || each.score < best.score - WORST_LAG) break;
+		if (literal.length > 0) return literal;
+	}
+	const named = rank(tokens, near);
+	const answers = [
+		...named,
+		...rankCrossings(sources, tokens, near, rank),
+		...rankByTrade(sources, tokens, near, rank),
+		...rankByMarker(sources, named, near),
+	].sort(bestFirst);
+	const [best] = answers;
+	return answers.filter(
+		answer =>
+			answer.score >= best.score - WORST_LAG &&
 			// A truck sent to the same number in another street is worse than no house at all.
-			if (best.unknownNumber && each.house) continue;
-			for (const result of [resultsOf(each)].flat()) {
-				if (!results.some(other => isSameResult(other, result))) results.push(result);
-			}
-		}
-		return results.slice(0, MOST_RESULTS);
-	};
+			!(best.missing && answer.hasHouse),
+	);
+};
+
+const answerText = (sources, text, near) => {
+	const rank = (...request) => rankPlaces(sources, ...request);
+	const point = readCoordinates(text, near);
+	if (point) return [answerPoint(point)];
+	const plusCode = findPlusCode(text);
+	if (plusCode) return answerPlusCode(plusCode, near, rank);
+	return isLink(text) ? [] : answerWords(sources, text, near, rank);
+};
+
+let opened;
+
+/** Up to 8 results for a text, best first, from the address book in `dir`. */
+export const searchIn = ({ dir, text, near }) => {
+	if (!opened) {
+		const book = openBook(dir);
+		opened = { book, index: openTermIndex(book.db), start: book.summary.get(0).start };
+	}
+	const isPlaced = [near?.lat, near?.lng].every(Number.isFinite);
+	const results = [];
+	for (const result of answerText(opened, text, isPlaced ? near : opened.start).flatMap(
+		resultsOf,
+	)) {
+		if (!results.some(other => isSameResult(other, result))) results.push(result);
+		if (results.length === MOST_RESULTS) break;
+	}
+	return results;
 };

@@ -1,61 +1,85 @@
 import { metresBetween } from "@towtruck/common";
-import { wordsOf } from "../words.js";
-import { fitName } from "./fit.js";
+import { isInBox } from "../shapes.js";
+import { runsOf } from "../words.js";
+import { sumOver } from "./fit.js";
 
+/** Where addresses name no town, ours is a guess, and the one next door may be as right. */
+const GUESSED_TOWN_QUALITY = 0.92;
 const WIDER_TOWN_QUALITY = 0.7;
 const NEXT_TOWN = { quality: 0.5, metres: 2500 };
-const SETTING_QUALITY = 0.7;
-const LEAST_COVER = { town: 0.3, area: 0.6 };
-const MOST_TOWNS = 12;
+const NEXT_POSTCODE = { quality: 0.8, metres: 1500 };
+export const AREA_QUALITY = 0.7;
+const LEAST_COVER = { ownTown: 0.3, otherTown: 0.5, area: 0.6 };
+const POSTCODE = /^(?=.*\d)[a-z\d]{3,8}$/;
+const MOST_POSTCODE_TOKENS = 3;
 
-const byFit = (a, b) => b.fit.score - a.fit.score;
+export const NOTHING = { typed: 0, gain: 0 };
+
+/** The runs of tokens that are a postcode on the map, each with its `areas`, largest first. */
+export const findPostcodes = (book, { words, weights }) =>
+	runsOf(words, MOST_POSTCODE_TOKENS)
+		.map(({ run, mask }) => ({ key: run.join(""), typed: mask }))
+		.filter(({ key }) => POSTCODE.test(key))
+		.map(({ key, typed }) => ({
+			key,
+			typed,
+			gain: sumOver(typed, weights),
+			areas: book.postcodes.list(key).toSorted((a, b) => b.size - a.size),
+		}))
+		.filter(({ areas }) => areas.length > 0)
+		.sort((a, b) => b.gain - a.gain || b.typed - a.typed);
 
 /** Reads the typed words that say where a place is, as opposed to what it is called. */
-export const readSurroundings = ({ words, weights, matches, towns }) => {
-	const namedTowns = matches
-		.filter(({ index, fit }) => index < towns.length && fit.cover >= LEAST_COVER.town)
-		.sort(byFit);
-	const townsByIndex = new Map(namedTowns.toReversed().map(town => [town.index, town]));
-	const surelyNamed = namedTowns
-		.filter(({ fit }) => fit.cover === 1)
-		.slice(0, MOST_TOWNS);
-	const areas = matches
-		.filter(({ entry, fit }) => entry.kind === "area" && fit.cover >= LEAST_COVER.area)
-		.sort(byFit)
-		.slice(0, MOST_TOWNS);
+export const readSurroundings = ({ book, fit, candidates, postcodes }) => {
+	const towns = candidates.towns.map(book.entries.get);
+	const areas = candidates.areas.map(book.entries.get);
 
-	/** The place's own town, or failing that one next to it, among the words not `used`. */
-	const fitTown = (entry, used) => {
-		const own = townsByIndex.get(entry.town);
-		const fit = own && fitName(own.name, own.hits, weights, used);
-		if (fit?.cover >= LEAST_COVER.town) return { typed: fit.typed, gain: fit.score };
-		const next = surelyNamed.find(
-			town =>
-				!(town.fit.typed & used) &&
-				town.entry !== entry &&
-				metresBetween(town.entry, entry) < town.entry.reachM + NEXT_TOWN.metres,
-		);
-		if (!next) return { typed: 0, gain: 0 };
-		const isWithin = metresBetween(next.entry, entry) < next.entry.reachM;
-		const quality = isWithin ? WIDER_TOWN_QUALITY : NEXT_TOWN.quality;
-		return { typed: next.fit.typed, gain: next.fit.gain * quality };
+	/** The place's own town, or failing that one that it lies in or beside. */
+	const fitTown = (place, used) => {
+		const own = book.entries.get(place.town);
+		const ownFit = own && fit(own.spellings, used);
+		if (ownFit?.cover >= LEAST_COVER.ownTown)
+			return { typed: ownFit.typed, gain: ownFit.score };
+		return fitOtherTown(place, used);
 	};
 
-	/** Words after the town that name the country, or the street that a business is on. */
-	const settingGain = (entry, used) => {
-		let [typed, gain] = [used, 0];
-		for (const { name, hits } of areas) {
-			const fit = fitName(name, hits, weights, typed);
-			if (fit.cover < LEAST_COVER.area) continue;
-			typed |= fit.typed;
-			gain += fit.gain;
+	const fitOtherTown = (place, used) => {
+		let best = NOTHING;
+		for (const town of towns.filter(({ id }) => id !== place.id)) {
+			const beyondM = metresBetween(town, place) - town.reachM;
+			const { typed, cover, score } = fit(town.spellings, used);
+			if (beyondM > NEXT_TOWN.metres || cover < LEAST_COVER.otherTown) continue;
+			const quality = beyondM < 0 ? WIDER_TOWN_QUALITY : NEXT_TOWN.quality;
+			const gain = score * (place.isTownGuessed ? GUESSED_TOWN_QUALITY : quality);
+			if (gain > best.gain) best = { typed, gain };
 		}
-		for (const word of entry.street ? wordsOf(entry.street) : []) {
-			const at = words.indexOf(word);
-			if (at >= 0 && !(typed & (1 << at))) gain += weights[at];
-		}
-		return gain * SETTING_QUALITY;
+		return best;
 	};
 
-	return { townsByIndex, fitTown, settingGain };
+	/** The typed postcodes that the place has, or lies close to. */
+	const fitPostcodes = (place, used) =>
+		postcodes.flatMap(({ typed, gain, areas: parts }) => {
+			if (typed & used) return [];
+			if (parts.some(({ streetIds }) => streetIds.includes(place.id)))
+				return { typed, gain };
+			const isClose = part =>
+				metresBetween(part, place) < part.reachM + NEXT_POSTCODE.metres;
+			return parts.some(isClose) ? { typed, gain: gain * NEXT_POSTCODE.quality } : [];
+		});
+
+	/** What else people add: a district as well as the town, the province and the country. */
+	const fitWider = (place, used, hasTown) => {
+		let { typed, gain } = hasTown ? fitOtherTown(place, used) : NOTHING;
+		for (const { spellings, box } of areas) {
+			// An address may name one twice, as in "New York, NY".
+			for (let more; (more = fit(spellings, used | typed)).cover >= LEAST_COVER.area;) {
+				if (box && !isInBox(place, box)) break;
+				typed |= more.typed;
+				gain += more.gain * AREA_QUALITY;
+			}
+		}
+		return { typed, gain };
+	};
+
+	return { fitTown, fitPostcodes, fitWider };
 };

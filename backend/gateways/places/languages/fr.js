@@ -1,0 +1,20 @@
+export const fr = {
+	spellings: `rue r, boulevard bd bld, chemin ch chem, impasse imp, allée all, route rte,
+		faubourg fg, sainte ste`,
+	ordinalEndings: "er, ère, ème",
+	fillers: "près",
+	units: "appt, bâtiment, bât",
+	exits: "sortie",
+	crossings: "et, angle",
+	trades: {
+		repair: "garagiste",
+		fuel: "station service, station essence",
+		charger: "borne de recharge",
+		restArea: "aire de repos",
+		supermarket: "supermarché",
+		hospital: "hôpital",
+		pharmacy: "pharmacie",
+		station: "gare",
+		airport: "aéroport",
+	},
+};

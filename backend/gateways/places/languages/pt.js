@@ -1,0 +1,21 @@
+export const pt = {
+	spellings: `rua r, avenida av ave avda, travessa tv trav, praça pç pça, largo lg,
+		estrada estr, alameda al, são s, santo sto, santa sta, doutor dr, dom d, engenheiro eng`,
+	fillers: "perto, do, da, de",
+	units: "apto, apartamento",
+	floors: "andar, piso, esq, dto",
+	namedFloors: "rés do chão",
+	exits: "saída",
+	crossings: "e, com, esquina, cruzamento",
+	trades: {
+		repair: "oficina, mecânico",
+		tyres: "pneus, borracharia",
+		fuel: "posto de combustível, posto de gasolina, bomba de gasolina",
+		charger: "posto de carregamento",
+		parking: "estacionamento, parque de estacionamento",
+		supermarket: "supermercado",
+		police: "polícia",
+		restaurant: "restaurante",
+		station: "estação",
+	},
+};

@@ -1,0 +1,131 @@
+import { measureFrom } from "@towtruck/common";
+import { addTo } from "../shapes.js";
+import { sumOver, UNTYPED_NAME_COST } from "./fit.js";
+import { qualityOf } from "./query.js";
+import { AREA_QUALITY } from "./surroundings.js";
+import { areaOf } from "./termIndex.js";
+
+const SHORTLIST = { places: 48, towns: 16, areas: 12 };
+const MOST_FOCUSES = 4;
+/** A bare number, or a word that many names share, says little about which is meant. */
+const COMMON_POSTINGS = 40;
+const WEAK_FIND = 0.4;
+const LEAST_TOWN_SHARE = 0.3;
+const LEAST_FOCUS_PROMISE = 0.45;
+
+const withALetterLess = word =>
+	Array.from(word, (_, at) => word.slice(0, at) + word.slice(at + 1));
+
+const slipVariantsOf = ({ term, slips, isKnown }) => {
+	const shorter = withALetterLess(term);
+	return [
+		term,
+		...shorter,
+		...(slips > 1 && !isKnown ? shorter.flatMap(withALetterLess) : []),
+	];
+};
+
+/** A quick guess at an entry's score, from the terms that found it. */
+const promiseOf = (finds, weights) => {
+	let [typed, gain, share] = [0, 0, 0];
+	if (finds.length > 1) finds.sort((a, b) => b.worth - a.worth || b.share - a.share);
+	for (const find of finds) {
+		if (find.mask & typed) continue;
+		typed |= find.mask;
+		gain += find.quality * sumOver(find.mask, weights) * (find.isWeak ? WEAK_FIND : 1);
+		share += find.share;
+	}
+	return { typed, share, promise: gain - UNTYPED_NAME_COST * Math.max(0, 1 - share) };
+};
+
+const bestOf = (items, count) =>
+	items.sort((a, b) => b.promise - a.promise || a.metres - b.metres).slice(0, count);
+
+/**
+ * The numbers of the entries that are worth reading for a query, as `places`, `towns` and
+ * `areas`. It looks around `near`, and then around the `hints` and any town that is named.
+ */
+export const findCandidates = (index, { runs, weights }, near, hints) => {
+	const findsById = new Map();
+
+	const collect = (focus, termsOf) => {
+		const wanted = runs.flatMap(run =>
+			[...new Set(termsOf(run))]
+				.map(term => ({ run, term, quality: qualityOf(run, term) }))
+				.filter(({ quality }) => quality > 0),
+		);
+		const terms = wanted.map(({ term }) => term);
+		index.postingsOf(terms, focus).forEach((postings, at) => {
+			const { run, term, quality } = wanted[at];
+			if (term === run.term && postings.length > 0) run.isKnown = true;
+			const worth = quality ** 4 * sumOver(run.mask, weights);
+			const isVague = postings.length > COMMON_POSTINGS || /^\d+$/.test(term);
+			for (const posting of postings) {
+				const { id, share } = posting;
+				const isWeak = isVague && share < 1;
+				addTo(findsById, id, { posting, mask: run.mask, share, quality, worth, isWeak });
+			}
+		});
+	};
+	const guessesAround = (run, focus) => [
+		...run.prefixes.flatMap(prefix => index.completionsOf(prefix, focus)),
+		...(run.slips > 0 ? (run.likeWords ??= index.wordsLike(slipVariantsOf(run))) : []),
+	];
+	const metresFromNear = measureFrom(near);
+	const judged = isWanted =>
+		[...findsById.values()]
+			.filter(([{ posting }]) => isWanted(posting.kind))
+			.map(finds => {
+				const { id, town, lat, lng } = finds[0].posting;
+				const metres = metresFromNear(finds[0].posting);
+				return { id, town, lat, lng, metres, ...promiseOf(finds, weights) };
+			});
+
+	// Exact terms come first, since a word that exists is less likely to hold two slips.
+	collect(near, run => run.spellings);
+	collect(near, run => guessesAround(run, near));
+	const namedTowns = judged(kind => kind === "town").filter(
+		({ share }) => share >= LEAST_TOWN_SHARE,
+	);
+	const towns = bestOf(namedTowns, SHORTLIST.towns);
+
+	const seen = new Set([String(areaOf(near))]);
+	const isAllTyped = ({ typed }) => typed === 2 ** weights.length - 1;
+	const settings = towns.filter(
+		town => town.promise > LEAST_FOCUS_PROMISE && !isAllTyped(town),
+	);
+	for (const focus of [...hints, ...settings]) {
+		const area = String(areaOf(focus));
+		if (seen.has(area) || seen.size > MOST_FOCUSES) continue;
+		seen.add(area);
+		collect(focus, run =>
+			run.mask & focus.typed ? [] : [...run.spellings, ...guessesAround(run, focus)],
+		);
+	}
+
+	const places = judged(kind => kind !== "area");
+	const areas = bestOf(
+		judged(kind => kind === "area"),
+		SHORTLIST.areas,
+	);
+	const around = [...hints, ...towns].map(each => ({
+		...each,
+		metresTo: measureFrom(each),
+	}));
+	for (const place of places) {
+		let settingPromise = 0;
+		for (const { id, typed, promise, metresTo } of around) {
+			if (typed === place.typed) continue;
+			const closeness = id === place.town ? 1 : 0.5 / (1 + metresTo(place) / 5000);
+			settingPromise = Math.max(settingPromise, promise * closeness);
+		}
+		const area = areas.find(({ typed, share }) => share === 1 && !(typed & place.typed));
+		place.promise += settingPromise + (area?.promise ?? 0) * AREA_QUALITY;
+	}
+	const idsOf = found => found.map(({ id }) => id);
+	return {
+		places: idsOf(bestOf(places, SHORTLIST.places)),
+		towns: idsOf(towns),
+		areas: idsOf(areas),
+	};
+};

@@ -46,7 +46,7 @@ export const route = async ({ region: { roads } }, { from, to, truck_type }) => 
 export const listServiceCentres = async ({ region: { roads, places } }, from) => {
 	assertCovered(places, from);
 	const routed = await Promise.all(
-		places.repairShopsNear(from, SHOPS_ROUTED).map(async shop => {
+		places.nearby(from, "repair", SHOPS_ROUTED).map(async shop => {
 			const trip = { from, to: shop, truckType: "flatbed" };
 			const found = await orIfRefused(roads.route(trip), null);
 			return found && { ...shop, distance_km: roundedKm(found.distance_m) };

@@ -60,8 +60,9 @@ export const readSurroundings = ({ book, fit, candidates, postcodes }) => {
 	const fitPostcodes = (place, used) =>
 		postcodes.flatMap(({ typed, gain, areas: parts }) => {
 			if (typed & used) return [];
-			if (parts.some(({ streetIds }) => streetIds.includes(place.id)))
-				return { typed, gain };
+			const isOwn = ({ streetIds, town }) =>
+				town === place.id || streetIds.includes(place.id);
+			if (parts.some(isOwn)) return { typed, gain };
 			const isClose = part =>
 				metresBetween(part, place) < part.reachM + NEXT_POSTCODE.metres;
 			return parts.some(isClose) ? { typed, gain: gain * NEXT_POSTCODE.quality } : [];

@@ -1,6 +1,7 @@
 import { REQUEST_TIMEOUT_MS } from "@towtruck/common";
 import axios from "axios";
-import { offline, refusalFrom, timedOut, unreachable } from "./failures.js";
+import { noteContact } from "./contact.js";
+import { abandoned, offline, refusalFrom, timedOut, unreachable } from "./failures.js";
 import { createListeners } from "./listeners.js";
 import { noteServerTime } from "./serverClock.js";
 
@@ -21,6 +22,8 @@ export const createApi = ({
 }) => {
 	const http = axios.create({ baseURL, validateStatus: null });
 	const sessionEnds = createListeners();
+	const abandonments = createListeners();
+	let session = {};
 
 	const exchange = async (
 		{ timeoutMs = REQUEST_TIMEOUT_MS, headers, signal, ...config },
@@ -31,6 +34,8 @@ export const createApi = ({
 		const giveUp = () => deadline.abort();
 		const timer = setTimeout(giveUp, timeoutMs);
 		signal?.addEventListener("abort", giveUp);
+		const stopListening = abandonments.add(giveUp);
+		const madeIn = session;
 		const sentAt = Date.now();
 		try {
 			const reply = await http.request({
@@ -40,11 +45,17 @@ export const createApi = ({
 			});
 			// A photo may come from the browser's cache, with an old time.
 			if (!config.responseType) noteServerTime(reply.headers["x-server-time"], sentAt);
+			// A proxy answers with a page of its own when the server behind it is down.
+			noteContact(reply.status < 500 || Boolean(reply.data?.error));
 			return reply;
 		} catch {
+			if (madeIn !== session || signal?.aborted) throw abandoned();
+			// A photo can be slow on a link that still carries everything else.
+			if (timeoutMs <= REQUEST_TIMEOUT_MS) noteContact(false);
 			throw deadline.signal.aborted ? timedOut() : unreachable();
 		} finally {
 			clearTimeout(timer);
+			stopListening();
 		}
 	};
 
@@ -74,11 +85,16 @@ export const createApi = ({
 		(renewal ??= renew(refusedToken).finally(() => (renewal = null)));
 
 	const request = async config => {
-		const token = (await readTokens())?.access_token;
-		const reply = await exchange(config, token);
+		const madeIn = session;
+		const ours = value => {
+			if (madeIn !== session) throw abandoned();
+			return value;
+		};
+		const token = ours(await readTokens())?.access_token;
+		const reply = ours(await exchange(config, token));
 		if (reply.status !== 401 || !token) return bodyOf(reply);
-		const renewed = await refreshTokens(token);
-		return bodyOf(renewed ? await exchange(config, renewed.access_token) : reply);
+		const renewed = ours(await refreshTokens(token));
+		return bodyOf(renewed ? ours(await exchange(config, renewed.access_token)) : reply);
 	};
 
 	return {
@@ -87,6 +103,11 @@ export const createApi = ({
 		request,
 		/** Replaces a refused access token, once for all who ask. Gives null when signed out. */
 		refreshTokens,
+		/** Fails every request under way, so that no reply reaches whoever signs in next. */
+		abandonRequests: () => {
+			session = {};
+			abandonments.call();
+		},
 		/** Hears when the server refuses the refresh token. */
 		onSessionEnd: sessionEnds.add,
 	};

@@ -10,6 +10,9 @@ export const timedOut = () =>
 export const unreachable = () =>
 	unanswered("unreachable", "The server could not be reached. Try again.");
 
+export const abandoned = () =>
+	new Refusal("abandoned", "You were signed out. Sign in again.", { status: 401 });
+
 export const refusalFrom = ({ code, message, ...details }, status) =>
 	new Refusal(code, message, { ...details, status });
 

@@ -1,5 +1,6 @@
 export * from "./api.js";
 export * from "./codeStep.js";
+export { onContact } from "./contact.js";
 export * from "./failures.js";
 export * from "./listeners.js";
 export * from "./serverClock.js";

@@ -1,12 +1,16 @@
-import { useConnection } from "../stores/connection";
+import { useConnection, useIsCutOff } from "../stores/connection";
 import { Notice } from "./Notice";
 
-export const OfflineNotice = ({ message }) =>
-	useConnection(state => state.isOnline) ? null : (
-		<Notice
-			tone="amber"
-			icon="cloud-offline-outline"
-			title="No connection."
-			message={message}
-		/>
+export const OfflineNotice = ({ message }) => {
+	const isOnline = useConnection(state => state.isOnline);
+	return (
+		useIsCutOff() && (
+			<Notice
+				tone="amber"
+				icon="cloud-offline-outline"
+				title={isOnline ? "The server cannot be reached." : "No connection."}
+				message={message}
+			/>
+		)
 	);
+};

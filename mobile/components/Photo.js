@@ -1,12 +1,17 @@
 import { Image } from "expo-image";
-import { StyleSheet, View } from "react-native";
+import { useState } from "react";
+import { Modal, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePhotoUri } from "../stores/photos";
-import { RADIUS, useTheme } from "../theme";
+import { SPACE, RADIUS, useTheme } from "../theme";
+import { Button } from "./Button";
 import { Icon } from "./Icon";
+import { useNewScene } from "./rest";
 import { Text } from "./Text";
+import { Touchable } from "./Touchable";
 
 /** `url` is a photo on the server, or a local one. `fallback` shows until it is there. */
-export const Photo = ({ url, label, size = 72, fallback, style }) => {
+const Thumbnail = ({ url, label, size = 72, fallback, style }) => {
 	const { colours } = useTheme();
 	const uri = usePhotoUri(url);
 	const box = { width: size, height: size, backgroundColor: colours.inset };
@@ -25,6 +30,42 @@ export const Photo = ({ url, label, size = 72, fallback, style }) => {
 	);
 };
 
+const FullSize = ({ url, label, onClose }) => {
+	const { top, bottom } = useSafeAreaInsets();
+	const look = {
+		backgroundColor: useTheme().colours.page,
+		paddingTop: top,
+		paddingBottom: bottom + SPACE.lg,
+	};
+	useNewScene();
+	return (
+		<Modal statusBarTranslucent aria-label={label} onRequestClose={onClose}>
+			<View style={[styles.full, look]}>
+				<Image
+					source={{ uri: usePhotoUri(url) }}
+					accessibilityLabel={`${label}, full size`}
+					contentFit="contain"
+					style={styles.picture}
+				/>
+				<Button label="Close" kind="secondary" onPress={onClose} style={styles.close} />
+			</View>
+		</Modal>
+	);
+};
+
+/** A thumbnail that opens at full size. */
+export const Photo = props => {
+	const [isOpen, setIsOpen] = useState(false);
+	return (
+		<>
+			<Touchable label={`Open ${props.label}`} onPress={() => setIsOpen(true)}>
+				<Thumbnail {...props} />
+			</Touchable>
+			{isOpen && <FullSize {...props} onClose={() => setIsOpen(false)} />}
+		</>
+	);
+};
+
 const initialsOf = name =>
 	name
 		.split(/\s+/, 2)
@@ -33,7 +74,7 @@ const initialsOf = name =>
 		.toUpperCase();
 
 export const Avatar = ({ name, url, size = 48 }) => (
-	<Photo
+	<Thumbnail
 		url={url}
 		label={name}
 		size={size}
@@ -58,5 +99,8 @@ const styles = StyleSheet.create({
 		borderRadius: RADIUS.tile,
 		overflow: "hidden",
 	},
+	full: { flex: 1, gap: SPACE.lg },
+	picture: { flex: 1 },
+	close: { marginHorizontal: SPACE.lg },
 	avatar: { borderRadius: RADIUS.pill, borderWidth: 1 },
 });

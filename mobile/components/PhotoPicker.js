@@ -1,8 +1,8 @@
-import { useAction } from "@towtruck/client";
+import { asRefusal, useAction } from "@towtruck/client";
 import { MAX_PHOTOS } from "@towtruck/common";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { pickFromLibrary, shrinkPhoto } from "../stores/photos";
+import { pickFromLibrary, keepPhoto } from "../stores/photos";
 import { showError } from "../stores/toast";
 import { Button, IconButton } from "./Button";
 import { CameraDialog } from "./CameraDialog";
@@ -28,7 +28,7 @@ export const PhotoPicker = ({
 	const [problem, setProblem] = useState(null);
 	const room = max === 1 ? 1 : max - photos.length;
 
-	const add = async files => {
+	const add = async (files, { isFromCamera } = {}) => {
 		const uris = [];
 		const problems = [];
 		for (const file of files) {
@@ -38,19 +38,19 @@ export const PhotoPicker = ({
 				);
 				continue;
 			}
-			await shrinkPhoto(file).then(
+			await keepPhoto(file).then(
 				uri => uris.push(uri),
-				refusal => problems.push(refusal.message),
+				failure => problems.push(asRefusal(failure).message),
 			);
 		}
 		setProblem(problems.join(" "));
-		if (uris.length > 0) await onAdd(uris);
+		if (uris.length > 0) await onAdd(uris, { isFromCamera });
 	};
 	const adding = useAction(add, { onError: refusal => setProblem(refusal.message) });
 
 	const handleTaken = file => {
 		setIsCameraOpen(false);
-		adding.run([file]);
+		adding.run([file], { isFromCamera: true });
 	};
 	const source = (name, icon, onPress) => (
 		<Button

@@ -1,7 +1,8 @@
-import { useForm } from "@towtruck/client";
 import { VEHICLE_TYPES, vehicleSchema } from "@towtruck/common";
+import { randomUUID } from "expo-crypto";
 import { StyleSheet } from "react-native";
-import { saveVehicle } from "../stores/vehicles";
+import { useSavedForm } from "../stores/formEdits";
+import { addVehicle, changeVehicle } from "../stores/vehicles";
 import { Button } from "./Button";
 import { Chips } from "./Chips";
 import { Input } from "./Input";
@@ -24,13 +25,21 @@ const TYPE_OPTIONS = Object.entries(VEHICLE_TYPES).map(([value, label]) => ({
 	label,
 }));
 
-/** Edits `vehicle` if it has an id, and otherwise adds one that starts from it. */
-export const useVehicleForm = ({ vehicle, onSaved }) =>
-	useForm({
+/** Edits `vehicle`, or adds one. What is typed is kept until it is saved or discarded. */
+export const useVehicleForm = ({ vehicle, onSaved }) => {
+	const form = useSavedForm(`vehicle ${vehicle?.id ?? "new"}`, {
 		schema: vehicleSchema,
 		initial: { ...BLANK, ...vehicle },
-		onSubmit: async values => onSaved(await saveVehicle(values, vehicle?.id)),
+		onSubmit: async values => {
+			if (vehicle) return onSaved(await changeVehicle(vehicle.id, values));
+			// Kept with what was typed, so that saving again after a lost reply stores one vehicle.
+			const id = form.values.id ?? randomUUID();
+			form.set({ id });
+			return onSaved(await addVehicle({ ...values, id }));
+		},
 	});
+	return form;
+};
 
 export const VehicleFields = ({ form }) => {
 	const text = name => ({ ...form.field(name), autoCorrect: false, style: styles.half });
@@ -69,7 +78,16 @@ export const VehicleForm = ({ vehicle, onSaved, onCancel }) => {
 		<Stack>
 			<VehicleFields form={form} />
 			<Button label="Save vehicle" isBusy={form.isBusy} onPress={form.submit} />
-			{onCancel && <Button label="Cancel" kind="link" onPress={onCancel} />}
+			{onCancel && (
+				<Button
+					label="Cancel"
+					kind="link"
+					onPress={() => {
+						form.discard();
+						onCancel();
+					}}
+				/>
+			)}
 		</Stack>
 	);
 };

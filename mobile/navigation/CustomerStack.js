@@ -12,6 +12,7 @@ import { VehicleEditScreen } from "../screens/customer/VehicleEditScreen";
 import { VehiclesScreen } from "../screens/customer/VehiclesScreen";
 import { FollowJob } from "./FollowJob";
 import { JobRoute } from "./JobRoute";
+import { ReopenQuote } from "./ReopenQuote";
 import { STACK_OPTIONS } from "./stackOptions";
 
 const Stack = createNativeStackNavigator();
@@ -19,7 +20,11 @@ const Stack = createNativeStackNavigator();
 export const CustomerStack = () => (
 	<Stack.Navigator
 		screenOptions={STACK_OPTIONS}
-		layout={props => <FollowJob route="Job" {...props} />}
+		layout={props => (
+			<FollowJob route="Job" {...props}>
+				<ReopenQuote {...props} />
+			</FollowJob>
+		)}
 	>
 		<Stack.Screen name="Home" component={HomeScreen} />
 		<Stack.Screen name="NewRequest" component={NewRequestScreen} />

@@ -3,7 +3,7 @@ import { isOnline } from "./network";
 import { SERVER_URL } from "./serverUrl";
 import { forgetTokens, readTokens, saveTokens } from "./tokens";
 
-export const { http, request, refreshTokens, onSessionEnd } = createApi({
+export const { http, request, refreshTokens, abandonRequests, onSessionEnd } = createApi({
 	baseURL: SERVER_URL,
 	readTokens,
 	saveTokens,

@@ -26,6 +26,10 @@ export const deliverPush = (event, payload) => {
 	showAlert({ ...message, data: subjectOf(event, payload) }).catch(() => {});
 };
 
+/** For news that the user is about to cause, and needs no alert for. */
+export const expectPush = (event, payload) =>
+	delivered.add(PUSH_MESSAGES[event](payload, recipient).id);
+
 export const followPushEvents = () =>
 	Object.keys(PUSH_MESSAGES).map(event =>
 		onSocketEvent(event, payload => deliverPush(event, payload)),

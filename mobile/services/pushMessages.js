@@ -12,8 +12,12 @@ const newsOf = (job, profileId) => {
 		const role = job.customer_id === profileId ? "customer" : "driver";
 		return job.cancelled_by !== role && "The job was cancelled";
 	}
-	return job.customer_id === profileId && CUSTOMER_NEWS[job.status];
+	if (job.customer_id === profileId) return CUSTOMER_NEWS[job.status];
+	return job.driver_id !== profileId && "This job is no longer yours";
 };
+
+/** No event of the server's: the app tells it from how the driver's account has changed. */
+export const SET_OFFLINE = "set_offline";
 
 /** For each event, the `{ id, title, body }` that it is worth to a user, or nothing. */
 export const PUSH_MESSAGES = {
@@ -25,11 +29,18 @@ export const PUSH_MESSAGES = {
 		},
 	[EVENTS.jobStatus]: (job, profileId) => {
 		const title = newsOf(job, profileId);
-		const id = `${job.id} ${job.status} ${job.assigned_at ?? job.ended_at}`;
+		const isTheirs = [job.customer_id, job.driver_id].includes(profileId);
+		const moment = isTheirs ? `${job.status} ${job.assigned_at ?? job.ended_at}` : "lost";
+		const id = `${job.id} ${moment}`;
 		return title && { id, title, body: job.pickup_address };
 	},
 	[EVENTS.message]: ({ id, sender_id, body }, profileId) =>
 		sender_id !== profileId && { id, title: "New message", body },
+	[SET_OFFLINE]: ({ version }) => ({
+		id: `offline ${version}`,
+		title: "You were set offline",
+		body: "No offers will come. Open the app to see why.",
+	}),
 	[EVENTS.rating]: ({ job_id, stars }) => ({
 		id: `${job_id} rating`,
 		title: "New rating",

@@ -3,9 +3,10 @@ import { EVENTS, MAX_PAGE_SIZE, messageSchema, parseOrRefuse } from "@towtruck/c
 import { randomUUID } from "expo-crypto";
 import { z } from "zod";
 import { api } from "../services/api";
+import { deliverPush } from "../services/pushGateway";
 import { onSocketEvent } from "../services/socket";
 import { createUserStore } from "./createStore";
-import { useCurrentJob } from "./currentJob";
+import { useJob, useCurrentJob } from "./currentJob";
 import { onCatchUp } from "./live";
 import { listOf } from "./savedShapes";
 import { useSession } from "./session";
@@ -38,15 +39,25 @@ export const useChat = createUserStore(EMPTY, {
 	},
 });
 
-const countIncoming = ({ messages }) =>
-	messages.filter(message => message.sender_id !== useSession.getState().profile?.id)
-		.length;
+/** Whether a message was to or from a driver who has since left the job. */
+export const isEarlier = (message, job) =>
+	Boolean(message.driver_id) && message.driver_id !== job?.driver_id;
 
-export const useUnreadCount = () =>
-	useChat(chat => Math.max(0, countIncoming(chat) - chat.readCount));
+const incomingOf = ({ messages }) =>
+	messages.filter(message => message.sender_id !== useSession.getState().profile?.id);
+
+const unreadOf = (chat, job) =>
+	incomingOf(chat)
+		.slice(chat.readCount)
+		.filter(message => !isEarlier(message, job));
+
+export const useUnreadCount = () => {
+	const job = useJob();
+	return useChat(chat => unreadOf(chat, job).length);
+};
 
 export const markChatRead = () =>
-	useChat.setState(chat => ({ readCount: countIncoming(chat) }));
+	useChat.setState(chat => ({ readCount: incomingOf(chat).length }));
 
 export const setTyped = typed => useChat.setState({ typed });
 
@@ -60,51 +71,79 @@ const receiveMessages = incoming =>
 		};
 	});
 
-const markUnsent = (id, error) =>
+const markUnsent = (ids, error) =>
 	useChat.setState(({ unsent }) => ({
-		unsent: unsent.map(message => (message.id === id ? { ...message, error } : message)),
+		unsent: unsent.map(message =>
+			ids.includes(message.id) ? { ...message, error } : message,
+		),
 	}));
 
-/** A message keeps its id, so sending it again never doubles it. */
-export const deliverMessage = async ({ id, job_id, body }) => {
-	markUnsent(id, null);
-	try {
-		receiveMessages([await api.post(`/jobs/${job_id}/messages`, { id, body })]);
-	} catch (error) {
-		markUnsent(id, { message: error.message, isRetryable: isRetryable(error) });
+// A message keeps its id, so sending it again never doubles it.
+const sendInOrder = async () => {
+	const isDue = ({ error }) => !error || error.isRetryable;
+	for (let next; (next = useChat.getState().unsent.find(isDue));) {
+		const { id, job_id, body } = next;
+		markUnsent([id], null);
+		try {
+			receiveMessages([await api.post(`/jobs/${job_id}/messages`, { id, body })]);
+		} catch (error) {
+			const failure = { message: error.message, isRetryable: isRetryable(error) };
+			const held = failure.isRetryable ? useChat.getState().unsent.filter(isDue) : [next];
+			markUnsent(
+				held.map(message => message.id),
+				failure,
+			);
+			if (failure.isRetryable) return error;
+		}
 	}
 };
 
+let sending = null;
+
+/** Sends what is waiting, and gives the failure that holds it up, if any. */
+export const sendMessages = () =>
+	(sending ??= sendInOrder().finally(() => (sending = null)));
+
+export const sendMessage = body => {
+	const { jobId, unsent } = useChat.getState();
+	const message = parseOrRefuse(messageSchema, { id: randomUUID(), job_id: jobId, body });
+	useChat.setState({ unsent: [...unsent, message] });
+	sendMessages();
+};
+
 export const sendTyped = () => {
-	const { jobId, typed, unsent } = useChat.getState();
-	const message = parseOrRefuse(messageSchema, {
-		id: randomUUID(),
-		job_id: jobId,
-		body: typed,
-	});
-	useChat.setState({ typed: "", unsent: [...unsent, message] });
-	deliverMessage(message);
+	sendMessage(useChat.getState().typed);
+	setTyped("");
+};
+
+const readPages = async jobId => {
+	const messages = [];
+	let cursor;
+	do {
+		const page = await api.get(`/jobs/${jobId}/messages`, {
+			cursor,
+			limit: MAX_PAGE_SIZE,
+		});
+		messages.push(...page.items);
+		cursor = page.next_cursor;
+	} while (cursor);
+	return messages.reverse();
 };
 
 /** Reads the whole chat, which is short, and then sends what is waiting. */
 export const loadChat = async () => {
-	const { jobId } = useChat.getState();
-	if (!jobId || !useCurrentJob.getState().job?.driver_id) return;
+	const { job } = useCurrentJob.getState();
+	if (!job?.driver_id) return;
 	try {
-		let cursor;
-		do {
-			const page = await api.get(`/jobs/${jobId}/messages`, {
-				cursor,
-				limit: MAX_PAGE_SIZE,
-			});
-			receiveMessages(page.items.reverse());
-			cursor = page.next_cursor;
-		} while (cursor);
+		receiveMessages(await readPages(job.id));
 		useChat.setState({ isLoaded: true, error: null });
+		// The socket, which would have raised their alerts, may have been down.
+		for (const message of unreadOf(useChat.getState(), job))
+			deliverPush(EVENTS.message, message);
 	} catch (error) {
 		useChat.setState({ error });
 	}
-	for (const message of useChat.getState().unsent) await deliverMessage(message);
+	await sendMessages();
 };
 
 const followJob = ({ job }) => {

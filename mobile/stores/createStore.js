@@ -1,10 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
+import { abandonRequests } from "../services/api";
 import { queryClient } from "./queryClient";
 
 const savedStores = [];
-const userStores = [];
+const signOuts = [];
 
 const mapSaved = (saved, valueOf) =>
 	Object.fromEntries(
@@ -39,10 +40,18 @@ export const createDeviceStore = (initial, { saveAs, saved, upgrades = [] } = {}
 	return store;
 };
 
-/** The same, for the user's own data: sign-out puts it back to `initial`. */
-export const createUserStore = (initial, options) => {
+/** The same, for the user's own data: sign-out puts it back, apart from its `deviceKeys`. */
+export const createUserStore = (initial, { deviceKeys = [], ...options } = {}) => {
 	const store = createDeviceStore(initial, options);
-	userStores.push(store);
+	signOuts.push(() =>
+		store.setState(
+			state => ({
+				...initial,
+				...Object.fromEntries(deviceKeys.map(key => [key, state[key]])),
+			}),
+			true,
+		),
+	);
 	return store;
 };
 
@@ -58,6 +67,7 @@ let restoring = null;
 export const restoreStores = () => (restoring ??= readSavedStores());
 
 export const clearUserData = () => {
-	resetStores(userStores);
+	abandonRequests();
+	signOuts.forEach(reset => reset());
 	queryClient.clear();
 };

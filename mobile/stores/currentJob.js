@@ -7,14 +7,16 @@ import { useSession } from "./session";
 
 /**
  * The job that is open, kept after it ends until it is dismissed, and its truck's last
- * position. `dismissed` stops a late reply from bringing a closed job back.
+ * position. `dismissed` stops a late reply from bringing a closed job back. `awaitedId` is a quote
+ * that was confirmed with no answer: it may have become a job, and even have ended since.
  */
 export const useCurrentJob = createUserStore(
-	{ job: null, truck: null, dismissed: null },
+	{ job: null, truck: null, dismissed: null, awaitedId: null },
 	{
 		saveAs: "currentJob",
 		saved: {
 			job: jobShape,
+			awaitedId: z.string(),
 			truck: z.looseObject({ job_id: z.string() }),
 			dismissed: z.object({ id: z.string(), version: z.number() }),
 		},
@@ -23,10 +25,11 @@ export const useCurrentJob = createUserStore(
 
 export const useJob = () => useCurrentJob(state => state.job);
 
-const isNews = (incoming, { job, dismissed }) => {
+const isNews = (incoming, { job, dismissed, awaitedId }) => {
 	if (incoming.id === job?.id) return incoming.version >= job.version;
 	if (incoming.id === dismissed?.id && incoming.version <= dismissed.version)
 		return false;
+	if (incoming.id === awaitedId && incoming.ended_at) return !job || !isActive(job);
 	const me = useSession.getState().profile?.id;
 	return isActive(incoming) && [incoming.customer_id, incoming.driver_id].includes(me);
 };
@@ -38,7 +41,11 @@ export const receiveJob = incoming => {
 	const known = incoming.id === state.job?.id ? state.job : null;
 	const job = { ...known, ...incoming };
 	const isSameTruck = hasDriver(job) && job.driver_id === known?.driver_id;
-	useCurrentJob.setState({ job, truck: isSameTruck ? state.truck : null });
+	useCurrentJob.setState({
+		job,
+		truck: isSameTruck ? state.truck : null,
+		awaitedId: null,
+	});
 };
 
 /** Takes `{ job_id, lat, lng, heading, at, eta_s }`. An older one never replaces a newer. */
@@ -68,10 +75,19 @@ const rereadJob = async held => {
 	}
 };
 
+export const awaitJob = awaitedId => useCurrentJob.setState({ awaitedId });
+
+const readAwaitedJob = id =>
+	api.get(`/jobs/${id}`).then(receiveJob, error => {
+		if (error.status !== 404) throw error;
+		awaitJob(null);
+	});
+
 /** Catches up on the held job, which may have ended meanwhile, and on any newer one. */
 export const refreshJob = async () => {
-	const { job } = useCurrentJob.getState();
+	const { job, awaitedId } = useCurrentJob.getState();
 	if (job) await rereadJob(job);
+	if (awaitedId) await readAwaitedJob(awaitedId);
 	const { items } = await api.get("/jobs", { status: "active" });
 	items.forEach(receiveJob);
 };

@@ -1,10 +1,22 @@
-import { HOUR_MS, QUESTIONS, SERVICES, dropOffOf, pickupOf } from "@towtruck/common";
+import { serverNow, useNow } from "@towtruck/client";
+import {
+	MINUTE_MS,
+	answersIn,
+	carryOver,
+	HOUR_MS,
+	SERVICES,
+	dropOffOf,
+	pickupOf,
+} from "@towtruck/common";
 import { z } from "zod";
 import { createUserStore } from "./createStore";
+import { takeBackPhotos } from "./jobPhotos";
 import { listOf, pointShape, serviceShape } from "./savedShapes";
 
 // After this long a saved pin would more likely send the truck to the wrong place.
 const DRAFT_LIFE_MS = 3 * HOUR_MS;
+
+const PICKUP_LIFE_MS = 10 * MINUTE_MS;
 
 const BLANK = {
 	service: null,
@@ -32,13 +44,14 @@ export const useDraft = createUserStore(BLANK, {
 		vehicle_id: z.string(),
 		unsafe_location: z.boolean(),
 		note: z.string(),
-		photos: listOf(z.string()),
+		// A browser's own address for a photo does not outlive its page.
+		photos: listOf(z.string().refine(uri => !uri.startsWith("blob:"))),
 		changedAt: z.number(),
 	},
 });
 
 export const changeDraft = changes =>
-	useDraft.setState({ ...changes, changedAt: Date.now() });
+	useDraft.setState({ ...changes, changedAt: serverNow() });
 
 export const answerQuestion = (key, value) =>
 	changeDraft({ answers: { ...useDraft.getState().answers, [key]: value } });
@@ -47,37 +60,43 @@ export const discardDraft = () => useDraft.setState(BLANK);
 
 export const discardStaleDraft = () => {
 	const { changedAt } = useDraft.getState();
-	if (changedAt && Date.now() - changedAt > DRAFT_LIFE_MS) discardDraft();
+	if (changedAt && serverNow() - changedAt > DRAFT_LIFE_MS) discardDraft();
 };
 
-/** Choosing another service keeps all that was entered. */
-export const startDraft = service => {
+/**
+ * The chosen pickup, if a tile on Home should still start from it. After a while, someone who
+ * taps one means where they are now.
+ */
+export const useRecentPickup = herePoint => {
+	useNow(MINUTE_MS);
+	const { pickup, changedAt } = useDraft();
+	return !herePoint || serverNow() - changedAt < PICKUP_LIFE_MS ? pickup : null;
+};
+
+/** Choosing another service keeps all that was entered. `pickup` is the one that Home shows. */
+export const startDraft = (service, pickup) => {
 	discardStaleDraft();
-	changeDraft({ service });
+	const draft = useDraft.getState();
+	changeDraft({ service, pickup, answers: carryOver(draft.answers, draft.service) });
 };
 
 /** The same request again or, `asTow`, the tow that follows a failed repair. */
 export const startDraftFromJob = (job, { asTow = false } = {}) => {
 	const drop = dropOffOf(job);
+	const waiting = takeBackPhotos(photo => photo.jobId === job.id);
 	changeDraft({
 		service: asTow ? "breakdown" : job.service,
 		pickup: { ...pickupOf(job), address: job.pickup_address },
 		drop: drop && { ...drop, address: job.drop_address },
 		wantsTow: asTow || Boolean(drop),
-		answers: Object.fromEntries(Object.keys(QUESTIONS).map(key => [key, job[key]])),
+		answers: answersIn(job),
 		vehicle_id: job.vehicle_id,
 		unsafe_location: job.unsafe_location,
 		note: job.note ?? "",
-		photos: job.photo_urls,
+		photos: [...new Set([...job.photo_urls, ...waiting])],
 	});
 };
 
 export const hasDropOff = ({ service, wantsTow }) =>
 	SERVICES[service].dropOff === "required" ||
 	(SERVICES[service].dropOff === "optional" && wantsTow);
-
-/** A browser forgets its blobs at a reload. A phone's files are still there. */
-export const dropLostPhotos = () => {
-	const { photos } = useDraft.getState();
-	useDraft.setState({ photos: photos.filter(uri => !uri.startsWith("blob:")) });
-};

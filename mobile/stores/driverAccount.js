@@ -1,6 +1,8 @@
 import { TRUCK_TYPES } from "@towtruck/common";
 import { z } from "zod";
 import { api } from "../services/api";
+import { deliverPush } from "../services/pushGateway";
+import { SET_OFFLINE } from "../services/pushMessages";
 import { createUserStore } from "./createStore";
 import { listOf, serviceShape } from "./savedShapes";
 
@@ -17,12 +19,13 @@ export const useDriverAccount = createUserStore(
 	{ saveAs: "driverAccount", saved: { account: accountShape, isLoaded: z.boolean() } },
 );
 
-export const receiveDriverAccount = incoming =>
-	useDriverAccount.setState(({ account }) => ({
-		account: account?.version > incoming.version ? account : incoming,
-		isLoaded: true,
-		error: null,
-	}));
+export const receiveDriverAccount = incoming => {
+	const { account: held } = useDriverAccount.getState();
+	const account = held?.version > incoming.version ? held : incoming;
+	useDriverAccount.setState({ account, isLoaded: true, error: null });
+	const isByOthers = account.offline_reason || account.verification === "suspended";
+	if (held?.online && !account.online && isByOthers) deliverPush(SET_OFFLINE, account);
+};
 
 export const refreshDriverAccount = async () => {
 	try {

@@ -1,7 +1,9 @@
-import { Refusal, destinationOf } from "@towtruck/common";
+import { EVENTS, Refusal, destinationOf } from "@towtruck/common";
 import { api } from "../services/api";
 import { openDirections } from "../services/mapsApp";
-import { dismissJob, receiveJob } from "./currentJob";
+import { expectPush } from "../services/pushGateway";
+import { refreshJob, useCurrentJob, dismissJob, receiveJob } from "./currentJob";
+import { isWorking } from "./reporting";
 import { tapStatus } from "./tapQueue";
 
 /** Opening navigation is how a driver says that they are setting off. */
@@ -15,6 +17,14 @@ export const navigateFor = job => {
 
 /** Hands the job back, to be offered to another driver. */
 export const giveUpJob = async job => {
-	receiveJob(await api.post(`/jobs/${job.id}/cancel`, {}));
+	expectPush(EVENTS.jobStatus, { ...job, status: "searching", driver_id: null });
+	try {
+		receiveJob(await api.post(`/jobs/${job.id}/cancel`, {}));
+	} catch (error) {
+		// Either way, the first try may have arrived, and a job that is gone was given up.
+		if (error.status === 0) await refreshJob().catch(() => {});
+		const isGone = error.status === 404 || !isWorking(useCurrentJob.getState().job);
+		if (!isGone) throw error;
+	}
 	dismissJob();
 };

@@ -22,7 +22,7 @@ import { onCatchUp } from "./live";
 import { checkLocation, seekLocation, useLocationAccess } from "./locationAccess";
 import { updateOfferAlarm } from "./offerAlarm";
 import { usePreferences } from "./preferences";
-import { isWorking, reportIn } from "./reporting";
+import { useReporting, isWorking, reportIn } from "./reporting";
 import { useSession } from "./session";
 import { expectSilence, noteAwake } from "./silence";
 import { driveOn } from "./simulatedDrive";
@@ -43,6 +43,7 @@ export const isOnDuty = () =>
 export const setOnline = async online => {
 	const position = online ? await locateTruck({ isTap: true }) : null;
 	receiveDriverAccount(await api.put("/driver/online", { online, ...position }));
+	useReporting.setState({ isOtherPhone: false });
 };
 
 const takeTurn = () => {

@@ -4,7 +4,7 @@ import { createUserStore } from "./createStore";
 
 const NO_EDITS = {};
 
-const useFormEdits = createUserStore(
+export const useFormEdits = createUserStore(
 	{ forms: {} },
 	{ saveAs: "formEdits", saved: { forms: z.record(z.string(), z.looseObject({})) } },
 );

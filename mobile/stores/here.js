@@ -4,6 +4,7 @@ import { createUserStore } from "./createStore";
 import { locate } from "./locationAccess";
 
 const FIX_LIFE_MS = 2 * MINUTE_MS;
+const ROUGH_FIX_M = 150;
 
 // One fix when it is needed, instead of a watch, spares a low battery.
 const useFix = createUserStore({
@@ -27,6 +28,11 @@ export const locateMe = async options => {
 		useFix.setState({ ...(!isKept && { fix: null, problem: code }), isLocating: false });
 	}
 };
+
+export const locateIfStale = () =>
+	Date.now() - useFix.getState().fixedAt > FIX_LIFE_MS && locateMe();
+
+export const isRough = point => point?.accuracy_m > ROUGH_FIX_M;
 
 const hereOf = ({ fix, problem: fixProblem, isLocating }, config) => {
 	const isOutside = fix && config && !isInRegion(config.region.bounds, fix);

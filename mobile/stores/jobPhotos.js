@@ -4,9 +4,8 @@ import { z } from "zod";
 import { api } from "../services/api";
 import { uploadPhoto } from "../services/photos";
 import { createUserStore } from "./createStore";
-import { receiveJob } from "./currentJob";
+import { refreshJob, receiveJob } from "./currentJob";
 import { onCatchUp } from "./live";
-import { isStoredPhoto } from "./photos";
 import { listOf } from "./savedShapes";
 import { showError } from "./toast";
 
@@ -38,10 +37,12 @@ const sendInOrder = async () => {
 	useJobPhotos.setState({ error: null });
 	for (let photo; (photo = useJobPhotos.getState().unsent[0]);) {
 		try {
-			// The url is kept, because attaching the same one twice adds nothing.
-			photo.url ??= isStoredPhoto(photo.uri) ? photo.uri : await uploadPhoto(photo.uri);
-			const { jobId, url, stage } = photo;
-			receiveJob(await api.post(`/jobs/${jobId}/photos`, { url, stage }));
+			// The url is saved, because attaching the same one twice adds nothing.
+			photo.url ??= await uploadPhoto(photo.uri);
+			useJobPhotos.setState(({ unsent }) => ({ unsent: [...unsent] }));
+			if (!useJobPhotos.getState().unsent.includes(photo)) continue;
+			const { jobId, url, stage, stamp } = photo;
+			receiveJob(await api.post(`/jobs/${jobId}/photos`, { url, stage, ...stamp }));
 		} catch (error) {
 			if (isRetryable(error)) {
 				retryTimer = setTimeout(sendJobPhotos, RETRY_MS);
@@ -56,11 +57,26 @@ const sendInOrder = async () => {
 export const sendJobPhotos = () =>
 	(sending ??= sendInOrder().finally(() => (sending = null)));
 
-export const addJobPhotos = (job, stage, uris) => {
+/** `stamp` says when and where they were taken, if that is known. */
+export const addJobPhotos = (job, stage, uris, stamp) => {
 	if (uris.length === 0) return;
-	const added = uris.map(uri => ({ jobId: job.id, stage, uri }));
+	const added = uris.map(uri => ({ jobId: job.id, stage, uri, stamp }));
 	useJobPhotos.setState(({ unsent }) => ({ unsent: [...unsent, ...added] }));
 	sendJobPhotos();
+};
+
+/** Takes waiting photos out of the queue, and gives them. */
+export const takeBackPhotos = isTaken => {
+	const taken = useJobPhotos.getState().unsent.filter(isTaken);
+	taken.forEach(forget);
+	return taken.map(photo => photo.url ?? photo.uri);
+};
+
+/** Takes the photo's address on the phone while it waits, and its url once it is on the job. */
+export const removeJobPhoto = async (job, address) => {
+	if (takeBackPhotos(photo => photo.uri === address).length > 0) return;
+	await api.delete(`/jobs/${job.id}${address}`);
+	await refreshJob();
 };
 
 export const followJobPhotos = () => [

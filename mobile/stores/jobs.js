@@ -26,12 +26,19 @@ export const useJobDetail = id =>
 export const cancelJob = async (job, shownFee) =>
 	receiveJob(await api.post(`/jobs/${job.id}/cancel`, { expected_fee: shownFee }));
 
+const isSameRating = (stored, { stars, comment }) =>
+	stored?.stars === stars && (stored.comment ?? "") === (comment ?? "");
+
 export const rateJob = async (job, rating) => {
-	await api.post(`/jobs/${job.id}/rating`, rating).catch(error => {
-		// The first try arrived, and only its reply was lost.
+	try {
+		await api.post(`/jobs/${job.id}/rating`, rating);
+	} catch (error) {
 		if (error.code !== "already_rated") throw error;
-	});
-	refreshJobs();
+		// Only the first try's reply may have been lost.
+		if (!isSameRating((await api.get(`/jobs/${job.id}`)).rating, rating)) throw error;
+	} finally {
+		refreshJobs();
+	}
 };
 
 export const reportProblem = async (job, report) => {

@@ -6,6 +6,7 @@ import { useConnection } from "./connection";
 import { receiveJob, receiveTruck, refreshJob } from "./currentJob";
 import { receiveDriverAccount, refreshDriverAccount } from "./driverAccount";
 import { receiveOffer, refreshOffer } from "./offer";
+import { queryClient } from "./queryClient";
 import { useSession } from "./session";
 
 const catchUps = createListeners();
@@ -19,6 +20,10 @@ export const catchUp = () => {
 	const reads = profile.role === "driver" ? [refreshDriverAccount, refreshOffer] : [];
 	// What fails here is read again at the next connect.
 	Promise.allSettled([refreshJob, ...reads].map(read => read()));
+	queryClient.refetchQueries(
+		{ type: "active", predicate: ({ state }) => state.status === "error" },
+		{ cancelRefetch: false },
+	);
 	catchUps.call();
 };
 

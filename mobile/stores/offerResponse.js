@@ -3,13 +3,13 @@ import { EVENTS } from "@towtruck/common";
 import { sendEvent } from "../services/sendEvent";
 import { onSocketEvent } from "../services/socket";
 import { dismissJob, refreshJob, useCurrentJob } from "./currentJob";
-import { closeOffer } from "./offer";
-import { isWorking } from "./reporting";
+import { usePendingOffer, closeOffer } from "./offer";
 import { showToast } from "./toast";
 
 /** Sent now or not at all. After a failure with no verdict the offer stays, to try again. */
-export const respondToOffer = async ({ id }, response) => {
-	if (!isWorking(useCurrentJob.getState().job)) dismissJob();
+export const respondToOffer = async ({ id, job_id }, response) => {
+	// A job that was taken away can come back, and must then open afresh.
+	if (useCurrentJob.getState().job?.id === job_id) dismissJob();
 	try {
 		await sendEvent(EVENTS.offerResponse, `/driver/offers/${id}/response`, {
 			offer_id: id,
@@ -25,6 +25,9 @@ export const respondToOffer = async ({ id }, response) => {
 };
 
 export const followExpiries = () =>
-	onSocketEvent(EVENTS.offer, ({ response }) => {
-		if (response === "expired") showToast("That offer is no longer open.", "amber");
+	onSocketEvent(EVENTS.offer, ({ id, response }) => {
+		const { offer } = usePendingOffer.getState();
+		const isOvertaken = offer && offer.id !== id;
+		if (response === "expired" && !isOvertaken)
+			showToast("That offer is no longer open.", "amber");
 	});

@@ -1,21 +1,16 @@
 import { useQuery } from "@tanstack/react-query";
 import { isRetryable } from "@towtruck/client";
-import { downloadPhoto } from "../services/photos";
+import { downloadPhoto, isStoredPhoto, localUriOf } from "../services/photos";
 
 export { pickFromLibrary } from "../services/photoLibrary";
-export { shrinkPhoto, uploadPhoto } from "../services/photos";
+export { keepPhoto, uploadPhoto } from "../services/photos";
 
-export const isStoredPhoto = url => Boolean(url?.startsWith("/photos/"));
-
-/** What an image view can show for a photo on the server, or for a local one. */
-export const usePhotoUri = url => {
-	const isStored = isStoredPhoto(url);
-	const { data } = useQuery({
-		queryKey: ["photo", isStored && url],
-		queryFn: () => downloadPhoto(url),
-		enabled: isStored,
+/** What an image view can show for a photo on the server, or for one on the phone. */
+export const usePhotoUri = url =>
+	useQuery({
+		queryKey: ["photo", url],
+		queryFn: () => (isStoredPhoto(url) ? downloadPhoto(url) : localUriOf(url)),
+		enabled: Boolean(url),
 		staleTime: Infinity,
 		retry: (failures, error) => failures < 3 && isRetryable(error),
-	});
-	return isStored ? data : url;
-};
+	}).data;

@@ -1,10 +1,11 @@
 import { z } from "zod";
-import { createDeviceStore } from "./createStore";
+import { createUserStore } from "./createStore";
 
-export const usePreferences = createDeviceStore(
+export const usePreferences = createUserStore(
 	{ theme: "system", wantsNotifications: true },
 	{
 		saveAs: "preferences",
+		deviceKeys: ["theme"],
 		saved: {
 			theme: z.enum(["system", "light", "dark"]),
 			wantsNotifications: z.boolean(),

@@ -1,10 +1,11 @@
+import { serverNow } from "@towtruck/client";
 import { randomUUID } from "expo-crypto";
 import { z } from "zod";
 import { api } from "../services/api";
 import { tapFeedback } from "../services/haptics";
 import { createUserStore } from "./createStore";
-import { receiveJob, useCurrentJob } from "./currentJob";
-import { changeDraft, discardDraft, useDraft } from "./draft";
+import { awaitJob, refreshJob, receiveJob, useCurrentJob } from "./currentJob";
+import { startDraftFromJob, changeDraft, discardDraft, useDraft } from "./draft";
 import { addJobPhotos } from "./jobPhotos";
 import { onCatchUp } from "./live";
 import { queryClient } from "./queryClient";
@@ -12,17 +13,38 @@ import { jobShape, serviceShape } from "./savedShapes";
 
 /** The latest `quote`, the `request` that it answers, and how the customer paid last. */
 export const useQuote = createUserStore(
-	{ quote: null, request: null, unanswered: null, lastPaymentMethod: null },
+	{
+		quote: null,
+		request: null,
+		isShown: false,
+		pickedPayment: null,
+		unanswered: null,
+		lastPaymentMethod: null,
+	},
 	{
 		saveAs: "quote",
 		saved: {
 			quote: jobShape,
 			request: z.looseObject({ service: serviceShape }),
+			isShown: z.boolean(),
+			pickedPayment: z.string(),
 			unanswered: z.object({ question: z.string(), id: z.string() }),
 			lastPaymentMethod: z.string(),
 		},
 	},
 );
+
+/** Takes a card's id, or "cash". */
+export const pickPayment = pickedPayment => useQuote.setState({ pickedPayment });
+
+export const setQuoteShown = isShown => useQuote.setState({ isShown });
+
+/** Whether the app was closed on a quote that still holds. */
+export const wasLeftOnQuote = () => {
+	const { quote, isShown } = useQuote.getState();
+	const isHeld = Date.parse(quote?.expires_at) > serverNow();
+	return isShown && isHeld && Boolean(useDraft.getState().service);
+};
 
 /** Asking again after a lost reply uses the same id, so the server makes one quote. */
 export const requestQuote = async request => {
@@ -44,7 +66,14 @@ export const renewQuote = async service => {
 
 export const confirmJob = async (job, payment) => {
 	tapFeedback();
-	receiveJob(await api.post(`/jobs/${job.id}/confirm`, payment));
+	awaitJob(job.id);
+	try {
+		receiveJob(await api.post(`/jobs/${job.id}/confirm`, payment));
+	} catch (error) {
+		// This confirm may have arrived after all, or an earlier one may stand in its way.
+		refreshJob().catch(() => {});
+		throw error;
+	}
 };
 
 // The news that a quote became a job may come in the reply, or by socket if that was lost.
@@ -53,12 +82,19 @@ const closeConfirmedQuote = ({ job }) => {
 	useQuote.setState({
 		quote: null,
 		request: null,
+		pickedPayment: null,
 		lastPaymentMethod: job.payment_method,
 	});
 	// Only now, so that photos never compete with the request for a weak signal.
 	addJobPhotos(job, "request", useDraft.getState().photos);
 	discardDraft();
 	queryClient.invalidateQueries({ queryKey: ["vehicles"] });
+};
+
+// A search is often cancelled only to change one thing, so its request is kept to send again.
+const keepCancelledSearch = ({ job }, { job: before }) => {
+	const wasSearching = before?.status === "searching" && job?.id === before.id;
+	if (wasSearching && job.cancelled_by === "customer") startDraftFromJob(job);
 };
 
 // On a new phone, the last job says how this customer pays.
@@ -70,5 +106,6 @@ const recallPaymentMethod = async () => {
 
 export const followQuote = () => [
 	useCurrentJob.subscribe(closeConfirmedQuote),
+	useCurrentJob.subscribe(keepCancelledSearch),
 	onCatchUp(recallPaymentMethod),
 ];

@@ -10,6 +10,7 @@ import {
 } from "@towtruck/common";
 import { deliverPush } from "../services/pushGateway";
 import { sendEvent } from "../services/sendEvent";
+import { loadChat } from "./chat";
 import { useConnection } from "./connection";
 import { createUserStore } from "./createStore";
 import { refreshJob, useCurrentJob } from "./currentJob";
@@ -40,11 +41,20 @@ const every = (name, intervalMs, work) => {
 	return chore.running;
 };
 
+/** `isOtherPhone` means that the server takes this driver's position from another phone. */
+export const useReporting = createUserStore({ isOtherPhone: false });
+
 const ping = position =>
 	sendEvent(EVENTS.driverPing, "/driver/ping", {
 		...position,
 		at: new Date(serverNow()).toISOString(),
-	});
+	}).then(
+		() => useReporting.setState({ isOtherPhone: false }),
+		error => {
+			if (error.code !== "other_phone") throw error;
+			useReporting.setState({ isOtherPhone: true });
+		},
+	);
 
 const pollOffer = async () => {
 	await refreshOffer();
@@ -55,6 +65,7 @@ const pollOffer = async () => {
 const pollJob = async () => {
 	await refreshJob();
 	deliverPush(EVENTS.jobStatus, useCurrentJob.getState().job);
+	await loadChat();
 };
 
 export const isWorking = job => Boolean(job?.driver_id) && hasDriver(job);

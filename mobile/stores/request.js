@@ -1,10 +1,9 @@
+import { isRetryable } from "@towtruck/client";
 import { degreesBetween, checkForm, questionsFor, requestSchema } from "@towtruck/common";
 import { hasDropOff, useDraft } from "./draft";
 import { usePlace } from "./geo";
-import { useHere } from "./here";
+import { isRough, locateIfStale, useHere } from "./here";
 import { useVehicles } from "./vehicles";
-
-const ROUGH_FIX_M = 150;
 
 /** The side that runs the way the car was heading. A position alone is too rough to say. */
 const sideOf = (pickup, sides) =>
@@ -26,7 +25,7 @@ export const useRequest = () => {
 		vehicles.data?.find(({ id }) => id === draft.vehicle_id) ?? vehicles.data?.[0];
 	const isTowing = hasDropOff(draft);
 	const drop = isTowing ? draft.drop : null;
-	const isFixRough = pickup?.accuracy_m > ROUGH_FIX_M;
+	const isFixRough = isRough(pickup);
 
 	// A tow is asked about as one, even before its drop-off is chosen.
 	const asked = {
@@ -45,7 +44,8 @@ export const useRequest = () => {
 			pickup_lng: (side ?? pickup)?.lng,
 			// On a two-way road the direction does not matter, and would only slow the truck.
 			pickup_heading: place.data ? side?.heading : pickup?.heading,
-			pickup_address: pickup?.address,
+			// The side's own point is on the road, where it would be named without its house.
+			pickup_address: pickup?.address ?? (side && place.data.label),
 			drop_lat: drop?.lat,
 			drop_lng: drop?.lng,
 			drop_address: drop?.address,
@@ -73,5 +73,14 @@ export const useRequest = () => {
 		vehicle,
 		questions,
 		check,
+		// Only the look-up can tell that the road is divided.
+		placeFailure:
+			!place.data && place.error && isRetryable(place.error) ? place.error : null,
+		isSettling: (!draft.pickup && here.isLocating) || (!place.data && place.isFetching),
+		/** Reads again whatever about the pickup has failed, or may be out of date. */
+		settle: () => {
+			if (!draft.pickup && !here.problem) locateIfStale();
+			if (place.isError) place.refetch();
+		},
 	};
 };

@@ -1,16 +1,19 @@
+import { isRetryable } from "@towtruck/client";
 import { z } from "zod";
 import { api } from "../services/api";
 import { forgetTokens, readTokens } from "../services/tokens";
 import { clearUserData, createUserStore } from "./createStore";
+import { showToast } from "./toast";
 
 /** `contact` is where the code went. `profile` is null until Profile setup is done. */
 export const useSession = createUserStore(
-	{ isSignedIn: false, contact: null, profile: null },
+	{ isSignedIn: false, contact: null, profile: null, isDeleting: false },
 	{
 		saveAs: "session",
 		saved: {
 			isSignedIn: z.boolean(),
 			contact: z.string(),
+			isDeleting: z.boolean(),
 			profile: z.looseObject({ id: z.string(), role: z.string(), name: z.string() }),
 		},
 	},
@@ -40,8 +43,22 @@ export const signOut = async () => {
 	api.post("/auth/sign-out", { refresh_token: tokens.refresh_token }).catch(() => {});
 };
 
-export const deleteAccount = async () => {
-	await api.delete("/me");
-	await forgetTokens();
+/** The session is over. If a deletion was asked for, that is why, even with no reply to say so. */
+export const closeSession = () => {
+	const { isSignedIn, isDeleting } = useSession.getState();
 	clearUserData();
+	if (isDeleting) showToast("Your account is being deleted.");
+	else if (isSignedIn) showToast("You were signed out. Sign in again.", "amber");
+};
+
+export const deleteAccount = async () => {
+	useSession.setState({ isDeleting: true });
+	try {
+		await api.delete("/me");
+	} catch (error) {
+		if (!isRetryable(error)) useSession.setState({ isDeleting: false });
+		throw error;
+	}
+	await forgetTokens();
+	closeSession();
 };

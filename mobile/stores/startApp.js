@@ -9,29 +9,24 @@ import { checkAlerts } from "./alertAccess";
 import { followChat } from "./chat";
 import { loadConfig } from "./config";
 import { useConnection } from "./connection";
-import {
-	resetStores,
-	clearUserData,
-	createDeviceStore,
-	restoreStores,
-} from "./createStore";
+import { resetStores, createDeviceStore, restoreStores } from "./createStore";
 import { useCurrentJob } from "./currentJob";
-import { dropLostPhotos } from "./draft";
 import { useDriverAccount } from "./driverAccount";
 import { followDuty } from "./duty";
 import { followEarnings } from "./earnings";
 import { followJobPhotos } from "./jobPhotos";
 import { followHistory } from "./jobs";
+import { sweepPhotos } from "./keptPhotos";
 import { followSocket, catchUp, goLiveAs } from "./live";
 import { usePendingOffer } from "./offer";
 import { followOfferAlarm } from "./offerAlarm";
 import { followExpiries } from "./offerResponse";
+import { pollWhileSilent } from "./polling";
 import { usePreferences } from "./preferences";
 import { queryClient } from "./queryClient";
 import { useQuote, followQuote } from "./quote";
-import { restoreSession, useSession } from "./session";
+import { closeSession, restoreSession, useSession } from "./session";
 import { followTaps } from "./tapQueue";
-import { showToast } from "./toast";
 
 export { reportCrash };
 
@@ -63,11 +58,6 @@ const handleForeground = () => {
 	else reconnectSocket();
 };
 
-const handleSessionEnd = () => {
-	clearUserData();
-	showToast("You were signed out. Sign in again.", "amber");
-};
-
 /** All that the stores do unasked. Each entry gives a function that stops it, or several. */
 const connectStores = () => [
 	onFault(reportCrash),
@@ -80,16 +70,18 @@ const connectStores = () => [
 	followExpiries(),
 	followTaps(),
 	followEarnings(),
-	onSessionEnd(handleSessionEnd),
+	onSessionEnd(closeSession),
 	watchNetwork(handleNetwork),
 	watchForeground(handleForeground),
 	follow([useSession], profileId, goLiveAs),
+	follow([useSession], profileId, sweepPhotos),
 	follow([useSession], profileId, identifyForCrashes),
 	follow(
 		[useSession, usePreferences],
 		() => usePreferences.getState().wantsNotifications && profileId(),
 		id => (id ? PushGateway.register(id).then(checkAlerts) : PushGateway.unregister()),
 	),
+	pollWhileSilent(),
 	followDuty(),
 	followOfferAlarm(),
 ];
@@ -107,7 +99,6 @@ export const startApp = () => {
 	const started = restoreStores()
 		.then(restoreSession)
 		.then(() => {
-			dropLostPhotos();
 			loadConfig();
 			checkAlerts();
 			useStartUp.setState({ isRestored: true });

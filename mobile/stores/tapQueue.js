@@ -4,6 +4,7 @@ import { randomUUID } from "expo-crypto";
 import { useMemo } from "react";
 import { z } from "zod";
 import { api } from "../services/api";
+import { sendMessages } from "./chat";
 import { createUserStore } from "./createStore";
 import { receiveJob, refreshJob, useCurrentJob } from "./currentJob";
 import { onCatchUp } from "./live";
@@ -65,6 +66,9 @@ const sendInOrder = async () => {
 	for (let next; (next = useTapQueue.getState().taps[0]);) {
 		const { job_id, label, ...body } = next;
 		try {
+			// The last tap closes the chat, so what was written before it goes first.
+			const failure = body.status === "completed" && (await sendMessages());
+			if (failure?.status === 0) throw failure;
 			receiveJob(await api.post(`/jobs/${job_id}/status`, body));
 			dropTaps(tap => tap.tap_id === body.tap_id);
 		} catch (error) {

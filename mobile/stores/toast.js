@@ -4,4 +4,7 @@ import Toast from "react-native-toast-message";
 export const showToast = (message, tone = "green") =>
 	Toast.show({ type: "notice", text1: message, props: { tone } });
 
-export const showError = error => showToast(asRefusal(error).message, "red");
+export const hideToast = () => Toast.hide();
+
+export const showError = error =>
+	error.code !== "abandoned" && showToast(asRefusal(error).message, "red");

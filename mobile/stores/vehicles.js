@@ -13,13 +13,15 @@ const updateList = change => {
 	queryClient.invalidateQueries({ queryKey });
 };
 
-export const saveVehicle = async (values, id) => {
-	const saved = await (id
-		? api.put(`/vehicles/${id}`, values)
-		: api.post("/vehicles", values));
-	updateList(list =>
-		id ? list.map(old => (old.id === id ? saved : old)) : [saved, ...list],
-	);
+export const addVehicle = async vehicle => {
+	const saved = await api.post("/vehicles", vehicle);
+	updateList(list => [saved, ...list.filter(({ id }) => id !== saved.id)]);
+	return saved;
+};
+
+export const changeVehicle = async (id, values) => {
+	const saved = await api.put(`/vehicles/${id}`, values);
+	updateList(list => list.map(old => (old.id === id ? saved : old)));
 	return saved;
 };
 

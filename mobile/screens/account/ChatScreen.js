@@ -12,11 +12,20 @@ import {
 	Text,
 	useAction,
 } from "../../components";
-import { loadChat, markChatRead, sendTyped, setTyped, useChat } from "../../stores/chat";
-import { useJob } from "../../stores/currentJob";
+import {
+	isEarlier,
+	loadChat,
+	markChatRead,
+	sendTyped,
+	setTyped,
+	useChat,
+} from "../../stores/chat";
 import { useProfile } from "../../stores/session";
+import { useTappedJob } from "../../stores/tapQueue";
 import { SPACE } from "../../theme";
 import { Bubble } from "./chat/Bubble";
+import { EarlierThread } from "./chat/EarlierThread";
+import { JobNews } from "./chat/JobNews";
 
 const NEARLY_FULL = MAX_MESSAGE_LENGTH - 50;
 
@@ -51,14 +60,17 @@ const Composer = () => {
 };
 
 export const ChatScreen = () => {
-	const [job, profile] = [useJob(), useProfile()];
+	const [job, profile] = [useTappedJob(), useProfile()];
 	const { messages, unsent, isLoaded, error } = useChat();
 	const scrollRef = useRef(null);
 	useEffect(() => void loadChat(), []);
 	useEffect(() => void markChatRead(), [messages]);
 	if (!job || !profile) return null;
 
-	const other = profile.role === "driver" ? job.customer : job.driver;
+	const isDriver = profile.role === "driver";
+	const earlier = isDriver ? [] : messages.filter(message => isEarlier(message, job));
+	const current = [...messages.filter(message => !earlier.includes(message)), ...unsent];
+	const other = isDriver ? job.customer : job.driver;
 	const isEmpty = messages.length + unsent.length === 0;
 	const closed = (
 		<Text variant="caption" isCentred>
@@ -69,7 +81,12 @@ export const ChatScreen = () => {
 		<Screen
 			title={other?.name ?? "Chat"}
 			body="fixed"
-			footer={hasDriver(job) ? <Composer /> : closed}
+			footer={
+				<>
+					<JobNews job={job} isDriver={isDriver} />
+					{hasDriver(job) ? <Composer /> : closed}
+				</>
+			}
 		>
 			<ScrollView
 				ref={scrollRef}
@@ -86,7 +103,10 @@ export const ChatScreen = () => {
 						message="Say anything that makes the pickup easier to find."
 					/>
 				)}
-				{[...messages, ...unsent].map(message => (
+				{earlier.length > 0 && (
+					<EarlierThread job={job} messages={earlier} current={current} />
+				)}
+				{current.map(message => (
 					<Bubble
 						key={message.id}
 						message={message}

@@ -2,22 +2,21 @@ import { useState } from "react";
 import {
 	Avatar,
 	Badge,
-	Button,
 	Chips,
 	Row,
 	RowGroup,
 	Screen,
 	Stack,
 	Text,
-	useAction,
 } from "../../components";
 import { useConfig } from "../../stores/config";
 import { setPreferences, usePreferences } from "../../stores/preferences";
-import { signOut, useProfile } from "../../stores/session";
+import { useProfile } from "../../stores/session";
 import { CompanyFooter } from "./Company";
 import { DeleteAccount } from "./settings/DeleteAccount";
 import { NotificationsRow } from "./settings/NotificationsRow";
 import { ProfileEditor } from "./settings/ProfileEditor";
+import { SignOut } from "./settings/SignOut";
 
 const ROLES = {
 	customer: { label: "Customer", icon: "person-outline", tone: "blue" },
@@ -52,7 +51,6 @@ export const SettingsScreen = ({ navigation }) => {
 	const takesCards = useConfig()?.payment_methods.includes("card");
 	const { theme } = usePreferences();
 	const [isEditing, setIsEditing] = useState(false);
-	const signingOut = useAction(signOut);
 	if (!profile) return null;
 
 	return (
@@ -91,13 +89,7 @@ export const SettingsScreen = ({ navigation }) => {
 				value={theme}
 				onChange={value => setPreferences({ theme: value })}
 			/>
-			<Button
-				kind="danger"
-				icon="log-out-outline"
-				label="Sign out"
-				isBusy={signingOut.isBusy}
-				onPress={signingOut.run}
-			/>
+			<SignOut />
 			<DeleteAccount />
 			<CompanyFooter />
 		</Screen>

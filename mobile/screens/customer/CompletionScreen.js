@@ -1,12 +1,35 @@
+import { useNavigation } from "@react-navigation/native";
 import { SERVICES } from "@towtruck/common";
 import { Button, EmptyState, Notice, Screen } from "../../components";
 import { dismissJob } from "../../stores/currentJob";
+import { useDraft } from "../../stores/draft";
 import { Charges } from "./job/Charges";
 import { RatingFields, useRatingForm } from "./job/RatingFields";
 import { useRequestAgain } from "./job/useRequestAgain";
 
+const Done = props => (
+	<Button label="Done" kind="secondary" onPress={dismissJob} {...props} />
+);
+
+const CancelledFooter = () => {
+	const navigation = useNavigation();
+	const hasDraft = useDraft(draft => Boolean(draft.service));
+	const handleReopen = () => {
+		navigation.reset({ routes: [{ name: "Home" }, { name: "NewRequest" }] });
+		dismissJob();
+	};
+	return (
+		<>
+			{hasDraft && (
+				<Button label="Back to the request" kind="secondary" onPress={handleReopen} />
+			)}
+			<Done kind="main" />
+		</>
+	);
+};
+
 const Cancelled = ({ job }) => (
-	<Screen footer={<Button label="Done" onPress={dismissJob} />}>
+	<Screen footer={<CancelledFooter />}>
 		<EmptyState
 			icon="close"
 			tone="red"
@@ -24,11 +47,16 @@ const Cancelled = ({ job }) => (
 const Completed = ({ job }) => {
 	const form = useRatingForm(job, dismissJob);
 	const { asTow } = useRequestAgain(job);
+	// A driver whose account has been erased is no longer on the job.
+	const canRate = Boolean(job.driver) && !job.rating;
 	const footer =
-		form.values.stars > 0 ? (
-			<Button label="Send rating" isBusy={form.isBusy} onPress={form.submit} />
+		canRate && form.values.stars > 0 ? (
+			<>
+				<Button label="Send rating" isBusy={form.isBusy} onPress={form.submit} />
+				<Done label="Leave without rating" kind="link" />
+			</>
 		) : (
-			<Button label="Done" kind="secondary" onPress={dismissJob} />
+			<Done />
 		);
 	return (
 		<Screen footer={footer}>
@@ -47,7 +75,7 @@ const Completed = ({ job }) => {
 				/>
 			)}
 			<Charges job={job} />
-			<RatingFields job={job} form={form} />
+			{canRate && <RatingFields job={job} form={form} />}
 		</Screen>
 	);
 };

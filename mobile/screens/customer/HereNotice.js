@@ -1,5 +1,7 @@
 import { Notice } from "../../components";
 import { useConfig } from "../../stores/config";
+import { locateMe } from "../../stores/here";
+import { allowLocation } from "../../stores/locationAccess";
 
 const CAUSES = {
 	location_denied: "Location is turned off",
@@ -8,8 +10,12 @@ const CAUSES = {
 	outside_region: "You are outside the area that we serve",
 };
 
+const SWITCHABLE = ["location_denied", "location_off"];
+
+const handleAllow = () => allowLocation().then(() => locateMe());
+
 /** Says why the phone's own position is not in use. */
-export const HereNotice = ({ here: { problem, isStandIn } }) => {
+export const HereNotice = ({ here: { problem, isStandIn }, advice }) => {
 	const start = useConfig()?.region.start;
 	if (!problem) return null;
 	return isStandIn ? (
@@ -18,7 +24,10 @@ export const HereNotice = ({ here: { problem, isStandIn } }) => {
 		<Notice
 			tone="amber"
 			title={CAUSES[problem]}
-			message="Set the pickup on the map, or search for it."
+			message={advice}
+			action={
+				SWITCHABLE.includes(problem) && { label: "Allow location", onPress: handleAllow }
+			}
 		/>
 	);
 };

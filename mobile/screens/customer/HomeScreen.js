@@ -11,7 +11,7 @@ import {
 } from "../../components";
 import { MapCamera, PickupMarker, RegionMap } from "../../components/map";
 import { useConfig } from "../../stores/config";
-import { discardStaleDraft } from "../../stores/draft";
+import { changeDraft, useRecentPickup, discardStaleDraft } from "../../stores/draft";
 import { locateMe, useHere } from "../../stores/here";
 import { onCatchUp } from "../../stores/live";
 import { HereNotice } from "./HereNotice";
@@ -26,7 +26,9 @@ export const HomeScreen = ({ navigation }) => {
 	const start = useConfig()?.region.start;
 	const [sheetHeight, setSheetHeight] = useState(0);
 	const [recentres, setRecentres] = useState(0);
-	const centre = here.point ?? start;
+	const chosen = useRecentPickup(here.point);
+	const pickup = chosen ?? here.point;
+	const centre = pickup ?? start;
 
 	useFocusEffect(
 		useCallback(() => {
@@ -37,6 +39,7 @@ export const HomeScreen = ({ navigation }) => {
 	);
 
 	const handleRecentre = () => {
+		if (chosen && here.point) changeDraft({ pickup: null });
 		locateMe({ isTap: true });
 		setRecentres(recentres + 1);
 	};
@@ -49,7 +52,7 @@ export const HomeScreen = ({ navigation }) => {
 					padding={{ top: CONTROLS_HEIGHT, bottom: sheetHeight }}
 					moveKey={[centre?.lat, centre?.lng, recentres]}
 				/>
-				{here.point && <PickupMarker point={here.point} label="You" />}
+				{pickup && <PickupMarker point={pickup} label={chosen ? "Pickup" : "You"} />}
 			</RegionMap>
 			<TopOverlay>
 				<Inline gap="sm" isSpread style={{ pointerEvents: "box-none" }}>
@@ -82,8 +85,16 @@ export const HomeScreen = ({ navigation }) => {
 					What do you need?
 				</Text>
 				<OfflineNotice />
-				{here.problem ? <HereNotice here={here} /> : <HereLabel point={here.point} />}
-				<ServiceTiles near={here.point} />
+				{!chosen && (
+					<HereNotice
+						here={here}
+						advice="Search for the place, or choose a service and use its map."
+					/>
+				)}
+				{(chosen || !here.isStandIn) && (
+					<HereLabel pickup={pickup} isLocating={here.isLocating} />
+				)}
+				<ServiceTiles near={pickup} chosen={chosen} />
 			</Sheet>
 		</Screen>
 	);

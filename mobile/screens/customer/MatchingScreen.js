@@ -2,6 +2,7 @@ import { pickupOf } from "@towtruck/common";
 import { useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import {
+	Stops,
 	Badge,
 	IconButton,
 	Inline,
@@ -77,6 +78,7 @@ export const MatchingScreen = ({ job, navigation }) => {
 					/>
 					<TimeLeft until={job.search_ends_at} />
 				</Inline>
+				<Stops work={job} />
 				<OfflineNotice message="The search goes on without you." />
 				<CancelButton job={job} label="Cancel for free" />
 			</Sheet>

@@ -1,54 +1,66 @@
 import { SERVICES } from "@towtruck/common";
 import { useEffect, useRef, useState } from "react";
-import { Button, Screen, useAction } from "../../components";
-import { changeDraft, discardDraft, useDraft } from "../../stores/draft";
+import { View } from "react-native";
+import { Button, Screen } from "../../components";
+import { discardDraft, useDraft } from "../../stores/draft";
 import { locateMe } from "../../stores/here";
-import { requestQuote } from "../../stores/quote";
+import { onCatchUp } from "../../stores/live";
 import { useRequest } from "../../stores/request";
 import { Extras } from "./request/Extras";
 import { GetPrice } from "./request/GetPrice";
-import { InjuryCheck, UnsafePlace } from "./request/Safety";
 import { Places } from "./request/Places";
 import { Questions, TowChoice } from "./request/Questions";
+import { InjuryCheck, UnsafePlace } from "./request/Safety";
+import { useGetPrice } from "./request/useGetPrice";
 import { VehicleChoice } from "./request/VehicleChoice";
+
+// The direction, the pickup and the drop-off stand at the foot of Places, under its map.
+const PLACES_FOOT_HEIGHT = 300;
 
 const RequestForm = ({ navigation }) => {
 	const request = useRequest();
-	const { draft, vehicle } = request;
+	const { draft, vehicles, vehicle } = request;
 	const scrollRef = useRef(null);
+	const placesBottom = useRef(0);
 	const [isChecked, setIsChecked] = useState(false);
 	const [isAddingVehicle, setIsAddingVehicle] = useState(false);
-	const { values, errors = {} } = request.check();
+	const { errors = {} } = request.check();
 	const shownErrors = isChecked ? errors : {};
 
-	// The car may have rolled on since Home found it.
-	useEffect(() => void locateMe(), []);
+	// The car may have moved on since Home found it, or while the app was away.
+	useEffect(() => {
+		locateMe();
+		return onCatchUp(locateMe);
+	}, []);
 
-	const quoting = useAction(async changes => {
+	const showFaults = faults => {
 		setIsChecked(true);
-		if (errors.note) return scrollRef.current?.scrollToEnd();
-		if (!values) return scrollRef.current?.scrollTo({ y: 0 });
-		const quote = await requestQuote({ ...values, ...changes });
-		changeDraft({ service: quote.service });
-		if (navigation.isFocused()) navigation.navigate("Quote");
-	});
-
-	// A refusal is about the request as it was sent, so an edit retires it.
-	const [refusedDraft, setRefusedDraft] = useState(null);
-	const handleGetPrice = changes => {
-		setRefusedDraft(draft);
-		quoting.run(changes);
+		const [field] = Object.keys(faults);
+		if (field === "note") return scrollRef.current?.scrollToEnd();
+		const isPlace = /^(pickup|drop)_/.test(field);
+		scrollRef.current?.scrollTo({
+			y: isPlace ? Math.max(0, placesBottom.current - PLACES_FOOT_HEIGHT) : 0,
+		});
 	};
-	const refusal = refusedDraft === draft ? quoting.error : null;
+	const pricing = useGetPrice(request, { onInvalid: showFaults });
 	const { label, blurb } = SERVICES[draft.service];
+
+	// With no vehicle there is no price, so its form comes first.
+	const isFirstVehicle = vehicles.data?.length === 0;
+	const vehicleChoice = (
+		<VehicleChoice
+			request={request}
+			isAdding={isAddingVehicle}
+			onAddingChange={setIsAddingVehicle}
+		/>
+	);
 
 	const footer = (
 		<GetPrice
+			vehicles={vehicles}
 			hasVehicle={Boolean(vehicle) && !isAddingVehicle}
-			isIncomplete={isChecked && !values}
-			isBusy={quoting.isBusy}
-			refusal={refusal}
-			onPress={handleGetPrice}
+			fault={Object.keys(shownErrors)[0]}
+			pricing={pricing}
 		/>
 	);
 
@@ -57,15 +69,18 @@ const RequestForm = ({ navigation }) => {
 			{request.questions.includes("anyone_hurt") && (
 				<InjuryCheck isHurt={draft.answers.anyone_hurt} />
 			)}
+			{isFirstVehicle && vehicleChoice}
 			<Questions part="trouble" request={request} errors={shownErrors} />
 			<TowChoice request={request} />
-			<Places request={request} errors={shownErrors} />
+			<View
+				onLayout={({ nativeEvent: { layout } }) =>
+					(placesBottom.current = layout.y + layout.height)
+				}
+			>
+				<Places request={request} errors={shownErrors} />
+			</View>
 			<UnsafePlace isUnsafe={draft.unsafe_location} />
-			<VehicleChoice
-				request={request}
-				isAdding={isAddingVehicle}
-				onAddingChange={setIsAddingVehicle}
-			/>
+			{!isFirstVehicle && vehicleChoice}
 			<Questions part="vehicle" request={request} errors={shownErrors} />
 			<Extras draft={draft} noteError={errors.note} />
 			<Button

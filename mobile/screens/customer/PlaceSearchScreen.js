@@ -1,5 +1,6 @@
 import { metresBetween } from "@towtruck/common";
 import { useState } from "react";
+import { ActivityIndicator } from "react-native";
 import { useDebounce } from "use-debounce";
 import {
 	EmptyState,
@@ -13,6 +14,7 @@ import {
 } from "../../components";
 import { changeDraft } from "../../stores/draft";
 import { usePlaceSearch, useServiceCentres } from "../../stores/geo";
+import { useTheme } from "../../theme";
 
 const TYPING_PAUSE_MS = 250;
 
@@ -78,6 +80,9 @@ export const PlaceSearchScreen = ({ navigation, route }) => {
 	const [query] = useDebounce(text.trim(), TYPING_PAUSE_MS);
 	const results = usePlaceSearch(query, near);
 
+	const isBehind = query !== text.trim() || results.isPlaceholderData;
+	const { colours } = useTheme();
+
 	const handleChoose = ({ lat, lng, label, kind }) => {
 		// A street keeps its label, or the driver would be sent to whichever house is by the pin.
 		const namesNoStreet = ["town", "coordinates"].includes(kind);
@@ -104,6 +109,10 @@ export const PlaceSearchScreen = ({ navigation, route }) => {
 				enterKeyHint="search"
 				value={text}
 				onChange={setText}
+				trailing={
+					Boolean(text.trim()) &&
+					isBehind && <ActivityIndicator color={colours.action} aria-label="Searching" />
+				}
 			/>
 			{query ? (
 				<QueryView query={results} empty={NOTHING_FOUND}>

@@ -1,10 +1,12 @@
 import {
+	pickupOf,
 	FREE_CANCEL_MS,
 	MINUTE_MS,
 	SERVICES,
 	chargeLinesOf,
 	formatMoney,
 } from "@towtruck/common";
+import { useEffect } from "react";
 import {
 	Card,
 	ErrorNotice,
@@ -15,7 +17,8 @@ import {
 	useAction,
 } from "../../components";
 import { TripMap } from "../../components/map";
-import { renewQuote, useQuote } from "../../stores/quote";
+import { setQuoteShown, renewQuote, useQuote } from "../../stores/quote";
+import { FarPickupNotice } from "./FarPickupNotice";
 import { ConfirmFooter } from "./quote/ConfirmFooter";
 import { PaymentChoice, usePayment } from "./quote/PaymentChoice";
 import { QuoteNotices, Timings } from "./quote/QuoteFacts";
@@ -44,23 +47,28 @@ const QuoteView = ({ quote }) => {
 				</>
 			}
 		>
-			<TripMap job={quote} height={150} />
+			<Card>
+				<Stops work={quote} />
+			</Card>
+			<FarPickupNotice pickup={pickupOf(quote)} />
 			<Card>
 				<PriceLines {...chargeLinesOf(quote)} currency={quote.currency} />
 				<Timings quote={quote} />
 			</Card>
 			<QuoteNotices quote={quote} renewal={renewal} />
 			<PaymentChoice payment={payment} />
-			<Card>
-				<Stops work={quote} />
-			</Card>
+			<TripMap job={quote} height={150} />
 			<Text variant="caption">{cancellationTerms(quote)}</Text>
 		</Screen>
 	);
 };
 
 /** The quote is gone a moment before this screen is, once it has become a job. */
-export const QuoteScreen = () => {
+export const QuoteScreen = ({ navigation }) => {
+	useEffect(() => {
+		setQuoteShown(true);
+		return navigation.addListener("beforeRemove", () => setQuoteShown(false));
+	}, [navigation]);
 	const quote = useQuote(state => state.quote);
 	return quote && <QuoteView quote={quote} />;
 };

@@ -26,7 +26,9 @@ export const VehicleEditScreen = ({ navigation, route }) => {
 	const form = useVehicleForm({ vehicle, onSaved: () => setIsDone(true) });
 
 	usePreventRemove(form.isDirty && !isDone, async ({ data: { action } }) => {
-		if (await askToConfirm(DISCARD)) navigation.dispatch(action);
+		if (!(await askToConfirm(DISCARD))) return;
+		form.discard();
+		navigation.dispatch(action);
 	});
 	useEffect(() => {
 		if (isDone) navigation.goBack();

@@ -7,14 +7,15 @@ import {
 	Screen,
 	Text,
 	askToConfirm,
-	useForm,
 } from "../../components";
 import { useJob } from "../../stores/currentJob";
 import { submitApplication, useDriverAccount } from "../../stores/driverAccount";
+import { useSavedForm } from "../../stores/formEdits";
 import { isWorking } from "../../stores/reporting";
 import { showToast } from "../../stores/toast";
 import { VerificationNotice } from "./home/VerificationNotice";
 import {
+	withUploads,
 	applicationOf,
 	formSchema,
 	formValuesOf,
@@ -38,11 +39,11 @@ export const DriverOnboardingScreen = ({ navigation }) => {
 	const isSaved = useRef(false);
 	const isApproved = account?.verification === "approved";
 
-	const form = useForm({
+	const form = useSavedForm("application", {
 		schema: formSchema,
 		initial,
 		onSubmit: async values => {
-			await submitApplication(applicationOf(values));
+			await submitApplication(applicationOf(await withUploads(values, form.set)));
 			isSaved.current = true;
 			showToast(isForReview ? "Sent for review." : "Saved.");
 			navigation.goBack();
@@ -53,7 +54,9 @@ export const DriverOnboardingScreen = ({ navigation }) => {
 
 	// An accepted job must get the screen at once, whatever is half typed here.
 	usePreventRemove(form.isDirty && !isLocked, async ({ data: { action } }) => {
-		if (isSaved.current || (await askToConfirm(DISCARD))) navigation.dispatch(action);
+		if (!isSaved.current && !(await askToConfirm(DISCARD))) return;
+		form.discard();
+		navigation.dispatch(action);
 	});
 
 	return (

@@ -2,13 +2,15 @@ import { MINUTE_MS } from "@towtruck/common";
 import { Platform } from "react-native";
 import { Button, Notice } from "../../components";
 import { OfflineNotice } from "../../components/OfflineNotice";
-import { useConnection } from "../../stores/connection";
+import { useIsCutOff } from "../../stores/connection";
 import { useDriverPosition } from "../../stores/driverPosition";
 import { useDuty } from "../../stores/duty";
 import { useLocationAccess } from "../../stores/locationAccess";
+import { useReporting } from "../../stores/reporting";
 import { openSettings } from "../../stores/settingsPage";
 import { dismissSilence, useSilence } from "../../stores/silence";
 import { LocationNotice } from "./LocationNotice";
+import { OtherPhoneNotice } from "./OtherPhoneNotice";
 
 const SILENCE_ADVICE = Platform.select({
 	android:
@@ -37,13 +39,15 @@ export const DutyNotices = () => {
 	const isLost = useDriverPosition(state => state.isLost);
 	const access = useLocationAccess(({ state }) => state);
 	const silentMs = useSilence(state => state.silentMs);
-	const isConnected = useConnection(state => state.isOnline);
+	const isCutOff = useIsCutOff();
+	const { isOtherPhone } = useReporting();
 	const { isForegroundOnly } = useDuty();
 
-	if (!isConnected)
+	if (isCutOff)
 		return (
 			<OfflineNotice message="Your position and offers resume when the signal is back." />
 		);
+	if (isOtherPhone) return <OtherPhoneNotice />;
 	if (isSimulated) {
 		return (
 			<Notice

@@ -114,6 +114,7 @@ export const aJob = changes => ({
 	pickup_photo_urls: [],
 	drop_photo_urls: [],
 	needs_tow: false,
+	disputes: [],
 	created_at: inSeconds(-60),
 	confirmed_at: inSeconds(-30),
 	assigned_at: inSeconds(0),

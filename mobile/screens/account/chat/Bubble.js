@@ -1,7 +1,7 @@
 import { format } from "date-fns/format";
 import { StyleSheet, View } from "react-native";
 import { Button, Text } from "../../../components";
-import { deliverMessage } from "../../../stores/chat";
+import { sendMessages } from "../../../stores/chat";
 import { RADIUS, SPACE, useTheme } from "../../../theme";
 
 const stateOf = ({ at, error }) => {
@@ -9,7 +9,7 @@ const stateOf = ({ at, error }) => {
 	return error ? `Not sent. ${error.message}` : "Sending…";
 };
 
-export const Bubble = ({ message, isMine }) => {
+export const Bubble = ({ message, isMine, children }) => {
 	const { colours, surface } = useTheme();
 	return (
 		<View style={[styles.line, { alignItems: isMine ? "flex-end" : "flex-start" }]}>
@@ -24,13 +24,9 @@ export const Bubble = ({ message, isMine }) => {
 				{stateOf(message)}
 			</Text>
 			{message.error?.isRetryable && (
-				<Button
-					kind="link"
-					isCompact
-					label="Send again"
-					onPress={() => deliverMessage(message)}
-				/>
+				<Button kind="link" isCompact label="Send again" onPress={sendMessages} />
 			)}
+			{children}
 		</View>
 	);
 };

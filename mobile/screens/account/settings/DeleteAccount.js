@@ -9,7 +9,6 @@ import {
 } from "../../../components";
 import { readBalance } from "../../../stores/balance";
 import { deleteAccount, useProfile } from "../../../stores/session";
-import { showToast } from "../../../stores/toast";
 
 const QUESTION = {
 	title: "Delete your account?",
@@ -32,7 +31,6 @@ export const DeleteAccount = () => {
 		const message = [balance, QUESTION.message].filter(Boolean).join(" ");
 		if (!(await askToConfirm({ ...QUESTION, message }))) return;
 		await deleteAccount();
-		showToast("Your account is being deleted.");
 	});
 	return (
 		<Card tone="red">

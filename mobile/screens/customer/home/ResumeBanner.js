@@ -3,6 +3,7 @@ import { SERVICES, STATUS_BADGES, isActive } from "@towtruck/common";
 import { Row, RowGroup } from "../../../components";
 import { useJob } from "../../../stores/currentJob";
 import { useDraft } from "../../../stores/draft";
+import { UnreadRow } from "../../account/chat/UnreadRow";
 
 /** The way back to an open job, or to a request that was left half-way. */
 export const ResumeBanner = () => {
@@ -24,8 +25,11 @@ export const ResumeBanner = () => {
 				onPress: () => navigation.navigate("NewRequest"),
 			};
 	return (
-		<RowGroup>
-			<Row icon={icon} tone={tone} {...row} />
-		</RowGroup>
+		<>
+			<RowGroup>
+				<Row icon={icon} tone={tone} {...row} />
+			</RowGroup>
+			<UnreadRow />
+		</>
 	);
 };

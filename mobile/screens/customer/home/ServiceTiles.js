@@ -38,7 +38,7 @@ const Tile = ({ service, offer, isPlaced, onPress }) => {
 };
 
 /** The tiles work at once. Their prices and ETAs fill in when the server answers. */
-export const ServiceTiles = ({ near }) => {
+export const ServiceTiles = ({ near, chosen }) => {
 	const navigation = useNavigation();
 	const job = useJob();
 	const vehicle = useVehicles().data?.[0];
@@ -50,7 +50,7 @@ export const ServiceTiles = ({ near }) => {
 	const handlePress = service => {
 		if (job && isActive(job)) return navigation.navigate("Job");
 		dismissJob();
-		startDraft(service);
+		startDraft(service, chosen);
 		navigation.navigate("NewRequest");
 	};
 

@@ -10,6 +10,11 @@ import { StyleSheet, View } from "react-native";
 import { Badge, Card, IconTile, Inline, Text } from "../../../components";
 import { useProfile } from "../../../stores/session";
 
+const REPORT_BADGES = {
+	open: { label: "Report open", tone: "amber", icon: "flag-outline" },
+	resolved: { label: "Report answered", tone: "blue", icon: "flag-outline" },
+};
+
 /** A job in a list: what it cost its customer, or its driver's share. */
 export const PastJob = ({ job, onPress }) => {
 	const isDriver = useProfile()?.role === "driver";
@@ -19,7 +24,10 @@ export const PastJob = ({ job, onPress }) => {
 	const account = accountOf(job);
 	const total = money(isDriver ? job.driver_share : account.due);
 	// A refund leaves the driver's share alone.
-	const badges = accountBadgesOf(isDriver ? { state: account.state } : account, money);
+	const badges = [
+		...accountBadgesOf(isDriver ? { state: account.state } : account, money),
+		...(job.dispute ? [REPORT_BADGES[job.dispute.status]] : []),
+	];
 	return (
 		<Card
 			label={[

@@ -1,9 +1,10 @@
 import { disputeSchema, formatMoney } from "@towtruck/common";
 import { useState } from "react";
-import { Button, Card, ErrorNotice, Input, Notice, useForm } from "../../../components";
+import { Button, Card, ErrorNotice, Input, Notice } from "../../../components";
+import { useSavedForm } from "../../../stores/formEdits";
 import { reportProblem } from "../../../stores/jobs";
 
-const Outcome = ({ job: { dispute, currency } }) => {
+const Outcome = ({ dispute, currency }) => {
 	if (dispute.status === "open") {
 		return <Notice title="Your report is being looked at" message={dispute.reason} />;
 	}
@@ -19,7 +20,7 @@ const Outcome = ({ job: { dispute, currency } }) => {
 };
 
 const ReportForm = ({ job, onClose }) => {
-	const form = useForm({
+	const form = useSavedForm(`report ${job.id}`, {
 		schema: disputeSchema,
 		initial: { reason: "" },
 		onSubmit: report => reportProblem(job, report).then(onClose),
@@ -35,11 +36,13 @@ const ReportForm = ({ job, onClose }) => {
 
 export const ProblemReport = ({ job }) => {
 	const [isWriting, setIsWriting] = useState(false);
-	if (isWriting) return <ReportForm job={job} onClose={() => setIsWriting(false)} />;
 	return (
 		<>
-			{job.dispute && <Outcome job={job} />}
-			{job.dispute?.status !== "open" && (
+			{job.disputes.map(dispute => (
+				<Outcome key={dispute.id} dispute={dispute} currency={job.currency} />
+			))}
+			{isWriting && <ReportForm job={job} onClose={() => setIsWriting(false)} />}
+			{!isWriting && job.dispute?.status !== "open" && (
 				<Button
 					kind="secondary"
 					icon="flag-outline"

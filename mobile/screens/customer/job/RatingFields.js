@@ -1,10 +1,11 @@
 import { ratingSchema } from "@towtruck/common";
-import { Card, ErrorNotice, Input, Stars, Text, useForm } from "../../../components";
+import { Card, ErrorNotice, Input, Stars, Text } from "../../../components";
+import { useSavedForm } from "../../../stores/formEdits";
 import { rateJob } from "../../../stores/jobs";
 import { showToast } from "../../../stores/toast";
 
 export const useRatingForm = (job, onRated) =>
-	useForm({
+	useSavedForm(`rating ${job.id}`, {
 		schema: ratingSchema,
 		initial: { stars: 0, comment: "" },
 		onSubmit: async rating => {

@@ -1,9 +1,9 @@
 import { cardName } from "@towtruck/common";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useRef } from "react";
 import { Button, Chips, Notice, Stack, useAction } from "../../../components";
 import { addCard, useCards } from "../../../stores/cards";
 import { useConfig } from "../../../stores/config";
-import { useQuote } from "../../../stores/quote";
+import { pickPayment, useQuote } from "../../../stores/quote";
 import { showError } from "../../../stores/toast";
 
 const CASH = "cash";
@@ -14,7 +14,7 @@ export const usePayment = () => {
 	const query = useCards();
 	const cards = (takesCards && query.data) || [];
 	const lastMethod = useQuote(state => state.lastPaymentMethod);
-	const [picked, pick] = useState(null);
+	const picked = useQuote(state => state.pickedPayment);
 
 	const wantsCard = takesCards && (picked ? picked !== CASH : lastMethod === "card");
 	const card = wantsCard
@@ -27,7 +27,7 @@ export const usePayment = () => {
 		query,
 		cards,
 		card,
-		pick,
+		pick: pickPayment,
 		isUndecided: Boolean(wantsCard) && query.isPending,
 		body: card ? { payment_method: "card", card_id: card.id } : { payment_method: CASH },
 	};

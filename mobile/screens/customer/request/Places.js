@@ -3,16 +3,14 @@ import { Button, Chips, Field, Notice, Row, RowGroup, Stack } from "../../../com
 import { changeDraft } from "../../../stores/draft";
 import { usePlace } from "../../../stores/geo";
 import { locateMe } from "../../../stores/here";
+import { FarPickupNotice } from "../FarPickupNotice";
 import { HereNotice } from "../HereNotice";
 import { PinMap } from "./PinMap";
 
 const labelOf = (point, place) =>
 	point && (point.address ?? place.data?.label ?? "The pin on the map");
 
-const setPickup = ({ lat, lng, heading }) =>
-	changeDraft({ pickup: { lat, lng, heading } });
-
-const Carriageways = ({ sides, side, error }) => (
+const Carriageways = ({ pickup, sides, side, error }) => (
 	<Chips
 		label="Which way were you driving?"
 		hint="This road is divided, so the truck must come on your side."
@@ -21,7 +19,7 @@ const Carriageways = ({ sides, side, error }) => (
 			.map(each => ({ value: each, label: each.label }))}
 		value={side}
 		error={error}
-		onChange={setPickup}
+		onChange={({ heading }) => changeDraft({ pickup: { ...pickup, heading } })}
 	/>
 );
 
@@ -39,17 +37,29 @@ export const Places = ({ request, errors }) => {
 	return (
 		<Stack gap="sm">
 			<PinMap pickup={side ?? pickup} drop={drop} isTowing={isTowing} />
-			{!draft.pickup && <HereNotice here={here} />}
+			{draft.pickup ? (
+				<FarPickupNotice pickup={pickup} />
+			) : (
+				<HereNotice here={here} advice="Set the pickup on the map, or search for it." />
+			)}
 			{isFixRough && (
 				<Notice
 					tone="amber"
 					title={`Your location may be ${Math.round(pickup.accuracy_m / 50) * 50} m out`}
 					message="Move the map until the pin is where you are, or search for the place."
-					action={{ label: "The pin is right", onPress: () => setPickup(pickup) }}
+					action={{
+						label: "The pin is right",
+						onPress: () => changeDraft({ pickup: { ...pickup, accuracy_m: null } }),
+					}}
 				/>
 			)}
 			{sides.length > 0 && (
-				<Carriageways sides={sides} side={side} error={errors.pickup_heading} />
+				<Carriageways
+					pickup={pickup}
+					sides={sides}
+					side={side}
+					error={errors.pickup_heading}
+				/>
 			)}
 			<Field error={errors.pickup_lat ?? errors.drop_lat}>
 				<RowGroup>

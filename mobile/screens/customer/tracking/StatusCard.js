@@ -2,6 +2,7 @@ import { PING_STALE_MS, destinationOf, isTow } from "@towtruck/common";
 import { StyleSheet } from "react-native";
 import { Badge, Card, Inline, Text, formatEta } from "../../../components";
 import { useNow } from "../../../stores/clock";
+import { useIsCutOff } from "../../../stores/connection";
 import { useTruck } from "../../../stores/tracking";
 import { SPACE } from "../../../theme";
 
@@ -17,8 +18,10 @@ export const useIsDelayed = truck => useNow() - Date.parse(truck?.at) > PING_STA
 
 export const StatusCard = ({ job }) => {
 	const truck = useTruck();
-	const isDelayed = useIsDelayed(truck);
+	const isLate = useIsDelayed(truck);
+	const isCutOff = useIsCutOff();
 	const plannedEta = job.status === "in_progress" ? job.duration_s : job.eta_s;
+	const isDelayed = isLate || isCutOff;
 	const eta = destinationOf(job) && (truck?.eta_s ?? plannedEta);
 	return (
 		<Card style={styles.card}>
@@ -32,7 +35,7 @@ export const StatusCard = ({ job }) => {
 			{(eta !== null || isDelayed) && (
 				<Inline gap="sm" isWrapping isSpread>
 					{eta !== null && (
-						<Text variant="hero" colour="blue">
+						<Text variant="hero" colour={isDelayed ? "quiet" : "blue"}>
 							{formatEta(eta)}
 						</Text>
 					)}

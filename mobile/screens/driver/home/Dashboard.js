@@ -9,6 +9,7 @@ import { ErrorNotice, Figures, Notice, Row, RowGroup } from "../../../components
 import { useEarnings } from "../../../stores/earnings";
 import { isWorking } from "../../../stores/reporting";
 import { useTappedJob } from "../../../stores/tapQueue";
+import { UnreadRow } from "../../account/chat/UnreadRow";
 import { DutyNotices } from "../DutyNotices";
 import { countOf } from "../words";
 import { AlertNotice } from "./AlertNotice";
@@ -65,6 +66,7 @@ export const Dashboard = ({ account, navigation }) => {
 	return (
 		<>
 			{job && <JobBanner job={job} onPress={open("DriverJob")} />}
+			<UnreadRow />
 			<VerificationNotice account={account} onApply={open("DriverOnboarding")} />
 			{hasMissedOffers && (
 				<Notice

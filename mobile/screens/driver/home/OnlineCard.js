@@ -2,6 +2,7 @@ import { NOT_APPROVED_REASONS } from "@towtruck/common";
 import { StyleSheet } from "react-native";
 import { Card, ErrorNotice, ToggleRow, useAction } from "../../../components";
 import { useConfig } from "../../../stores/config";
+import { useIsCutOff } from "../../../stores/connection";
 import { setOnline } from "../../../stores/duty";
 import { useLocationAccess } from "../../../stores/locationAccess";
 import { SPACE } from "../../../theme";
@@ -9,14 +10,24 @@ import { LocationNotice } from "../LocationNotice";
 
 const LACKING = ["denied", "approximate", "switched_off"];
 
-const describe = ({ isOnline, isBusyOnJob }) => {
+const lookOf = (isOnline, isCutOff) => {
+	if (!isOnline) return ["power-outline", "blue", "Go online"];
+	return isCutOff
+		? ["cloud-offline-outline", "amber", "Online, but not connected"]
+		: ["radio-outline", "green", "Online"];
+};
+
+const describe = ({ isOnline, isCutOff, isBusyOnJob }) => {
 	if (!isOnline) return "You are offline. Switch on to get offers.";
+	if (isCutOff) return "No offer can reach you just now.";
 	return isBusyOnJob ? "Offers resume when this job ends." : "Waiting for offers.";
 };
 
 export const OnlineCard = ({ account, isBusyOnJob }) => {
 	const switching = useAction(setOnline);
 	const isOnline = Boolean(account?.online);
+	const isCutOff = useIsCutOff();
+	const [icon, tone, title] = lookOf(isOnline, isCutOff);
 	const access = useLocationAccess(({ state }) => state);
 	// The demo simulates a position for a driver who gives none.
 	const lacksLocation = !useConfig()?.demo && LACKING.includes(access) && !isOnline;
@@ -28,12 +39,12 @@ export const OnlineCard = ({ account, isBusyOnJob }) => {
 
 	return (
 		<>
-			<Card tone={isOnline ? "green" : undefined} style={styles.card}>
+			<Card tone={isOnline ? tone : undefined} style={styles.card}>
 				<ToggleRow
-					icon={isOnline ? "radio-outline" : "power-outline"}
-					tone={isOnline ? "green" : "blue"}
-					title={isOnline ? "Online" : "Go online"}
-					detail={obstacle || progress || describe({ isOnline, isBusyOnJob })}
+					icon={icon}
+					tone={tone}
+					title={title}
+					detail={obstacle || progress || describe({ isOnline, isCutOff, isBusyOnJob })}
 					value={isOnline}
 					isDisabled={Boolean(obstacle) || switching.isBusy}
 					onChange={switching.run}

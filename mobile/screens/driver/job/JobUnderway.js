@@ -16,10 +16,11 @@ import {
 	askToConfirm,
 	useAction,
 } from "../../../components";
+import { Stops, WorkFacts } from "../../../components/WorkDetails";
 import { giveUpJob } from "../../../stores/driverJob";
 import { showError, showToast } from "../../../stores/toast";
+import { UnreadRow } from "../../account/chat/UnreadRow";
 import { DutyNotices } from "../DutyNotices";
-import { Stops, WorkFacts } from "../../../components/WorkDetails";
 import { CustomerCard } from "./CustomerCard";
 import { LegMap } from "./LegMap";
 import { NextStep } from "./NextStep";
@@ -56,6 +57,7 @@ export const JobUnderway = ({ job, navigation }) => {
 			trailing={<Badge {...STATUS_BADGES[job.status]} />}
 			footer={
 				<>
+					<UnreadRow />
 					<TapNotices job={job} />
 					{job.payment_method === "cash" ? (
 						<Fact label="Cash to collect" value={money(chargeLinesOf(job).total)} />

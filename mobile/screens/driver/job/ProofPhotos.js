@@ -1,6 +1,28 @@
 import { isTow } from "@towtruck/common";
-import { Card, Notice, PhotoPicker } from "../../../components";
-import { addJobPhotos, sendJobPhotos, useJobPhotos } from "../../../stores/jobPhotos";
+import { askToConfirm, Card, Notice, PhotoPicker } from "../../../components";
+import { serverNow } from "../../../stores/clock";
+import { livePosition } from "../../../stores/driverPosition";
+import {
+	removeJobPhoto,
+	addJobPhotos,
+	sendJobPhotos,
+	useJobPhotos,
+} from "../../../stores/jobPhotos";
+import { showError } from "../../../stores/toast";
+
+const stampNow = () => {
+	const { lat, lng } = livePosition() ?? {};
+	return { taken_at: new Date(serverNow()).toISOString(), lat, lng };
+};
+
+const confirmRemoving = async (job, photo) => {
+	const question = {
+		title: "Remove this photo?",
+		confirmLabel: "Remove",
+		isDanger: true,
+	};
+	if (await askToConfirm(question)) await removeJobPhoto(job, photo);
+};
 
 /** The driver's record of the vehicle, from arrival on. */
 export const ProofPhotos = ({ job }) => {
@@ -13,12 +35,16 @@ export const ProofPhotos = ({ job }) => {
 			photo =>
 				photo.jobId === job.id && photo.stage === stage && !stored.includes(photo.url),
 		);
+		const photos = [...stored, ...waiting.map(photo => photo.uri)];
 		return (
 			<PhotoPicker
 				label={label}
 				hint={hint}
-				photos={[...stored, ...waiting.map(photo => photo.uri)]}
-				onAdd={uris => addJobPhotos(job, stage, uris)}
+				photos={photos}
+				onAdd={(uris, { isFromCamera }) =>
+					addJobPhotos(job, stage, uris, isFromCamera ? stampNow() : undefined)
+				}
+				onRemove={index => confirmRemoving(job, photos[index]).catch(showError)}
 			/>
 		);
 	};

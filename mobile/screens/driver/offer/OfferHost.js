@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { useNewScene, withdrawQuestion } from "../../../components";
 import { useCountdown } from "../../../stores/clock";
 import { refreshOffer, usePendingOffer } from "../../../stores/offer";
+import { hideToast } from "../../../stores/toast";
 import { OfferSheet } from "./OfferSheet";
 import { useBackHeld } from "./useBackHeld";
 
@@ -12,6 +13,7 @@ const OpenOffer = props => {
 	useEffect(() => {
 		Keyboard.dismiss();
 		withdrawQuestion();
+		hideToast();
 	}, []);
 	return <OfferSheet {...props} />;
 };

@@ -22,11 +22,12 @@ import {
 	TruckMarker,
 	pointsOf,
 } from "../../../components/map";
+import { Stops, WorkAlerts, WorkFacts } from "../../../components/WorkDetails";
 import { respondToOffer } from "../../../stores/offerResponse";
 import { showError } from "../../../stores/toast";
 import { COLUMN, RADIUS, SCRIM, SPACE, useTheme } from "../../../theme";
-import { Stops, WorkAlerts, WorkFacts } from "../../../components/WorkDetails";
 import { Countdown } from "./Countdown";
+import { LastJobNotice } from "./LastJobNotice";
 
 const OfferMap = ({ offer }) => {
 	const { height } = useWindowDimensions();
@@ -88,6 +89,7 @@ export const OfferSheet = ({ offer, secondsLeft }) => {
 			<View style={[StyleSheet.absoluteFill, SCRIM]} />
 			<View style={styles.fill}>
 				<Sheet label="Offer details" maxShare={0.78}>
+					<LastJobNotice />
 					<Headline offer={offer} />
 					<WorkAlerts work={offer} />
 					<OfferMap offer={offer} />

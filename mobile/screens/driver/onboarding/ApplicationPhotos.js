@@ -1,12 +1,11 @@
 import { DRIVER_DOCUMENTS } from "@towtruck/common";
 import { Card, PhotoPicker, Section } from "../../../components";
-import { uploadPhoto } from "../../../stores/photos";
 
 const OnePhoto = ({ value, onChange, ...props }) => (
 	<PhotoPicker
 		max={1}
 		photos={value ? [value] : []}
-		onAdd={async ([uri]) => onChange(await uploadPhoto(uri))}
+		onAdd={([photo]) => onChange(photo)}
 		{...props}
 	/>
 );

@@ -5,17 +5,17 @@ import {
 	servicesAllowedFor,
 } from "@towtruck/common";
 import { z } from "zod";
+import { uploadPhoto } from "../../../stores/photos";
 
-const { doc_photo_urls: documentList, ...otherFields } = driverAccountSchema.shape;
+const { doc_photo_urls, ...otherFields } = driverAccountSchema.shape;
 
 const byDocument = valueOf =>
 	Object.fromEntries(DRIVER_DOCUMENTS.map((name, index) => [name, valueOf(name, index)]));
 
 export const formSchema = z.object({
 	...otherFields,
-	...byDocument(name =>
-		z.string(`Add a photo of the ${name.toLowerCase()}.`).pipe(documentList.element),
-	),
+	portrait_url: z.string("Portrait is required."),
+	...byDocument(name => z.string(`Add a photo of the ${name.toLowerCase()}.`)),
 });
 
 export const formValuesOf = account => ({
@@ -27,6 +27,16 @@ export const formValuesOf = account => ({
 	portrait_url: account?.portrait_url,
 	...byDocument((_name, index) => account?.doc_photo_urls[index]),
 });
+
+/** Uploads the photos that are still on the phone. `keep` hears of each, so none goes twice. */
+export const withUploads = async (values, keep) => {
+	const uploads = {};
+	for (const name of ["portrait_url", ...DRIVER_DOCUMENTS]) {
+		uploads[name] = await uploadPhoto(values[name]);
+		keep({ [name]: uploads[name] });
+	}
+	return { ...values, ...uploads };
+};
 
 export const applicationOf = values =>
 	driverAccountSchema.parse({

@@ -1,1 +1,0 @@
-export const photoPart = async uri => (await fetch(uri)).blob();

@@ -1,4 +1,4 @@
-import { DRIVER_DOCUMENTS, SERVICES, TRUCKS } from "@towtruck/common";
+import { DRIVER_DOCUMENTS, SERVICES, STATUS_BADGES, TRUCKS } from "@towtruck/common";
 import { Link, useParams } from "react-router";
 import { ActionLog } from "../components/ActionLog";
 import { Badge } from "../components/Badge";
@@ -7,9 +7,21 @@ import { Card, Columns, Facts, Page, Row } from "../components/Page";
 import { Photos } from "../components/Photos";
 import { Loaded } from "../components/States";
 import { useRecord } from "../hooks/queries";
-import { VERIFICATION_BADGES, describeRating, formatMoment, nameOf } from "../words";
+import {
+	VERIFICATION_BADGES,
+	describeRating,
+	formatMoment,
+	jobTitle,
+	nameOf,
+} from "../words";
 import { Balance } from "./driver/Balance";
 import { Review } from "./driver/Review";
+
+const DELETED_BADGE = {
+	label: "Account deleted",
+	tone: "violet",
+	icon: "close-circle-outline",
+};
 
 const describeEquipment = ({ payload_kg, seats, has_winch }) =>
 	[
@@ -28,6 +40,13 @@ const photosOf = driver => [
 	{ url: driver.portrait_url, label: "Portrait" },
 ];
 
+const OpenJob = ({ job }) => (
+	<Row>
+		<Link to={`/jobs/${job.id}`}>{jobTitle(job)}</Link>
+		<Badge {...STATUS_BADGES[job.status]} />
+	</Row>
+);
+
 const Details = ({ driver }) => (
 	<Card
 		title="Details"
@@ -35,6 +54,9 @@ const Details = ({ driver }) => (
 	>
 		<Facts
 			facts={{
+				"Current job":
+					driver.jobs.length > 0 &&
+					driver.jobs.map(job => <OpenJob key={job.id} job={job} />),
 				"Told why": driver.verification_reason,
 				Phone: <PhoneLink phone={driver.person.phone} />,
 				Licence: driver.licence_number,
@@ -63,8 +85,16 @@ export const DriverPage = () => {
 	return (
 		<Page
 			title={driver ? nameOf(driver.person) : "Driver"}
-			badges={driver && <Badge {...VERIFICATION_BADGES[driver.verification]} />}
-			actions={driver && <Review driver={driver} />}
+			badges={
+				driver && (
+					<Badge
+						{...(driver.is_deleted
+							? DELETED_BADGE
+							: VERIFICATION_BADGES[driver.verification])}
+					/>
+				)
+			}
+			actions={driver && !driver.is_deleted && <Review driver={driver} />}
 		>
 			<Loaded query={query}>
 				{() => (

@@ -5,13 +5,15 @@ import { Badge } from "../components/Badge";
 import { debtColumns, disputeColumns } from "../components/Claims";
 import { Card, Columns, Page, TwoLines } from "../components/Page";
 import { Photos } from "../components/Photos";
+import { refundColumns } from "../components/Refunds";
 import { Loaded } from "../components/States";
 import { Table } from "../components/Table";
 import { useMoney, useRecord } from "../hooks/queries";
 import { formatMoment, formatTime, jobTitle, nameOf } from "../words";
 import { JobActions } from "./job/JobActions";
-import { Payment, People, Request, Timeline } from "./job/JobFacts";
+import { People, Request, Timeline } from "./job/JobFacts";
 import { JobMap } from "./job/JobMap";
+import { JobMoney } from "./job/JobMoney";
 import { MatchingRecord } from "./job/MatchingRecord";
 
 const photosOf = job => [
@@ -47,6 +49,7 @@ const JobFile = ({ job }) => {
 				<>
 					<Listing title="Disputes" rows={job.disputes} columns={disputeColumns(money)} />
 					<Listing title="Amount owed" rows={job.debts} columns={debtColumns(money)} />
+					<Listing title="Refunds" rows={job.refunds} columns={refundColumns(money)} />
 					{job.pickup_lat !== null && <JobMap job={job} />}
 					<MatchingRecord job={job} />
 					{photos.length > 0 && (
@@ -65,7 +68,7 @@ const JobFile = ({ job }) => {
 					<People job={job} />
 					<Request job={job} />
 					<Timeline job={job} />
-					<Payment job={job} />
+					<JobMoney job={job} />
 				</>
 			}
 		/>

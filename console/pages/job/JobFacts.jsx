@@ -1,7 +1,6 @@
 import {
 	AT_PLACE_M,
 	DRIVER_CANCEL_REASONS,
-	PRICE_LINE_LABELS,
 	STATUS_BADGES,
 	TRUCKS,
 	VEHICLE_TYPES,
@@ -16,10 +15,8 @@ import {
 import { Badge } from "../../components/Badge";
 import { DriverLink, PhoneLink } from "../../components/Links";
 import { Card, Facts, TwoLines } from "../../components/Page";
-import { Table } from "../../components/Table";
 import styles from "../../css/Parts.module.css";
-import { useMoney } from "../../hooks/queries";
-import { ERASED, formatMoment, formatTime, nameOf, sentenceCase } from "../../words";
+import { ERASED, formatMoment, formatTime, nameOf } from "../../words";
 
 export const People = ({
 	job: { customer, vehicle, driver, driver_id, assigned_at, rating },
@@ -120,43 +117,3 @@ export const Timeline = ({ job }) => (
 		</ol>
 	</Card>
 );
-
-export const Payment = ({ job }) => {
-	const money = useMoney();
-	const ifAny = amount => amount > 0 && money(amount);
-	return (
-		<Card title="Payment">
-			<Facts
-				facts={{
-					...Object.fromEntries(
-						job.price_lines.map(({ kind, amount }) => [
-							PRICE_LINE_LABELS[kind],
-							money(amount),
-						]),
-					),
-					Price: <strong>{money(job.price)}</strong>,
-					Method: job.payment_method && sentenceCase(job.payment_method),
-					"Owed from before": ifAny(job.amount_owed),
-					"Cancel fee": ifAny(job.cancel_fee),
-					Collected: money(job.amount_charged),
-					Unpaid: ifAny(job.amount_unpaid),
-					Refunded: ifAny(job.amount_refunded),
-					"Driver's share": job.completed_at && money(job.payout),
-				}}
-			/>
-			{job.payments.length > 0 && (
-				<Table
-					rows={job.payments}
-					figures={["Held", "Taken"]}
-					columns={{
-						Card: ({ status, provider_ref }) => (
-							<TwoLines first={sentenceCase(status)} second={provider_ref} />
-						),
-						Held: ({ amount }) => money(amount),
-						Taken: ({ captured, refunded }) => money(captured - refunded),
-					}}
-				/>
-			)}
-		</Card>
-	);
-};

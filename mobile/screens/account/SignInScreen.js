@@ -4,6 +4,7 @@ import { ErrorNotice, Screen, Skeleton, Stack } from "../../components";
 import { loadConfig, useConfigStore } from "../../stores/config";
 import { leaveCodeStep, useCodeStep } from "../../stores/signIn";
 import { SPACE } from "../../theme";
+import { CompanyFooter } from "./Company";
 import { Brand } from "./signIn/Brand";
 import { CodeCard } from "./signIn/CodeCard";
 import { ContactCard } from "./signIn/ContactCard";
@@ -36,6 +37,7 @@ export const SignInScreen = () => {
 					</>
 				)}
 				{step && <CodeCard step={step} onBack={handleBack} />}
+				<CompanyFooter />
 			</Stack>
 		</Screen>
 	);

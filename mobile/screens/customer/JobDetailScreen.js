@@ -1,4 +1,4 @@
-import { RATING_WINDOW_MS, SERVICES, STATUS_BADGES } from "@towtruck/common";
+import { RATING_WINDOW_MS, SERVICES, STATUS_BADGES, accountOf } from "@towtruck/common";
 import { format } from "date-fns/format";
 import {
 	Badge,
@@ -74,7 +74,7 @@ const Details = ({ job }) => {
 				</Section>
 			)}
 			{canRate && <LateRating job={job} />}
-			{job.amount_charged > 0 && (
+			{isCustomer && accountOf(job).paid > 0 && (
 				<Button
 					kind="secondary"
 					icon="receipt-outline"

@@ -22,7 +22,7 @@ describeInBrowser("the operator's console", () => {
 		scope.getByText(text).filter({ visible: true }).first().waitFor();
 
 	test("only an operator gets in, and finds the demo's work waiting once", async () => {
-		await seedDemo(product);
+		await seedDemo(product.world);
 		const page = await openSignIn(product, "disputes");
 		await see(page, "Send the code");
 		await inspect(page, "sign-in");

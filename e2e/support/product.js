@@ -10,6 +10,6 @@ export const useProduct = (options = {}) => {
 	const { APP_DIR, CONSOLE_DIR } = process.env;
 	const env = { APP_DIR, CONSOLE_DIR, ...options.env };
 	const product = useService({ ...options, env, isLive: true });
-	beforeAll(() => seedDemo(product));
+	beforeAll(() => seedDemo(product.world));
 	return product;
 };

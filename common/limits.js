@@ -15,6 +15,10 @@ export const NEAR_RADIUS_KM = 10;
 export const WIDE_RADIUS_KM = 25;
 export const MISSED_OFFERS_LIMIT = 3;
 
+export const STALL_M = 100;
+export const STALL_AFTER_MS = 5 * MINUTE_MS;
+export const STALL_ANSWER_MS = 3 * MINUTE_MS;
+
 export const PING_ON_JOB_MS = 5 * SECOND_MS;
 export const PING_IDLE_MS = 30 * SECOND_MS;
 export const PING_STALE_MS = 60 * SECOND_MS;

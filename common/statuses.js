@@ -10,12 +10,12 @@ const MOVES = {
 	},
 	assigned: {
 		en_route: ["driver"],
-		searching: ["driver", "operator"],
+		searching: ["driver", "operator", "system"],
 		cancelled: ["customer", "operator"],
 	},
 	en_route: {
 		arrived: ["driver"],
-		searching: ["driver", "operator"],
+		searching: ["driver", "operator", "system"],
 		cancelled: ["customer", "operator"],
 	},
 	arrived: {
@@ -40,6 +40,10 @@ export const ENDED_STATUSES = ["completed", "cancelled", "no_driver"];
 export const canMove = (from, to, role) => MOVES[from][to]?.includes(role) ?? false;
 export const isActive = job => ACTIVE_STATUSES.includes(job.status);
 export const hasDriver = job => DRIVING_STATUSES.includes(job.status);
+export const isAwaitingDriver = job => ["assigned", "en_route"].includes(job.status);
+
+/** The customer may ask, for free, while their driver is on another job or has stalled. */
+export const canAskForAnother = job => Boolean(job.driver_is_finishing || job.stalled_at);
 
 export const STATUS_BADGES = {
 	quoted: { label: "Quoted", tone: "blue", icon: "pricetag-outline" },

@@ -129,6 +129,8 @@ export const DriverAccount = {
 		offline_reason: TEXT,
 		missed_offers: INTEGER,
 		job_id: UUID,
+		next_job_id: UUID,
+		takes_next_jobs: BOOLEAN,
 		last_lat: DOUBLE,
 		last_lng: DOUBLE,
 		last_heading: INTEGER,

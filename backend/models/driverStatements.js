@@ -8,28 +8,60 @@ const RESERVE = `
 export const reserveDriver = async (db, driverId, jobId) =>
 	Boolean(await db.queryOne(RESERVE, [driverId, jobId]));
 
-const SET_JOB = "UPDATE driver_accounts SET job_id = $2 WHERE profile_id = $1";
+// Holding the job in hand keeps it from ending unaware of the one behind it.
+const RESERVE_NEXT = `
+	UPDATE driver_accounts SET next_job_id = $2
+	WHERE profile_id = $1 AND online AND takes_next_jobs AND next_job_id IS NULL AND job_id = (
+		SELECT id FROM jobs WHERE driver_id = $1 AND status IN ('arrived', 'in_progress') FOR SHARE
+	)
+	RETURNING profile_id`;
 
-export const setDriverJob = (db, driverId, jobId) => db.query(SET_JOB, [driverId, jobId]);
+/** Whether the driver was at work with nothing to follow, and now has the job as their next. */
+export const reserveDriverNext = async (db, driverId, jobId) =>
+	Boolean(await db.queryOne(RESERVE_NEXT, [driverId, jobId]));
+
+const FREE = `
+	UPDATE driver_accounts SET job_id = nullif(job_id, $2), next_job_id = NULL
+	WHERE profile_id = $1 AND coalesce(next_job_id, $2) = $2 RETURNING profile_id`;
+
+/** Whether the job has let go of the driver. It does not while another waits behind it. */
+export const freeDriver = async (db, driverId, jobId) =>
+	Boolean(await db.queryOne(FREE, [driverId, jobId]));
+
+const PROMOTE = `
+	UPDATE driver_accounts SET job_id = next_job_id, next_job_id = NULL
+	WHERE profile_id = $1 RETURNING last_lat AS lat, last_lng AS lng`;
+
+export const promoteNextJob = (db, driverId) => db.queryOne(PROMOTE, [driverId]);
+
+const TOUCH = "UPDATE driver_accounts SET job_id = job_id WHERE profile_id = $1";
+
+export const touchDriver = (db, driverId) => db.query(TOUCH, [driverId]);
 
 const NOTE_ANSWER = `
 	UPDATE driver_accounts SET missed_offers = 0 FROM profiles
 	WHERE profile_id = $1 AND id = profile_id
 	RETURNING name, phone, portrait_url, rating_avg, rating_count,
-		truck_type, truck_model, truck_plate, seats`;
+		truck_type, truck_model, truck_plate, seats, next_job_id, last_lat, last_lng`;
 
-/** Ends a run of missed offers, and gives what a customer is shown about the driver. */
+/** Ends a run of missed offers, and gives what an accept needs to know of the driver. */
 export const noteDriverAnswered = (db, driverId) => db.queryOne(NOTE_ANSWER, [driverId]);
+
+const lastMovedTo = status =>
+	`jsonb_path_query_array(j.timeline, '$[*] ? (@.status == "${status}").at') -> -1`;
 
 // The upper bound lets PostgreSQL keep one plan, which uses the index.
 const CHANGED_TRUCKS = `
 	SELECT snapshot::text, d.profile_id AS id, d.online, d.truck_type, d.services_offered, d.job_id,
-		d.payload_kg, d.has_winch, d.held_for, d.held_until,
+		d.payload_kg, d.has_winch, d.held_for, d.held_until, d.next_job_id, d.takes_next_jobs,
+		(SELECT name FROM profiles WHERE id = d.profile_id), d.truck_plate,
 		d.session_id, d.last_lat AS lat, d.last_lng AS lng, d.last_heading AS heading,
 		d.last_ping_at AS at, d.last_seen,
 		(
 			SELECT json_build_object(
 				'id', j.id, 'status', j.status, 'customer_id', j.customer_id,
+				'service', j.service, 'duration_s', j.duration_s,
+				'arrived_at', ${lastMovedTo("arrived")}, 'loaded_at', ${lastMovedTo("in_progress")},
 				'pickup_lat', j.pickup_lat, 'pickup_lng', j.pickup_lng,
 				'pickup_heading', j.pickup_heading, 'drop_lat', j.drop_lat, 'drop_lng', j.drop_lng
 			) FROM jobs j WHERE j.id = d.job_id AND j.driver_id = d.profile_id

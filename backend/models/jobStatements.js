@@ -33,7 +33,8 @@ export const saveJob = async (db, job, changes) => {
 const DUE_SEARCHES = `
 	SELECT ${JOB}, (
 		SELECT coalesce(json_agg(json_build_object(
-			'driver_id', driver_id, 'response', response, 'expires_at', expires_at
+			'driver_id', driver_id, 'response', response, 'expires_at', expires_at,
+			'is_next', is_next
 		)), '[]')
 		FROM offers WHERE job_id = j.id AND search_number = j.search_number
 	) AS offers

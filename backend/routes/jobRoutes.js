@@ -13,6 +13,7 @@ import {
 } from "@towtruck/common";
 import * as jobs from "../controllers/jobController.js";
 import { ACCESS } from "../middleware/access.js";
+import { matchingRoutes } from "./matchingRoutes.js";
 import { CREATED, route } from "./route.js";
 import { underwayRoutes } from "./underwayRoutes.js";
 
@@ -33,6 +34,7 @@ export const jobRoutes = [
 	route("DELETE /jobs/:id/photos/:photo_id", driver, null, jobs.handleRemovePhoto, {
 		params: jobPhotoParamsSchema,
 	}),
+	...matchingRoutes,
 	...underwayRoutes,
 	route("GET /jobs/:id/tracking", member, null, jobs.handleReadTracking),
 	route("POST /jobs/:id/rating", customer, ratingSchema, jobs.handleRate, CREATED),

@@ -5,6 +5,7 @@ import * as signIn from "./accounts/signIn.js";
 import * as positions from "./drivers/positions.js";
 import * as quotes from "./jobs/quotes.js";
 import * as dispatch from "./matching/dispatch.js";
+import * as rescue from "./matching/rescue.js";
 import * as limits from "./operations/limits.js";
 import * as upkeep from "./operations/upkeep.js";
 import * as fleetFeed from "./operator/fleetFeed.js";
@@ -16,6 +17,7 @@ import * as receipts from "./payments/receipts.js";
 export const CHORES = [
 	{ name: "matching", everyMs: 250, run: dispatch.runDue },
 	{ name: "positions", everyMs: SECOND_MS, run: positions.flush },
+	{ name: "rescue", everyMs: SECOND_MS, run: rescue.runDue },
 	{ name: "payments", everyMs: SECOND_MS, run: paymentCalls.runDue },
 	{ name: "fleet", everyMs: 2 * SECOND_MS, run: fleetFeed.publish },
 	{ name: "holds", everyMs: 30 * SECOND_MS, run: holds.releaseUnclaimed },

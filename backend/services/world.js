@@ -35,7 +35,7 @@ export const createWorld = outside => {
 			legs: createLegs(),
 			origins: new WeakMap(),
 			ranking: createRanking({ roads: outside.region.roads }),
-			dispatch: { failingSince: null },
+			dispatch: dispatch.createDispatch(),
 			fleetFeed: { told: new Map() },
 		},
 	};

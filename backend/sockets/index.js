@@ -68,7 +68,7 @@ export const acceptSockets = (io, world) => {
 			await fleetFeed.greet(world, fleet => socket.emit(EVENTS.fleet, fleet));
 			return;
 		}
-		const jobs = await history.list(world, user, { status: "active", limit: 1 });
+		const jobs = await history.list(world, user, { status: "active", limit: 2 });
 		for (const job of jobs.items) socket.emit(EVENTS.jobStatus, job);
 		if (user.role !== "driver") return;
 		const offers = await responses.listPending(world, user);

@@ -33,3 +33,7 @@ export const offerResponseSchema = record({
 });
 
 export const earningsSchema = record({ time_zone: text("Time zone", 60).optional() });
+
+export const nextJobsSchema = record({ takes_next_jobs: flag("Next jobs") });
+
+export const anotherDriverSchema = record({ driver_id: id("Driver") });

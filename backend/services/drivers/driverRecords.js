@@ -2,9 +2,12 @@
 import { EVENTS, notFound } from "@towtruck/common";
 import { literal } from "sequelize";
 import {
+	freeDriver,
 	noteDriverAnswered,
+	promoteNextJob,
 	reserveDriver,
-	setDriverJob,
+	reserveDriverNext,
+	touchDriver,
 } from "../../models/driverStatements.js";
 import { lockJob } from "../../models/jobStatements.js";
 import { pick } from "../support/pick.js";
@@ -30,6 +33,7 @@ export const view = account =>
 		"rating_avg",
 		"rating_count",
 		"online",
+		"takes_next_jobs",
 		"offline_reason",
 		"last_lat",
 		"last_lng",
@@ -71,40 +75,49 @@ export const change = async (world, driverId, changes) => {
 };
 
 /** Holds a driver for a job's offer. Gives false if they are no longer free. */
-export const reserve = (tx, driverId, jobId) => {
+export const reserve = (tx, driverId, jobId, { is_next }) => {
 	fleet.noteChange(tx);
-	return reserveDriver(tx.db, driverId, jobId);
+	return (is_next ? reserveDriverNext : reserveDriver)(tx.db, driverId, jobId);
 };
 
 /** Touches the driver's row, which is how each process's fleet learns that their job moved. */
-export const noteJobMoved = (tx, driverId, jobId) => {
+export const noteJobMoved = (tx, driverId) => {
 	fleet.noteChange(tx);
-	return setDriverJob(tx.db, driverId, jobId);
+	return touchDriver(tx.db, driverId);
 };
 
-/** Ends a run of missed offers, and gives what a customer is shown about the driver. */
+/** Ends a run of missed offers, and gives what an accept needs to know of the driver. */
 export const noteAnswer = (tx, driverId) => {
 	fleet.noteChange(tx);
 	return noteDriverAnswered(tx.db, driverId);
 };
 
-export const free = (tx, driverId) => {
+/**
+ * Lets go of a driver whom a locked job held. If another was waiting behind it, that one comes
+ * into hand, and is given as `nextJob`, locked, with the driver's `position`.
+ */
+export const free = async (tx, driverId, jobId) => {
 	fleet.noteChange(tx);
 	wakeMatching(tx);
-	return setDriverJob(tx.db, driverId, null);
+	if (await freeDriver(tx.db, driverId, jobId)) return {};
+	const { nextJob } = await lockWithJob(tx, driverId);
+	const saved = await promoteNextJob(tx.db, driverId);
+	return { nextJob, position: fleet.find(tx, driverId) ?? saved };
 };
 
 /**
- * Locks a driver together with the job that holds them. Jobs are always locked before
- * drivers, so if that job changes meanwhile, this lets go and starts over.
+ * Locks a driver together with the jobs that hold them. The job in hand is always locked first,
+ * then the next, then the driver, so if either changes meanwhile, this lets go and starts over.
  */
 export const lockWithJob = async ({ db }, driverId) => {
 	await db.query("SAVEPOINT before_locks");
 	for (;;) {
 		const seen = await db.DriverAccount.row(driverId);
 		const job = seen?.job_id ? await lockJob(db, seen.job_id) : null;
+		const nextJob = seen?.next_job_id ? await lockJob(db, seen.next_job_id) : null;
 		const account = await db.DriverAccount.lock(driverId);
-		if (account?.job_id === seen?.job_id) return { account, job };
+		const isAsSeen = column => account?.[column] === seen?.[column];
+		if (isAsSeen("job_id") && isAsSeen("next_job_id")) return { account, job, nextJob };
 		await db.query("ROLLBACK TO before_locks");
 	}
 };

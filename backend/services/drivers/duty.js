@@ -1,19 +1,26 @@
-import { NOT_APPROVED_REASONS, Refusal, canMove, notFound } from "@towtruck/common";
-import * as offers from "../matching/offers.js";
+import {
+	NOT_APPROVED_REASONS,
+	Refusal,
+	canMove,
+	hasDriver,
+	notFound,
+} from "@towtruck/common";
 import * as searches from "../matching/searches.js";
 import * as audit from "../operator/audit.js";
 import { inTransaction } from "../support/transaction.js";
 import * as driverRecords from "./driverRecords.js";
 
-/** Takes a driver offline, and withdraws any offer. Gives the job that they still have. */
+/** Takes a driver offline, and withdraws any offer. Gives the `jobs` that they still have. */
 export const standDown = async (tx, driverId, changes) => {
-	const { account, job } = await driverRecords.lockWithJob(tx, driverId);
+	const { account, job, nextJob } = await driverRecords.lockWithJob(tx, driverId);
 	if (!account) return {};
 	const offline = await driverRecords.change(tx, driverId, { ...changes, online: false });
-	if (job?.status !== "searching") return { account: offline, job };
-	await offers.withdraw(tx, job);
-	await searches.resume(tx, job);
-	return { account: offline };
+	await searches.moveOn(tx, nextJob ?? job);
+	// The next job comes first, since the end of the other would bring it into hand.
+	return {
+		account: offline,
+		jobs: [nextJob, job].filter(each => each && hasDriver(each)),
+	};
 };
 
 const goOnline = async (tx, driver, { lat, lng, heading = null }) => {
@@ -44,6 +51,13 @@ export const setOnline = (world, driver, { online, ...position }) =>
 		return driverRecords.view(account);
 	});
 
+export const setNextJobs = async (world, driver, { takes_next_jobs }) => {
+	await driverRecords.read(world, driver.id);
+	return driverRecords.view(
+		await driverRecords.change(world, driver.id, { takes_next_jobs }),
+	);
+};
+
 /** One phone reports for a driver: the one that last signed in or went online. */
 export const noteSignIn = async (world, accountId, session_id) => {
 	if (!(await world.db.DriverAccount.row(accountId))) return;
@@ -66,9 +80,11 @@ export const setVerification = (world, operator, driverId, { verification, reaso
 			return driverRecords.view(await driverRecords.change(tx, driverId, approval));
 		}
 		const changes = { verification, verification_reason: reason ?? null };
-		const { account, job } = await standDown(tx, driverId, changes);
-		if (job && canMove(job.status, "searching", "operator")) {
-			await searches.restart(tx, job, operator);
+		const { account, jobs } = await standDown(tx, driverId, changes);
+		for (const job of jobs) {
+			if (canMove(job.status, "searching", "operator")) {
+				await searches.restart(tx, job, operator);
+			}
 		}
 		return driverRecords.view(account);
 	});

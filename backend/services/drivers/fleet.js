@@ -5,6 +5,8 @@ import { createTruckGrid } from "./truckGrid.js";
 // One literal gives every truck the same shape, which makes scanning thousands much quicker.
 const newTruck = (id, { lat, lng, heading, at }) => ({
 	id,
+	name: null,
+	truck_plate: null,
 	online: false,
 	session_id: null,
 	truck_type: null,
@@ -15,6 +17,8 @@ const newTruck = (id, { lat, lng, heading, at }) => ({
 	held_until: null,
 	job_id: null,
 	job: null,
+	next_job_id: null,
+	takes_next_jobs: true,
 	lat,
 	lng,
 	heading,
@@ -25,11 +29,13 @@ const newTruck = (id, { lat, lng, heading, at }) => ({
 /**
  * This process's copy of the drivers who are online or on a job, so that matching and
  * pings need no query. It only proposes: the database has the last word on every offer.
- * A truck's `job_id` is set from the offer onwards, and its `job` from the accept.
+ * A truck's `job_id` is set from the offer onwards, and its `job` from the accept. Its
+ * `next_job_id` is the job, offered or accepted, that waits behind that one.
  */
 export const createFleet = () => ({
 	trucks: new Map(),
 	grid: createTruckGrid(),
+	onJobs: new Set(),
 	snapshot: undefined,
 	changesMade: 1,
 	changesRead: 0,
@@ -39,6 +45,8 @@ export const find = ({ memory }, driverId) => memory.fleet.trucks.get(driverId);
 
 export const list = ({ memory }) => [...memory.fleet.trucks.values()];
 
+export const listOnJobs = ({ memory }) => [...memory.fleet.onJobs];
+
 /** Every truck within `metres` of a point, and some that are further. */
 export const around = ({ memory }, point, metres) =>
 	memory.fleet.grid.around(point, metres);
@@ -47,7 +55,8 @@ export const move = ({ memory }, truck, position) =>
 	memory.fleet.grid.place(Object.assign(truck, position));
 
 const absorb = (world, { lat, lng, heading, at, last_seen, ...state }) => {
-	const { trucks, grid } = world.memory.fleet;
+	const { trucks, grid, onJobs } = world.memory.fleet;
+	onJobs.delete(trucks.get(state.id));
 	if (!state.online && !state.job_id) {
 		grid.remove(trucks.get(state.id));
 		trucks.delete(state.id);
@@ -59,6 +68,7 @@ const absorb = (world, { lat, lng, heading, at, last_seen, ...state }) => {
 		grid.place(trucks.get(state.id));
 	}
 	const truck = Object.assign(trucks.get(state.id), state);
+	if (truck.job) onJobs.add(truck);
 	truck.last_seen = Math.max(truck.last_seen, last_seen.getTime());
 	if (position.at <= truck.at) return;
 	move(world, truck, position);

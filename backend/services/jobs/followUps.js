@@ -10,6 +10,7 @@ import {
 } from "@towtruck/common";
 import * as driverRecords from "../drivers/driverRecords.js";
 import * as fleet from "../drivers/fleet.js";
+import * as searches from "../matching/searches.js";
 import { after } from "../support/time.js";
 import * as jobRecords from "./jobRecords.js";
 import * as pricing from "./pricing.js";
@@ -34,10 +35,12 @@ export const readEarlier = async (world, customer, request) => {
 
 /** Keeps a truck that could do the next tow from other offers. Gives the changes to its job. */
 export const holdTruck = async (tx, job) => {
-	const account = await tx.db.DriverAccount.lock(job.driver_id);
+	const { account, nextJob } = await driverRecords.lockWithJob(tx, job.driver_id);
 	// Its drop-off may not be chosen yet, and any one makes it a tow.
 	const tow = { drop_lat: 0, ...followUpOf(job), vehicle: job.vehicle };
-	if (!account.online || account.next_job_id || misfitFor(tow)(account)) return {};
+	if (!account.online || nextJob?.driver_is_finishing || misfitFor(tow)(account))
+		return {};
+	await searches.moveOn(tx, nextJob);
 	const until = after(tx.clock.now(), TRUCK_WAITS_MS);
 	await driverRecords.changeQuietly(tx, job.driver_id, {
 		held_for: job.customer_id,

@@ -32,7 +32,11 @@ export const list = async (world, user, { status, ...paging }) => {
 		{ ...jobRecords.visibleTo(user), status: statuses },
 		paging,
 	);
-	if (status === "active") return mapPage(page, job => jobRecords.view(world, job, user));
+	if (status === "active") {
+		// A driver's job in hand comes before their next.
+		page.items.sort((a, b) => a.driver_is_finishing - b.driver_is_finishing);
+		return mapPage(page, job => jobRecords.view(world, job, user));
+	}
 	const reports = await reportsBy(world, user, page.items);
 	return mapPage(page, job => ({
 		...jobRecords.view(world, job, user),

@@ -6,11 +6,13 @@ import {
 	conflict,
 	hasDriver,
 	isActive,
+	isAwaitingDriver,
 	notFound,
 } from "@towtruck/common";
 import { LOCK_WAIT_MS } from "../../gateways/database/index.js";
 import { lockJob, saveJob } from "../../models/jobStatements.js";
 import * as driverRecords from "../drivers/driverRecords.js";
+import * as watching from "../matching/watching.js";
 import { inTransaction } from "../support/transaction.js";
 import { jobView, lostJobView } from "./jobView.js";
 
@@ -78,17 +80,24 @@ export const change = async (tx, job, changes) => {
 	return changed;
 };
 
-const updateDriver = (tx, { id, driver_id }, status) =>
-	hasDriver({ status })
-		? driverRecords.noteJobMoved(tx, driver_id, id)
-		: driverRecords.free(tx, driver_id);
+const updateDriver = async (tx, { id, driver_id }, status) => {
+	if (hasDriver({ status })) return driverRecords.noteJobMoved(tx, driver_id);
+	const { nextJob, position } = await driverRecords.free(tx, driver_id, id);
+	if (!nextJob?.driver_is_finishing) return;
+	await change(tx, nextJob, watching.settingOff(position, tx.clock.now()));
+};
 
 /** The only way that a status changes. `remarks` go into the timeline. */
 export const move = async (tx, job, status, actor, changes = {}, remarks = {}) => {
 	if (!canMove(job.status, status, actor.role)) throw wrongStatus(job);
+	if (job.driver_is_finishing && hasDriver({ status })) {
+		throw conflict("finish_first", "Finish the job in hand before you start the next.");
+	}
 	const now = tx.clock.now();
 	const [moved] = await Promise.all([
 		change(tx, job, {
+			...(isAwaitingDriver({ status }) ? {} : watching.UNWATCHED),
+			has_nobody_to_ask: false,
 			...changes,
 			status,
 			timeline: [...job.timeline, { status, at: now, by: actor.role, ...remarks }],

@@ -1,5 +1,6 @@
 import {
 	SEARCH_LIFE_MS,
+	STALL_ANSWER_MS,
 	answersIn,
 	cancelFeeAt,
 	freeCancelUntil,
@@ -34,6 +35,7 @@ const JOB_FIELDS = [
 	...["contact_name", "contact_phone", "drop_opening_hours", "is_closed_on_arrival"],
 	...["covered_km", "correction", "is_no_show", "drop_closed_at", "onward"],
 	...["keys_taken_by", "keys_left_at", "photo_stamps"],
+	...["has_nobody_to_ask", "driver_is_finishing", "expected_at", "stalled_at"],
 	...["follows_job_id", "truck_waits_until"],
 	...[
 		"price_lines",
@@ -71,7 +73,8 @@ export const jobView = (job, role, now) => {
 			no_show_from: job.status === "arrived" ? job.no_show_from : null,
 			search_radius_km: isSearching ? job.search_radius_km : null,
 			search_ends_at: isSearching ? searchEndOf(job) : null,
-			has_lost_driver: isSearching && job.barred_driver_ids.length > 0,
+			has_lost_driver: isSearching && hasDriver(job.timeline.at(-2)),
+			stall_answer_by: job.stall_asked_at && after(job.stall_asked_at, STALL_ANSWER_MS),
 			free_cancel_until: freeCancelUntil(job),
 			cancel_fee_now: role === "driver" ? 0 : cancelFeeAt(job, now),
 			is_dismissed:

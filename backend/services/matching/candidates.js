@@ -1,33 +1,15 @@
-// Decides who is eligible for a job, and leaves the order among them to the ranking.
-import {
-	NEAR_RADIUS_KM,
-	PING_STALE_MS,
-	WIDE_RADIUS_KM,
-	measureFrom,
-	pickupOf,
-	roundedKm,
-	trucksThatFit,
-} from "@towtruck/common";
+// Puts the trucks that may be asked for a job in order.
+import { WIDE_RADIUS_KM, pickupOf, roundedKm } from "@towtruck/common";
 import * as fleet from "../drivers/fleet.js";
+import * as eligibility from "./eligibility.js";
+import { surveyFleet } from "./rankingSurvey.js";
 
+const LIMIT_M = WIDE_RADIUS_KM * 1000;
+const ROUND_THE_EARTH_M = 40_000_000;
 const PASSED_OVER_KEPT = 8;
-const FIRST_ASKING = { startRadiusKm: NEAR_RADIUS_KM, asks: new Map() };
 
-/** How often each driver has been asked in this search; a decline counts as for ever. */
-const countAsks = offers => {
-	const asks = new Map();
-	for (const { driver_id, response } of offers) {
-		asks.set(
-			driver_id,
-			response === "declined" ? Infinity : (asks.get(driver_id) ?? 0) + 1,
-		);
-	}
-	return asks;
-};
-
-const recordOf = (considered, passedOver) => [
-	...considered,
-	...passedOver
+const nearestOf = passedOver =>
+	passedOver
 		.sort((a, b) => a.metres - b.metres)
 		.slice(0, PASSED_OVER_KEPT)
 		.map(({ id, metres, outcome }) => ({
@@ -35,70 +17,68 @@ const recordOf = (considered, passedOver) => [
 			straight_km: roundedKm(metres),
 			eta_s: null,
 			outcome,
-		})),
-];
+		}));
 
-/** Sorts the online trucks in range into those who may be asked and those who may not. */
-const survey = (world, job, { asks, timesAsked, taken }, rangeM) => {
-	const pickup = pickupOf(job);
-	const metresTo = measureFrom(pickup);
-	const fittingTypes = trucksThatFit(job);
-	const staleBefore = world.clock.now() - PING_STALE_MS;
-
-	const objectionTo = truck => {
-		if (!truck.services_offered.includes(job.service)) return "service_not_offered";
-		if (!fittingTypes.includes(truck.truck_type)) return "wrong_truck";
-		if (job.barred_driver_ids?.includes(truck.id)) return "left_this_job";
-		const asked = asks.get(truck.id) ?? 0;
-		if (asked === Infinity) return "declined";
-		if (asked > timesAsked) return "no_answer";
-		if (truck.job_id || taken?.has(truck.id)) return "busy";
-		return truck.last_seen <= staleBefore ? "position_stale" : null;
-	};
-
-	const trucks = [];
-	const passedOver = [];
-	for (const truck of fleet.around(world, pickup, rangeM)) {
-		if (!truck.online) continue;
-		const metres = metresTo(truck);
-		if (metres > rangeM) continue;
-		const outcome = objectionTo(truck);
-		if (outcome) passedOver.push({ id: truck.id, metres, outcome });
-		else trucks.push(truck);
-	}
-	return { trucks, passedOver };
-};
-
-const rank = async (world, job, round) => {
-	let surveyed;
-	const { best, considered } = await world.memory.ranking.findFastest({
+const findFastest = (world, job, request) =>
+	world.memory.ranking.findFastest({
 		pickup: pickupOf(job),
-		limitM: round.radiusKm * 1000,
-		trucksWithin: rangeM => (surveyed = survey(world, job, round, rangeM)).trucks,
+		...request,
 	});
-	const record = () => recordOf(considered, surveyed.passedOver);
-	return { best, radiusKm: round.radiusKm, record };
+
+/** The trips of these very trucks, soonest first, however far away they are. */
+export const timeEach = async (world, job, trucks) => {
+	const request = {
+		trucksWithin: () => trucks,
+		limitM: ROUND_THE_EARTH_M,
+		count: trucks.length,
+	};
+	return trucks.length > 0 ? (await findFastest(world, job, request)).trips : [];
 };
 
-/** Untried drivers nearby, then untried ones further out, then those who did not answer. */
-const findBest = async (world, job, { startRadiusKm, asks, taken }) => {
+const rankRound = async (world, asking, { count, isWanted }) => {
+	const survey = eligibility.surveyFor(world, asking);
+	let passedOver = [];
+	const trucksWithin = rangeM => {
+		const surveyed = survey(rangeM);
+		passedOver = surveyed.passedOver;
+		return isWanted ? surveyed.trucks.filter(isWanted) : surveyed.trucks;
+	};
+	const request = { trucksWithin, limitM: LIMIT_M, count };
+	const { trips, explain } = await findFastest(world, asking.job, request);
+	return { trips, record: trip => [...explain(trip?.truck), ...nearestOf(passedOver)] };
+};
+
+/**
+ * The `trips` of the `count` drivers to ask next, best first, and `record(trip)` to say why that
+ * one was chosen. The truck that is already there comes first, then the untried, then the silent.
+ */
+export const rank = async (world, { job, pastOffers = [] }, { count, isWanted } = {}) => {
 	const rounds = [
-		{ radiusKm: NEAR_RADIUS_KM, timesAsked: 0 },
-		{ radiusKm: WIDE_RADIUS_KM, timesAsked: 0 },
-		{ radiusKm: WIDE_RADIUS_KM, timesAsked: 1 },
-	].filter(round => round.radiusKm >= startRadiusKm && round.timesAsked <= asks.size);
+		fleet.find(world, job.first_driver_id) && {
+			isFirstDriver: true,
+			isWanted: truck => truck.id === job.first_driver_id && (isWanted?.(truck) ?? true),
+		},
+		{ isWanted },
+		pastOffers.length > 0 && { isWanted, mostAsks: 1 },
+	].filter(Boolean);
 
-	let result;
-	for (const round of rounds) {
-		result = await rank(world, job, { ...round, asks, taken });
-		if (result.best) break;
+	let ranked;
+	for (const { mostAsks, isFirstDriver = false, ...round } of rounds) {
+		const asking = { job, pastOffers, mostAsks };
+		ranked = { ...(await rankRound(world, asking, { count, ...round })), isFirstDriver };
+		if (ranked.trips.length > 0) break;
 	}
-	return result;
+	return ranked;
 };
 
-/** The driver to ask next, if any, with the radius that it took and why. */
-export const choose = (world, job, { startRadiusKm, pastOffers, taken }) =>
-	findBest(world, job, { startRadiusKm, asks: countAsks(pastOffers), taken });
+/** The ids of the trucks that a search might well want, found without the road engine. */
+export const shortlist = (world, search, count) => {
+	const survey = eligibility.surveyFor(world, { ...search, mostAsks: 1 });
+	const trucksWithin = rangeM => survey(rangeM).trucks;
+	return surveyFleet({ pickup: pickupOf(search.job), limitM: LIMIT_M, trucksWithin })
+		.nearest(count)
+		.map(truck => truck.id);
+};
 
 /** How soon a truck of the refreshed fleet could come to each job. A failure gives nulls. */
 export const etasFor = async (world, jobs) => {
@@ -106,8 +86,8 @@ export const etasFor = async (world, jobs) => {
 		const etas = [];
 		// One after another, since each reuses the routes that the last one found.
 		for (const job of jobs) {
-			const { best } = await findBest(world, job, FIRST_ASKING);
-			etas.push(best?.eta_s ?? null);
+			const { trips } = await rank(world, { job });
+			etas.push(trips[0]?.eta_s ?? null);
 		}
 		return etas;
 	} catch (err) {

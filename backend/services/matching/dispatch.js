@@ -1,120 +1,118 @@
-// Every offer goes out from here. A pass looks at each search that is due, decides its next
-// step without holding a lock, and then takes that step if the job has not changed meanwhile.
-import {
-	OFFER_LIFE_MS,
-	SECOND_MS,
-	WIDEN_AFTER_MS,
-	WIDE_RADIUS_KM,
-} from "@towtruck/common";
+// Every automatic offer goes out from here. A pass looks at each search that is due, decides its
+// next step without holding a lock, and then takes that step if the job has not changed meanwhile.
+import { SECOND_MS } from "@towtruck/common";
 import { listDueSearches } from "../../models/jobStatements.js";
 import * as fleet from "../drivers/fleet.js";
 import * as jobRecords from "../jobs/jobRecords.js";
 import { searchEndOf } from "../jobs/jobView.js";
 import { wakeMatching } from "../support/signals.js";
-import { after, waitAtMost } from "../support/time.js";
 import * as candidates from "./candidates.js";
 import * as offers from "./offers.js";
+import * as rivals from "./rivals.js";
 import * as searches from "./searches.js";
 
-// A pass waits this long for one search, and then leaves it to finish by itself.
-const DECISION_WAIT_MS = SECOND_MS;
-const WRITES_WAIT_MS = 250;
 const BROKEN_AFTER_MS = 15 * SECOND_MS;
+
+/** `overtaken` holds the searches that a pass found still busy with an earlier step. */
+export const createDispatch = () => ({ failingSince: null, overtaken: new Set() });
 
 export const isWorking = ({ clock, memory: { dispatch } }) =>
 	!dispatch.failingSince || clock.now() - dispatch.failingSince < BROKEN_AFTER_MS;
 
+const keyOf = ({ job }) => `search ${job.id}`;
+const pendingOf = ({ pastOffers }) =>
+	pastOffers.find(offer => offer.response === "pending");
+
 /** A pass also takes in other processes' positions, which is how their pings get relayed. */
+const readDue = async world => {
+	const { db, clock, memory } = world;
+	memory.dispatch.failingSince ??= clock.now();
+	const [due] = await Promise.all([
+		listDueSearches(db, clock.now()),
+		fleet.refresh(world),
+	]);
+	memory.dispatch.failingSince = null;
+	return due;
+};
+
+/** A pass starts each step and waits for none, so a slow search holds up only its rivals. */
 export const runDue = world =>
 	world.background.afresh("dispatch", async () => {
-		const { db, clock, memory } = world;
-		memory.dispatch.failingSince ??= clock.now();
-		const [due] = await Promise.all([
-			listDueSearches(db, clock.now()),
-			fleet.refresh(world),
-		]);
-		memory.dispatch.failingSince = null;
-		await advanceAll(world, due);
+		const due = await readDue(world);
+		for (const key of due.map(keyOf).filter(world.background.isRunning)) {
+			world.memory.dispatch.overtaken.add(key);
+		}
+		advanceAll(world, due);
 	});
 
-/** Searches choose their drivers in order of urgency, and then write side by side. */
-const advanceAll = async (world, due) => {
-	const taken = new Set();
-	const steps = [];
-	for (const search of due) {
-		const key = `search ${search.job.id}`;
-		if (world.background.isRunning(key)) continue;
-		const decision = decide(world, search, taken);
-		steps.push(
-			world.background.isolate(key, async () => take(world, search.job, await decision)),
-		);
-		await waitAtMost(DECISION_WAIT_MS, Promise.allSettled([decision]));
+/** Marks nothing as overtaken, or two slow searches would set each other off for ever. */
+const catchUp = world =>
+	world.background
+		.afresh("dispatch again", async () => advanceAll(world, await readDue(world)))
+		.catch(err => world.log.error({ err }, "a matching pass failed"));
+
+const advanceAll = (world, due) => {
+	const { background, clock, memory } = world;
+	const idle = due.filter(search => !background.isRunning(keyOf(search)));
+	const needsDriver = search =>
+		!pendingOf(search) && clock.now() <= searches.lastOfferAt(search.job);
+	const choices = rivals.choose(world, idle.filter(needsDriver));
+	for (const search of idle) {
+		background.isolate(keyOf(search), async () => {
+			try {
+				if (choices.has(search)) await ask(world, search.job, await choices.get(search));
+				else await keepTime(world, search);
+			} finally {
+				if (memory.dispatch.overtaken.delete(keyOf(search))) catchUp(world);
+			}
+		});
 	}
-	await waitAtMost(WRITES_WAIT_MS, Promise.all(steps));
 };
 
 /** Whoever changed the job since the decision wins, and the search is looked at again. */
 const take = (world, { id, version }, step) =>
-	step &&
 	jobRecords.withLock(world, jobRecords.SYSTEM, id, (tx, job) =>
 		job.version === version ? step(tx, job) : wakeMatching(tx),
 	);
 
-const widensAt = job => after(job.search_started_at, WIDEN_AFTER_MS);
-const lastOfferAt = job => after(searchEndOf(job), -OFFER_LIFE_MS);
+/** A search with no open offer stays due, so every pass looks for a driver for it. */
+const ask = async (world, job, { trip, isOutbid, record }) => {
+	if (trip) {
+		const considered = record(trip);
+		await take(world, job, async (tx, locked) => {
+			if (tx.clock.now() > searches.lastOfferAt(locked)) return;
+			if (!(await searches.offer(tx, locked, trip, { considered }))) wakeMatching(tx);
+		});
+	} else if (!isOutbid && !job.has_nobody_to_ask) {
+		await take(world, job, searches.noteNobody);
+	}
+};
 
-/**
- * Gives the step to take on the locked job, or null while there is nothing to do but watch.
- * A search with no open offer stays due. `taken` holds the drivers just chosen for other jobs.
- */
-const decide = async (world, { job, pastOffers }, taken) => {
+/** What the clock alone brings about: a wider radius, an offer that runs out, and the end. */
+const keepTime = async (world, search) => {
+	const { job } = search;
 	const now = world.clock.now();
-	const startRadiusKm = now >= widensAt(job) ? WIDE_RADIUS_KM : job.search_radius_km;
-	const choose = () =>
-		candidates.choose(world, job, { startRadiusKm, pastOffers, taken });
-
-	const pending = pastOffers.find(offer => offer.response === "pending");
-	if (pending && now < pending.expires_at) return carryOn(startRadiusKm, pending);
-	if (pending) return expire(await world.events.isConnected(pending.driver_id));
-	if (now >= searchEndOf(job)) return giveUp(await recordOf(world, choose()));
-	if (now > lastOfferAt(job)) return null;
-
-	const { best, radiusKm, record } = await choose();
-	if (!best) return radiusKm === job.search_radius_km ? null : carryOn(radiusKm);
-	taken.add(best.id);
-	return offerTo(best, radiusKm, record());
+	const pending = pendingOf(search);
+	if (pending && now < pending.expires_at) {
+		await take(world, job, (tx, locked) => searches.awaitAnswer(tx, locked, pending));
+	} else if (pending) {
+		const isDriverConnected = await world.events.isConnected(pending.driver_id);
+		await take(world, job, async (tx, locked) => {
+			await offers.expire(tx, locked, { isDriverConnected });
+			await searches.resume(tx, locked);
+		});
+	} else if (now >= searchEndOf(job)) {
+		const considered = await recordOf(world, search);
+		await take(world, job, (tx, locked) => searches.giveUp(tx, locked, considered));
+	}
 };
-
-const offerTo = (truck, radiusKm, considered) => async (tx, job) => {
-	if (tx.clock.now() > lastOfferAt(job)) return;
-	const offer = await offers.open(tx, job, truck, considered);
-	await (offer ? carryOn(radiusKm, offer)(tx, job) : wakeMatching(tx));
-};
-
-/** Sets `due_at` to when the open offer runs out, or the search widens if that comes first. */
-const carryOn = (radiusKm, offer) => (tx, job) => {
-	const widensFirst = radiusKm < WIDE_RADIUS_KM && widensAt(job) < offer?.expires_at;
-	const save =
-		radiusKm === job.search_radius_km ? jobRecords.changeQuietly : jobRecords.change;
-	return save(tx, job, {
-		search_radius_km: radiusKm,
-		due_at: widensFirst ? widensAt(job) : (offer?.expires_at ?? job.due_at),
-	});
-};
-
-const expire = isDriverConnected => async (tx, job) => {
-	await offers.expire(tx, job, { isDriverConnected });
-	await searches.resume(tx, job);
-};
-
-const giveUp = considered => (tx, job) => searches.giveUp(tx, job, considered);
 
 /** The record is a courtesy: a broken router must not keep the search from ending. */
-const recordOf = ({ log }, choice) =>
-	choice.then(
+const recordOf = (world, search) =>
+	candidates.rank(world, search).then(
 		({ record }) => record(),
 		err => {
-			log.warn({ err }, "a search ended with no record of its trucks");
+			world.log.warn({ err }, "a search ended with no record of its trucks");
 			return [];
 		},
 	);

@@ -15,7 +15,7 @@ import { after } from "../support/time.js";
 
 const OFFER_FIELDS = [
 	...["id", "job_id", "driver_id", "response", "sent_at", "expires_at"],
-	...["pickup_distance_km", "eta_s", "polyline"],
+	...["pickup_distance_km", "eta_s", "polyline", "is_next"],
 ];
 
 export const view = ({ clock }, offer, job) => ({
@@ -33,18 +33,21 @@ const announce = (tx, offer, job) =>
 	);
 
 /** Gives null if the driver turns out to be no longer free. */
-export const open = async (tx, job, { id, eta_s, distance_m, polyline }, considered) => {
-	if (!(await driverRecords.reserve(tx, id, job.id))) return null;
+export const open = async (tx, job, { truck, route, eta_s }, details) => {
+	const is_next = Boolean(truck.is_next);
+	if (!(await driverRecords.reserve(tx, truck.id, job.id, { is_next }))) return null;
 	const now = tx.clock.now();
 	const offer = await tx.db.Offer.insert({
 		job_id: job.id,
-		driver_id: id,
+		driver_id: truck.id,
 		search_number: job.search_number,
 		response: "pending",
 		eta_s,
-		pickup_distance_km: roundedKm(distance_m),
-		polyline,
-		considered,
+		pickup_distance_km: roundedKm(route.distance_m),
+		polyline: route.polyline,
+		is_next,
+		considered: [],
+		...details,
 		sent_at: now,
 		expires_at: after(now, OFFER_LIFE_MS),
 	});
@@ -72,16 +75,18 @@ export const restate = async (tx, job) => {
 export const withdraw = async (tx, job) => {
 	if (job.status !== "searching") return;
 	const offer = await close(tx, job, { response: "expired", isWithdrawn: true });
-	if (offer) await driverRecords.free(tx, offer.driver_id);
+	if (offer) await driverRecords.free(tx, offer.driver_id, job.id);
 };
 
-/** Silence counts against a driver only if the offer reached their phone. */
+/** Silence counts against a driver only if the offer reached their phone while they were free. */
 export const expire = async (tx, job, { isDriverConnected }) => {
-	const { driver_id, is_fetched } = await close(tx, job, { response: "expired" });
-	const missed = isDriverConnected || is_fetched ? 1 : 0;
+	const { driver_id, is_fetched, is_next } = await close(tx, job, {
+		response: "expired",
+	});
+	await driverRecords.free(tx, driver_id, job.id);
+	if (is_next || !(isDriverConnected || is_fetched)) return;
 	const account = await driverRecords.changeQuietly(tx, driver_id, {
-		job_id: null,
-		missed_offers: literal(`missed_offers + ${missed}`),
+		missed_offers: literal("missed_offers + 1"),
 	});
 	if (account.missed_offers >= MISSED_OFFERS_LIMIT) {
 		await driverRecords.change(tx, driver_id, {

@@ -1,111 +1,157 @@
-// Finds the truck that arrives first without routing them all; see docs/matching.md.
+// Finds the trucks that arrive first without routing them all; see docs/matching.md.
 import { Refusal, roundedKm } from "@towtruck/common";
+import { createBounds, crowMetresIn } from "./rankingBounds.js";
 import { createRankingMemory } from "./rankingMemory.js";
 import { surveyFleet } from "./rankingSurvey.js";
 
-/** So many of the nearest trucks are always in the running. */
-const NEAREST_COUNT = 16;
-/** Beyond those, a truck must lie within this multiple of the leader's road distance. */
-const REACH = 1.15;
 /** A gain too small to be worth looking for. */
 const TIE_S = 4;
-/** On drives longer than this, estimates can be minutes too high. */
-const LONG_DRIVE_S = 600;
-/** When so many of the nearest have no route, it is the pickup that is cut off. */
-const MOST_WITHOUT_ROUTE = 256;
-const LARGEST_ROUND = 192;
+const ROUTES_AT_ONCE = 3;
+const PLACED_AT_ONCE = 12;
+/** More routes than this take longer than one search outward from the pickup. */
+const MOST_ROUTES = 20;
+/** Traffic may delay one truck this much less than it delays the leader. */
+const LUCK = 0.9;
 const CONSIDERED_COUNT = 10;
 
-const leaderOf = (trucks, tripOf) => {
-	let leader = null;
-	for (const truck of trucks) {
-		const trip = tripOf(truck);
-		if (trip && (!leader || trip.duration_s < leader.duration_s))
-			leader = { truck, ...trip };
+const delayOf = ({ wait_s = 0, handicap_s = 0 }) => wait_s + handicap_s;
+
+const routeTo = (roads, to) => async from => {
+	try {
+		return await roads.route({ from, to, truckType: from.truck_type });
+	} catch (error) {
+		if (error instanceof Refusal) return null;
+		throw error;
 	}
-	return leader;
 };
 
-const outcomeOf = trip => {
-	if (trip === undefined) return "too_far";
-	return trip === null ? "no_route" : "slower";
+/** Gives a truck's `route`, `eta_s` and `score`: null if it has no route, undefined until asked. */
+const createTrips = (memory, secondsFor) => {
+	const trips = new Map();
+	return truck => {
+		const route = memory.routeOf(truck);
+		if (route && !trips.has(truck)) {
+			const drive_s = secondsFor(route);
+			trips.set(truck, {
+				truck,
+				route,
+				eta_s: Math.round((truck.wait_s ?? 0) + drive_s),
+				score: delayOf(truck) + drive_s,
+				slowdown: drive_s / route.duration_s || 1,
+			});
+		}
+		return route && trips.get(truck);
+	};
 };
 
-/** The winner, then the nearest of the trucks that it beat, for the operator to read. */
-const explain = (winner, fleet, tripOf) =>
-	[...new Set([winner, ...fleet.nearest(CONSIDERED_COUNT)])]
+const leadersOf = ({ fleet, tripOf, count }) =>
+	fleet
+		.seen()
+		.map(tripOf)
+		.filter(Boolean)
+		.sort((a, b) => a.score - b.score)
+		.slice(0, count);
+
+/** The trucks not yet routed that could still be among the leaders, likeliest first. */
+const findChallengers = contest => {
+	const { fleet, bounds, tripOf, count } = contest;
+	const seen = fleet.seen();
+	const last = leadersOf(contest)[count - 1];
+	const slowdown = Math.max(1, (last?.slowdown ?? 1) * LUCK);
+	const toBeatS = last ? (last.score - TIE_S) / slowdown : Infinity;
+	const hopesOf = trucks =>
+		trucks
+			.filter(truck => tripOf(truck) === undefined)
+			.map(truck => ({
+				truck,
+				leastS: delayOf(truck) / slowdown + bounds.leastSecondsOf(truck),
+			}))
+			.sort((a, b) => a.leastS - b.leastS);
+
+	// With no time to beat yet, look as far out as the likeliest of the nearest trucks allows.
+	const fewest = last
+		? 0
+		: seen.filter(truck => tripOf(truck) !== undefined).length + count;
+	const horizonS = last ? toBeatS : (hopesOf(fleet.nearest(fewest))[0]?.leastS ?? 0);
+	const near = fleet.nearest(last ? 0 : fewest + ROUTES_AT_ONCE, crowMetresIn(horizonS));
+	// Looking further out may have turned up a truck that is remembered to be faster.
+	if (seen !== fleet.seen()) return findChallengers(contest);
+	const hopes = hopesOf(near).filter(({ leastS }) => leastS < toBeatS);
+	return { challengers: hopes.map(({ truck }) => truck), toBeatS };
+};
+
+/** Each turn learns the cheapest thing that could settle the likeliest challengers. */
+const settle = async contest => {
+	const { bounds, route, count } = contest;
+	let routesLeft = MOST_ROUTES + count;
+	for (;;) {
+		const { challengers, toBeatS } = findChallengers(contest);
+		if (challengers.length === 0) return;
+		const next = challengers.slice(0, ROUTES_AT_ONCE);
+		const untimed = challengers.filter(truck => !bounds.isTimed(truck));
+		const isCrowded = untimed[0] === next[0] && untimed.length > routesLeft;
+		if (next.some(bounds.needsPlacing)) {
+			await bounds.place(
+				challengers.filter(bounds.needsPlacing).slice(0, PLACED_AT_ONCE),
+			);
+		} else if (isCrowded && bounds.canSearchFurther()) {
+			await bounds.searchOutward(toBeatS + TIE_S);
+		} else {
+			// A truck that is known to be close is not kept waiting by one that only might be.
+			const trucks = bounds.isTimed(next[0]) ? next.filter(bounds.isTimed) : next;
+			routesLeft -= trucks.length;
+			await Promise.all(trucks.map(route));
+		}
+	}
+};
+
+/** The chosen truck, the fastest, then the nearest of the others, for the operator to read. */
+const explain = ({ fleet, bounds, tripOf }, chosen, fastest) => {
+	const outcomeOf = truck => {
+		if (truck === fastest) return "fastest";
+		if (tripOf(truck)) return "slower";
+		const isCutOff = tripOf(truck) === null || bounds.leastSecondsOf(truck) === Infinity;
+		return isCutOff ? "no_route" : "too_far";
+	};
+	return [...new Set([chosen, fastest, ...fleet.nearest(CONSIDERED_COUNT)])]
 		.filter(Boolean)
 		.slice(0, CONSIDERED_COUNT)
 		.map(truck => ({
 			id: truck.id,
 			straight_km: roundedKm(fleet.metresTo(truck)),
-			eta_s: tripOf(truck)?.duration_s ?? null,
-			outcome: truck === winner ? "fastest" : outcomeOf(tripOf(truck)),
+			eta_s: tripOf(truck)?.eta_s ?? null,
+			outcome: outcomeOf(truck),
+			...(truck.is_next && { is_next: true }),
 		}));
+};
 
 export const createRanking = ({ roads }) => {
-	const memoryOf = createRankingMemory();
+	const memoryOf = createRankingMemory(roads);
 
-	/** `trucksWithin(metres)` gives the trucks that may be asked, up to `limitM` away. */
-	const findFastest = async ({ pickup, limitM, trucksWithin }) => {
+	/**
+	 * The trips of the `count` soonest trucks that `trucksWithin(metres)` gives, up to `limitM`
+	 * away. A truck may have a `wait_s` before it can set off, and a `handicap_s` that counts only
+	 * towards its `score`. `secondsFor(route)` says how long a route takes in today's traffic.
+	 */
+	const findFastest = async ({
+		pickup,
+		limitM,
+		trucksWithin,
+		count = 1,
+		secondsFor = route => route.duration_s,
+	}) => {
 		const fleet = surveyFleet({ pickup, limitM, trucksWithin });
-		const { tripOf, learn } = memoryOf(pickup);
-
-		const route = truck =>
-			learn([truck], async ([from]) => {
-				try {
-					return [await roads.route({ from, to: pickup, truckType: from.truck_type })];
-				} catch (error) {
-					if (error instanceof Refusal) return [null];
-					throw error;
-				}
-			});
-
-		const estimate = round =>
-			learn(round, standing => roads.estimate({ trucks: standing, to: pickup }));
-
-		const isUntried = truck => tripOf(truck) === undefined;
-		const isOnlyEstimated = truck =>
-			Boolean(tripOf(truck)) && tripOf(truck).polyline === undefined;
-
-		const challengersTo = leader => {
-			if (!leader) return fleet.nearest(MOST_WITHOUT_ROUTE);
-			const furthest = (leader.duration_s - TIE_S) * roads.topSpeedMps;
-			return fleet
-				.nearest(NEAREST_COUNT, leader.distance_m * REACH)
-				.filter(truck => fleet.metresTo(truck) < furthest);
+		const memory = memoryOf(pickup);
+		const contest = {
+			fleet,
+			count,
+			bounds: createBounds(memory, fleet.metresTo),
+			tripOf: createTrips(memory, secondsFor),
+			route: truck => memory.learnRoute(truck, routeTo(roads, pickup)),
 		};
-
-		const standings = () => {
-			const seen = fleet.seen();
-			const leader = leaderOf(seen, tripOf);
-			const challengers = challengersTo(leader);
-			// Looking further out may have turned up a truck that is remembered to be faster.
-			return seen === fleet.seen() ? { leader, challengers } : standings();
-		};
-
-		// The nearest truck often wins, and its route rules most of the others out.
-		await Promise.all(fleet.nearest(1).filter(isUntried).map(route));
-		for (let size = NEAREST_COUNT; ; size = Math.min(size * 2, LARGEST_ROUND)) {
-			const { leader, challengers } = standings();
-			const round = challengers.filter(isUntried).slice(0, size);
-			const doubtful =
-				leader?.duration_s > LONG_DRIVE_S ? challengers.filter(isOnlyEstimated) : [];
-			if (round.length > 0) {
-				await estimate(round);
-			} else if (leader && leader.polyline === undefined) {
-				// An estimate wins only once a full route has confirmed it.
-				await route(leader.truck);
-			} else if (doubtful.length > 0) {
-				await Promise.all(doubtful.map(route));
-			} else {
-				const { truck, duration_s, ...line } = leader ?? {};
-				return {
-					best: leader && { id: truck.id, eta_s: duration_s, ...line },
-					considered: explain(truck, fleet, tripOf),
-				};
-			}
-		}
+		await settle(contest);
+		const trips = leadersOf(contest);
+		return { trips, explain: chosen => explain(contest, chosen, trips[0]?.truck) };
 	};
 
 	return { findFastest };

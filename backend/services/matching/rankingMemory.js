@@ -1,53 +1,76 @@
+import { degreesBetween, metresBetween } from "@towtruck/common";
 import { LRUCache } from "lru-cache";
 
-const MOST_FINDINGS = 50_000;
-// Each pickup also holds a route's line or two, which weigh about this many findings.
-const PICKUP_WEIGHT = 20;
+// Weights are roughly in kilobytes.
+const MOST_WEIGHT = 30_000;
+const WEIGHTS = { pickup: 1, trip: 4, edge: 0.06 };
+const JITTER = { metres: 10, degrees: 20 };
+
+const isHeadingAlike = (then, now) =>
+	then === null || now === null
+		? then === now
+		: degreesBetween(then, now) <= JITTER.degrees;
 
 const isUnmoved = (then, now) =>
-	then.lat === now.lat &&
-	then.lng === now.lng &&
-	then.heading === now.heading &&
-	then.truck_type === now.truck_type;
+	then.truck_type === now.truck_type &&
+	isHeadingAlike(then.heading, now.heading) &&
+	metresBetween(then, now) <= JITTER.metres;
 
 /**
- * The trips that the road engine has found, for each recent pickup. A finding holds only
- * while its truck stands exactly where it stood, so none can go stale.
+ * What the road engine has found for each recent pickup: its `approaches`, which hold wherever
+ * the trucks go, and each truck's route, which holds while the truck stands where it stood.
  */
-export const createRankingMemory = () => {
-	const pickups = new LRUCache({ maxSize: MOST_FINDINGS });
+export const createRankingMemory = roads => {
+	const pickups = new LRUCache({ maxSize: MOST_WEIGHT });
 
 	return pickup => {
 		const key = `${pickup.lat},${pickup.lng},${pickup.heading ?? null}`;
-		const findings = pickups.get(key) ?? new Map();
+		const known = pickups.get(key) ?? {
+			trips: new Map(),
+			approaches: null,
+			search: null,
+		};
 		// A ranking keeps what it learns, even if the truck moves before it has finished.
 		const learnt = new Map();
 
-		/** A truck's trip: null if it has no route, undefined if nobody has asked. */
-		const tripOf = truck => {
-			if (learnt.has(truck)) return learnt.get(truck);
-			const finding = findings.get(truck.id);
-			return finding && isUnmoved(finding.truck, truck) ? finding.trip : undefined;
-		};
-
-		/** Asks `findTrips` about the trucks where they stand now, and keeps its answers. */
-		const learn = async (trucks, findTrips) => {
-			const standing = trucks.map(({ truck_type, lat, lng, heading }) => ({
-				truck_type,
-				lat,
-				lng,
-				heading,
-			}));
-			const trips = await findTrips(standing);
-			trips.forEach((trip, index) => {
-				learnt.set(trucks[index], trip);
-				findings.set(trucks[index].id, { truck: standing[index], trip });
-			});
+		const keep = () => {
+			const edgeCount = known.approaches?.edgeCount ?? 0;
+			const weight = WEIGHTS.trip * known.trips.size + WEIGHTS.edge * edgeCount;
 			// The cache weighs an entry only when it is added.
 			pickups.delete(key);
-			pickups.set(key, findings, { size: PICKUP_WEIGHT + findings.size });
+			const size = Math.min(WEIGHTS.pickup + Math.ceil(weight), MOST_WEIGHT);
+			pickups.set(key, known, { size });
 		};
 
-		return { tripOf, learn };
+		return {
+			approaches: () => known.approaches,
+
+			/** A truck's route: null if it has none, undefined if nobody has asked. */
+			routeOf(truck) {
+				if (learnt.has(truck)) return learnt.get(truck);
+				const trip = known.trips.get(truck.id);
+				return trip && isUnmoved(trip.from, truck) ? trip.route : undefined;
+			},
+
+			/** Asks `findRoute` about the truck where it stands now, and keeps the answer. */
+			async learnRoute(truck, findRoute) {
+				const { truck_type, lat, lng, heading = null } = truck;
+				const from = { truck_type, lat, lng, heading };
+				const route = await findRoute(from);
+				learnt.set(truck, route);
+				known.trips.set(truck.id, { from, route });
+				keep();
+			},
+
+			/** Searches `seconds` outward, or waits for the search that is already under way. */
+			async learnApproaches(seconds) {
+				known.search ??= roads
+					.approaches({ to: pickup, seconds })
+					.finally(() => (known.search = null));
+				keep();
+				known.approaches = await known.search;
+				keep();
+			},
+		};
 	};
 };

@@ -1,8 +1,23 @@
-// Starts and ends searches. Each function takes a job that the caller has locked.
-import { NEAR_RADIUS_KM } from "@towtruck/common";
+// Starts, carries on and ends searches. Each function takes a job that the caller has locked.
+import {
+	NEAR_RADIUS_KM,
+	OFFER_LIFE_MS,
+	WIDEN_AFTER_MS,
+	WIDE_RADIUS_KM,
+	metresBetween,
+	pickupOf,
+} from "@towtruck/common";
 import * as jobRecords from "../jobs/jobRecords.js";
+import { searchEndOf } from "../jobs/jobView.js";
 import * as billing from "../payments/billing.js";
 import { wakeMatching } from "../support/signals.js";
+import { after } from "../support/time.js";
+import * as offers from "./offers.js";
+
+const widensAt = job => after(job.search_started_at, WIDEN_AFTER_MS);
+
+/** A later offer would not get its 30 seconds. */
+export const lastOfferAt = job => after(searchEndOf(job), -OFFER_LIFE_MS);
 
 export const start = (tx, job, actor, changes, remarks) => {
 	wakeMatching(tx);
@@ -23,7 +38,7 @@ export const start = (tx, job, actor, changes, remarks) => {
 };
 
 /** A fresh five minutes, without the driver who had the job. */
-export const restart = (tx, job, actor, remarks) =>
+export const restart = (tx, job, actor, remarks, changes) =>
 	start(
 		tx,
 		job,
@@ -38,9 +53,43 @@ export const restart = (tx, job, actor, remarks) =>
 			photo_stamps: {},
 			no_show_from: null,
 			correction: null,
+			...changes,
 		},
 		remarks,
 	);
+
+/** Sets `due_at` to when the open offer runs out, or the search widens if that comes first. */
+export const awaitAnswer = (tx, job, { expires_at }, { isFar = false } = {}) => {
+	const isWide = isFar || tx.clock.now() >= widensAt(job);
+	const radiusKm = isWide ? WIDE_RADIUS_KM : job.search_radius_km;
+	const widensFirst = radiusKm < WIDE_RADIUS_KM && widensAt(job) < expires_at;
+	const isNews = radiusKm !== job.search_radius_km || job.has_nobody_to_ask;
+	return (isNews ? jobRecords.change : jobRecords.changeQuietly)(tx, job, {
+		search_radius_km: radiusKm,
+		has_nobody_to_ask: false,
+		due_at: widensFirst ? widensAt(job) : expires_at,
+	});
+};
+
+/** Offers the job to the truck of a ranked `trip`. Gives null if that truck is taken after all. */
+export const offer = async (tx, job, trip, details) => {
+	const opened = await offers.open(tx, job, trip, details);
+	const isFar = metresBetween(trip.truck, pickupOf(job)) > NEAR_RADIUS_KM * 1000;
+	return opened && awaitAnswer(tx, job, opened, { isFar });
+};
+
+export const noteNobody = (tx, job) =>
+	jobRecords.change(tx, job, {
+		search_radius_km: WIDE_RADIUS_KM,
+		has_nobody_to_ask: true,
+	});
+
+/** Takes back the open offer, if the job has one, and goes on to the next driver. */
+export const moveOn = async (tx, job) => {
+	if (job?.status !== "searching") return;
+	await offers.withdraw(tx, job);
+	await resume(tx, job);
+};
 
 /** The open offer is gone, so the next driver can be asked at once. */
 export const resume = (tx, job) => {

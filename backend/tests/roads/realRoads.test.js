@@ -43,13 +43,13 @@ describeOnRealRoads("on real roads", () => {
 	});
 
 	test("a car in a cut-off street is reached by a street, not by the motorway beside it", async () => {
-		const { roads } = regions.milan;
 		const to = { lat: 45.546238, lng: 9.189817 };
 		const truck = { lat: 45.5425, lng: 9.1895, heading: null, truck_type: "flatbed" };
 		const trip = await route({ region: "milan", from: truck, to });
-		const [estimate] = await roads.estimate({ trucks: [truck], to });
+		const approaches = await regions.milan.roads.approaches({ to, seconds: 240 });
+		const [seconds] = await approaches.secondsFrom([truck]);
 		expect(trip.distance_m).toBeLessThan(1000);
-		expect(Math.abs(trip.duration_s - estimate.duration_s)).toBeLessThanOrEqual(2);
+		expect(Math.abs(trip.duration_s - seconds)).toBeLessThanOrEqual(5);
 	});
 
 	test.each(readCases("nearest"))(
@@ -58,10 +58,10 @@ describeOnRealRoads("on real roads", () => {
 			const trucks = Object.entries({ closer_in_a_straight_line, sooner_by_road }).map(
 				([id, { lat, lng }]) => ({ id, truck_type: "flatbed", lat, lng, heading: null }),
 			);
-			const { best } = await createRanking(regions[region]).findFastest(
+			const { trips } = await createRanking(regions[region]).findFastest(
 				requestAmong(trucks, pickup),
 			);
-			expect(best.id).toBe("sooner_by_road");
+			expect(trips[0].truck.id).toBe("sooner_by_road");
 		},
 	);
 });

@@ -38,9 +38,7 @@ export const createStage = async ({ db, region, pick }) => {
 			...region,
 			roads: {
 				...roads,
-				...Object.fromEntries(
-					["route", "estimate"].map(name => [name, remembering(roads[name])]),
-				),
+				...Object.fromEntries(["route"].map(name => [name, remembering(roads[name])])),
 			},
 		},
 		clock: { now: () => new Date(stage.now) },

@@ -2,26 +2,39 @@ const DRIVING = "('assigned', 'en_route', 'arrived', 'in_progress')";
 
 // Each query finds the rows that break a rule. None repeats a database constraint.
 const INVARIANTS = {
-	"a driver is held by exactly their pending offer or active job": `
+	"a driver is held by exactly their job in hand, their next job and their pending offer": `
 		SELECT d.profile_id FROM driver_accounts d
-		LEFT JOIN offers o ON o.driver_id = d.profile_id AND o.response = 'pending'
-		LEFT JOIN jobs j ON j.driver_id = d.profile_id AND j.status IN ${DRIVING}
-		WHERE d.job_id IS DISTINCT FROM coalesce(o.job_id, j.id)
-			OR (o.id IS NOT NULL AND j.id IS NOT NULL)`,
+		WHERE array_remove(ARRAY[d.job_id, d.next_job_id], NULL) <> ARRAY(
+			SELECT id FROM jobs WHERE driver_id = d.profile_id AND status IN ${DRIVING}
+			ORDER BY driver_is_finishing
+		) || ARRAY(
+			SELECT job_id FROM offers WHERE driver_id = d.profile_id AND response = 'pending'
+		)`,
+
+	"a job waits as the next exactly while its driver is at work on another": `
+		SELECT j.id FROM jobs j WHERE j.status = 'assigned' AND j.driver_is_finishing <> EXISTS (
+			SELECT FROM jobs WHERE driver_id = j.driver_id AND status IN ('arrived', 'in_progress')
+		)`,
+
+	"only a driver who is free to come can be stalled": `
+		SELECT id FROM jobs WHERE coalesce(stalled_at, stall_asked_at) IS NOT NULL
+			AND (stalled_at IS NULL OR driver_is_finishing OR status NOT IN ('assigned', 'en_route'))`,
 
 	"a pending offer is for the current search, to a driver who is online and allowed": `
 		SELECT o.id FROM offers o
 		JOIN jobs j ON j.id = o.job_id JOIN driver_accounts d ON d.profile_id = o.driver_id
 		WHERE o.response = 'pending' AND NOT (
 			j.status = 'searching' AND j.search_number = o.search_number
-			AND j.due_at <= o.expires_at AND d.online AND o.driver_id <> ALL (j.barred_driver_ids)
+			AND j.due_at <= o.expires_at AND d.online
+			AND (o.is_by_operator OR o.driver_id <> ALL (j.barred_driver_ids))
 			AND o.expires_at <= j.search_started_at + interval '5 minutes'
 		)`,
 
-	"nobody is asked a third time, or again after declining": `
-		SELECT job_id FROM offers WHERE driver_id IS NOT NULL
+	"no free driver is asked a third time, and nobody again after declining": `
+		SELECT job_id FROM offers WHERE driver_id IS NOT NULL AND NOT is_by_operator
 		GROUP BY job_id, search_number, driver_id
-		HAVING count(*) > 2 OR min(seq) FILTER (WHERE response = 'declined') < max(seq)`,
+		HAVING count(*) FILTER (WHERE NOT is_next) > 2
+			OR min(seq) FILTER (WHERE response = 'declined') < max(seq)`,
 
 	"a job's driver accepted it in time, and nobody else did in that search": `
 		SELECT j.id FROM jobs j WHERE j.driver_id IS NOT NULL AND ARRAY[j.driver_id] <> ARRAY(

@@ -15,6 +15,7 @@ import * as positions from "../../services/drivers/positions.js";
 import * as cancellation from "../../services/jobs/cancellation.js";
 import * as jobRecords from "../../services/jobs/jobRecords.js";
 import * as dispatch from "../../services/matching/dispatch.js";
+import * as rescue from "../../services/matching/rescue.js";
 import * as paymentCalls from "../../services/payments/paymentCalls.js";
 import { createTestDatabase } from "./databases.js";
 import { TARIFF, createApplicant, createCustomer, createPerson } from "./people.js";
@@ -133,6 +134,7 @@ export const startService = async (options = {}) => {
 				await positions.flush(world);
 			}
 			for (const { world } of nodes) {
+				await rescue.runDue(world);
 				await dispatch.runDue(world);
 				await paymentCalls.runDue(world);
 				await world.background.settled();

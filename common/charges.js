@@ -3,7 +3,7 @@ import { PRICE_LINE_LABELS } from "./price.js";
 
 const labelOf = (kind, job) =>
 	kind === "distance"
-		? `Distance, ${job.distance_km.toFixed(1)} km`
+		? `Distance, ${(job.priced_km ?? job.distance_km).toFixed(1)} km`
 		: PRICE_LINE_LABELS[kind];
 
 /** The lines, as `{ label, amount }`, that add up to what a Job itself costs. */

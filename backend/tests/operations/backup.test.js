@@ -25,7 +25,35 @@ const FIXTURES = path.resolve(import.meta.dirname, "../fixtures");
 const RELEASES = ["0.1.0"];
 
 /** What the migrations make of a table's old rows, where they change more than its columns. */
-const UPGRADES = {};
+const UPGRADES = {
+	jobs: row => {
+		if (row.answers) return row;
+		const {
+			roadside_kind,
+			fuel_kind,
+			has_spare,
+			problem,
+			anyone_hurt,
+			wheels_roll,
+			...rest
+		} = row;
+		const said = {
+			roadside_kind,
+			fuel_kind,
+			has_spare,
+			problem,
+			anyone_hurt,
+			wheels_roll,
+		};
+		return {
+			...rest,
+			answers: Object.fromEntries(
+				Object.entries(said).filter(([, value]) => value !== null),
+			),
+			driver: row.driver && expect.objectContaining(row.driver),
+		};
+	},
+};
 
 const folder = await mkdtemp(path.join(os.tmpdir(), "towtruck-backup-"));
 afterAll(() => rm(folder, { recursive: true }));

@@ -73,6 +73,8 @@ test("nobody reads or changes a job, chat, position, photo or document that is n
 				status: "arrived",
 				tap_id: randomUUID(),
 				stars: 1,
+				drop_lat: 0,
+				drop_lng: 0,
 				reason: "Why",
 				body: "Hello",
 			},
@@ -88,7 +90,7 @@ test("nobody reads or changes a job, chat, position, photo or document that is n
 				const status = await statusOf(
 					outsider.call(
 						method,
-						path.replace(":id", id),
+						path.replace(":id", id).replace(":photo_id", randomUUID()),
 						method === "GET" ? undefined : body,
 					),
 				);

@@ -17,6 +17,7 @@ import * as responses from "../../services/matching/responses.js";
 import * as holds from "../../services/payments/holds.js";
 import * as paymentCalls from "../../services/payments/paymentCalls.js";
 import { tripFields } from "../support/people.js";
+import { listHitchActions } from "./hitchActions.js";
 import { confirmAnyhow, listMoneyActions } from "./moneyActions.js";
 
 const {
@@ -66,12 +67,13 @@ export const listActions = (stage, { pick, isOpenForRequests }) => {
 			...tripFields(pick(PICKUPS), to),
 			vehicle_id: customer.vehicle_id,
 			unsafe_location: oneIn(8),
+			follows_job_id: customer.job?.needs_tow ? customer.job.id : null,
 		});
 		await confirm(customer, await quotes.create(world, customer, input));
 	};
 
-	const wait = async () => {
-		stage.now += pick(WAITS_S) * SECOND_MS;
+	const pass = async seconds => {
+		stage.now += seconds * SECOND_MS;
 		for (const driver of drivers) if (!oneIn(6)) await ping(driver);
 		await positions.flush(world);
 		await paymentCalls.runDue(world);
@@ -80,11 +82,14 @@ export const listActions = (stage, { pick, isOpenForRequests }) => {
 		await dispatch.runDue(world);
 	};
 
+	const wait = () => pass(pick(WAITS_S));
+
 	const tap = driver =>
 		progress.tap(world, driver, driver.job.id, {
 			status: nextStepFor(driver.job).status,
 			tap_id: randomUUID(),
 			cash_collected: !oneIn(10),
+			needs_tow: oneIn(3),
 		});
 
 	const cancel = person =>
@@ -141,6 +146,7 @@ export const listActions = (stage, { pick, isOpenForRequests }) => {
 			act: verify("approved"),
 		},
 		...listMoneyActions(stage, pick),
+		...listHitchActions(stage, pick, pass),
 		{ name: "wait", weight: 6, people: [null], act: wait, isAlone: true },
 		{ name: "restart", weight: 1, people: [null], act: stage.restart, isAlone: true },
 	].filter(action => action.people.length > 0);

@@ -25,6 +25,8 @@ describeOnEachDatabase("a simulated shift", engine => {
 			"change card",
 			"refund made",
 			"debt paid",
+			"correction races accept",
+			"no-show races cancel",
 		];
 		const counts = await simulate({ db, region, seed: engine, jobs: 160, mustSee });
 		for (const name of mustSee) expect(counts[name], name).toBeGreaterThan(0);

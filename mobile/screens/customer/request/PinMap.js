@@ -27,17 +27,17 @@ const ENDS = [
 const keyOf = point => point && `${point.lat},${point.lng}`;
 
 /** The map moves under the pin of one `end`. A tap only places a pin that is missing. */
-const EndMap = ({ end, point, near, children }) => {
-	// `before` is what the draft held until the user began to move the map.
+const EndMap = ({ end, point, near, pins, children }) => {
+	// `before` is what `pins` held until the user began to move the map.
 	const [move, setMove] = useState(null);
 	const isByHand = Boolean(move) && move.to === keyOf(point);
 	if (move && !isByHand) setMove(null);
 
-	const place = ({ lat, lng }) => changeDraft({ [end]: { lat, lng } });
+	const place = ({ lat, lng }) => pins.change({ [end]: { lat, lng } });
 
 	const handleMoved = centre => {
 		if (point && metresBetween(point, centre) < LEAST_MOVE_M) return;
-		const before = move ? move.before : useDraft.getState()[end];
+		const before = move ? move.before : pins.read()[end];
 		place(centre);
 		setMove({ to: keyOf(centre), before });
 	};
@@ -49,7 +49,7 @@ const EndMap = ({ end, point, near, children }) => {
 				isFloating
 				icon="arrow-undo-outline"
 				label="Put the pin back"
-				onPress={() => changeDraft({ [end]: move.before })}
+				onPress={() => pins.change({ [end]: move.before })}
 			/>
 		</View>
 	);
@@ -80,19 +80,29 @@ const EndMap = ({ end, point, near, children }) => {
 	);
 };
 
-export const PinMap = ({ pickup, drop, isTowing }) => {
+const DRAFT_PINS = { read: useDraft.getState, change: changeDraft };
+
+/** `pins` is where a moved pin is kept. With `isPickupFixed` only the drop-off moves. */
+export const PinMap = ({ pickup, drop, isTowing, isPickupFixed, pins = DRAFT_PINS }) => {
 	const start = useConfig()?.region.start;
 	const [chosen, setChosen] = useState("pickup");
-	const end = isTowing ? chosen : "pickup";
+	const hasChoice = isTowing && !isPickupFixed;
+	const only = isTowing ? "drop" : "pickup";
+	const end = hasChoice ? chosen : only;
 	const isPickup = end === "pickup";
 
 	return (
 		<Stack gap="sm">
-			<EndMap end={end} point={isPickup ? pickup : drop} near={pickup ?? start}>
+			<EndMap
+				pins={pins}
+				end={end}
+				point={isPickup ? pickup : drop}
+				near={pickup ?? start}
+			>
 				{isPickup && drop && <DropOffMarker point={drop} />}
 				{!isPickup && pickup && <PickupMarker point={pickup} />}
 			</EndMap>
-			{isTowing ? (
+			{hasChoice ? (
 				<Chips
 					label="Move the map to place"
 					options={ENDS}

@@ -1,4 +1,4 @@
-import { disputeSchema, formatMoney } from "@towtruck/common";
+import { describeRefund, disputeSchema, formatMoney } from "@towtruck/common";
 import { useState } from "react";
 import { Button, Card, ErrorNotice, Input, Notice } from "../../../components";
 import { useSavedForm } from "../../../stores/formEdits";
@@ -9,7 +9,9 @@ const Outcome = ({ dispute, currency }) => {
 		return <Notice title="Your report is being looked at" message={dispute.reason} />;
 	}
 	const refund =
-		dispute.refund > 0 ? ` Refund: ${formatMoney(dispute.refund, currency)}.` : "";
+		dispute.refund > 0
+			? ` ${describeRefund(formatMoney(dispute.refund, currency), dispute.refund_status)}.`
+			: "";
 	return (
 		<Notice
 			tone="green"

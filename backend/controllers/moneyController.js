@@ -1,7 +1,9 @@
+import { pipeline } from "node:stream/promises";
 import * as earnings from "../services/drivers/earnings.js";
 import * as paymentDesk from "../services/operator/paymentDesk.js";
 import * as transfers from "../services/operator/transfers.js";
 import * as receipts from "../services/payments/receipts.js";
+import { exportSheet } from "../services/reports/spreadsheets.js";
 import { summarise } from "../services/reports/summary.js";
 
 export const handleReadReceipt = ({ world, user, params }) =>
@@ -35,3 +37,13 @@ export const handleAnswerCall = ({ world, user, params, input }) =>
 	paymentDesk.answerCall(world, user, params.id, input);
 
 export const handleReadReport = ({ world, input }) => summarise(world, input);
+
+const sendSheet =
+	name =>
+	async ({ world, input, response }) => {
+		const streams = await exportSheet(world, name, input);
+		await pipeline(...streams, response.attachment(`${name}.csv`));
+	};
+
+export const handleExportJobs = sendSheet("jobs");
+export const handleExportLedger = sendSheet("ledger");

@@ -22,6 +22,8 @@ const deskRoutes = [
 	["GET /operator/payment-calls", pageSchema, money.handleListUnansweredCalls],
 	["POST /operator/payment-calls/:id/answer", callAnswerSchema, money.handleAnswerCall],
 	["GET /operator/report", reportSchema, money.handleReadReport],
+	["GET /operator/report/jobs.csv", reportSchema, money.handleExportJobs],
+	["GET /operator/report/ledger.csv", reportSchema, money.handleExportLedger],
 ].map(([line, ...rest]) => route(line, ACCESS.operator, ...rest));
 
 export const moneyRoutes = [

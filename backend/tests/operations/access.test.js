@@ -116,6 +116,8 @@ const WHO_MAY_CALL = {
 		"GET /operator/payment-calls",
 		"POST /operator/payment-calls/:id/answer",
 		"GET /operator/report",
+		"GET /operator/report/jobs.csv",
+		"GET /operator/report/ledger.csv",
 	],
 };
 

@@ -16,8 +16,10 @@ const HEAP_GROWTH_PCT = 30;
 /** The options that prepareRegion and prepareSampleRegion share. */
 export const regionOptions = settings => ({
 	cacheDir: path.join(settings.dataDir, "regions"),
-	onProgress: ({ step, steps, label }) =>
-		console.error(`Building the region [${step}/${steps}] ${label}`),
+	onProgress: ({ step, steps, label, percent, seconds }) => {
+		const sofar = seconds ? `: ${percent}% after ${seconds} s` : "";
+		console.error(`Building the region [${step}/${steps}] ${label}${sofar}`);
+	},
 });
 
 // Building a region can take minutes, so a busy port is found out first.

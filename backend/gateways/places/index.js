@@ -5,7 +5,7 @@ import {
 	metresBetween,
 } from "@towtruck/common";
 import { openBook } from "./book.js";
-import { anchorAt, describe } from "./reverse.js";
+import { anchorAt, describe, townAt } from "./reverse.js";
 import { createRoadPoints } from "./roadPoints.js";
 import { leastBy } from "./shapes.js";
 import { createWorker } from "./store/worker.js";
@@ -39,6 +39,7 @@ export const openPlaces = dir => {
 		search: (text, near) => searcher.run({ dir, text, near }),
 		describe: (point, road) => describe(book, point, road),
 		anchorAt: point => anchorAt(book, point),
+		townAt: point => townAt(book, point),
 		townAhead: (point, heading) => townAhead(book, point, heading),
 		/** The nearest of a trade, as `{ label, lat, lng, opening_hours }`. */
 		nearby: (point, kind, count) =>

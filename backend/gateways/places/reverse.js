@@ -122,3 +122,9 @@ export const describe = (book, point, chosen) => {
 	const road = (chosen && findChosen(book, chosen)) ?? guessRoad(book, point);
 	return fitted(listed(...partsFor(book, point, road)));
 };
+
+/** The name of the town that a point is in or near, or null. */
+export const townAt = (book, point) =>
+	book.entries.get(guessRoad(book, point)?.stretch.town)?.name ??
+	book.towns.nearest(point, { withinM: LANDMARK.mostM })[0]?.name ??
+	null;

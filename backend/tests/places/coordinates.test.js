@@ -22,6 +22,14 @@ test.each([
 	"https://www.google.com/maps/@62.0107,-6.7741,15z",
 	"https://www.google.com/maps/place/Pin/@61.5,-6.1,15z/data=!3d62.0107!4d-6.7741",
 	"https://www.google.com/maps/search/62.0107,+-6.7741",
+	"https://www.google.com/maps/place/x/data=!8m2!3d61.5!4d-6.1!3m5!8m2!3d62.0107!4d-6.7741",
+	"https://www.google.com/maps/dir/61.5,-6.1/62.0107,-6.7741/@61.7,-6.4,9z",
+	"https://www.google.com/maps/dir/A/B/@61.7,-6.4,9z/data=!1d-6.1!2d61.5!1d-6.7741!2d62.0107",
+	"https://yandex.ru/maps/?ll=-6.7741%2C62.0107&z=17",
+	"https://yandex.com/maps/?ll=-6.1,61.5&whatshere%5Bpoint%5D=-6.7741%2C62.0107",
+	"https://yandex.ru/maps/?ll=-6.1,61.5&rtext=61.5,-6.1~62.0107,-6.7741",
+	"https://2gis.ru/geo/-6.7741,62.0107",
+	"62,0107° с. ш. 6,7741° з. д.",
 	"https://maps.apple.com/?ll=62.0107,-6.7741&q=Pin",
 	"https://www.openstreetmap.org/#map=17/62.0107/-6.7741",
 	"https://www.openstreetmap.org/?mlat=62.0107&mlon=-6.7741#map=9/61.5/-6.1",
@@ -42,6 +50,11 @@ test.each([
 	["-0°30', -0°15'", { lat: -0.5, lng: -0.25 }],
 ])("reads %s", (text, point) => {
 	expect(readCoordinates(text)).toEqual(point);
+});
+
+test("O is east or west, whichever the searcher is", () => {
+	const lngFrom = lng => readCoordinates("47,1° N, 3,5° O", { lat: 47, lng }).lng;
+	expect([9, -2].map(lngFrom)).toEqual([3.5, -3.5]);
 });
 
 test.each([

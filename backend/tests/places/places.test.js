@@ -36,6 +36,11 @@ describe("describing a point", () => {
 		expect(places.describe(point)).toBe(label);
 	});
 
+	test("names just its town, where there is one", () => {
+		const points = [at(-100, 5), at(9000, 0), at(4000, -2000), at(0, 50_000)];
+		expect(points.map(places.townAt)).toEqual(["Ashby", "Brückfeld", "Ashby", null]);
+	});
+
 	test("names the town that a carriageway leads to", () => {
 		const point = at(5000, 500);
 		expect([90, 270, 0].map(heading => places.townAhead(point, heading))).toEqual([

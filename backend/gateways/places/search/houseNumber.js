@@ -43,7 +43,7 @@ const tableOf = street => {
 		for (const alias of aliasesOf(house.key, isBlockNumbered))
 			if (!byKey.has(alias)) byKey.set(alias, house);
 	}
-	tables.set(street, { houses, byKey });
+	tables.set(street, { houses, byKey, isBlockNumbered });
 	return tables.get(street);
 };
 
@@ -56,11 +56,9 @@ export const letteredBeside = (street, house) =>
 		.sort((a, b) => a.key.localeCompare(b.key));
 
 /** Where a missing number would be: by the closest that is mapped, on its side if possible. */
-const neighbourOf = (houses, key) => {
+const neighbourOf = ({ houses, isBlockNumbered }, key) => {
 	const valueOf = text =>
-		Number(
-			/^\d+(-\d+)?/.exec(text)?.[0].replace(/-(\d+)/, (_, rest) => rest.padStart(2, "0")),
-		);
+		parseInt((isBlockNumbered && aliasesOf(text, true)[0]) || text, 10);
 	return leastBy(houses, house => {
 		const gap = Math.abs(valueOf(house.key) - valueOf(key));
 		return gap <= NEIGHBOURING_NUMBERS ? gap + (gap % 2) * 4 : Infinity;
@@ -134,9 +132,9 @@ const readUnit = (tokens, isFree, byKey) => {
  */
 export const readHouse = (tokens, used, nameMask, street) => {
 	const isFree = at => at >= 0 && at < tokens.length && !(used & (1 << at));
-	const { houses, byKey } = tableOf(street);
+	const table = tableOf(street);
 	const spans = numberSpansIn(tokens, isFree);
-	if (spans.length === 0) return readUnit(tokens, isFree, byKey);
+	if (spans.length === 0) return readUnit(tokens, isFree, table.byKey);
 
 	const maskOfSpan = ([from, to]) => maskOf(from, to - from);
 	const keyOfSpan = span =>
@@ -150,7 +148,7 @@ export const readHouse = (tokens, used, nameMask, street) => {
 	const isBeforeName = nameMask >> span[1] > 0;
 
 	for (const reading of readingsOf(span, tokens, isFree, isBeforeName)) {
-		const house = byKey.get(keyOfSpan(reading));
+		const house = table.byKey.get(keyOfSpan(reading));
 		if (!house) continue;
 		const hasFlat = tokens
 			.slice(span[0] + 1, span[1])
@@ -163,6 +161,6 @@ export const readHouse = (tokens, used, nameMask, street) => {
 	return {
 		mask: maskOfSpan(span),
 		missingNumber: asTyped(number).replace(/ (?=\p{L}$)/u, ""),
-		neighbour: neighbourOf(houses, keyOfSpan(span)),
+		neighbour: neighbourOf(table, keyOfSpan(span)),
 	};
 };

@@ -12,7 +12,6 @@ import { findPlusCode, pointOfPlusCode } from "./plusCodes.js";
 import { rankPlaces } from "./rank.js";
 import { openTermIndex } from "./termIndex.js";
 
-// This file runs in a worker thread.
 const MOST_RESULTS = 8;
 const LONGEST_TEXT = 160;
 const WORST_LAG = 0.95;
@@ -72,21 +71,24 @@ const answerText = (sources, text, near) => {
 	return isLink(text) ? [] : answerWords(sources, text, near, rank);
 };
 
-let opened;
-
-/** Up to 8 results for a text, best first, from the address book in `dir`. */
-export const searchIn = ({ dir, text, near }) => {
-	if (!opened) {
-		const book = openBook(dir);
-		opened = { book, index: openTermIndex(book.db), start: book.summary.get(0).start };
-	}
-	const isPlaced = [near?.lat, near?.lng].every(Number.isFinite);
-	const results = [];
-	for (const result of answerText(opened, text, isPlaced ? near : opened.start).flatMap(
-		resultsOf,
-	)) {
-		if (!results.some(other => isSameResult(other, result))) results.push(result);
-		if (results.length === MOST_RESULTS) break;
-	}
-	return results;
+/** Gives `search(text, near)`: up to 8 results, best first, from the address book in `dir`. */
+export const openSearch = dir => {
+	const book = openBook(dir);
+	const sources = { book, index: openTermIndex(book.db) };
+	const { start } = book.summary.get(0);
+	return (text, near) => {
+		const isPlaced = [near?.lat, near?.lng].every(Number.isFinite);
+		const results = [];
+		for (const answer of answerText(sources, text, isPlaced ? near : start)) {
+			for (const result of resultsOf(answer))
+				if (!results.some(other => isSameResult(other, result))) results.push(result);
+			if (results.length >= MOST_RESULTS) break;
+		}
+		return results.slice(0, MOST_RESULTS);
+	};
 };
+
+let search;
+
+/** What the worker thread runs. */
+export const searchIn = ({ dir, text, near }) => (search ??= openSearch(dir))(text, near);

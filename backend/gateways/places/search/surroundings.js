@@ -11,7 +11,7 @@ const NEXT_POSTCODE = { quality: 0.8, metres: 1500 };
 export const AREA_QUALITY = 0.7;
 const LEAST_COVER = { ownTown: 0.3, otherTown: 0.5, area: 0.6 };
 const POSTCODE = /^(?=.*\d)[a-z\d]{3,8}$/;
-const MOST_POSTCODE_TOKENS = 3;
+const MOST_POSTCODE_TOKENS = 4;
 
 export const NOTHING = { typed: 0, gain: 0 };
 

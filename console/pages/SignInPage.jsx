@@ -1,5 +1,5 @@
 import { codeStepAfter, codeStepDespite } from "@towtruck/client";
-import { Refusal, codeRequestSchema, codeCheckSchema } from "@towtruck/common";
+import { codeRequestSchema, codeCheckSchema } from "@towtruck/common";
 import { useState } from "react";
 import { v4 as newId } from "uuid";
 import { Brand } from "../components/Brand";
@@ -10,20 +10,14 @@ import forms from "../css/Form.module.css";
 import styles from "../css/Layout.module.css";
 import { useConfig } from "../hooks/queries";
 import { useForm } from "../hooks/useForm";
-import { call, endSession } from "../services/api";
+import { call } from "../services/api";
 import { useSession } from "../services/session";
 
 const CHANNELS = { email: "e-mail address", phone: "phone number" };
 
 const signIn = async attempt => {
-	const { profile, ...tokens } = await call("POST", "/auth/verify", { data: attempt });
-	if (profile?.role !== "operator") {
-		await endSession(tokens);
-		throw new Refusal(
-			"forbidden",
-			"That account is not an operator's. Ask whoever runs the server to add you.",
-		);
-	}
+	const data = { ...attempt, role: "operator" };
+	const { profile, ...tokens } = await call("POST", "/auth/verify", { data });
 	useSession.setState({ ...tokens, name: profile.name });
 };
 

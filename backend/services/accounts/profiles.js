@@ -9,6 +9,11 @@ export const accountFor = async ({ db, clock }, address) => {
 	return db.Account.row({ contact: address });
 };
 
+export const findByContact = async ({ db }, contact) => {
+	const account = await db.Account.row({ contact });
+	return account && db.Profile.row(account.id);
+};
+
 export const read = async ({ db }, user) => {
 	if (!user.role) throw notFound("profile");
 	return db.Profile.row(user.id);

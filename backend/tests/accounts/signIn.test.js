@@ -1,5 +1,7 @@
-import { HOUR_MS, MINUTE_MS } from "@towtruck/common";
+import { randomUUID } from "node:crypto";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@towtruck/common";
 import { expect, test } from "vitest";
+import { OPERATOR_CONTACT } from "../../demo/cast.js";
 import { useService } from "../support/service.js";
 
 const service = useService({ env: { COUNTRY: "GB" } });
@@ -22,13 +24,13 @@ const otherThan = code => String((Number(code) + 1) % 1e6).padStart(6, "0");
 test.each([
 	["someone@example.com", [" SomeOne@Example.COM ", "someone @ example.com"]],
 	[
-		"+447700900123",
+		"+447400123456",
 		[
-			"07700 900123",
-			"0044 7700-900-123",
-			"+44 (0)7700 900123",
-			"(+44) 7700.900.123",
-			"\u202a+44 7700 900123\u202c",
+			"07400 123456",
+			"0044 7400-123-456",
+			"+44 (0)7400 123456",
+			"(+44) 7400.123.456",
+			"\u202a+44 7400 123456\u202c",
 		],
 	],
 ])("%s is one account however it is typed", async (contact, forms) => {
@@ -107,6 +109,44 @@ test("signing out ends that session's socket and tokens, and no other", async ()
 		).status,
 	).toBe(401);
 	expect(customer.socket.connected).toBe(true);
+});
+
+test("an operator's session ends after a day without use, and a customer's does not", async () => {
+	const refresh = ({ refresh_token }) => post("/auth/refresh", { refresh_token });
+	const desk = service.addPerson(OPERATOR_CONTACT);
+	const idle = await desk.signIn();
+	await desk.connect();
+	const customer = await (await service.addCustomer()).signIn();
+	const busy = await service.addPerson(OPERATOR_CONTACT).signIn();
+	await service.advance(DAY_MS - HOUR_MS);
+	const renewed = await refresh(busy);
+	await service.advance(HOUR_MS);
+	expect(await Promise.all([idle, renewed, customer].map(refresh))).toMatchObject([
+		{ status: 401 },
+		{ status: 200 },
+		{ status: 200 },
+	]);
+	await expect.poll(() => desk.socket.connected, { timeout: 10_000 }).toBe(false);
+});
+
+test("a right code whose reply was lost gives the same session, to the same request only", async () => {
+	const contact = "lost@example.com";
+	const attempt = { contact, code: await askCode(contact), request_id: randomUUID() };
+	const { refresh_token } = await post("/auth/verify", attempt);
+	expect(await post("/auth/verify", attempt)).toMatchObject({ status: 200, refresh_token });
+	const expired = { error: { code: "code_expired" } };
+	for (const request_id of [randomUUID(), undefined]) {
+		expect(await post("/auth/verify", { ...attempt, request_id })).toMatchObject(expired);
+	}
+	await post("/auth/sign-out", { refresh_token });
+	expect(await post("/auth/verify", attempt)).toMatchObject(expired);
+});
+
+test("a driver who tries the console is refused, and stays online", async () => {
+	const driver = await service.addDriver();
+	const attempt = { contact: driver.contact, code: await askCode(driver.contact) };
+	expect(await post("/auth/verify", { ...attempt, role: "operator" })).toMatchObject({ status: 403 });
+	expect(await driver.ping()).toEqual({ ok: true });
 });
 
 test("no route makes an operator", async () => {

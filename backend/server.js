@@ -34,7 +34,7 @@ export const listen = async (server, { port, host }, settingName = "PORT") => {
 
 /**
  * Puts the services behind HTTP and the socket, and gives their `world`. `outside` holds db,
- * region, clock, log, settings, processor and codeSenders. The caller owns those, and starts
+ * region, clock, log, settings, processor and senders. The caller owns those, and starts
  * the chores.
  */
 export const assembleServer = async outside => {

@@ -1,6 +1,6 @@
 import { readServeSettings } from "../config/settings.js";
 import { loadProcessor } from "../gateways/cards/loadProcessor.js";
-import { createCodeSenders } from "../gateways/codes/index.js";
+import { createSenders } from "../gateways/codes/index.js";
 import { prepareRegion } from "../gateways/region/index.js";
 import { createMetrics } from "../metrics.js";
 import { regionOptions, runService } from "./runtime.js";
@@ -14,7 +14,7 @@ export const runServe = () => {
 		prepareRoads: () =>
 			prepareRegion({ ...regionOptions(settings), source: settings.region }),
 		equip: async ({ db, log }) => ({
-			codeSenders: createCodeSenders(settings, log),
+			senders: createSenders(settings),
 			processor: cardProcessor ? await loadProcessor(cardProcessor, log) : null,
 			metrics: metricsPort ? createMetrics({ db, log }) : null,
 		}),

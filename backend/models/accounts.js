@@ -5,6 +5,7 @@ import {
 	DOUBLE,
 	ID,
 	INTEGER,
+	INTEGERS,
 	JSONB,
 	SEQ,
 	TEXT,
@@ -35,7 +36,9 @@ export const SignInCode = {
 	columns: {
 		contact: key(TEXT),
 		code_hash: TEXT,
-		tries_left: INTEGER,
+		id: UUID,
+		sent_lengths: INTEGERS,
+		is_used: BOOLEAN,
 		expires_at: DATE,
 	},
 };
@@ -81,6 +84,7 @@ export const Photo = {
 		id: ID,
 		owner_id: UUID,
 		jpeg: BLOB,
+		is_kept: BOOLEAN,
 		created_at: DATE,
 	},
 };

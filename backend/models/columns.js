@@ -4,6 +4,7 @@ import { DataTypes } from "sequelize";
 export const { BOOLEAN, BLOB, DATE, DOUBLE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
 export const MONEY = DataTypes.BIGINT;
 export const SEQ = DataTypes.BIGINT;
+export const INTEGERS = DataTypes.ARRAY(INTEGER);
 export const TEXTS = DataTypes.ARRAY(TEXT);
 export const UUIDS = DataTypes.ARRAY(UUID);
 export const key = type => ({ type, primaryKey: true });

@@ -12,12 +12,8 @@ import { CREATED, route } from "./route.js";
 const { anyone, account, member, party } = ACCESS;
 
 export const accountRoutes = [
-	route("POST /auth/code", anyone, codeRequestSchema, accounts.handleSendCode, {
-		limit: "code",
-	}),
-	route("POST /auth/verify", anyone, codeCheckSchema, accounts.handleCheckCode, {
-		limit: "codeCheck",
-	}),
+	route("POST /auth/code", anyone, codeRequestSchema, accounts.handleSendCode),
+	route("POST /auth/verify", anyone, codeCheckSchema, accounts.handleCheckCode),
 	route("POST /auth/refresh", anyone, refreshSchema, accounts.handleRefresh),
 	route("POST /auth/sign-out", anyone, refreshSchema, accounts.handleSignOut),
 	route("GET /me", account, null, accounts.handleReadProfile),

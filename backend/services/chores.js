@@ -1,7 +1,8 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@towtruck/common";
+import * as codes from "./accounts/codes.js";
 import * as deletion from "./accounts/deletion.js";
+import * as photos from "./accounts/photos.js";
 import * as sessions from "./accounts/sessions.js";
-import * as signIn from "./accounts/signIn.js";
 import * as positions from "./drivers/positions.js";
 import * as quotes from "./jobs/quotes.js";
 import * as dispatch from "./matching/dispatch.js";
@@ -24,11 +25,11 @@ export const CHORES = [
 	{ name: "receipts", everyMs: 30 * SECOND_MS, run: receipts.issueNew },
 	{ name: "deletions", everyMs: 10 * MINUTE_MS, run: deletion.purgeDue },
 	{ name: "quotes", everyMs: 10 * MINUTE_MS, run: quotes.purgeUnconfirmed },
-	{ name: "codes", everyMs: 10 * MINUTE_MS, run: signIn.pruneExpired },
+	{ name: "codes", everyMs: 10 * MINUTE_MS, run: codes.pruneExpired },
 	{ name: "sessions", everyMs: 10 * MINUTE_MS, run: sessions.pruneExpired },
 	{ name: "limits", everyMs: 10 * MINUTE_MS, run: limits.pruneExpired },
 	{ name: "old positions", everyMs: HOUR_MS, run: upkeep.prunePositions },
-	{ name: "loose photos", everyMs: HOUR_MS, run: upkeep.prunePhotos },
+	{ name: "loose photos", everyMs: HOUR_MS, run: photos.pruneLoose },
 	{ name: "vacuum", everyMs: 5 * MINUTE_MS, run: upkeep.vacuum },
 	{ name: "statistics", everyMs: HOUR_MS, run: upkeep.analyse },
 ];

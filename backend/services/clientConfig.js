@@ -1,10 +1,10 @@
 import * as company from "./company/company.js";
 
-const describe = ({ settings, region, processor, codeSenders, demo }) => ({
+const describe = ({ settings, region, processor, senders, demo }) => ({
 	currency: settings.currency,
 	country: settings.country ?? null,
 	emergency_number: settings.emergencyNumber,
-	sign_in_channels: Object.keys(codeSenders),
+	sign_in_channels: Object.keys(senders),
 	payment_methods: processor ? ["card", "cash"] : ["cash"],
 	region: {
 		name: region.name,

@@ -19,7 +19,7 @@ const SIGNALS = {
 
 /**
  * The first argument of every service function. `outside` holds db, clock, events, log,
- * settings, region, processor, codeSenders and secretKey. `memory` is all that this process
+ * settings, region, processor, senders and secretKey. `memory` is all that this process
  * keeps between calls, and nothing that a crash may not lose.
  */
 export const createWorld = outside => {

@@ -12,7 +12,8 @@ export const PURGE_AFTER_MS = 7 * DAY_MS;
 
 const THEIR_JOBS = "SELECT id FROM jobs WHERE customer_id = $1";
 
-// What the account's own removal does not cascade to. Amounts, dates and services stay.
+// What the account's own removal does not cascade to. Amounts, dates and services stay, and
+// so do the other person's own rating and reports.
 const PURGES = [
 	`DELETE FROM location_pings WHERE driver_id = $1 OR job_id IN (${THEIR_JOBS})`,
 	`DELETE FROM messages WHERE job_id IN (${THEIR_JOBS})`,
@@ -22,9 +23,8 @@ const PURGES = [
 	)`,
 	`UPDATE offers SET polyline = NULL, considered = '[]'
 	WHERE driver_id = $1 OR job_id IN (${THEIR_JOBS})`,
-	`UPDATE ratings SET comment = NULL WHERE driver_id = $1 OR job_id IN (${THEIR_JOBS})`,
-	`UPDATE disputes SET reason = NULL, resolution = NULL
-	WHERE opened_by = $1 OR job_id IN (SELECT id FROM jobs WHERE $1 IN (customer_id, driver_id))`,
+	`UPDATE ratings SET comment = NULL WHERE job_id IN (${THEIR_JOBS})`,
+	"UPDATE disputes SET reason = NULL, resolution = NULL WHERE opened_by = $1",
 	`UPDATE operator_actions SET reason = NULL
 	WHERE subject_id IN (
 		SELECT $1::uuid::text UNION SELECT id::text FROM jobs WHERE $1 IN (customer_id, driver_id)
@@ -71,6 +71,8 @@ export const request = (world, user) =>
 			{ id: user.id, deleted_at: null },
 			{ deleted_at: now },
 		);
+		const { contact } = await db.Account.row(user.id);
+		await db.SignInCode.remove({ contact });
 		await db.Account.patch(user.id, { contact: null });
 		await sessions.endAll(tx, user.id);
 		const ofUser = { profile_id: user.id };

@@ -1,58 +1,54 @@
-import { Refusal, notFound } from "@towtruck/common";
-import sharp from "sharp";
+import { DAY_MS, Refusal, notFound } from "@towtruck/common";
+import { after } from "../support/time.js";
+import { toJpeg } from "./photoEncoding.js";
 
-const MAX_MEGAPIXELS = 64;
-const LONGEST_SIDE = 2048;
-const PHOTO_FORMATS = ["jpeg", "png", "webp"];
-
-// Each photo is processed once, so a cache would only hold memory.
-sharp.cache(false);
+export const LOOSE_PHOTOS_KEPT_MS = 7 * DAY_MS;
+const DAILY_QUOTA_MB = 250;
+const REVIEWED_AT_ONCE = 200;
 
 const urlOf = id => `/photos/${id}`;
 const idOf = url => url.split("/").at(-1);
 
-const refuse = (code, message) => new Refusal(code, message, { field: "photo" });
+// A driver sees the customer's photos only until the job ends.
+const SHOWN_ON_A_JOB = `
+	SELECT FROM jobs WHERE (customer_id = $1 OR (driver_id = $1 AND ended_at IS NULL)) AND (
+		$2 = ANY (photo_urls || pickup_photo_urls || drop_photo_urls)
+		OR $2 = driver ->> 'portrait_url'
+	) LIMIT 1`;
 
-const notAnImage = () => {
-	throw refuse("not_an_image", "That file is not a whole JPEG, PNG or WebP image.");
-};
+const STORED_SINCE = `
+	SELECT coalesce(sum(octet_length(jpeg)), 0) AS bytes FROM photos
+	WHERE owner_id = $1 AND created_at > $2`;
 
-/** Encoding afresh drops EXIF, and with it the place where the photo was taken. */
-const toJpeg = async upload => {
-	if (upload.length === 0) notAnImage();
-	const image = sharp(upload, { limitInputPixels: false });
-	const { format, width, height } = await image.metadata().catch(notAnImage);
-	if (!PHOTO_FORMATS.includes(format)) notAnImage();
-	if (width * height > MAX_MEGAPIXELS * 1e6) {
-		throw refuse(
-			"photo_too_large",
-			`A photo can have ${MAX_MEGAPIXELS} megapixels at most.`,
-		);
-	}
-	return image
-		.rotate()
-		.resize(LONGEST_SIDE, LONGEST_SIDE, { fit: "inside", withoutEnlargement: true })
-		.flatten({ background: "white" })
-		.jpeg()
-		.toBuffer()
-		.catch(notAnImage);
-};
+const REMOVE_LOOSE = `
+	DELETE FROM photos p WHERE id = ANY ($1) AND NOT EXISTS (
+		SELECT FROM jobs j WHERE (j.customer_id = p.owner_id OR j.driver_id = p.owner_id)
+			AND '/photos/' || p.id = ANY (
+				j.photo_urls || j.pickup_photo_urls || j.drop_photo_urls || (j.driver ->> 'portrait_url')
+			)
+	) AND NOT EXISTS (
+		SELECT FROM driver_accounts d WHERE d.profile_id = p.owner_id
+			AND '/photos/' || p.id = ANY (d.doc_photo_urls || d.portrait_url)
+	)`;
 
-const isOnJobOf = async (db, user, url) => {
-	const jobs = await db.query(
-		`SELECT 1 FROM jobs WHERE (customer_id = $1 OR driver_id = $1) AND (
-			$2 = ANY (photo_urls || pickup_photo_urls || drop_photo_urls)
-			OR $2 = driver ->> 'portrait_url'
-		) LIMIT 1`,
-		[user.id, url],
-	);
-	return jobs.length > 0;
-};
+const REVIEW = `
+	UPDATE photos SET is_kept = true WHERE id IN (
+		SELECT id FROM photos WHERE NOT is_kept AND created_at < $1 LIMIT ${REVIEWED_AT_ONCE}
+	) RETURNING id`;
 
-export const store = async ({ db, clock }, owner, upload) => {
+export const store = async (world, owner, upload) => {
 	const jpeg = await toJpeg(upload);
-	const photo = { owner_id: owner.id, jpeg, created_at: clock.now() };
-	return { url: urlOf((await db.Photo.insert(photo)).id) };
+	const now = world.clock.now();
+	return world.db.transaction(async db => {
+		await db.Profile.lock(owner.id);
+		const { bytes } = await db.queryOne(STORED_SINCE, [owner.id, after(now, -DAY_MS)]);
+		if (bytes + jpeg.length > DAILY_QUOTA_MB * 1e6) {
+			const message = `You can add ${DAILY_QUOTA_MB} MB of photos in 24 hours. Try again later.`;
+			throw new Refusal("photo_quota", message, { status: 429, field: "photo" });
+		}
+		const { id } = await db.Photo.insert({ owner_id: owner.id, jpeg, created_at: now });
+		return { url: urlOf(id) };
+	});
 };
 
 export const read = async ({ db }, user, id) => {
@@ -61,7 +57,7 @@ export const read = async ({ db }, user, id) => {
 		photo &&
 		(photo.owner_id === user.id ||
 			user.role === "operator" ||
-			(await isOnJobOf(db, user, urlOf(id))));
+			(await db.queryOne(SHOWN_ON_A_JOB, [user.id, urlOf(id)])));
 	if (!isVisible) throw notFound("photo");
 	return photo.jpeg;
 };
@@ -75,4 +71,17 @@ export const assertOwned = async ({ db }, owner, urls, field) => {
 			field,
 		});
 	}
+};
+
+/** Removes those of these photos that no job and no driver's papers show any more. */
+export const removeIfLoose = ({ db }, urls) => db.query(REMOVE_LOOSE, [urls.map(idOf)]);
+
+/** Looks once at each upload that is old enough, and removes it if it was never attached. */
+export const pruneLoose = async ({ db, clock }) => {
+	const reviewSome = async tx => {
+		const due = await tx.query(REVIEW, [after(clock.now(), -LOOSE_PHOTOS_KEPT_MS)]);
+		await tx.query(REMOVE_LOOSE, [due.map(({ id }) => id)]);
+		return due.length;
+	};
+	while ((await db.transaction(reviewSome)) === REVIEWED_AT_ONCE);
 };

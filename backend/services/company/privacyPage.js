@@ -3,7 +3,8 @@ import { DAY_MS } from "@towtruck/common";
 import escapeHtml from "escape-html";
 import { plainPage } from "../../gateways/plainPage.js";
 import { PURGE_AFTER_MS } from "../accounts/deletion.js";
-import { LOOSE_PHOTOS_KEPT_MS, POSITIONS_KEPT_MS } from "../operations/upkeep.js";
+import { LOOSE_PHOTOS_KEPT_MS } from "../accounts/photos.js";
+import { POSITIONS_KEPT_MS } from "../operations/upkeep.js";
 
 const days = ms => `${ms / DAY_MS} days`;
 
@@ -15,14 +16,14 @@ const TOPICS = {
 	Location: `A customer's location is used to set the pickup and to find trucks nearby. A driver's is sent while they are online. The way that a truck took on a job is kept for ${days(POSITIONS_KEPT_MS)}.`,
 	Photos: `Photos lose their embedded place and time when they are uploaded. One that is not part of a job or of a driver's papers is removed after ${days(LOOSE_PHOTOS_KEPT_MS)}.`,
 	"Drivers' papers":
-		"The licence number, documents and portrait are kept until the driver deletes the account.",
+		"The licence number, documents and portrait are kept until the driver replaces them or deletes the account.",
 	Cards:
 		"Card numbers go to the card processor and never reach this service. It keeps a card's brand and last four digits with each job.",
 	"Who sees it":
 		"The company's operators see all of this. A driver sees a customer's name and phone number during their job, and the customer sees that driver's name, photo, truck and position.",
 	"Other companies":
 		"Sign-in codes and job notices pass through the company's e-mail or text provider. On a phone, Google draws the map, and Firebase Crashlytics may get crash reports that carry only your account's id.",
-	"Deleting your account": `Choose Settings, then Delete my account. You are signed out at once, and all of the above is erased after ${days(PURGE_AFTER_MS)}. The amounts, dates and services of jobs stay, without your name. Backups made before then hold the old data until the company discards them.`,
+	"Deleting your account": `Choose Settings, then Delete my account. You are signed out at once, and all of the above is erased after ${days(PURGE_AFTER_MS)}. The amounts, dates and services of jobs stay, without your name, and so does what the other person wrote in a rating or a report. Backups made before then hold the old data until the company discards them.`,
 };
 
 export const renderPrivacyPage = ({ name, address, help_phone }) =>

@@ -41,9 +41,12 @@ export const submit = async (world, driver, application) => {
 		const isUnchanged = Object.entries(verified).every(([field, value]) =>
 			isDeepStrictEqual(account[field], value),
 		);
-		return isUnchanged && account.verification !== "rejected"
-			? driverRecords.change(tx, driver.id, { services_offered })
-			: (await duty.standDown(tx, driver.id, forReview)).account;
+		if (isUnchanged && account.verification !== "rejected") {
+			return driverRecords.change(tx, driver.id, { services_offered });
+		}
+		const changed = (await duty.standDown(tx, driver.id, forReview)).account;
+		await photos.removeIfLoose(tx, [account.portrait_url, ...account.doc_photo_urls]);
+		return changed;
 	});
 	return driverRecords.view(saved);
 };

@@ -1,5 +1,5 @@
 import { EVENTS, conflict, hasDriver } from "@towtruck/common";
-import { mapPage, pick } from "../support/pick.js";
+import { mapPage, pick, wholeList } from "../support/pick.js";
 import * as jobRecords from "./jobRecords.js";
 
 const messageView = message =>
@@ -31,9 +31,10 @@ export const send = (world, sender, { id, job_id, body }) =>
 		return message;
 	});
 
-/** A driver who takes over a job does not read the chat with the one before. */
+/** A driver reads neither the chat with the one before, nor any once the job has ended. */
 export const list = async (world, user, jobId, paging) => {
-	await jobRecords.read(world, user, jobId);
+	const job = await jobRecords.read(world, user, jobId);
+	if (user.role === "driver" && job.ended_at) return wholeList([]);
 	const theirs = user.role === "driver" ? { driver_id: user.id } : {};
 	return mapPage(
 		await world.db.Message.page({ job_id: jobId, ...theirs }, paging),

@@ -1,4 +1,5 @@
 import {
+	DAY_MS,
 	MAX_PHOTOS,
 	Refusal,
 	dropOffOf,
@@ -15,6 +16,18 @@ const STAGES = {
 	request: { role: "customer", field: "photo_urls" },
 	pickup: { role: "driver", field: "pickup_photo_urls" },
 	drop: { role: "driver", field: "drop_photo_urls" },
+};
+
+// A phone that had no signal at the end of a job sends its proof when it can.
+const LATE_PROOF_MS = 7 * DAY_MS;
+
+const assertOpenToProof = async ({ db, clock }, job) => {
+	if (!job.ended_at) return;
+	const { verification } = await db.DriverAccount.row(job.driver_id);
+	const isInTime = clock.now() - job.ended_at < LATE_PROOF_MS;
+	// Once the customer's data is erased, nothing would erase this photo.
+	if (isInTime && verification !== "suspended" && job.customer_id) return;
+	throw jobRecords.wrongStatus(job);
 };
 
 /** When and where the phone says that it took a photo, beside the server's own time. */
@@ -35,6 +48,7 @@ export const attach = (world, user, jobId, photo) =>
 		const { role, field } = STAGES[stage];
 		if (user.role !== role) throw notFound("job");
 		if (job[field].includes(url)) return jobRecords.view(tx, job, user);
+		if (role === "driver") await assertOpenToProof(tx, job);
 		if (job[field].length >= MAX_PHOTOS) {
 			const message = `A job can have at most ${MAX_PHOTOS} photos.`;
 			throw new Refusal("too_many_photos", message, { field: "url" });

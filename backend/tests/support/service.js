@@ -23,7 +23,6 @@ import { openRealRegion, openSampleRegion } from "./regions.js";
 
 const MIDDAY = Date.parse("2027-01-12T11:00:00Z");
 const OPERATOR = { role: "operator" };
-const NOWHERE = { send: async () => {} };
 
 /** Starts at midday. It stands still between moves, unless it `isLive`. */
 const createTestClock = isLive => {
@@ -64,10 +63,13 @@ export const startService = async (options = {}) => {
 	const log = createLog(settings.logLevel);
 	const demo = await describeDemo(region);
 
+	const sent = [];
+	const send = async (to, message) => void sent.push({ to, ...message });
+
 	const startNode = async () => {
 		const db = await database.connect();
-		const codeSenders = { email: NOWHERE, phone: NOWHERE };
-		const basics = { db, region, clock, settings, log, demo, codeSenders };
+		const senders = { email: send, phone: send };
+		const basics = { db, region, clock, settings, log, demo, senders };
 		const standard = { ...basics, processor: await openSandbox(db, clock) };
 		const outside = { ...standard, ...(await equip?.(standard)) };
 		const { world, http, close } = await assembleServer(outside);
@@ -97,6 +99,8 @@ export const startService = async (options = {}) => {
 		...nodes[0],
 		nodes,
 		operator,
+		/** Every e-mail and text so far, as `{ to, subject, text }`. */
+		sent,
 
 		setTariff: (name, rates) =>
 			operator.put(`/operator/tariffs/${name}`, { ...TARIFF, ...rates }),

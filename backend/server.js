@@ -6,6 +6,7 @@ import { joinCluster } from "./cluster.js";
 import * as positions from "./services/drivers/positions.js";
 import { openInstallation } from "./services/installation.js";
 import { createWorld } from "./services/world.js";
+import { guardConnection } from "./sockets/guard.js";
 import { acceptSockets, createSocketServer } from "./sockets/index.js";
 import { createPublisher } from "./sockets/publisher.js";
 
@@ -49,7 +50,7 @@ export const assembleServer = async outside => {
 	});
 	const http = createServer(createApp(world));
 	const stopSockets = acceptSockets(io, world);
-	io.attach(http);
+	io.attach(http).engine.on("connection", guardConnection);
 
 	return {
 		world,

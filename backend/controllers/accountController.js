@@ -4,9 +4,11 @@ import * as profiles from "../services/accounts/profiles.js";
 import * as sessions from "../services/accounts/sessions.js";
 import * as signIn from "../services/accounts/signIn.js";
 
-export const handleSendCode = ({ world, input, request }) => signIn.sendCode(world, input.contact, request.ip);
+export const handleSendCode = ({ world, input, request }) =>
+	signIn.sendCode(world, input.contact, request.ip);
 
-export const handleCheckCode = ({ world, input, request }) => signIn.checkCode(world, input, request.ip);
+export const handleCheckCode = ({ world, input, request }) =>
+	signIn.checkCode(world, input, request.ip);
 
 export const handleRefresh = ({ world, input }) =>
 	sessions.refresh(world, input.refresh_token);

@@ -1,4 +1,4 @@
-import { EVENTS, SECOND_MS, parseOrRefuse } from "@towtruck/common";
+import { EVENTS, REQUEST_TIMEOUT_MS, SECOND_MS, parseOrRefuse } from "@towtruck/common";
 import { Server } from "socket.io";
 import { ACCESS, assertAccess } from "../middleware/access.js";
 import { describeError } from "../middleware/errors.js";
@@ -9,14 +9,19 @@ import * as responses from "../services/matching/responses.js";
 import * as limits from "../services/operations/limits.js";
 import * as fleetFeed from "../services/operator/fleetFeed.js";
 import { CLIENT_EVENTS } from "./clientEvents.js";
+import { forgive } from "./guard.js";
 import { jsonParser } from "./jsonParser.js";
-import { operatorSockets, roomsOf } from "./publisher.js";
+import { operatorSockets, roomsOf, socketsOf } from "./publisher.js";
+
+// Enough for an operator's tabs. The oldest go first, since they are the likeliest to be dead.
+const MOST_SOCKETS_EACH = 20;
 
 export const createSocketServer = () =>
 	new Server({
 		transports: ["websocket"],
 		serveClient: false,
 		parser: jsonParser,
+		connectTimeout: REQUEST_TIMEOUT_MS,
 		maxHttpBufferSize: 64 * 1024,
 		// A dead socket is noticed within the life of one offer.
 		pingInterval: 15 * SECOND_MS,
@@ -28,7 +33,10 @@ export const acceptSockets = (io, world) => {
 	const { log } = world;
 	const authenticate = async (socket, next) => {
 		try {
-			socket.user = await sessions.identify(world, socket.handshake.auth.token);
+			const { address, auth } = socket.handshake;
+			const sessionId = sessions.idIn(world, auth.token);
+			await limits.spend(world, "socket", { sessionId, address });
+			socket.user = await sessions.identify(world, auth.token);
 			assertAccess(socket.user, ACCESS.member);
 			next();
 		} catch (thrown) {
@@ -77,12 +85,15 @@ export const acceptSockets = (io, world) => {
 
 	io.use(authenticate).on("connection", socket => {
 		socket.join(roomsOf(socket.user));
+		const surplus = socketsOf(io, socket.user).slice(0, -MOST_SOCKETS_EACH);
+		for (const old of surplus) old.disconnect(true);
 		// The HTTP request that opened the socket would otherwise be kept for its whole life.
 		socket.conn.request = null;
 		for (const event of CLIENT_EVENTS) {
 			socket.on(event.name, async (...args) => {
 				const acknowledge = typeof args.at(-1) === "function" ? args.pop() : null;
 				const reply = await answer(event, socket, args[0]);
+				if (reply.ok) forgive(socket.conn);
 				acknowledge?.(reply);
 			});
 		}

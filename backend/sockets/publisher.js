@@ -13,6 +13,9 @@ export const roomsOf = user => [
 const socketsIn = ({ sockets: { adapter, sockets } }, room) =>
 	[...(adapter.rooms.get(room) ?? [])].map(id => sockets.get(id));
 
+/** On this process, oldest first. */
+export const socketsOf = (io, user) => socketsIn(io, userRoom(user.id));
+
 export const operatorSockets = io => socketsIn(io, OPERATORS);
 
 /** How services reach people. Clients never choose their rooms. */

@@ -26,7 +26,9 @@ const digitsOf = (world, id, length) =>
 /** How many digits this caller's code needs. Asking gives them five tries afresh. */
 export const renewTries = async (world, caller) => {
 	await limits.forget(world, "guess", caller);
-	return (await limits.peek(world, "dailyGuess", caller)) ? LONG_CODE_LENGTH : CODE_LENGTH;
+	return (await limits.peek(world, "dailyGuess", caller))
+		? LONG_CODE_LENGTH
+		: CODE_LENGTH;
 };
 
 /**

@@ -26,10 +26,19 @@ const notAnImage = () => {
 const chooseQueue = ({ width, height, channels, depth, isProgressive }) => {
 	const pixels = width * height;
 	if (pixels > MAX_MEGAPIXELS * 1e6) {
-		throw refuse("photo_too_large", `A photo can have ${MAX_MEGAPIXELS} megapixels at most.`);
+		throw refuse(
+			"photo_too_large",
+			`A photo can have ${MAX_MEGAPIXELS} megapixels at most.`,
+		);
 	}
-	if (isProgressive && pixels * channels * (depth === "ushort" ? 2 : 1) > MOST_BYTES_HELD) {
-		throw refuse("photo_too_large", "That image is too large to be interlaced. Save it smaller.");
+	if (
+		isProgressive &&
+		pixels * channels * (depth === "ushort" ? 2 : 1) > MOST_BYTES_HELD
+	) {
+		throw refuse(
+			"photo_too_large",
+			"That image is too large to be interlaced. Save it smaller.",
+		);
 	}
 	if (pixels <= LARGE_PIXELS) return ordinaryQueue;
 	if (largeQueue.pendingCount < MOST_LARGE_WAITING) return largeQueue;

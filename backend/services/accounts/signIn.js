@@ -64,7 +64,11 @@ export const sendCode = async (world, typed, address) => {
 	const caller = await admit(world, typed, address);
 	const length = await codes.renewTries(world, caller);
 	const details = length === CODE_LENGTH ? {} : { code_length: length };
-	const rate = await limits.take(world, limits.isExempt(world, caller) ? [] : ["code"], caller);
+	const rate = await limits.take(
+		world,
+		limits.isExempt(world, caller) ? [] : ["code"],
+		caller,
+	);
 	const isFirstOnly = Boolean(rate.refusal);
 	const code = await codes.issue(world, caller.contact, { length, isFirstOnly });
 	if (!code.digits) {
@@ -77,7 +81,12 @@ export const sendCode = async (world, typed, address) => {
 
 	// The code stays live whatever the gateway says, since the message may arrive anyway.
 	const sending = world.background.inTurn(randomUUID(), async () => {
-		const outcome = await messages.deliver(world, caller.contact, messageWith(code.digits), caller);
+		const outcome = await messages.deliver(
+			world,
+			caller.contact,
+			messageWith(code.digits),
+			caller,
+		);
 		if (outcome === "sent") return outcome;
 		await rate.giveBack();
 		if (code.isFirst) await codes.noteUnsent(world, caller.contact, length);
@@ -86,12 +95,17 @@ export const sendCode = async (world, typed, address) => {
 	const outcome = await waitAtMost(GATEWAY_WAIT_MS, sending);
 	if (!outcome) return { ...details, is_late: true };
 	if (outcome !== "sent") throw notSent(world, outcome, details);
-	return world.settings.mode === "demo" ? { ...details, demo_code: code.digits } : details;
+	return world.settings.mode === "demo"
+		? { ...details, demo_code: code.digits }
+		: details;
 };
 
 /** Sending a right code again with the same `request_id` gives the same session. */
 export const checkCode = async (world, { contact, code, request_id, role }, address) => {
-	const caller = { address, contact: normaliseContact(contact, world.settings.country).address };
+	const caller = {
+		address,
+		contact: normaliseContact(contact, world.settings.country).address,
+	};
 	const right = await codes.check(world, caller, code);
 	const profile = await profiles.findByContact(world, caller.contact);
 	if (role && profile?.role !== role) {

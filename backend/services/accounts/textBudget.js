@@ -5,7 +5,11 @@ import { isDomestic, countryOf } from "./contacts.js";
 const LOW_AT = 0.8;
 
 const SHARES = [
-	{ name: "newTextAbroad", to: " to new foreign numbers", isFor: to => to.isNew && to.isAbroad },
+	{
+		name: "newTextAbroad",
+		to: " to new foreign numbers",
+		isFor: to => to.isNew && to.isAbroad,
+	},
 	{ name: "textAbroad", to: " to foreign numbers", isFor: to => to.isAbroad },
 	{ name: "newText", to: " to new numbers", isFor: to => to.isNew },
 	{ name: "text", to: "", isFor: () => true },

@@ -19,10 +19,15 @@ const KEPT = [
 export const endedJobView = ({ region: { places } }, job, view) => {
 	const kept = new Set([...KEPT, ...Object.keys(moneyView(job, "driver"))]);
 	const townAt = point => (point?.lat == null ? null : places.townAt(point));
-	const stamps = Object.entries(job.photo_stamps).filter(([url]) => !job.photo_urls.includes(url));
+	const stamps = Object.entries(job.photo_stamps).filter(
+		([url]) => !job.photo_urls.includes(url),
+	);
 	return {
 		...Object.fromEntries(
-			Object.entries(view).map(([field, value]) => [field, kept.has(field) ? value : null]),
+			Object.entries(view).map(([field, value]) => [
+				field,
+				kept.has(field) ? value : null,
+			]),
 		),
 		photo_urls: [],
 		photo_stamps: Object.fromEntries(stamps),

@@ -14,6 +14,7 @@ import { lockJob, saveJob } from "../../models/jobStatements.js";
 import * as driverRecords from "../drivers/driverRecords.js";
 import * as watching from "../matching/watching.js";
 import { inTransaction } from "../support/transaction.js";
+import { endedJobView } from "./endedJobView.js";
 import { jobView, lostJobView } from "./jobView.js";
 
 export const SYSTEM = { role: "system" };
@@ -39,7 +40,10 @@ const seenBy = (user, job) => {
 	return job;
 };
 
-export const view = ({ clock }, job, user) => jobView(job, user.role, clock.now());
+export const view = (world, job, { role }) => {
+	const whole = jobView(job, role, world.clock.now());
+	return role === "driver" && job.ended_at ? endedJobView(world, job, whole) : whole;
+};
 
 export const read = async ({ db }, user, id) => seenBy(user, await db.Job.row(id));
 
@@ -59,15 +63,16 @@ export const withLock = (world, user, id, work) => {
 	});
 };
 
-const announce = ({ db, clock, events }, job, formerDriverId) =>
-	db.afterCommit(() => {
-		const now = clock.now();
+const announce = (tx, job, formerDriverId) =>
+	tx.db.afterCommit(() => {
+		const { events } = tx;
+		const viewFor = role => view(tx, job, { role });
 		const tell = (id, payload) => events.toUser(id, EVENTS.jobStatus, payload);
-		tell(job.customer_id, jobView(job, "customer", now));
-		if (job.driver_id) tell(job.driver_id, jobView(job, "driver", now));
+		tell(job.customer_id, viewFor("customer"));
+		if (job.driver_id) tell(job.driver_id, viewFor("driver"));
 		else if (formerDriverId) tell(formerDriverId, lostJobView(job));
 		if (job.confirmed_at) {
-			events.toOperators(EVENTS.jobStatus, jobView(job, "operator", now));
+			events.toOperators(EVENTS.jobStatus, viewFor("operator"));
 		}
 	});
 

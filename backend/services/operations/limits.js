@@ -54,7 +54,8 @@ export const tooMany = (waitMs, details) => {
 	const retry_after_s = Math.ceil(waitMs / SECOND_MS);
 	const wait =
 		retry_after_s <= 60 ? "a minute" : `${Math.ceil(retry_after_s / 60)} minutes`;
-	const { message = `Too many tries. Wait ${wait}, and try again.`, ...others } = details ?? {};
+	const { message = `Too many tries. Wait ${wait}, and try again.`, ...others } =
+		details ?? {};
 	return new Refusal("rate_limited", message, { status: 429, retry_after_s, ...others });
 };
 
@@ -62,7 +63,10 @@ export const createLimiters = ({ db, settings }) => {
 	const shared = {
 		storeType: "client",
 		storeClient: {
-			query: async ({ text, values }) => ({ rows: await db.query(text, values) }),
+			query: async ({ text, values }) => {
+				const rows = await db.query(text, values);
+				return { rows, rowCount: rows.length };
+			},
 		},
 		tableName: "rate_limits",
 		tableCreated: true,
@@ -144,7 +148,8 @@ export const peek = async (world, name, caller) => {
 };
 
 export const forget = async (world, name, caller) => {
-	for (const { limiter, key } of rulesFor(world, [name], caller)) await limiter.delete(key);
+	for (const { limiter, key } of rulesFor(world, [name], caller))
+		await limiter.delete(key);
 };
 
 /** Whether rates are lifted for a caller, as they are for the demo's own trucks. */

@@ -50,7 +50,9 @@ const times = async (count, act) => {
 /** Gives how many of the guesses were compared with the code. */
 const guessWrong = async (from, count) => {
 	const wrong = String((Number(newestCode().slice(-6)) + 1) % 1e6).padStart(6, "0");
-	const replies = await Promise.all(Array.from({ length: count }, () => verify(from, wrong)));
+	const replies = await Promise.all(
+		Array.from({ length: count }, () => verify(from, wrong)),
+	);
 	return replies.filter(({ error }) => error.code === "code_wrong").length;
 };
 
@@ -59,12 +61,15 @@ const besiege = async (from, rounds) => {
 	return guesses.reduce((sum, count) => sum + count);
 };
 
-test.each([OWNER, STRANGER])("the owner gets in after five codes and five guesses from %s", async from => {
-	await times(5, () => ask(from));
-	await guessWrong(from, 5);
-	expect(await ask(OWNER)).toMatchObject({ status: 200 });
-	expect(await verify(OWNER, newestCode())).toMatchObject({ status: 200 });
-});
+test.each([OWNER, STRANGER])(
+	"the owner gets in after five codes and five guesses from %s",
+	async from => {
+		await times(5, () => ask(from));
+		await guessWrong(from, 5);
+		expect(await ask(OWNER)).toMatchObject({ status: 200 });
+		expect(await verify(OWNER, newestCode())).toMatchObject({ status: 200 });
+	},
+);
 
 test("one network gets 20 guesses a day, and the owner's code outlives them", async () => {
 	await ask(OWNER);
@@ -129,7 +134,10 @@ test.each([
 	["an address with no ending", "anna@gmail"],
 ])("%s is sent nothing", async (_kind, typed) => {
 	const before = service.sent.length;
-	expect(await ask(OWNER, typed)).toMatchObject({ status: 400, error: { field: "contact" } });
+	expect(await ask(OWNER, typed)).toMatchObject({
+		status: 400,
+		error: { field: "contact" },
+	});
 	expect(service.sent).toHaveLength(before);
 });
 
@@ -138,7 +146,9 @@ test("texts keep to the day's budget in shares, and operators are warned once fo
 	await service.db.script("DELETE FROM rate_limits");
 	const toldBefore = inboxOf(OPERATOR_CONTACT).length;
 	const countSent = async (count, prefix, from) => {
-		const replies = await times(count, index => ask(from ?? `203.0.113.${index}`, prefix + (100 + index)));
+		const replies = await times(count, index =>
+			ask(from ?? `203.0.113.${index}`, prefix + (100 + index)),
+		);
 		return replies.filter(({ status }) => status === 200).length;
 	};
 
@@ -146,7 +156,9 @@ test("texts keep to the day's budget in shares, and operators are warned once fo
 	expect(await countSent(6, "+393471235")).toBe(4);
 	expect(await countSent(11, "+447400123", "192.0.2.2")).toBe(10);
 	expect(await countSent(18, "+447400124")).toBe(16);
-	expect(await ask(OWNER, "+447400125000")).toMatchObject({ error: { code: "texts_paused" } });
+	expect(await ask(OWNER, "+447400125000")).toMatchObject({
+		error: { code: "texts_paused" },
+	});
 	expect(await ask(OWNER, member.contact)).toMatchObject({ status: 200 });
 	expect(await ask(OWNER)).toMatchObject({ status: 200 });
 

@@ -133,7 +133,10 @@ test("a right code whose reply was lost gives the same session, to the same requ
 	const contact = "lost@example.com";
 	const attempt = { contact, code: await askCode(contact), request_id: randomUUID() };
 	const { refresh_token } = await post("/auth/verify", attempt);
-	expect(await post("/auth/verify", attempt)).toMatchObject({ status: 200, refresh_token });
+	expect(await post("/auth/verify", attempt)).toMatchObject({
+		status: 200,
+		refresh_token,
+	});
 	const expired = { error: { code: "code_expired" } };
 	for (const request_id of [randomUUID(), undefined]) {
 		expect(await post("/auth/verify", { ...attempt, request_id })).toMatchObject(expired);
@@ -145,7 +148,9 @@ test("a right code whose reply was lost gives the same session, to the same requ
 test("a driver who tries the console is refused, and stays online", async () => {
 	const driver = await service.addDriver();
 	const attempt = { contact: driver.contact, code: await askCode(driver.contact) };
-	expect(await post("/auth/verify", { ...attempt, role: "operator" })).toMatchObject({ status: 403 });
+	expect(await post("/auth/verify", { ...attempt, role: "operator" })).toMatchObject({
+		status: 403,
+	});
 	expect(await driver.ping()).toEqual({ ok: true });
 });
 

@@ -15,7 +15,8 @@ const THEIR_JOBS = "SELECT id FROM jobs WHERE customer_id = $1";
 // What the account's own removal does not cascade to. Amounts, dates and services stay, and
 // so do the other person's own rating and reports.
 const PURGES = [
-	`DELETE FROM location_pings WHERE driver_id = $1 OR job_id IN (${THEIR_JOBS})`,
+	"DELETE FROM location_pings WHERE driver_id = $1",
+	`DELETE FROM location_pings WHERE job_id IN (${THEIR_JOBS})`,
 	`DELETE FROM messages WHERE job_id IN (${THEIR_JOBS})`,
 	`DELETE FROM photos WHERE id IN (
 		SELECT right(unnest(pickup_photo_urls || drop_photo_urls), 36)::uuid

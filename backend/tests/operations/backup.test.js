@@ -26,6 +26,12 @@ const RELEASES = ["0.1.0"];
 
 /** What the migrations make of a table's old rows, where they change more than its columns. */
 const UPGRADES = {
+	sign_in_codes: ({ tries_left, ...row }) => row,
+	// The fixture's operator last used theirs at 11:00 the day before.
+	sessions: row =>
+		row.account_id.startsWith("61d37521")
+			? { ...row, expires_at: "2027-01-13T11:00:00+00:00" }
+			: row,
 	jobs: row => {
 		if (row.answers) return row;
 		const {

@@ -126,6 +126,9 @@ describeOnKannel("Kannel", () => {
 			.poll(kannel.received, { timeout: 20_000 })
 			.toContain(`<TowTruck ${NUMBER} text ${MESSAGE.text}>`);
 
+		await sendersFor({ SMS_URL }).phone(NUMBER, { text: `${"long ".repeat(40)}ending` });
+		await expect.poll(kannel.received, { timeout: 20_000 }).toContain("ending");
+
 		const nameless = sendersFor({ SMS_URL: SMS_URL.replace(/&from=\w+/, "") });
 		await expect(nameless.phone(NUMBER, MESSAGE)).rejects.toMatchObject({
 			message: "The SMS gateway answered 400.",

@@ -37,6 +37,8 @@ sendsms-interface = 127.0.0.1
 group = sendsms-user
 username = tow
 password = secret
+max-messages = 3
+concatenation = true
 `;
 
 /** Kannel on loopback, joined to its own fake mobile network. `received()` is that one's log. */

@@ -57,7 +57,7 @@ export const JobEnding = ({ job, navigation }) => {
 	return (
 		<Screen
 			title={SERVICES[job.service].label}
-			subtitle={job.pickup_address}
+			subtitle={job.pickup_town ?? job.pickup_address}
 			onBack={handleLeave}
 			footer={<Button label="Back to home" onPress={handleLeave} />}
 		>

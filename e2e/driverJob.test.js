@@ -156,6 +156,7 @@ describeInBrowser("a driver at work", () => {
 
 		const handedBack = await take();
 		await button(page, "Cancel job").click();
+		await page.getByRole("radio", { name: "Trouble with my truck" }).click();
 		await button(page, "Yes, cancel it").click();
 		await page.getByText(/^Waiting for offers/).waitFor();
 		expect(await handedBack.cancel()).toMatchObject({ driver_id: null });

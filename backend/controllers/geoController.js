@@ -1,4 +1,5 @@
 import * as geo from "../services/geo/geo.js";
+import * as serviceCentres from "../services/geo/serviceCentres.js";
 
 export const handleSearch = ({ world, input }) => geo.search(world, input);
 
@@ -7,7 +8,7 @@ export const handleReverse = ({ world, input }) => geo.describe(world, input);
 export const handleRoute = ({ world, input }) => geo.route(world, input);
 
 export const handleListServiceCentres = ({ world, input }) =>
-	geo.listServiceCentres(world, input);
+	serviceCentres.list(world, input);
 
 export const handleMapStyle = ({ world, input, request }) =>
 	geo.mapStyle(world, {

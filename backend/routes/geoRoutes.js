@@ -3,6 +3,7 @@ import {
 	pointQuerySchema,
 	routeSchema,
 	searchSchema,
+	serviceCentreSchema,
 	tileParamsSchema,
 } from "@towtruck/common";
 import * as geo from "../controllers/geoController.js";
@@ -19,7 +20,7 @@ export const geoRoutes = [
 	route(
 		"GET /geo/service-centres",
 		member,
-		pointQuerySchema,
+		serviceCentreSchema,
 		geo.handleListServiceCentres,
 		COSTLY,
 	),

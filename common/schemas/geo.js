@@ -22,6 +22,13 @@ export const searchSchema = pointQuerySchema
 	.partial()
 	.extend({ q: text("Search text", 1000) });
 
+export const serviceCentreSchema = pointQuerySchema.extend({
+	kind: choice("Kind", ["repair", "tyres", "charger"]).default("repair"),
+	is_loaded: choice("Loaded", ["true", "false"])
+		.default("false")
+		.transform(given => given === "true"),
+});
+
 export const serviceListSchema = pointQuerySchema
 	.partial()
 	.extend({ vehicle_id: id("Vehicle").optional() });

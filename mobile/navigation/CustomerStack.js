@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { ChatScreen } from "../screens/account/ChatScreen";
 import { SettingsScreen } from "../screens/account/SettingsScreen";
 import { CardsScreen } from "../screens/customer/CardsScreen";
+import { CorrectionScreen } from "../screens/customer/CorrectionScreen";
 import { HistoryScreen } from "../screens/customer/HistoryScreen";
 import { HomeScreen } from "../screens/customer/HomeScreen";
 import { JobDetailScreen } from "../screens/customer/JobDetailScreen";
@@ -31,6 +32,7 @@ export const CustomerStack = () => (
 		<Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
 		<Stack.Screen name="Quote" component={QuoteScreen} />
 		<Stack.Screen name="Job" component={JobRoute} />
+		<Stack.Screen name="Correction" component={CorrectionScreen} />
 		<Stack.Screen name="Chat" component={ChatScreen} />
 		<Stack.Screen name="History" component={HistoryScreen} />
 		<Stack.Screen name="JobDetail" component={JobDetailScreen} />

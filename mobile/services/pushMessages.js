@@ -1,4 +1,10 @@
-import { EVENTS, formatMoney, SERVICES } from "@towtruck/common";
+import {
+	EVENTS,
+	describeCorrection,
+	formatMoney,
+	hasDriver,
+	SERVICES,
+} from "@towtruck/common";
 
 const CUSTOMER_NEWS = {
 	assigned: "A driver has taken your job",
@@ -10,10 +16,22 @@ const CUSTOMER_NEWS = {
 const newsOf = (job, profileId) => {
 	if (job.status === "cancelled") {
 		const role = job.customer_id === profileId ? "customer" : "driver";
-		return job.cancelled_by !== role && "The job was cancelled";
+		const by = job.is_no_show ? "driver" : job.cancelled_by;
+		return by !== role && "The job was cancelled";
 	}
 	if (job.customer_id === profileId) return CUSTOMER_NEWS[job.status];
 	return job.driver_id !== profileId && "This job is no longer yours";
+};
+
+/** What the other side has done within a status, as `[title, when]`. */
+const hitchOf = (job, profileId) => {
+	if (!hasDriver(job)) return null;
+	if (job.customer_id === profileId) {
+		if (job.no_show_from) return ["Your driver cannot find you", job.no_show_from];
+		return job.drop_closed_at && ["The drop-off is closed", job.drop_closed_at];
+	}
+	if (job.onward) return ["The customer wants to go on", job.onward.drop_address];
+	return job.correction && [describeCorrection(job.correction), job.correction.at];
 };
 
 /** No event of the server's: the app tells it from how the driver's account has changed. */
@@ -28,6 +46,13 @@ export const PUSH_MESSAGES = {
 			body: `${formatMoney(offer.payout, offer.currency)}, ${offer.pickup_distance_km} km away`,
 		},
 	[EVENTS.jobStatus]: (job, profileId) => {
+		const [hitch, when] = hitchOf(job, profileId) ?? [];
+		if (hitch)
+			return {
+				id: `${job.id} ${hitch} ${when}`,
+				title: hitch,
+				body: "Open the job to see it.",
+			};
 		const title = newsOf(job, profileId);
 		const isTheirs = [job.customer_id, job.driver_id].includes(profileId);
 		const moment = isTheirs ? `${job.status} ${job.assigned_at ?? job.ended_at}` : "lost";

@@ -6,6 +6,7 @@ import {
 	HOUR_MS,
 	SERVICES,
 	dropOffOf,
+	followUpTo,
 	pickupOf,
 } from "@towtruck/common";
 import { z } from "zod";
@@ -29,6 +30,9 @@ const BLANK = {
 	vehicle_id: null,
 	unsafe_location: false,
 	note: "",
+	contact_name: "",
+	contact_phone: "",
+	follows_job_id: null,
 	photos: [],
 	changedAt: null,
 };
@@ -44,6 +48,9 @@ export const useDraft = createUserStore(BLANK, {
 		vehicle_id: z.string(),
 		unsafe_location: z.boolean(),
 		note: z.string(),
+		contact_name: z.string(),
+		contact_phone: z.string(),
+		follows_job_id: z.string(),
 		// A browser's own address for a photo does not outlive its page.
 		photos: listOf(z.string().refine(uri => !uri.startsWith("blob:"))),
 		changedAt: z.number(),
@@ -80,16 +87,20 @@ export const startDraft = (service, pickup) => {
 	changeDraft({ service, pickup, answers: carryOver(draft.answers, draft.service) });
 };
 
-/** The same request again or, `asTow`, the tow that follows a failed repair. */
+/** The same request again or, `asTow`, the tow that follows the job. */
 export const startDraftFromJob = (job, { asTow = false } = {}) => {
-	const drop = dropOffOf(job);
+	const request = asTow ? followUpTo(job) : job;
+	const drop = dropOffOf(request);
 	const waiting = takeBackPhotos(photo => photo.jobId === job.id);
 	changeDraft({
-		service: asTow ? "breakdown" : job.service,
-		pickup: { ...pickupOf(job), address: job.pickup_address },
-		drop: drop && { ...drop, address: job.drop_address },
+		service: request.service,
+		pickup: { ...pickupOf(request), address: request.pickup_address },
+		drop: drop && { ...drop, address: request.drop_address },
 		wantsTow: asTow || Boolean(drop),
-		answers: answersIn(job),
+		answers: answersIn(request),
+		follows_job_id: request.follows_job_id ?? null,
+		contact_name: job.contact_name ?? "",
+		contact_phone: job.contact_phone ?? "",
 		vehicle_id: job.vehicle_id,
 		unsafe_location: job.unsafe_location,
 		note: job.note ?? "",

@@ -16,10 +16,10 @@ export const navigateFor = job => {
 };
 
 /** Hands the job back, to be offered to another driver. */
-export const giveUpJob = async job => {
+export const giveUpJob = async (job, driver_reason) => {
 	expectPush(EVENTS.jobStatus, { ...job, status: "searching", driver_id: null });
 	try {
-		receiveJob(await api.post(`/jobs/${job.id}/cancel`, {}));
+		receiveJob(await api.post(`/jobs/${job.id}/cancel`, { driver_reason }));
 	} catch (error) {
 		// Either way, the first try may have arrived, and a job that is gone was given up.
 		if (error.status === 0) await refreshJob().catch(() => {});

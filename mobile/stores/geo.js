@@ -27,8 +27,12 @@ export const usePlaceSearch = (q, near) =>
 		{ enabled: Boolean(q), select: itemsOf, placeholderData: keepPreviousData },
 	);
 
-export const useServiceCentres = near =>
-	useGeoQuery("/geo/service-centres", near, null, { select: itemsOf });
+/** `filter` is the `kind` of place, and whether the vehicle `is_loaded` already. */
+export const useServiceCentres = (near, filter) =>
+	useGeoQuery("/geo/service-centres", near, filter, {
+		select: itemsOf,
+		staleTime: MINUTE_MS,
+	});
 
 /** Each service's lowest price and nearest truck. */
 export const useServiceOffers = (near, vehicle, { isWatched }) =>

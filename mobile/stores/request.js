@@ -51,6 +51,9 @@ export const useRequest = () => {
 			drop_address: drop?.address,
 			unsafe_location: draft.unsafe_location,
 			note: draft.note,
+			contact_name: draft.contact_name,
+			contact_phone: draft.contact_phone,
+			follows_job_id: draft.follows_job_id,
 		});
 		if (!pickup) errors.pickup_lat = "Set the pickup: tap the map, or search for it.";
 		if (isFixRough) errors.pickup_lat = "Check the pin first.";

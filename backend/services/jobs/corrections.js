@@ -16,6 +16,7 @@ import {
 import { tidyContact } from "../accounts/contactPerson.js";
 import * as driverRecords from "../drivers/driverRecords.js";
 import { orIfRefused } from "../geo/geo.js";
+import { hoursAtDropOff } from "../geo/serviceCentres.js";
 import * as offers from "../matching/offers.js";
 import { pick } from "../support/pick.js";
 import * as jobRecords from "./jobRecords.js";
@@ -111,8 +112,7 @@ const replan = async (world, job, wanted) => {
 		...(isNewDrop && {
 			drop_closed_at: null,
 			onward: null,
-			drop_opening_hours: null,
-			is_closed_on_arrival: false,
+			...(await hoursAtDropOff(world, { ...wanted, ...trip })),
 		}),
 	};
 };

@@ -13,6 +13,7 @@ import { tidyContact } from "../accounts/contactPerson.js";
 import * as photos from "../accounts/photos.js";
 import * as vehicles from "../accounts/vehicles.js";
 import * as fleet from "../drivers/fleet.js";
+import { hoursAtDropOff } from "../geo/serviceCentres.js";
 import * as candidates from "../matching/candidates.js";
 import * as debts from "../payments/debts.js";
 import { omit, pick } from "../support/pick.js";
@@ -62,7 +63,8 @@ const prepare = async (world, customer, request) => {
 		pricing.termsFor(world, request, tariff),
 		candidates.etasFor(world, [job]),
 	]);
-	return { ...job, ...terms, ...addressesOf(world, request), eta_s };
+	const priced = { ...job, ...terms, ...addressesOf(world, request), eta_s };
+	return { ...priced, ...(await hoursAtDropOff(world, priced)) };
 };
 
 const store = async (world, customer, request) => {

@@ -118,6 +118,20 @@ describe("after help on the spot that fails", () => {
 	};
 	const requestByAnother = async () => (await service.addCustomer()).request();
 
+	test("the truck waits, and is asked first for a tow that knows what was said", async () => {
+		const { driver, customer, job } = await failRepair("flatbed");
+		await service.advance(MINUTE_MS);
+		await driver.ping({ lat: pickup.lat + 0.003, lng: pickup.lng });
+		await requestByAnother();
+		expect(await offersTo(driver)).toEqual([]);
+
+		await service.addDriver({ at: pickup, services: ["breakdown"] });
+		await customer.request({ service: "breakdown", to: tenKmTo, follows_job_id: job.id });
+		expect(await offersTo(driver)).toMatchObject([
+			{ service: "breakdown", problem: "flat_tyre", has_spare: false },
+		]);
+	});
+
 	test.each(["customer", "driver"])("the %s can let the truck go", async who => {
 		const people = await failRepair("flatbed");
 		await requestByAnother();

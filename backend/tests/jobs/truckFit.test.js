@@ -29,7 +29,7 @@ const JOBS = [
 
 const CONDITIONS = [
 	{ vehicle: {} },
-	{ vehicle: { type: "van", drivable: false }, wheels_roll: true },
+	{ vehicle: { type: "suv", drivable: false }, wheels_roll: true },
 	{ vehicle: { drivable: false }, wheels_roll: false, mustBeLifted: true },
 	{ vehicle: { drivable: true }, wheels_roll: false, mustBeLifted: true },
 	{ vehicle: { type: "motorbike" }, mustBeLifted: true },
@@ -93,4 +93,33 @@ test("a truck that fits is not asked for a service that its driver does not offe
 	expect(items.filter(item => item.eta_s !== null).map(item => item.service)).toEqual([
 		"transport",
 	]);
+});
+
+test("a vehicle goes only to a truck that can carry it, or winch it back onto the road", async () => {
+	const driver = await service.addApplicant({ truckType: "wheel_lift" });
+	const equip = async equipment => {
+		await driver.put("/driver/account", { ...driver.application, ...equipment });
+		await service.setVerification(driver, "approved");
+		await driver.goOnline(SAMPLE_PLACES.threeKmAway);
+	};
+	const customer = await service.addCustomer({ vehicle: { type: "van" } });
+	const canDo = async request => (await customer.quote(request)).eta_s !== null;
+
+	await equip({});
+	expect([await canDo({ to: tenKmTo }), await canDo({ situation: "off_road" })]).toEqual([
+		false,
+		true,
+	]);
+	await equip({ payload_kg: 3500, has_winch: false, seats: 0 });
+	expect([await canDo({ to: tenKmTo }), await canDo({ situation: "off_road" })]).toEqual([
+		true,
+		false,
+	]);
+	expect(await canDo({ to: tenKmTo, situation: "low_roof", passengers: 4 })).toBe(true);
+
+	// An app that knows nothing of equipment changes none of it.
+	expect(await driver.put("/driver/account", driver.application)).toMatchObject({
+		verification: "approved",
+		payload_kg: 3500,
+	});
 });

@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { SERVICES } from "@towtruck/common";
-import { Button, EmptyState, Notice, Screen } from "../../components";
+import { Button, EmptyState, Screen } from "../../components";
+import { ProofRecord } from "../../components/ProofRecord";
 import { dismissJob } from "../../stores/currentJob";
 import { useDraft } from "../../stores/draft";
 import { Charges } from "./job/Charges";
+import { FollowUp } from "./job/FollowUp";
 import { RatingFields, useRatingForm } from "./job/RatingFields";
-import { useRequestAgain } from "./job/useRequestAgain";
 
 const Done = props => (
 	<Button label="Done" kind="secondary" onPress={dismissJob} {...props} />
@@ -28,17 +29,20 @@ const CancelledFooter = () => {
 	);
 };
 
+const whyCancelled = ({ is_no_show, cancelled_by }) => {
+	if (is_no_show) return "The driver waited at the pickup, and nobody came.";
+	return cancelled_by === "operator"
+		? "The towing company cancelled this job."
+		: "You cancelled this job.";
+};
+
 const Cancelled = ({ job }) => (
 	<Screen footer={<CancelledFooter />}>
 		<EmptyState
 			icon="close"
 			tone="red"
 			title="Job cancelled"
-			message={
-				job.cancelled_by === "operator"
-					? "The towing company cancelled this job."
-					: "You cancelled this job."
-			}
+			message={whyCancelled(job)}
 		/>
 		<Charges job={job} />
 	</Screen>
@@ -46,7 +50,6 @@ const Cancelled = ({ job }) => (
 
 const Completed = ({ job }) => {
 	const form = useRatingForm(job, dismissJob);
-	const { asTow } = useRequestAgain(job);
 	// A driver whose account has been erased is no longer on the job.
 	const canRate = Boolean(job.driver) && !job.rating;
 	const footer =
@@ -66,16 +69,10 @@ const Completed = ({ job }) => {
 				title="Job complete"
 				message={SERVICES[job.service].label}
 			/>
-			{job.needs_tow && (
-				<Notice
-					tone="amber"
-					title="It could not be fixed on the spot"
-					message="A tow has its own price, which you see before you confirm."
-					action={{ label: "Get a tow", kind: "main", onPress: asTow }}
-				/>
-			)}
+			{job.needs_tow && <FollowUp job={job} />}
 			<Charges job={job} />
 			{canRate && <RatingFields job={job} form={form} />}
+			<ProofRecord job={job} />
 		</Screen>
 	);
 };

@@ -8,6 +8,7 @@ import { onCatchUp } from "../../stores/live";
 import { useRequest } from "../../stores/request";
 import { Extras } from "./request/Extras";
 import { GetPrice } from "./request/GetPrice";
+import { MoreDetails } from "./request/MoreDetails";
 import { Places } from "./request/Places";
 import { Questions, TowChoice } from "./request/Questions";
 import { InjuryCheck, UnsafePlace } from "./request/Safety";
@@ -36,13 +37,15 @@ const RequestForm = ({ navigation }) => {
 	const showFaults = faults => {
 		setIsChecked(true);
 		const [field] = Object.keys(faults);
-		if (field === "note") return scrollRef.current?.scrollToEnd();
+		if (/^(note|contact_)/.test(field)) return scrollRef.current?.scrollToEnd();
 		const isPlace = /^(pickup|drop)_/.test(field);
 		scrollRef.current?.scrollTo({
 			y: isPlace ? Math.max(0, placesBottom.current - PLACES_FOOT_HEIGHT) : 0,
 		});
 	};
 	const pricing = useGetPrice(request, { onInvalid: showFaults });
+	const { refusal } = pricing;
+	const refusedField = refusal && { [refusal.details.field]: refusal.message };
 	const { label, blurb } = SERVICES[draft.service];
 
 	// With no vehicle there is no price, so its form comes first.
@@ -82,6 +85,7 @@ const RequestForm = ({ navigation }) => {
 			<UnsafePlace isUnsafe={draft.unsafe_location} />
 			{!isFirstVehicle && vehicleChoice}
 			<Questions part="vehicle" request={request} errors={shownErrors} />
+			<MoreDetails request={request} errors={{ ...errors, ...refusedField }} />
 			<Extras draft={draft} noteError={errors.note} />
 			<Button
 				kind="link"

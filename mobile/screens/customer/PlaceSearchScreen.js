@@ -1,8 +1,9 @@
-import { metresBetween } from "@towtruck/common";
+import { dropOffKindFor, metresBetween } from "@towtruck/common";
 import { useState } from "react";
 import { ActivityIndicator } from "react-native";
 import { useDebounce } from "use-debounce";
 import {
+	Chips,
 	EmptyState,
 	Input,
 	QueryView,
@@ -12,7 +13,9 @@ import {
 	Section,
 	formatKm,
 } from "../../components";
-import { changeDraft } from "../../stores/draft";
+import { movePins } from "../../stores/correction";
+import { useJob } from "../../stores/currentJob";
+import { changeDraft, useDraft } from "../../stores/draft";
 import { usePlaceSearch, useServiceCentres } from "../../stores/geo";
 import { useTheme } from "../../theme";
 
@@ -45,6 +48,16 @@ const distanceOf = (place, near) => {
 	return near && formatKm(metresBetween(near, place) / 1000);
 };
 
+const hoursOf = ({ is_closed_on_arrival, opening_hours }) => [
+	is_closed_on_arrival && "Closed when you get there",
+	opening_hours,
+];
+
+const toneOf = place => {
+	if (place.kind) return "blue";
+	return place.is_closed_on_arrival ? "amber" : "green";
+};
+
 const PlaceRows = ({ places, near, onChoose }) => (
 	<RowGroup>
 		{places.map(place => {
@@ -53,9 +66,12 @@ const PlaceRows = ({ places, near, onChoose }) => (
 				<Row
 					key={`${place.label} ${place.lat} ${place.lng}`}
 					icon={ICONS[place.kind] ?? "construct-outline"}
-					tone={place.kind ? "blue" : "green"}
+					tone={toneOf(place)}
 					title={place.kind === "coordinates" ? place.label : name}
-					detail={place.kind !== "coordinates" && rest.join(", ")}
+					detail={
+						place.kind !== "coordinates" &&
+						[rest.join(", "), ...hoursOf(place)].filter(Boolean).join("\n")
+					}
 					value={distanceOf(place, near)}
 					onPress={() => onChoose(place)}
 				/>
@@ -64,18 +80,44 @@ const PlaceRows = ({ places, near, onChoose }) => (
 	</RowGroup>
 );
 
-const ServiceCentres = ({ near, onChoose }) => (
-	<QueryView query={useServiceCentres(near)} empty={PROMPT}>
-		{places => (
-			<Section title="Service centres, nearest by road">
-				<PlaceRows places={places} onChoose={onChoose} />
-			</Section>
-		)}
-	</QueryView>
-);
+const SUGGESTIONS = {
+	repair: "Service centres",
+	tyres: "Tyre shops",
+	charger: "Chargers",
+};
+
+const KIND_OPTIONS = Object.entries(SUGGESTIONS).map(([value, label]) => ({
+	value,
+	label,
+}));
+
+const ServiceCentres = ({ near, work, onChoose }) => {
+	const [kind, setKind] = useState(dropOffKindFor(work));
+	const is_loaded = work.status === "in_progress";
+	return (
+		<>
+			<Chips
+				label="Suggest"
+				isLabelHidden
+				options={KIND_OPTIONS}
+				value={kind}
+				onChange={setKind}
+			/>
+			<QueryView query={useServiceCentres(near, { kind, is_loaded })} empty={PROMPT}>
+				{places => (
+					<Section title={`${SUGGESTIONS[kind]}, nearest by road`}>
+						<PlaceRows places={places} onChoose={onChoose} />
+					</Section>
+				)}
+			</QueryView>
+		</>
+	);
+};
 
 export const PlaceSearchScreen = ({ navigation, route }) => {
-	const { end, near } = route.params;
+	const { end, near, isCorrection } = route.params;
+	const [job, draft] = [useJob(), useDraft()];
+	const work = isCorrection ? job : { ...draft.answers, service: draft.service };
 	const [text, setText] = useState("");
 	const [query] = useDebounce(text.trim(), TYPING_PAUSE_MS);
 	const results = usePlaceSearch(query, near);
@@ -86,13 +128,14 @@ export const PlaceSearchScreen = ({ navigation, route }) => {
 	const handleChoose = ({ lat, lng, label, kind }) => {
 		// A street keeps its label, or the driver would be sent to whichever house is by the pin.
 		const namesNoStreet = ["town", "coordinates"].includes(kind);
-		changeDraft({ [end]: { lat, lng, address: namesNoStreet ? undefined : label } });
+		const keep = isCorrection ? movePins : changeDraft;
+		keep({ [end]: { lat, lng, address: namesNoStreet ? undefined : label } });
 		navigation.goBack();
 	};
 
 	const renderIdle = () =>
-		end === "drop" && near ? (
-			<ServiceCentres near={near} onChoose={handleChoose} />
+		end === "drop" && near && work?.service ? (
+			<ServiceCentres work={work} near={near} onChoose={handleChoose} />
 		) : (
 			<EmptyState {...PROMPT} />
 		);

@@ -2,6 +2,7 @@ import { canMove, formatMoney, meansName } from "@towtruck/common";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import {
+	Button,
 	Divider,
 	Fact,
 	IconButton,
@@ -48,6 +49,12 @@ export const TrackingScreen = ({ job, navigation }) => {
 					<Fact label="Owed from an earlier job" value={money(job.amount_owed)} />
 				)}
 				<Inline gap="sm" isWrapping style={styles.links}>
+					<Button
+						label="Change details"
+						kind="link"
+						isCompact
+						onPress={() => navigation.navigate("Correction")}
+					/>
 					{canMove(job.status, "cancelled", "customer") && (
 						<CancelButton job={job} label="Cancel job" kind="link" isCompact />
 					)}

@@ -36,6 +36,14 @@ export const QuoteNotices = ({ quote, renewal }) => (
 				message="You can still confirm. We search for 5 minutes, and you pay nothing if nobody comes."
 			/>
 		)}
+		{quote.is_closed_on_arrival && (
+			<Notice
+				tone="amber"
+				icon="time-outline"
+				title="The drop-off will be closed"
+				message={`The map gives its hours as ${quote.drop_opening_hours}. Choose another, or agree with the driver where to leave the keys.`}
+			/>
+		)}
 		{quote.service === "breakdown" && !isTow(quote) && (
 			<Notice message="This price is for the visit. If the vehicle cannot be fixed on the spot, a tow is extra, with its own price to confirm." />
 		)}

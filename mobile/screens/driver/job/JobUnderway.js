@@ -6,48 +6,34 @@ import {
 	formatMoney,
 } from "@towtruck/common";
 import { useEffect, useRef } from "react";
-import {
-	Badge,
-	Button,
-	Card,
-	Divider,
-	Fact,
-	Screen,
-	askToConfirm,
-	useAction,
-} from "../../../components";
+import { Badge, Card, Divider, Fact, Screen } from "../../../components";
 import { Stops, WorkFacts } from "../../../components/WorkDetails";
-import { giveUpJob } from "../../../stores/driverJob";
-import { showError, showToast } from "../../../stores/toast";
 import { UnreadRow } from "../../account/chat/UnreadRow";
 import { DutyNotices } from "../DutyNotices";
 import { CustomerCard } from "./CustomerCard";
+import { GiveUp } from "./GiveUp";
+import { HitchButton, HitchNotices } from "./Hitches";
 import { LegMap } from "./LegMap";
 import { NextStep } from "./NextStep";
 import { ProofPhotos } from "./ProofPhotos";
 import { TapNotices } from "./TapNotices";
 
-const confirmGivingUp = async job => {
-	const isSure = await askToConfirm({
-		title: "Cancel this job?",
-		message: "It goes to another driver, and you earn nothing for it.",
-		confirmLabel: "Yes, cancel it",
-		cancelLabel: "Keep the job",
-		isDanger: true,
-	});
-	if (!isSure) return;
-	await giveUpJob(job);
-	showToast("The job was handed back.", "amber");
-};
-
 export const JobUnderway = ({ job, navigation }) => {
-	const cancelling = useAction(confirmGivingUp, { onError: showError });
 	const money = amount => formatMoney(amount, job.currency);
 
-	// Loading begins a new leg, so its map and navigation come back into view.
+	// Loading begins a new leg, and a hitch has its notice, so the top comes back into view.
 	const scrollRef = useRef(null);
 	const isLoaded = job.status === "in_progress";
-	useEffect(() => void scrollRef.current?.scrollTo({ y: 0 }), [isLoaded]);
+	useEffect(
+		() => void scrollRef.current?.scrollTo({ y: 0 }),
+		[
+			isLoaded,
+			job.correction?.at,
+			job.no_show_from,
+			job.drop_closed_at,
+			job.onward?.drop_address,
+		],
+	);
 
 	return (
 		<Screen
@@ -69,6 +55,7 @@ export const JobUnderway = ({ job, navigation }) => {
 			}
 		>
 			<DutyNotices />
+			<HitchNotices job={job} />
 			<LegMap job={job} />
 			<ProofPhotos job={job} />
 			<CustomerCard job={job} onOpenChat={() => navigation.navigate("Chat")} />
@@ -77,14 +64,8 @@ export const JobUnderway = ({ job, navigation }) => {
 				<Divider />
 				<WorkFacts work={job} />
 			</Card>
-			{canMove(job.status, "searching", "driver") && (
-				<Button
-					label="Cancel job"
-					kind="danger"
-					isBusy={cancelling.isBusy}
-					onPress={() => cancelling.run(job)}
-				/>
-			)}
+			<HitchButton job={job} />
+			{canMove(job.status, "searching", "driver") && <GiveUp job={job} />}
 		</Screen>
 	);
 };

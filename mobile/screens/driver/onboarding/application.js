@@ -1,6 +1,7 @@
 // The form gives each document a field of its own, where the API takes one list.
 import {
 	DRIVER_DOCUMENTS,
+	USUAL_EQUIPMENT,
 	driverAccountSchema,
 	servicesAllowedFor,
 } from "@towtruck/common";
@@ -18,11 +19,19 @@ export const formSchema = z.object({
 	...byDocument(name => z.string(`Add a photo of the ${name.toLowerCase()}.`)),
 });
 
+/** As the form holds it, where numbers are text. An account that lacks it has the usual. */
+export const equipmentOf = account => {
+	const usual = USUAL_EQUIPMENT[account?.truck_type ?? "flatbed"];
+	const { payload_kg, seats, has_winch } = { ...usual, ...account };
+	return { payload_kg: String(payload_kg), seats: String(seats), has_winch };
+};
+
 export const formValuesOf = account => ({
 	licence_number: account?.licence_number ?? "",
 	truck_model: account?.truck_model ?? "",
 	truck_plate: account?.truck_plate ?? "",
 	truck_type: account?.truck_type ?? "flatbed",
+	...equipmentOf(account),
 	services_offered: account?.services_offered ?? servicesAllowedFor("flatbed"),
 	portrait_url: account?.portrait_url,
 	...byDocument((_name, index) => account?.doc_photo_urls[index]),

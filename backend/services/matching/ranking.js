@@ -12,6 +12,8 @@ const PLACED_AT_ONCE = 12;
 const MOST_ROUTES = 20;
 /** Traffic may delay one truck this much less than it delays the leader. */
 const LUCK = 0.9;
+/** A drive usually takes up to this many times the least that it could. */
+const USUAL_DETOUR = 2;
 const CONSIDERED_COUNT = 10;
 
 const delayOf = ({ wait_s = 0, handicap_s = 0 }) => wait_s + handicap_s;
@@ -68,15 +70,16 @@ const findChallengers = contest => {
 			}))
 			.sort((a, b) => a.leastS - b.leastS);
 
-	// With no time to beat yet, look as far out as the likeliest of the nearest trucks allows.
-	const fewest = last
-		? 0
-		: seen.filter(truck => tripOf(truck) !== undefined).length + count;
-	const horizonS = last ? toBeatS : (hopesOf(fleet.nearest(fewest))[0]?.leastS ?? 0);
-	const near = fleet.nearest(last ? 0 : fewest + ROUTES_AT_ONCE, crowMetresIn(horizonS));
+	// With no time to beat yet, the nearest trucks suggest what it will be.
+	const known = seen.filter(truck => tripOf(truck) !== undefined).length;
+	const hopeS = last ? null : (hopesOf(fleet.nearest(known + count)).at(-1)?.leastS ?? 0);
+	const near = last
+		? fleet.nearest(0, crowMetresIn(toBeatS))
+		: fleet.nearest(known + count + ROUTES_AT_ONCE, crowMetresIn(hopeS));
 	// Looking further out may have turned up a truck that is remembered to be faster.
 	if (seen !== fleet.seen()) return findChallengers(contest);
-	const hopes = hopesOf(near).filter(({ leastS }) => leastS < toBeatS);
+	const limitS = last ? toBeatS : USUAL_DETOUR * hopeS + TIE_S;
+	const hopes = hopesOf(near).filter(({ leastS }) => leastS < limitS);
 	return { challengers: hopes.map(({ truck }) => truck), toBeatS };
 };
 
@@ -109,6 +112,7 @@ const settle = async contest => {
 const explain = ({ fleet, bounds, tripOf }, chosen, fastest) => {
 	const outcomeOf = truck => {
 		if (truck === fastest) return "fastest";
+		if (truck === chosen) return "best_on_balance";
 		if (tripOf(truck)) return "slower";
 		const isCutOff = tripOf(truck) === null || bounds.leastSecondsOf(truck) === Infinity;
 		return isCutOff ? "no_route" : "too_far";

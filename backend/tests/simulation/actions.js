@@ -13,11 +13,13 @@ import * as cancellation from "../../services/jobs/cancellation.js";
 import * as progress from "../../services/jobs/progress.js";
 import * as quotes from "../../services/jobs/quotes.js";
 import * as dispatch from "../../services/matching/dispatch.js";
+import * as rescue from "../../services/matching/rescue.js";
 import * as responses from "../../services/matching/responses.js";
 import * as holds from "../../services/payments/holds.js";
 import * as paymentCalls from "../../services/payments/paymentCalls.js";
 import { tripFields } from "../support/people.js";
 import { listHitchActions } from "./hitchActions.js";
+import { listMatchingActions } from "./matchingActions.js";
 import { confirmAnyhow, listMoneyActions } from "./moneyActions.js";
 
 const {
@@ -79,6 +81,7 @@ export const listActions = (stage, { pick, isOpenForRequests }) => {
 		await paymentCalls.runDue(world);
 		await stage.settled();
 		await holds.releaseUnclaimed(world);
+		await rescue.runDue(world);
 		await dispatch.runDue(world);
 	};
 
@@ -146,6 +149,7 @@ export const listActions = (stage, { pick, isOpenForRequests }) => {
 			act: verify("approved"),
 		},
 		...listMoneyActions(stage, pick),
+		...listMatchingActions(stage, pick, pass),
 		...listHitchActions(stage, pick, pass),
 		{ name: "wait", weight: 6, people: [null], act: wait, isAlone: true },
 		{ name: "restart", weight: 1, people: [null], act: stage.restart, isAlone: true },

@@ -60,8 +60,15 @@ export const simulate = async ({ db, region, seed, jobs, mustSee = [] }) => {
 		const [person, kind] = [people.get(id), HEARD_AS[name]];
 		const known = person[kind];
 		if (known && known.id === payload.id && known.version > payload.version) return;
+		if (kind === "job" && person.role === "driver") {
+			if (payload.driver_is_finishing) return void (person.nextJob = payload);
+			if (payload.id === person.nextJob?.id) person.nextJob = null;
+		}
+		if (payload.stalled_at) count("stall heard");
+		const isLost = kind === "job" && person.role === "driver" && !payload.driver_id;
 		if (kind !== "job") person[kind] = payload;
-		else if (!known || known.id === payload.id || isActive(payload)) person.job = payload;
+		else if (!known || known.id === payload.id || (isActive(payload) && !isLost))
+			person.job = payload;
 		if (kind === "job" && payload.confirmed_at) confirmed.add(payload.id);
 	};
 
@@ -106,6 +113,9 @@ export const simulate = async ({ db, region, seed, jobs, mustSee = [] }) => {
 		assert.deepEqual(await findUnsettledMoney(db), []);
 		await assertAllAgree(stage);
 		for (const { status } of await db.Refund.rows({})) count(`refund ${status}`);
+		counts["next jobs"] =
+			(counts["next jobs"] ?? 0) +
+			(await db.Offer.count({ is_next: true, response: "accepted" }));
 		for (const { status } of await db.Debt.rows({})) count(`debt ${status}`);
 
 		const stored = await db.query(
@@ -125,6 +135,7 @@ export const simulate = async ({ db, region, seed, jobs, mustSee = [] }) => {
 			);
 			count("jobs");
 			count(status);
+			for (const { cause } of timeline) if (cause) count(cause);
 		}
 		for (const table of EMPTY_TABLES) await db.query(`DELETE FROM ${table}`);
 		await db.script("VACUUM");

@@ -21,6 +21,8 @@ describeOnEachDatabase("a simulated shift", engine => {
 			"no_driver",
 			"decline",
 			"restart",
+			"next jobs",
+			"stall heard",
 			"refused",
 			"change card",
 			"refund made",

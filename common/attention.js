@@ -28,6 +28,10 @@ export const withoutServed = jobs => {
 export const isPositionDelayed = (truck, now) =>
 	now - new Date(truck.last_seen) >= PING_STALE_MS;
 
+/** What names the trouble for which a job calls an operator at once; null while it has none. */
+export const alarmOf = job =>
+	job.has_nobody_to_ask ? `nobody until ${job.search_ends_at}` : (job.stalled_at ?? null);
+
 // The most pressing first.
 const CONCERNS = [
 	{
@@ -35,6 +39,18 @@ const CONCERNS = [
 		tone: "red",
 		icon: "warning-outline",
 		applies: ({ job }) => job.unsafe_location && job.status !== "in_progress",
+	},
+	{
+		label: "Nobody to ask",
+		tone: "red",
+		icon: "alert-circle-outline",
+		applies: ({ job }) => job.has_nobody_to_ask,
+	},
+	{
+		label: "Driver stalled",
+		tone: "red",
+		icon: "warning-outline",
+		applies: ({ job }) => Boolean(job.stalled_at),
 	},
 	{
 		label: "Nobody came",

@@ -45,6 +45,9 @@ export const isAwaitingDriver = job => ["assigned", "en_route"].includes(job.sta
 /** The customer may ask, for free, while their driver is on another job or has stalled. */
 export const canAskForAnother = job => Boolean(job.driver_is_finishing || job.stalled_at);
 
+/** An operator may also write to a customer who has no driver, and can then be answered. */
+export const canOperatorWrite = job => isActive(job) || job.status === "no_driver";
+
 export const STATUS_BADGES = {
 	quoted: { label: "Quoted", tone: "blue", icon: "pricetag-outline" },
 	searching: { label: "Searching", tone: "amber", icon: "search-outline" },

@@ -39,7 +39,7 @@ export const jobRoutes = [
 	route("GET /jobs/:id/tracking", member, null, jobs.handleReadTracking),
 	route("POST /jobs/:id/rating", customer, ratingSchema, jobs.handleRate, CREATED),
 	route("GET /jobs/:id/messages", member, pageSchema, jobs.handleListMessages),
-	route("POST /jobs/:id/messages", party, messageBodySchema, jobs.handleSendMessage, {
+	route("POST /jobs/:id/messages", member, messageBodySchema, jobs.handleSendMessage, {
 		...CREATED,
 		limit: "event",
 	}),

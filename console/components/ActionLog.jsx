@@ -59,6 +59,7 @@ const ACTIONS = {
 		detail: ({ fee, waived }, money) =>
 			waived > 0 ? `${money(waived)} fee waived` : `Fee ${money(fee)}`,
 	},
+	offer: { label: "Offered a job to a truck", link: ofJob },
 	reassign: {
 		label: "Sent a job back to searching",
 		link: ofJob,

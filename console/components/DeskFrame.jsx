@@ -12,10 +12,12 @@ import {
 	IoPricetagsOutline,
 	IoPulseOutline,
 	IoTrashOutline,
+	IoVolumeMuteOutline,
 } from "react-icons/io5";
 import { NavLink, Outlet, useLocation } from "react-router";
 import styles from "../css/Layout.module.css";
 import { useRecord } from "../hooks/queries";
+import { chime, useAlarms } from "../services/alarms";
 import { endSession } from "../services/api";
 import { followLive, useIsConnected } from "../services/live";
 import { useSession } from "../services/session";
@@ -48,7 +50,8 @@ const handleSignOut = () => {
 export const DeskFrame = () => {
 	useEffect(followLive, []);
 	const { pathname } = useLocation();
-	const waiting = useRecord("/operator/waiting").data ?? {};
+	const { keys: alarms, isMuted } = useAlarms();
+	const waiting = { ...useRecord("/operator/waiting").data, "": alarms.length };
 	const otherScheme = useScheme() === "dark" ? "light" : "dark";
 
 	return (
@@ -76,6 +79,12 @@ export const DeskFrame = () => {
 							<Badge label="Connecting…" tone="amber" icon="cloud-offline-outline" />
 						)}
 					</div>
+					{isMuted && (
+						<button type="button" className={styles.item} onClick={chime}>
+							<IoVolumeMuteOutline aria-hidden />
+							Turn on the alarm
+						</button>
+					)}
 					<small>{useSession()?.name}</small>
 					<button
 						type="button"

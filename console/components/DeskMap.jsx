@@ -49,18 +49,23 @@ export const DeskMap = ({
 			attributionControl: { compact: false },
 		});
 		created.addControl(new maplibre.NavigationControl({ showCompass: false }));
-		const pathAt = ({ point }) =>
+		const dotUnder = ({ point }) =>
 			created.queryRenderedFeatures(point, { layers: ["places", "trucks"] })[0]
-				?.properties.path;
+				?.properties ?? {};
+		const pathAt = event => dotUnder(event).path;
 		created.on("error", () => setHasFailed(true));
 		created.once("style.load", () => {
 			for (const layer of layersIn(PALETTES[theme])) {
-				created.addSource(layer.id, { type: "geojson", data: collectionOf(NONE) });
-				created.addLayer({ ...layer, source: layer.id });
+				if (!layer.source) {
+					created.addSource(layer.id, { type: "geojson", data: collectionOf(NONE) });
+				}
+				created.addLayer({ source: layer.id, ...layer });
 			}
 			created.on("click", event => pathAt(event) && navigate(pathAt(event)));
 			created.on("mousemove", event => {
-				created.getCanvas().style.cursor = pathAt(event) ? "pointer" : "";
+				const { path, hint = "" } = dotUnder(event);
+				created.getCanvas().style.cursor = path ? "pointer" : "";
+				created.getCanvas().title = hint;
 			});
 			created.once("idle", () => setIsDrawn(true));
 			setMap(created);

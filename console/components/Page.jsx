@@ -1,15 +1,18 @@
 import { useEffect, useRef } from "react";
 import styles from "../css/Parts.module.css";
+import { useAlarms } from "../services/alarms";
 
 /** The heading takes the focus on arrival, so that a keyboard starts from the new page. */
 export const Page = ({ title, badges, actions, children }) => {
 	const heading = useRef(null);
+	const alarmCount = useAlarms(({ keys }) => keys.length);
+	const call = alarmCount > 0 ? `(${alarmCount}) Needs you · ` : "";
 	useEffect(() => {
 		heading.current.focus();
 	}, []);
 	return (
 		<div className={styles.page}>
-			<title>{`${title} · Tow Truck console`}</title>
+			<title>{`${call}${title} · Tow Truck console`}</title>
 			<header>
 				<h1 ref={heading} tabIndex={-1}>
 					{title}

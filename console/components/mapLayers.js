@@ -1,4 +1,4 @@
-import { isPositionDelayed } from "@towtruck/common";
+import { TRUCKS, isPositionDelayed } from "@towtruck/common";
 
 /** What a dot on the map can be. `size` is its radius in pixels. */
 export const MARKS = {
@@ -17,7 +17,7 @@ const byMark = valueOf => [
 	valueOf(MARKS.free),
 ];
 
-/** Bottom first. Each layer draws the GeoJSON source of its own name. */
+/** Bottom first. Each layer draws the GeoJSON source of its own name, unless it names another. */
 export const layersIn = palette => {
 	const dots = (id, ring) => ({
 		id,
@@ -35,18 +35,38 @@ export const layersIn = palette => {
 		layout: { "line-cap": "round", "line-join": "round" },
 		paint: { "line-color": palette.action, "line-width": 4 },
 	};
-	return [routes, dots("trucks", 1.5), dots("places", 3)];
+	const names = {
+		id: "names",
+		source: "trucks",
+		type: "symbol",
+		layout: {
+			"text-field": ["get", "name"],
+			"text-font": ["Inter SemiBold", "Roboto", "Segoe UI", "Helvetica Neue", "Arial"],
+			"text-size": 12,
+			"text-variable-anchor": ["top", "bottom", "left", "right"],
+			"text-radial-offset": 0.8,
+		},
+		paint: {
+			"text-color": palette.text,
+			"text-halo-color": palette.card,
+			"text-halo-width": 2,
+		},
+	};
+	return [routes, dots("trucks", 1.5), dots("places", 3), names];
 };
 
 /** A click on the dot opens the console's page at `path`. */
-export const dotAt = ({ lat, lng }, mark, path) => ({
+export const dotAt = ({ lat, lng }, mark, path, words) => ({
 	type: "Feature",
 	geometry: { type: "Point", coordinates: [lng, lat] },
-	properties: { mark, path },
+	properties: { mark, path, ...words },
 });
 
 export const truckDot = (truck, now) => {
 	const mark = truck.job_id ? "busy" : "free";
 	const path = truck.job_id ? `/jobs/${truck.job_id}` : `/drivers/${truck.id}`;
-	return dotAt(truck, isPositionDelayed(truck, now) ? "delayed" : mark, path);
+	return dotAt(truck, isPositionDelayed(truck, now) ? "delayed" : mark, path, {
+		name: truck.name,
+		hint: `${truck.name} · ${TRUCKS[truck.truck_type].label} · ${truck.truck_plate}`,
+	});
 };

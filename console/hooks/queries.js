@@ -3,7 +3,7 @@ import { SECOND_MS, formatMoney } from "@towtruck/common";
 import { useSearchParams } from "react-router";
 import { call } from "../services/api";
 
-// For what the socket does not announce, such as a new dispute or a chat message.
+// For what the socket does not announce, such as a new dispute.
 const REFRESH_MS = 15 * SECOND_MS;
 const PAGE_SIZE = 30;
 

@@ -1,20 +1,23 @@
-import { STATUS_BADGES, describeProof, proofsOf } from "@towtruck/common";
+import { useNow } from "@towtruck/client";
+import { describeProof, hasDriver, isOnLiveBoard, proofsOf } from "@towtruck/common";
 import { useParams } from "react-router";
 import { ActionLog } from "../components/ActionLog";
-import { Badge } from "../components/Badge";
 import { debtColumns, disputeColumns } from "../components/Claims";
-import { Card, Columns, Page, TwoLines } from "../components/Page";
+import { Card, Columns, Page } from "../components/Page";
 import { Photos } from "../components/Photos";
 import { refundColumns } from "../components/Refunds";
 import { Loaded } from "../components/States";
 import { Table } from "../components/Table";
 import { useMoney, useRecord } from "../hooks/queries";
-import { formatMoment, formatTime, jobTitle, nameOf } from "../words";
+import { formatMoment, jobTitle } from "../words";
 import { JobActions } from "./job/JobActions";
+import { JobBadges } from "./job/JobBadges";
+import { JobChat } from "./job/JobChat";
 import { People, Request, Timeline } from "./job/JobFacts";
 import { JobMap } from "./job/JobMap";
 import { JobMoney } from "./job/JobMoney";
 import { MatchingRecord } from "./job/MatchingRecord";
+import { TruckPicker } from "./job/TruckPicker";
 
 const photosOf = job => [
 	...job.photo_urls.map((url, index) => ({
@@ -27,10 +30,7 @@ const photosOf = job => [
 	})),
 ];
 
-const CHAT_COLUMNS = {
-	From: ({ person, at }) => <TwoLines first={nameOf(person)} second={formatTime(at)} />,
-	Message: ({ body }) => body,
-};
+const needsTruck = (job, now) => isOnLiveBoard(job, now) && !hasDriver(job);
 
 /** A card that is there only when it has rows. */
 const Listing = ({ title, ...table }) =>
@@ -43,6 +43,7 @@ const Listing = ({ title, ...table }) =>
 const JobFile = ({ job }) => {
 	const money = useMoney();
 	const photos = photosOf(job);
+	const now = useNow();
 	return (
 		<Columns
 			main={
@@ -50,6 +51,7 @@ const JobFile = ({ job }) => {
 					<Listing title="Disputes" rows={job.disputes} columns={disputeColumns(money)} />
 					<Listing title="Amount owed" rows={job.debts} columns={debtColumns(money)} />
 					<Listing title="Refunds" rows={job.refunds} columns={refundColumns(money)} />
+					{needsTruck(job, now) && <TruckPicker job={job} />}
 					{job.pickup_lat !== null && <JobMap job={job} />}
 					<MatchingRecord job={job} />
 					{photos.length > 0 && (
@@ -57,7 +59,7 @@ const JobFile = ({ job }) => {
 							<Photos photos={photos} />
 						</Card>
 					)}
-					<Listing title="Chat" rows={job.messages} columns={CHAT_COLUMNS} />
+					<JobChat job={job} />
 					<Card title="Operators' actions">
 						<ActionLog subjectId={job.id} />
 					</Card>
@@ -81,7 +83,7 @@ export const JobPage = () => {
 	return (
 		<Page
 			title={job ? jobTitle(job) : "Job"}
-			badges={job && <Badge {...STATUS_BADGES[job.status]} />}
+			badges={job && <JobBadges job={job} />}
 			actions={job && <JobActions job={job} />}
 		>
 			<Loaded query={query}>{() => <JobFile job={job} />}</Loaded>

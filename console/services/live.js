@@ -1,6 +1,7 @@
 import { serverNow } from "@towtruck/client";
 import { EVENTS, SECOND_MS, isOnLiveBoard, withoutServed } from "@towtruck/common";
 import { create } from "zustand";
+import { reviewAlarms } from "./alarms";
 import {
 	call,
 	closeSocket,
@@ -47,6 +48,7 @@ export const followLive = () => {
 		const { items } = await call("GET", "/operator/live");
 		for (const [id, job] of before) if (jobs.get(id) === job) jobs.delete(id);
 		items.forEach(takeJob);
+		reviewAlarms(jobs.values());
 		isLoaded = isDirty = true;
 		useIsConnected.setState(isOpen);
 	};
@@ -83,11 +85,13 @@ export const followLive = () => {
 		}),
 		onSocketEvent(EVENTS.jobStatus, job => {
 			takeJob(job);
+			reviewAlarms(jobs.values());
 			queryClient.invalidateQueries({ queryKey: [`/operator/jobs/${job.id}`] });
 			queryClient.invalidateQueries({
 				queryKey: ["/operator/actions", { subject_id: job.id }],
 			});
 		}),
+		onSocketEvent(EVENTS.message, ({ job_id }) => refetch(`/operator/jobs/${job_id}`)),
 		onSocketEvent(EVENTS.driverPing, ping => pings.set(ping.job_id, ping)),
 		onSocketEvent(EVENTS.driverAccount, ({ profile_id, verification }) => {
 			refetch(`/operator/drivers/${profile_id}`);
@@ -108,5 +112,6 @@ export const followLive = () => {
 		stops.forEach(stop => stop());
 		clearInterval(drawTimer);
 		useBoard.setState(NOTHING_YET);
+		reviewAlarms([]);
 	};
 };

@@ -1,17 +1,32 @@
-import { EVENTS, conflict, hasDriver } from "@towtruck/common";
+import { EVENTS, canOperatorWrite, conflict, hasDriver } from "@towtruck/common";
 import { mapPage, pick, wholeList } from "../support/pick.js";
 import * as jobRecords from "./jobRecords.js";
 
-const messageView = message =>
-	pick(message, ["id", "job_id", "driver_id", "sender_id", "body", "at"]);
+const roleOf = ({ sender_id, driver_id }, job) => {
+	if (sender_id === job.customer_id) return "customer";
+	return sender_id === driver_id ? "driver" : "operator";
+};
+
+const messageView = (message, job) => ({
+	...pick(message, ["id", "job_id", "driver_id", "sender_id", "body", "at"]),
+	sender_role: roleOf(message, job),
+});
+
+const isOpenTo = async (db, sender, job) => {
+	if (hasDriver(job)) return true;
+	if (!canOperatorWrite(job)) return false;
+	if (sender.role === "operator") return true;
+	const messages = await db.Message.rows({ job_id: job.id });
+	return messages.some(message => roleOf(message, job) === "operator");
+};
 
 export const send = (world, sender, { id, job_id, body }) =>
 	jobRecords.withLock(world, sender, job_id, async ({ db, clock, events }, job) => {
 		const earlier = id && (await db.Message.row(id));
-		if (earlier?.sender_id === sender.id) return messageView(earlier);
+		if (earlier?.sender_id === sender.id) return messageView(earlier, job);
 		if (earlier)
 			throw conflict("id_taken", "Choose another message id.", { field: "id" });
-		if (!hasDriver(job)) {
+		if (!(await isOpenTo(db, sender, job))) {
 			throw conflict("chat_closed", "Messages can be sent while a driver has the job.");
 		}
 		const message = messageView(
@@ -23,10 +38,12 @@ export const send = (world, sender, { id, job_id, body }) =>
 				body,
 				at: clock.now(),
 			}),
+			job,
 		);
 		db.afterCommit(() => {
 			events.toUser(job.customer_id, EVENTS.message, message);
-			events.toUser(job.driver_id, EVENTS.message, message);
+			if (job.driver_id) events.toUser(job.driver_id, EVENTS.message, message);
+			events.toOperators(EVENTS.message, message);
 		});
 		return message;
 	});
@@ -38,6 +55,6 @@ export const list = async (world, user, jobId, paging) => {
 	const theirs = user.role === "driver" ? { driver_id: user.id } : {};
 	return mapPage(
 		await world.db.Message.page({ job_id: jobId, ...theirs }, paging),
-		messageView,
+		message => messageView(message, job),
 	);
 };

@@ -2,8 +2,10 @@
 import { EVENTS } from "@towtruck/common";
 import * as fleet from "../drivers/fleet.js";
 
-const markerOf = ({ id, truck_type, job, lat, lng, last_seen }) => ({
+const markerOf = ({ id, name, truck_type, truck_plate, job, lat, lng, last_seen }) => ({
 	id,
+	name,
+	truck_plate,
 	truck_type,
 	job_id: job?.id ?? null,
 	lat,

@@ -13,6 +13,8 @@ const OFFER_FIELDS = [
 	"driver_id",
 	"response",
 	"is_withdrawn",
+	"is_next",
+	"is_by_operator",
 	"eta_s",
 	"pickup_distance_km",
 	"polyline",

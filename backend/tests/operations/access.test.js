@@ -27,6 +27,7 @@ const WHO_MAY_CALL = {
 		"GET /jobs/:id",
 		"GET /jobs/:id/tracking",
 		"GET /jobs/:id/messages",
+		"POST /jobs/:id/messages",
 		"GET /geo/search",
 		"GET /geo/reverse",
 		"POST /geo/route",
@@ -36,7 +37,6 @@ const WHO_MAY_CALL = {
 	"customer driver": [
 		"POST /jobs/:id/cancel",
 		"POST /jobs/:id/photos",
-		"POST /jobs/:id/messages",
 		"POST /jobs/:id/disputes",
 		"POST /jobs/:id/let-go",
 		"POST /photos",

@@ -96,7 +96,14 @@ export const Request = ({ job }) => (
 	</Card>
 );
 
-const remarkOn = ({ driver_reason, distance_m }) => {
+const CAUSES = {
+	stalled: "the driver stalled and did not answer",
+	slipped: "the driver's last job overran",
+	customer_asked: "the customer asked for another driver",
+};
+
+const remarkOn = ({ cause, driver_reason, distance_m }) => {
+	if (cause) return `: ${CAUSES[cause]}`;
 	if (driver_reason) return `: “${DRIVER_CANCEL_REASONS[driver_reason]}”`;
 	return distance_m > AT_PLACE_M && `, ${formatMetres(distance_m)} away`;
 };

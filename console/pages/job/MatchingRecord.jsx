@@ -4,20 +4,7 @@ import { Card } from "../../components/Page";
 import { Empty } from "../../components/States";
 import { Table } from "../../components/Table";
 import { formatTime, nameOf } from "../../words";
-
-const OUTCOMES = {
-	fastest: "Fastest by road",
-	slower: "Slower by road",
-	too_far: "Too far to be faster",
-	no_route: "No road for this truck",
-	service_not_offered: "Does not offer this service",
-	wrong_truck: "Wrong truck for this vehicle",
-	left_this_job: "Left this job earlier",
-	declined: "Declined",
-	no_answer: "Did not answer",
-	busy: "Busy with another job",
-	position_stale: "Position out of date",
-};
+import { OUTCOMES } from "./outcomes";
 
 const RESPONSES = {
 	pending: "waiting for an answer",
@@ -28,19 +15,24 @@ const RESPONSES = {
 
 const COLUMNS = {
 	Driver: truck => <DriverLink {...truck} />,
-	Outcome: ({ outcome }) => OUTCOMES[outcome],
+	Outcome: ({ outcome, is_next }) =>
+		`${OUTCOMES[outcome]}${is_next ? ", counting the job in hand" : ""}`,
 	"Straight line": ({ straight_km }) => formatKm(straight_km),
 	"By road": ({ eta_s }) => (eta_s === null ? "–" : formatEta(eta_s)),
 };
 
 const roundsOf = ({ offers, timeline }) =>
 	[
-		...offers.map(({ sent_at, person, response, is_withdrawn, considered }) => ({
-			at: sent_at,
-			summary: `Offered to ${nameOf(person)}: ${is_withdrawn ? "withdrawn" : RESPONSES[response]}`,
-			empty: "This record was erased with an account.",
-			considered,
-		})),
+		...offers.map(
+			({ sent_at, person, response, is_withdrawn, is_by_operator, considered }) => ({
+				at: sent_at,
+				summary: `Offered to ${nameOf(person)}: ${is_withdrawn ? "withdrawn" : RESPONSES[response]}`,
+				empty: is_by_operator
+					? "An operator chose this truck."
+					: "This record was erased with an account.",
+				considered,
+			}),
+		),
 		...timeline
 			.filter(({ status }) => status === "no_driver")
 			.map(({ at, considered }) => ({

@@ -1,10 +1,4 @@
-import {
-	SECOND_MS,
-	SERVICES,
-	STATUS_BADGES,
-	destinationOf,
-	formatEta,
-} from "@towtruck/common";
+import { SECOND_MS, SERVICES, destinationOf, formatEta } from "@towtruck/common";
 import { IoLocateOutline } from "react-icons/io5";
 import { Link } from "react-router";
 import { Action } from "../../components/Action";
@@ -14,6 +8,7 @@ import { Row } from "../../components/Page";
 import styles from "../../css/Live.module.css";
 import { call } from "../../services/api";
 import { jobNumber, nameOf } from "../../words";
+import { StatusBadge } from "../job/JobBadges";
 
 const Dismiss = ({ job }) => (
 	<Action
@@ -37,7 +32,7 @@ export const LiveJob = ({ job, concerns, ping, now, onLocate }) => {
 				</Link>
 				<p>{job.pickup_address}</p>
 				<Row>
-					<Badge {...STATUS_BADGES[job.status]} />
+					<StatusBadge job={job} />
 					{concerns.map(concern => (
 						<Badge key={concern.label} {...concern} />
 					))}

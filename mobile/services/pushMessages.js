@@ -13,6 +13,20 @@ const CUSTOMER_NEWS = {
 	no_driver: "No driver was found",
 };
 
+/** What a wait for the truck is worth saying, and what tells that moment from the others. */
+const waitNewsOf = (job, profileId) => {
+	if (job.driver_id === profileId) {
+		return job.stall_answer_by && ["Are you still coming?", job.stall_answer_by];
+	}
+	if (job.stalled_at) return ["Your driver has not moved for a while", job.stalled_at];
+	return (
+		job.driver_is_finishing && [
+			"A driver will come after their current job",
+			job.assigned_at,
+		]
+	);
+};
+
 const newsOf = (job, profileId) => {
 	if (job.status === "cancelled") {
 		const role = job.customer_id === profileId ? "customer" : "driver";
@@ -36,13 +50,15 @@ const hitchOf = (job, profileId) => {
 
 /** No event of the server's: the app tells it from how the driver's account has changed. */
 export const SET_OFFLINE = "set_offline";
+/** Nor is this: the app finds it out while it watches after a search has ended. */
+export const TRUCK_FOUND = "truck_found";
 
 /** For each event, the `{ id, title, body }` that it is worth to a user, or nothing. */
 export const PUSH_MESSAGES = {
 	[EVENTS.offer]: offer =>
 		offer.response === "pending" && {
 			id: offer.id,
-			title: `New offer: ${SERVICES[offer.service].label}`,
+			title: `${offer.is_next ? "Next job" : "New offer"}: ${SERVICES[offer.service].label}`,
 			body: `${formatMoney(offer.payout, offer.currency)}, ${offer.pickup_distance_km} km away`,
 		},
 	[EVENTS.jobStatus]: (job, profileId) => {
@@ -53,6 +69,9 @@ export const PUSH_MESSAGES = {
 				title: hitch,
 				body: "Open the job to see it.",
 			};
+		const [waitTitle, since] = waitNewsOf(job, profileId) || [];
+		if (waitTitle)
+			return { id: `${job.id} ${since}`, title: waitTitle, body: job.pickup_address };
 		const title = newsOf(job, profileId);
 		const isTheirs = [job.customer_id, job.driver_id].includes(profileId);
 		const moment = isTheirs ? `${job.status} ${job.assigned_at ?? job.ended_at}` : "lost";
@@ -65,6 +84,11 @@ export const PUSH_MESSAGES = {
 		id: `offline ${version}`,
 		title: "You were set offline",
 		body: "No offers will come. Open the app to see why.",
+	}),
+	[TRUCK_FOUND]: ({ id, ended_at }) => ({
+		id: `${id} truck ${ended_at}`,
+		title: "A truck could come now",
+		body: "Open the app and try again.",
 	}),
 	[EVENTS.rating]: ({ job_id, stars }) => ({
 		id: `${job_id} rating`,

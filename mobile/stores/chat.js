@@ -133,7 +133,9 @@ const readPages = async jobId => {
 /** Reads the whole chat, which is short, and then sends what is waiting. */
 export const loadChat = async () => {
 	const { job } = useCurrentJob.getState();
-	if (!job?.driver_id) return;
+	// A driver can no longer read a job that was taken from them.
+	const isCustomer = job?.customer_id === useSession.getState().profile?.id;
+	if (!job || !(job.driver_id || isCustomer)) return;
 	try {
 		receiveMessages(await readPages(job.id));
 		useChat.setState({ isLoaded: true, error: null });

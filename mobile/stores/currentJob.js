@@ -2,6 +2,7 @@ import { hasDriver, isActive } from "@towtruck/common";
 import { z } from "zod";
 import { api } from "../services/api";
 import { createUserStore } from "./createStore";
+import { expectNextJob, holdIfNext } from "./nextJob";
 import { jobShape } from "./savedShapes";
 import { useSession } from "./session";
 
@@ -25,6 +26,8 @@ export const useCurrentJob = createUserStore(
 
 export const useJob = () => useCurrentJob(state => state.job);
 
+const markOf = ({ id, version }) => ({ id, version });
+
 const isNews = (incoming, { job, dismissed, awaitedId }) => {
 	if (incoming.id === job?.id) return incoming.version >= job.version;
 	if (incoming.id === dismissed?.id && incoming.version <= dismissed.version)
@@ -37,7 +40,7 @@ const isNews = (incoming, { job, dismissed, awaitedId }) => {
 /** Takes a Job from any event or reply, in any order: the highest version wins. */
 export const receiveJob = incoming => {
 	const state = useCurrentJob.getState();
-	if (!isNews(incoming, state)) return;
+	if (holdIfNext(incoming, state.job) || !isNews(incoming, state)) return;
 	const known = incoming.id === state.job?.id ? state.job : null;
 	const job = { ...known, ...incoming };
 	const isSameTruck = hasDriver(job) && job.driver_id === known?.driver_id;
@@ -45,6 +48,7 @@ export const receiveJob = incoming => {
 		job,
 		truck: isSameTruck ? state.truck : null,
 		awaitedId: null,
+		dismissed: state.job && !known ? markOf(state.job) : state.dismissed,
 	});
 };
 
@@ -59,8 +63,7 @@ export const receiveTruck = position => {
 export const dismissJob = () => {
 	const { job } = useCurrentJob.getState();
 	if (!job) return;
-	const dismissed = { id: job.id, version: job.version };
-	useCurrentJob.setState({ job: null, truck: null, dismissed });
+	useCurrentJob.setState({ job: null, truck: null, dismissed: markOf(job) });
 };
 
 const rereadJob = async held => {
@@ -88,6 +91,8 @@ export const refreshJob = async () => {
 	const { job, awaitedId } = useCurrentJob.getState();
 	if (job) await rereadJob(job);
 	if (awaitedId) await readAwaitedJob(awaitedId);
+	const checkNextJob = expectNextJob();
 	const { items } = await api.get("/jobs", { status: "active" });
 	items.forEach(receiveJob);
+	checkNextJob(items);
 };

@@ -17,14 +17,17 @@ export const navigateFor = job => {
 
 /** Hands the job back, to be offered to another driver. */
 export const giveUpJob = async (job, driver_reason) => {
+	// A next job may take its place at any moment.
+	const isHeld = () => useCurrentJob.getState().job?.id === job.id;
 	expectPush(EVENTS.jobStatus, { ...job, status: "searching", driver_id: null });
 	try {
 		receiveJob(await api.post(`/jobs/${job.id}/cancel`, { driver_reason }));
 	} catch (error) {
 		// Either way, the first try may have arrived, and a job that is gone was given up.
 		if (error.status === 0) await refreshJob().catch(() => {});
-		const isGone = error.status === 404 || !isWorking(useCurrentJob.getState().job);
+		const isGone =
+			error.status === 404 || !isHeld() || !isWorking(useCurrentJob.getState().job);
 		if (!isGone) throw error;
 	}
-	dismissJob();
+	if (isHeld()) dismissJob();
 };

@@ -65,7 +65,7 @@ const pollOffer = async () => {
 const pollJob = async () => {
 	await refreshJob();
 	deliverPush(EVENTS.jobStatus, useCurrentJob.getState().job);
-	await loadChat();
+	await Promise.all([loadChat(), pollOffer()]);
 };
 
 export const isWorking = job => Boolean(job?.driver_id) && hasDriver(job);

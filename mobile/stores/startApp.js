@@ -18,6 +18,7 @@ import { followJobPhotos } from "./jobPhotos";
 import { followHistory } from "./jobs";
 import { sweepPhotos } from "./keptPhotos";
 import { followSocket, catchUp, goLiveAs } from "./live";
+import { useNextJob } from "./nextJob";
 import { usePendingOffer } from "./offer";
 import { followOfferAlarm } from "./offerAlarm";
 import { followExpiries } from "./offerResponse";
@@ -88,7 +89,7 @@ const connectStores = () => [
 
 /** The way out of a screen that cannot be drawn. What is unsent, and the draft, stay. */
 export const forgetServerCopies = () => {
-	resetStores([useCurrentJob, usePendingOffer, useQuote, useDriverAccount]);
+	resetStores([useCurrentJob, useNextJob, usePendingOffer, useQuote, useDriverAccount]);
 	queryClient.clear();
 	loadConfig();
 	catchUp();

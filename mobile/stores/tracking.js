@@ -20,15 +20,18 @@ const readLeg = async jobId => {
 
 /** The `polyline` that the truck is driving, and its measured `path`. A ping renders nothing. */
 export const useLeg = job => {
+	// A truck that is on another customer's job cannot be seen.
+	const isHidden = Boolean(job.driver_is_finishing);
 	const { data: polyline, refetch } = useQuery({
 		queryKey: [
 			"leg",
 			job.id,
 			job.driver_id,
+			isHidden,
 			job.status === "en_route" ? "assigned" : job.status,
 		],
 		queryFn: () => readLeg(job.id),
-		enabled: hasDriver(job),
+		enabled: hasDriver(job) && !isHidden,
 	});
 	const path = useMemo(
 		() => (polyline ? measurePath(decode(polyline)) : null),
@@ -41,15 +44,15 @@ export const useLeg = job => {
 			const { truck } = useCurrentJob.getState();
 			const isQuiet = !truck || serverNow() - Date.parse(truck.at) > QUIET_MS;
 			const hasStrayed = truck && path && projectOnPath(path, truck).gap > OFF_ROUTE_M;
-			if (isQuiet || hasStrayed) refetch({ cancelRefetch: false });
+			if (!isHidden && (isQuiet || hasStrayed)) refetch({ cancelRefetch: false });
 			if (isQuiet) refreshJob().catch(() => {});
 		}, 2 * PING_ON_JOB_MS);
-		const stopCatchingUp = onCatchUp(() => refetch());
+		const stopCatchingUp = onCatchUp(() => isHidden || refetch());
 		return () => {
 			clearInterval(timer);
 			stopCatchingUp();
 		};
-	}, [path, refetch]);
+	}, [path, refetch, isHidden]);
 
 	return { polyline, path };
 };

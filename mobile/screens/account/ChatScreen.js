@@ -1,4 +1,4 @@
-import { MAX_MESSAGE_LENGTH, hasDriver } from "@towtruck/common";
+import { MAX_MESSAGE_LENGTH, canOperatorWrite, hasDriver } from "@towtruck/common";
 import { useEffect, useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import {
@@ -72,6 +72,8 @@ export const ChatScreen = () => {
 	const current = [...messages.filter(message => !earlier.includes(message)), ...unsent];
 	const other = isDriver ? job.customer : job.driver;
 	const isEmpty = messages.length + unsent.length === 0;
+	const hasOperator = messages.some(({ sender_role }) => sender_role === "operator");
+	const isOpen = hasDriver(job) || (!isDriver && hasOperator && canOperatorWrite(job));
 	const closed = (
 		<Text variant="caption" isCentred>
 			Messages can be sent while a driver has the job.
@@ -84,7 +86,7 @@ export const ChatScreen = () => {
 			footer={
 				<>
 					<JobNews job={job} isDriver={isDriver} />
-					{hasDriver(job) ? <Composer /> : closed}
+					{isOpen ? <Composer /> : closed}
 				</>
 			}
 		>

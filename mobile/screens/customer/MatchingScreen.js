@@ -23,6 +23,7 @@ import {
 import { useCountdown } from "../../stores/clock";
 import { useTheme } from "../../theme";
 import { CancelButton } from "./job/CancelButton";
+import { OperatorMessage } from "./job/OperatorMessage";
 
 const TimeLeft = ({ until }) => (
 	<Badge
@@ -78,6 +79,7 @@ export const MatchingScreen = ({ job, navigation }) => {
 					/>
 					<TimeLeft until={job.search_ends_at} />
 				</Inline>
+				<OperatorMessage />
 				<Stops work={job} />
 				<OfflineNotice message="The search goes on without you." />
 				<CancelButton job={job} label="Cancel for free" />

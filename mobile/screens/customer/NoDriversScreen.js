@@ -5,6 +5,8 @@ import { dismissJob } from "../../stores/currentJob";
 import { confirmJob } from "../../stores/quote";
 import { showError } from "../../stores/toast";
 import { HelpButton } from "../account/Company";
+import { OperatorMessage } from "./job/OperatorMessage";
+import { TruckWatch } from "./job/TruckWatch";
 import { useRequestAgain } from "./job/useRequestAgain";
 import { ConfirmRefusal } from "./quote/ConfirmRefusal";
 
@@ -66,6 +68,8 @@ export const NoDriversScreen = ({ job }) => {
 				title="No driver could take it"
 				message={`${describeHold(job)} ${price}`}
 			/>
+			<TruckWatch job={job} />
+			<OperatorMessage />
 			<HelpButton />
 		</Screen>
 	);

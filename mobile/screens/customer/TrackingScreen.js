@@ -15,6 +15,7 @@ import {
 import { HelpButton } from "../account/Company";
 import { CancelButton } from "./job/CancelButton";
 import { DriverSummary } from "./job/DriverSummary";
+import { AnotherDriver } from "./tracking/AnotherDriver";
 import { JobActions } from "./tracking/JobActions";
 import { SceneNotices } from "./tracking/SceneNotices";
 import { StatusCard } from "./tracking/StatusCard";
@@ -41,6 +42,7 @@ export const TrackingScreen = ({ job, navigation }) => {
 			</TopOverlay>
 			<Sheet label="Your driver" maxShare={0.5} onHeightChange={setSheetHeight}>
 				<SceneNotices job={job} />
+				<AnotherDriver job={job} />
 				<DriverSummary driver={job.driver} />
 				<JobActions job={job} onOpenChat={() => navigation.navigate("Chat")} />
 				<Divider />

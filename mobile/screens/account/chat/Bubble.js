@@ -4,7 +4,8 @@ import { Button, Text } from "../../../components";
 import { sendMessages } from "../../../stores/chat";
 import { RADIUS, SPACE, useTheme } from "../../../theme";
 
-const stateOf = ({ at, error }) => {
+const stateOf = ({ at, error, sender_role }) => {
+	if (sender_role === "operator") return `Operator · ${format(at, "HH:mm")}`;
 	if (at) return format(at, "HH:mm");
 	return error ? `Not sent. ${error.message}` : "Sending…";
 };

@@ -5,7 +5,10 @@ const newsOf = (job, isDriver) =>
 	({
 		searching: isDriver
 			? ["amber", "This job is no longer yours"]
-			: ["amber", "Your driver could not come. We are finding another."],
+			: job.has_lost_driver && [
+					"amber",
+					"Your driver could not come. We are finding another.",
+				],
 		arrived: !isDriver && ["green", "Your truck has arrived"],
 		no_driver: ["amber", "No driver could take the job"],
 		completed: ["green", "The job is complete"],

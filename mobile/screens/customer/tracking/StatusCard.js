@@ -8,7 +8,9 @@ import { SPACE } from "../../../theme";
 
 const headlineOf = job =>
 	({
-		assigned: "A driver has your job",
+		assigned: job.driver_is_finishing
+			? "Your driver is finishing a job"
+			: "A driver has your job",
 		en_route: "Your truck is on its way",
 		arrived: "Your truck has arrived",
 		in_progress: isTow(job) ? "On the way to the drop-off" : "Your driver is at work",

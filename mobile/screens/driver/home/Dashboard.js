@@ -11,8 +11,11 @@ import { isWorking } from "../../../stores/reporting";
 import { useTappedJob } from "../../../stores/tapQueue";
 import { UnreadRow } from "../../account/chat/UnreadRow";
 import { DutyNotices } from "../DutyNotices";
+import { NextJob } from "../job/NextJob";
+import { StillComing } from "../job/StillComing";
 import { countOf } from "../words";
 import { AlertNotice } from "./AlertNotice";
+import { NextJobsSwitch } from "./NextJobsSwitch";
 import { OnlineCard } from "./OnlineCard";
 import { OwnMap } from "./OwnMap";
 import { VerificationNotice } from "./VerificationNotice";
@@ -66,6 +69,8 @@ export const Dashboard = ({ account, navigation }) => {
 	return (
 		<>
 			{job && <JobBanner job={job} onPress={open("DriverJob")} />}
+			{job && <StillComing job={job} />}
+			<NextJob />
 			<UnreadRow />
 			<VerificationNotice account={account} onApply={open("DriverOnboarding")} />
 			{hasMissedOffers && (
@@ -90,6 +95,7 @@ export const Dashboard = ({ account, navigation }) => {
 							detail="Jobs, payouts and commission"
 							onPress={open("Earnings")}
 						/>
+						<NextJobsSwitch account={account} />
 						<Row
 							icon="bus-outline"
 							title="Truck and documents"

@@ -14,8 +14,10 @@ import { CustomerCard } from "./CustomerCard";
 import { GiveUp } from "./GiveUp";
 import { HitchButton, HitchNotices } from "./Hitches";
 import { LegMap } from "./LegMap";
+import { NextJob } from "./NextJob";
 import { NextStep } from "./NextStep";
 import { ProofPhotos } from "./ProofPhotos";
+import { StillComing } from "./StillComing";
 import { TapNotices } from "./TapNotices";
 
 export const JobUnderway = ({ job, navigation }) => {
@@ -45,6 +47,7 @@ export const JobUnderway = ({ job, navigation }) => {
 				<>
 					<UnreadRow />
 					<TapNotices job={job} />
+					<StillComing job={job} />
 					{job.payment_method === "cash" ? (
 						<Fact label="Cash to collect" value={money(chargeLinesOf(job).total)} />
 					) : (
@@ -55,6 +58,7 @@ export const JobUnderway = ({ job, navigation }) => {
 			}
 		>
 			<DutyNotices />
+			<NextJob />
 			<HitchNotices job={job} />
 			<LegMap job={job} />
 			<ProofPhotos job={job} />

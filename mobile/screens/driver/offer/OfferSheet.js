@@ -3,7 +3,6 @@ import { useMemo } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
-	Button,
 	Divider,
 	IconTile,
 	Inline,
@@ -11,7 +10,6 @@ import {
 	Text,
 	formatEta,
 	formatKm,
-	useAction,
 } from "../../../components";
 import {
 	DropOffMarker,
@@ -23,11 +21,9 @@ import {
 	pointsOf,
 } from "../../../components/map";
 import { Stops, WorkAlerts, WorkFacts } from "../../../components/WorkDetails";
-import { respondToOffer } from "../../../stores/offerResponse";
-import { showError } from "../../../stores/toast";
 import { COLUMN, RADIUS, SCRIM, SPACE, useTheme } from "../../../theme";
-import { Countdown } from "./Countdown";
 import { LastJobNotice } from "./LastJobNotice";
+import { OfferAnswers } from "./OfferAnswers";
 
 const OfferMap = ({ offer }) => {
 	const { height } = useWindowDimensions();
@@ -72,12 +68,6 @@ const Headline = ({ offer }) => {
 export const OfferSheet = ({ offer, secondsLeft }) => {
 	const { colours } = useTheme();
 	const paddingBottom = useSafeAreaInsets().bottom;
-	const accepting = useAction(() => respondToOffer(offer, "accepted"), {
-		onError: showError,
-	});
-	const declining = useAction(() => respondToOffer(offer, "declined"), {
-		onError: showError,
-	});
 	const bar = {
 		paddingBottom,
 		backgroundColor: colours.card,
@@ -99,24 +89,7 @@ export const OfferSheet = ({ offer, secondsLeft }) => {
 				</Sheet>
 			</View>
 			<View style={[COLUMN, styles.bar, bar]}>
-				<Inline gap="sm" style={styles.buttons}>
-					<Countdown secondsLeft={secondsLeft} />
-					<Button
-						label="Decline"
-						kind="secondary"
-						isBusy={declining.isBusy}
-						isDisabled={accepting.isBusy}
-						onPress={declining.run}
-						style={styles.decline}
-					/>
-					<Button
-						label="Accept"
-						isBusy={accepting.isBusy}
-						isDisabled={declining.isBusy}
-						onPress={accepting.run}
-						style={styles.accept}
-					/>
-				</Inline>
+				<OfferAnswers offer={offer} secondsLeft={secondsLeft} style={styles.buttons} />
 			</View>
 		</View>
 	);
@@ -128,6 +101,4 @@ const styles = StyleSheet.create({
 	payout: { alignItems: "flex-end" },
 	bar: { borderTopWidth: 1 },
 	buttons: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
-	decline: { flexGrow: 1, flexShrink: 1 },
-	accept: { flexGrow: 4, flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
 import js from "@eslint/js";
+import imports from "eslint-plugin-import";
 import react from "eslint-plugin-react";
 import reactHooks from "eslint-plugin-react-hooks";
 import globals from "globals";
@@ -47,6 +48,17 @@ export default [
 			...TESTS,
 		],
 		languageOptions: { globals: globals.nodeBuiltin },
+	},
+	{
+		files: ["{backend,common}/**"],
+		ignores: TESTS,
+		plugins: { import: imports },
+		settings: { "import/ignore": ["node_modules"] },
+		rules: {
+			"import/named": "error",
+			"import/namespace": ["error", { allowComputed: true }],
+			"import/no-cycle": ["error", { ignoreExternal: true }],
+		},
 	},
 	{ files: ["**/*.cjs"], languageOptions: { globals: globals.node } },
 	{

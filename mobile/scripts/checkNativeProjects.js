@@ -35,6 +35,7 @@ const openProject = (folder, env) => {
 		execFileSync(process.execPath, [resolve(`expo/bin/${tool}`), ...options], {
 			cwd: folder,
 			encoding: "utf8",
+			stdio: "pipe",
 			env: { ...process.env, ...OFFLINE, ...SETTINGS, ...env },
 		});
 	const at = file => path.join(folder, file);
@@ -130,3 +131,15 @@ for (const hasFirebase of [false, true]) {
 		rmSync(folder, { recursive: true, force: true });
 	}
 }
+
+// This is the command with which Gradle and Xcode bundle a release.
+assert.throws(
+	() =>
+		openProject(PROJECT, { EXPO_PUBLIC_SERVER_URL: "http://tow.example.org" }).run(
+			"cli",
+			...["export:embed", "--platform", "android", "--dev", "false"],
+			...["--bundle-output", path.join(PROJECT, ".expo/refused.bundle")],
+		),
+	/A release needs an https:/,
+);
+console.log("A release refuses a server without HTTPS.");

@@ -36,6 +36,9 @@ jest.mock("react-native/Libraries/Linking/Linking", () => ({
 		openSettings: async () => void (require("./phone/state").phone.settingsOpened += 1),
 	},
 }));
+jest.mock("react-native/Libraries/Modal/Modal", () => ({
+	default: require("./phone/modal").Modal,
+}));
 jest.mock("expo-constants", () => ({
 	get expoConfig() {
 		return { extra: { hasMapsKey: require("./phone/state").phone.hasMapsKey } };
@@ -46,7 +49,10 @@ jest.mock("expo-haptics", () => ({
 	ImpactFeedbackStyle: {},
 }));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
-jest.mock("socket.io-client", () => ({ io: require("./fakeSocket").io }));
+jest.mock("socket.io-client", () => ({
+	__esModule: true,
+	io: require("./fakeSocket").io,
+}));
 jest.mock("@expo/vector-icons/Ionicons", () => "Ionicons");
 
 jest.mock("react-native-maps", () => {

@@ -21,25 +21,45 @@ const runOverdue = () => {
 	}
 };
 
-/** Puts the app's timers under the phone's control. Call it once the test has chosen its clock. */
+const takeOver = (setName, clearName) => {
+	const originals = {
+		[setName]: globalThis[setName],
+		[clearName]: globalThis[clearName],
+	};
+	const [set, clear] = Object.values(originals);
+	const started = [];
+	os[clearName] = clear;
+	os[setName] = (callback, ms) => {
+		started.push(set(callback, ms));
+		return started.at(-1);
+	};
+	const setForApp = (callback, ms, ...values) => {
+		const run = () => callback(...values);
+		const id = os[setName](() => (areTimersStopped() ? overdue.set(id, run) : run()), ms);
+		return id;
+	};
+	const clearForApp = id => {
+		overdue.delete(id);
+		clear(id);
+	};
+	// The test library knows a fake clock by the properties of these functions.
+	globalThis[setName] = Object.assign(setForApp, set);
+	globalThis[clearName] = Object.assign(clearForApp, clear);
+	return () => {
+		started.forEach(id => clear(id));
+		Object.assign(globalThis, originals);
+	};
+};
+
+/** Puts the present clock's timers under the phone's control. What it gives stops them all. */
 export const takeOverTimers = () => {
 	overdue.clear();
 	runningTasks = 0;
-	for (const kind of ["Timeout", "Interval"]) {
-		const [set, clear] = [globalThis[`set${kind}`], globalThis[`clear${kind}`]];
-		Object.assign(os, { [`set${kind}`]: set, [`clear${kind}`]: clear });
-		const setForApp = (callback, ms, ...values) => {
-			const run = () => callback(...values);
-			const id = set(() => (areTimersStopped() ? overdue.set(id, run) : run()), ms);
-			return id;
-		};
-		const clearForApp = id => {
-			overdue.delete(id);
-			clear(id);
-		};
-		globalThis[`set${kind}`] = Object.assign(setForApp, set);
-		globalThis[`clear${kind}`] = Object.assign(clearForApp, clear);
-	}
+	const undos = [
+		takeOver("setTimeout", "clearTimeout"),
+		takeOver("setInterval", "clearInterval"),
+	];
+	return () => undos.forEach(undo => undo());
 };
 
 export const wait = ms => ms > 0 && new Promise(resolve => os.setTimeout(resolve, ms));

@@ -45,7 +45,7 @@ const requireAccess = async ({ mayShowUserSettingsDialog = true }) => {
 
 const position = () => {
 	const { coords, isLocationOn, isLocationPrecise } = phone;
-	if (!coords || !isLocationOn) return null;
+	if (!coords || !isLocationOn || phone.isStopped) return null;
 	if (isLocationPrecise) return { coords };
 	const { shift, accuracy } = APPROXIMATE;
 	return { coords: { ...coords, latitude: coords.latitude + shift, accuracy } };

@@ -32,6 +32,10 @@ const defaults = () => ({
 	lastTappedAlert: null,
 
 	appState: "active",
+	// Battery saving has stopped the app, which then gets no fix.
+	isStopped: false,
+	// An iPhone is showing a Modal, or still taking one away.
+	isPresenting: false,
 	// What the app has asked the system to show: "location", "switch" or "notifications".
 	dialogs: [],
 	settingsOpened: 0,

@@ -19,7 +19,8 @@ const SAME_ROAD_M = 25;
 const BORROWED_NAME_M = 120;
 const ROAD_M = 300;
 const SLIP_ROAD_EXIT_M = 1200;
-const LANDMARK = { reaches: 6, mostM: 20_000 };
+const LANDMARK = { leastReachM: 3000, reaches: 6, mostM: 20_000 };
+const NEAR_REACHES = 3;
 /** A fix above a tunnel is more likely to be on the street than under it. */
 const TUNNEL_HANDICAP_M = 15;
 const COMPASS = ["northbound", "eastbound", "southbound", "westbound"];
@@ -82,12 +83,11 @@ const unnamedRoadTitle = (book, point, { isFast }) => {
 	return `Slip road of ${title}${exit ? ` at ${exit.title}` : ""}`;
 };
 
+/** A village says nothing about a spot two valleys away, but a large town still does. */
 const landmarkTownOf = (book, point) => {
-	const [town] = book.towns.around(
-		point,
-		LANDMARK.mostM,
-		({ reachM }, metres) => metres < LANDMARK.reaches * reachM,
-	);
+	const isTelling = ({ reachM }, metres) =>
+		metres < reachM * (reachM >= LANDMARK.leastReachM ? LANDMARK.reaches : NEAR_REACHES);
+	const [town] = book.towns.around(point, LANDMARK.mostM, isTelling);
 	return town && `${Math.ceil(metresBetween(town, point) / 1000)} km from ${town.name}`;
 };
 
@@ -102,7 +102,8 @@ const partsFor = (book, point, road) => {
 	const own = title ? houses.find(house => isOnStreet(house, stretch)) : houses[0];
 	if (own && !(stretch?.isFast && !title)) {
 		const [side] = stretch?.exits ? carriagewayParts(road) : [];
-		return [addressOf(own), side, townOf(own)?.name];
+		const street = stretch?.name ?? own.street;
+		return [addressOf({ ...own, street }), side, townOf(own)?.name];
 	}
 	if (!stretch) return [coordinatesLabel(point), landmarkTownOf(book, point)];
 

@@ -25,6 +25,8 @@ const PHRASES = [
 	["postcode", String.raw`([a-z]{1,2}\d[a-z\d]? ?\d[abd-hjlnp-uw-z]{2})`],
 	["postcode", String.raw`([a-z]\d[a-z] ?\d[a-z]\d|\d{4}[a-z]{2}|\d{4}-\d{3})`],
 	["postcode", String.raw`(\d{5})-\d{4}`],
+	// A country's letters before a postcode, as in "FL-9490".
+	["postcode", String.raw`[a-z]{1,2}-(\d{4,5})`],
 	[
 		"exit",
 		`(?:${anyOf("exits")}[.:]? ?(?:${anyOf("numberWords")}\\.? ?|#)?|j)${EXIT_NUMBER}`,

@@ -48,6 +48,9 @@ const remembered = work => {
 	return text => cache.memo(text);
 };
 
+/** A name's words, as the index keeps them. */
+export const spellingOf = remembered(text => wordsOf(text).join(" "));
+
 export const keyOf = remembered(text => joinWords(wordsOf(text)));
 
 export const postcodeKeyOf = remembered(text => wordsOf(text).join(""));

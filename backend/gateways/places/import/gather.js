@@ -93,11 +93,15 @@ export const createGatherer = drafts => {
 
 	const addBusiness = (tags, spot, { outline, box }) => {
 		const trades = tradesOf(tags);
-		const houseName = tags["addr:housename"];
+		// A house's name is sometimes mapped as its number.
+		const { "addr:housename": givenName, "addr:housenumber": number } = tags;
+		const isNumberAName = /^\D{3,}$/.test(number ?? "");
+		const houseName = givenName ?? (isNumberAName ? number : undefined);
 		const isNamedBusiness = (tags.name ?? tags.brand) && isBusiness(tags);
 		if (!isNamedBusiness && !houseName && trades.length === 0) return;
 		found.businesses.add({
 			...addressAt(spot, tags),
+			number: isNumberAName ? undefined : number,
 			names: [...namesOf(tags), ...valuesOf(tags.brand, houseName, tags.iata)],
 			isHouse: !isNamedBusiness && trades.length === 0,
 			trades,
@@ -113,15 +117,16 @@ export const createGatherer = drafts => {
 		if (tags.name) addBoundary(feature);
 
 		const outline = pair ? [pair] : (polygons[0]?.[0] ?? lines[0]);
-		if (!outline || isDrivable(tags)) return;
+		if (!outline) return;
 		const box = boxOf(outline);
 		const spot = centreOf(box);
 		const address = addressAt(spot, tags);
+		if (address.city) found.postalTally.add(address.city, spot);
+		if (isDrivable(tags)) return;
 		if (address.number) found.houses.add(address);
 		const postcode = address.postcode ?? tags.postal_code;
 		if (postcode && !address.number)
 			found.postcodeSpots.add({ postcode, city: address.city, ...spot });
-		if (address.city) found.postalTally.add(address.city, spot);
 		const gate = gateOf(tags);
 		if (gate) found.gates.add({ ...spot, gate, size: metresAcross(box) });
 

@@ -1,7 +1,7 @@
 import { leastBy, spotOf } from "../shapes.js";
 
 /** A town is on the network when it has this much of it, by either measure. */
-const SERVED = { share: 0.01, stretches: 500 };
+const SERVED = { share: 0.01, stretches: 3000 };
 const BLOCKS_PER_DEGREE = 50;
 
 const increment = (counts, key) => counts.set(key, (counts.get(key) ?? 0) + 1);

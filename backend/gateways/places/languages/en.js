@@ -11,7 +11,8 @@ export const en = {
 	ordinals:
 		"first, second, third, fourth, fifth, sixth, seventh, eighth, ninth, tenth, eleventh, twelfth",
 	ordinalEndings: "st, nd, rd, th",
-	fillers: "the, near, nearest, nearby, me, in, on, of, by, outside, opposite",
+	fillers:
+		"the, near, nearest, nearby, me, my, am, please, in, on, of, by, outside, opposite",
 	numberWords: "no, number",
 	units: "apt, apartment, flat, unit, suite, ste, room, rm",
 	floors: "floor, fl, flr",

@@ -41,7 +41,8 @@ const isNearBox = (a, b) =>
 		axis => Math.max(a[axis] - b[axis + 2], b[axis] - a[axis + 2]) < JOIN.degrees,
 	);
 
-const meetingOf = (book, a, b) => {
+/** Where two streets meet. Of two such places, the one nearer to the searcher. */
+const meetingOf = (book, a, b, near) => {
 	if (a.name === b.name || !isNearBox(a.box, b.box)) return null;
 	const others = pointsNear(book, b, a.box);
 	const pairs = pointsNear(book, a, b.box).flatMap(point => {
@@ -57,7 +58,10 @@ const meetingOf = (book, a, b) => {
 			where: ({ isJoin }) => isJoin,
 		});
 	return pairs
-		.sort((one, other) => one.gap - other.gap)
+		.sort(
+			(x, y) =>
+				x.gap - y.gap || metresBetween(x.point, near) - metresBetween(y.point, near),
+		)
 		.slice(0, STREETS_PER_SIDE)
 		.find(({ point, other, gap }) => gap < JOIN.touchM || [point, other].every(isOnJoin))
 		?.point;
@@ -78,7 +82,7 @@ export const rankCrossings = ({ book }, tokens, near, rank) => {
 		return firsts.flatMap(first =>
 			seconds.flatMap(second => {
 				const [a, b] = [first.entry, second.entry];
-				const point = meetingOf(book, a, b);
+				const point = meetingOf(book, a, b, near);
 				if (!point) return [];
 				const town = whereabouts(b, book.entries.get(b.town));
 				return {

@@ -22,11 +22,13 @@ const TRADE_BY_TERM = new Map(
 	),
 );
 
+const TERMS = [...TRADE_BY_TERM.keys()];
+
 const readTerm = term => {
 	const name = TRADE_BY_TERM.get(term) ?? TRADE_BY_TERM.get(term.replace(/s$/, ""));
 	if (name) return { name, quality: 1 };
 	if (term.length < SLIP.leastLetters) return null;
-	const like = [...TRADE_BY_TERM.keys()].find(each => isWithinSlips(term, each, 1));
+	const like = TERMS.find(each => isWithinSlips(term, each, 1));
 	return like ? { name: TRADE_BY_TERM.get(like), quality: SLIP.quality } : null;
 };
 

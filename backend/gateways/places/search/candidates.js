@@ -5,11 +5,14 @@ import { qualityOf } from "./query.js";
 import { AREA_QUALITY } from "./surroundings.js";
 import { areaOf } from "./termIndex.js";
 
-const SHORTLIST = { places: 48, towns: 16, areas: 12 };
+const SHORTLIST = { places: 48, perToken: 4, towns: 16, areas: 12 };
+const NEXT_TOWN = { quality: 0.9, halvedAtM: 12_000 };
+const WORST_LAG = 0.8;
 const MOST_FOCUSES = 4;
 /** A bare number, or a word that many names share, says little about which is meant. */
 const COMMON_POSTINGS = 40;
-const WEAK_FIND = 0.4;
+const VAGUE_COST = 0.6;
+const WHOLE_NAME = 0.95;
 const LEAST_TOWN_SHARE = 0.3;
 const LEAST_FOCUS_PROMISE = 0.45;
 
@@ -27,19 +30,35 @@ const slipVariantsOf = ({ term, slips, isKnown }) => {
 
 /** A quick guess at an entry's score, from the terms that found it. */
 const promiseOf = (finds, weights) => {
-	let [typed, gain, share] = [0, 0, 0];
+	let [typed, telling, gain, doubt, share] = [0, 0, 0, 0, 0];
 	if (finds.length > 1) finds.sort((a, b) => b.worth - a.worth || b.share - a.share);
 	for (const find of finds) {
 		if (find.mask & typed) continue;
 		typed |= find.mask;
-		gain += find.quality * sumOver(find.mask, weights) * (find.isWeak ? WEAK_FIND : 1);
+		const worth = find.quality * sumOver(find.mask, weights);
+		gain += worth;
+		if (find.isVague) doubt += worth * VAGUE_COST;
+		else telling |= find.mask;
 		share += find.share;
 	}
-	return { typed, share, promise: gain - UNTYPED_NAME_COST * Math.max(0, 1 - share) };
+	const cost = share < WHOLE_NAME ? doubt + UNTYPED_NAME_COST * (1 - share) : 0;
+	return { typed, telling, share, promise: gain - cost };
 };
 
+/** Sorts the items, and gives the first few. */
 const bestOf = (items, count) =>
 	items.sort((a, b) => b.promise - a.promise || a.metres - b.metres).slice(0, count);
+
+/** The most promising places, and for each token the best few that it singles out. */
+const contendersOf = (places, tokenCount) => {
+	const leaders = bestOf(places, SHORTLIST.places).filter(
+		({ promise }, _, [best]) => promise > best.promise - WORST_LAG,
+	);
+	const singledOut = Array.from({ length: tokenCount }, (_, at) =>
+		places.filter(({ telling }) => telling & (1 << at)).slice(0, SHORTLIST.perToken),
+	);
+	return [...new Set([...leaders, ...singledOut.flat()])];
+};
 
 /**
  * The numbers of the entries that are worth reading for a query, as `places`, `towns` and
@@ -59,17 +78,29 @@ export const findCandidates = (index, { runs, weights }, near, hints) => {
 			const { run, term, quality } = wanted[at];
 			if (term === run.term && postings.length > 0) run.isKnown = true;
 			const worth = quality ** 4 * sumOver(run.mask, weights);
-			const isVague = postings.length > COMMON_POSTINGS || /^\d+$/.test(term);
+			const isVague = postings.length > COMMON_POSTINGS || run.isBareNumber;
 			for (const posting of postings) {
 				const { id, share } = posting;
-				const isWeak = isVague && share < 1;
-				addTo(findsById, id, { posting, mask: run.mask, share, quality, worth, isWeak });
+				addTo(findsById, id, { posting, mask: run.mask, share, quality, worth, isVague });
 			}
 		});
 	};
+	const likeWordsOf = run =>
+		run.slips > 0 ? (run.likeWords ??= index.wordsLike(slipVariantsOf(run))) : [];
+	const likePairsOf = pair => {
+		const [first, second] = runs.filter(
+			({ size, mask }) => size === 1 && mask & pair.mask,
+		);
+		return [
+			...likeWordsOf(first).map(word => word + second.term),
+			...likeWordsOf(second).map(word => first.term + word),
+		];
+	};
 	const guessesAround = (run, focus) => [
 		...run.prefixes.flatMap(prefix => index.completionsOf(prefix, focus)),
-		...(run.slips > 0 ? (run.likeWords ??= index.wordsLike(slipVariantsOf(run))) : []),
+		...likeWordsOf(run),
+		// Where both words are common, as in "Duoglas Street", only the pair finds the name.
+		...(run.slips > 0 && run.size === 2 ? likePairsOf(run) : []),
 	];
 	const metresFromNear = measureFrom(near);
 	const judged = isWanted =>
@@ -115,16 +146,21 @@ export const findCandidates = (index, { runs, weights }, near, hints) => {
 	for (const place of places) {
 		let settingPromise = 0;
 		for (const { id, typed, promise, metresTo } of around) {
-			if (typed === place.typed) continue;
-			const closeness = id === place.town ? 1 : 0.5 / (1 + metresTo(place) / 5000);
+			if (typed & place.typed) continue;
+			const closeness =
+				id === place.town
+					? 1
+					: NEXT_TOWN.quality / (1 + metresTo(place) / NEXT_TOWN.halvedAtM);
 			settingPromise = Math.max(settingPromise, promise * closeness);
 		}
-		const area = areas.find(({ typed, share }) => share === 1 && !(typed & place.typed));
+		const area = areas.find(
+			({ typed, share }) => share >= WHOLE_NAME && !(typed & place.typed),
+		);
 		place.promise += settingPromise + (area?.promise ?? 0) * AREA_QUALITY;
 	}
 	const idsOf = found => found.map(({ id }) => id);
 	return {
-		places: idsOf(bestOf(places, SHORTLIST.places)),
+		places: idsOf(contendersOf(places, weights.length)),
 		towns: idsOf(towns),
 		areas: idsOf(areas),
 	};

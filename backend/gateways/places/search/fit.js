@@ -46,11 +46,17 @@ const fitHits = ({ hits, ownWords }, weights, used) => {
  */
 export const createFitter = ({ runs, weights }) => {
 	const hitsBySpelling = new Map();
+	const allTyped = maskOf(0, weights.length);
 
 	const findHits = spelling => {
 		const words = spelling.split(" ");
+		// The 8 of "North Quay A8" means nothing without its letter, and may be a house.
+		const roadNumbers = words.flatMap((word, at) =>
+			isNumber(word) && /^[a-z]{1,2}$/.test(words[at - 1] ?? "") ? 1 << at : [],
+		);
 		const hits = [];
 		for (const { term, mask: named, share, lead } of termsOf(words)) {
+			if (roadNumbers.includes(named)) continue;
 			for (const run of runs) {
 				const quality = qualityOf(run, term, lead);
 				if (quality === 0) continue;
@@ -66,6 +72,7 @@ export const createFitter = ({ runs, weights }) => {
 
 	return (spellings, used = 0) => {
 		let best = NO_FIT;
+		if (used === allTyped) return best;
 		for (const spelling of spellings) {
 			if (!hitsBySpelling.has(spelling)) hitsBySpelling.set(spelling, findHits(spelling));
 			const fit = fitHits(hitsBySpelling.get(spelling), weights, used);

@@ -86,6 +86,8 @@ export const readQuery = tokens => {
 		return {
 			mask,
 			size: run.length,
+			isBareNumber:
+				run.every(({ kind }) => kind === "number") && tokens[end]?.kind !== "word",
 			term,
 			spellings,
 			prefixes: mayBeBegun ? [...new Set([term, withoutDigraphs(term)])] : [],

@@ -1,8 +1,8 @@
 import { metresBetween } from "@towtruck/common";
 import { addressLine, listed, roadTitle, whereabouts } from "../labels.js";
 import { leastBy } from "../shapes.js";
-import { asTyped, wordsOf } from "../tokens.js";
-import { maskOf } from "../words.js";
+import { asTyped } from "../tokens.js";
+import { maskOf, spellingOf } from "../words.js";
 import { bestFirst, isWhole, resultOf, rounded, tokensOutside } from "./answers.js";
 import { findTrade } from "./byTrade.js";
 import { findCandidates } from "./candidates.js";
@@ -22,6 +22,8 @@ const MISSING_NUMBER_QUALITY = 0.75;
 const FRONTAGE = { quality: 0.8, leastCover: 0.5 };
 /** How much of what was typed an answer must explain. */
 const LEAST_SHARE = 0.45;
+/** A house that is mapped with no postcode, or another, may still lie among those that have it. */
+const SAME_POSTCODE_M = 50;
 const MOST_POSTCODES = 2;
 
 const plainly = text => text.normalize("NFKC").toLowerCase();
@@ -63,11 +65,8 @@ export const rankPlaces = ({ book, index }, tokens, near, { isStreetOnly } = {})
 
 	/** A business may be given with its trade, its street and its number. */
 	const fitPremises = ({ street, number, trades = [] }, used) => {
-		const address = [street, number && `${number} ${street}`].filter(Boolean);
-		const { typed, gain, cover } = fit(
-			street ? address.map(text => wordsOf(text).join(" ")) : [],
-			used,
-		);
+		const addresses = street ? [street, `${number ?? ""} ${street}`] : [];
+		const { typed, gain, cover } = fit(addresses.map(spellingOf), used);
 		const frontage = cover >= FRONTAGE.leastCover && {
 			typed,
 			gain: gain * FRONTAGE.quality,
@@ -153,12 +152,16 @@ export const rankPlaces = ({ book, index }, tokens, near, { isStreetOnly } = {})
 			? [largest, ...others].flatMap(area => area.streetIds)
 			: [];
 		const tries = streetIds.map(id => ({ id, ...fitHouse(id, used, typed) }));
-		const houses = tries.filter(({ house }) => house?.postcode === key);
+		const isInside = house =>
+			metresBetween(house, largest) <= largest.reachM + SAME_POSTCODE_M;
+		const houses = tries.filter(
+			({ house }) => house && (house.postcode === key || isInside(house)),
+		);
 		if (houses.length > 0) {
 			return houses.map(found =>
 				answerOf(
 					readingWith(found),
-					HOUSE_BONUS,
+					found.house.postcode === key ? HOUSE_BONUS : 0,
 					resultsFor(book.entries.get(found.id), found),
 				),
 			);

@@ -75,6 +75,7 @@ describe("other places", () => {
 		["4100 Ashby", "town", "Ashby"],
 		["长江路", "street", "长江中路, Ashby"],
 		["Coast Road (A12)", "street", "Coast Road, Ashby"],
+		["12 Coast Road", "street", "Coast Road, Ashby (number 12 not found)"],
 		["road 30", "street", "Road 30, near Ashby"],
 		["ashby motors", "business", "Ashby Motors, Main Street, Ashby"],
 		["petrol station", "business", "Fuel station, Main Street, Ashby"],

@@ -51,12 +51,15 @@ export const createFitter = ({ runs, weights }) => {
 	const findHits = spelling => {
 		const words = spelling.split(" ");
 		// The 8 of "North Quay A8" means nothing without its letter, and may be a house.
-		const roadNumbers = words.flatMap((word, at) =>
-			isNumber(word) && /^[a-z]{1,2}$/.test(words[at - 1] ?? "") ? 1 << at : [],
+		const roadNumbers = maskWhere(
+			words,
+			(word, at) => isNumber(word) && /^[a-z]$/.test(words[at - 1] ?? ""),
 		);
+		const splitsRoadNumber = named =>
+			(named & roadNumbers) === named || (named << 1) & roadNumbers & ~named;
 		const hits = [];
 		for (const { term, mask: named, share, lead } of termsOf(words)) {
-			if (roadNumbers.includes(named)) continue;
+			if (splitsRoadNumber(named)) continue;
 			for (const run of runs) {
 				const quality = qualityOf(run, term, lead);
 				if (quality === 0) continue;

@@ -2,11 +2,23 @@ import { DAY_MS } from "@towtruck/common";
 import { after } from "../support/time.js";
 
 export const POSITIONS_KEPT_MS = 30 * DAY_MS;
+export const POSITIONS_PER_BATCH = 5000;
+
+const PRUNE_POSITIONS = `
+	WITH pruned AS (
+		DELETE FROM location_pings WHERE ctid = ANY (ARRAY (
+			SELECT ctid FROM location_pings WHERE at < $1 ORDER BY at LIMIT ${POSITIONS_PER_BATCH}
+		)) RETURNING 1
+	)
+	SELECT count(*)::int FROM pruned`;
 
 const ago = (clock, ms) => after(clock.now(), -ms);
 
-export const prunePositions = ({ db, clock }) =>
-	db.query("DELETE FROM location_pings WHERE at < $1", [ago(clock, POSITIONS_KEPT_MS)]);
+/** In batches, so that a backlog neither holds up requests nor passes the time limit. */
+export const prunePositions = async ({ db, clock }) => {
+	const values = [ago(clock, POSITIONS_KEPT_MS)];
+	while ((await db.queryOne(PRUNE_POSITIONS, values)).count === POSITIONS_PER_BATCH);
+};
 
 /** PostgreSQL does this by itself. Table by table, requests get a turn in between. */
 const tendEmbedded = async (db, command) => {

@@ -1,6 +1,7 @@
 import { DAY_MS } from "@towtruck/common";
 import { expect, test } from "vitest";
 import { CHORES } from "../../services/chores.js";
+import { POSITIONS_PER_BATCH, prunePositions } from "../../services/operations/upkeep.js";
 import { describeOnEachDatabase } from "../support/databases.js";
 import { useService } from "../support/service.js";
 
@@ -28,5 +29,17 @@ describeOnEachDatabase("upkeep", engine => {
 		await service.advance(23 * DAY_MS);
 		await runChores();
 		expect(await service.db.LocationPing.count()).toBe(0);
+	});
+
+	test("prunes a backlog of positions in one run, and keeps the recent one", async () => {
+		const now = service.world.clock.now();
+		await service.db.query(
+			`INSERT INTO location_pings (job_id, driver_id, lat, lng, at)
+			SELECT gen_random_uuid(), gen_random_uuid(), 0, 0, $1::timestamptz - least(n, 1) * interval '31 days'
+			FROM generate_series(0, $2::int) AS n`,
+			[now, POSITIONS_PER_BATCH + 1],
+		);
+		await prunePositions(service.world);
+		expect(await service.db.LocationPing.count()).toBe(1);
 	});
 });

@@ -45,7 +45,7 @@ const dateAndTime = new Intl.DateTimeFormat(undefined, {
 const timeOfDay = new Intl.DateTimeFormat(undefined, { timeStyle: "medium" });
 
 export const formatMoment = at =>
-	dateAndTime.format(new Date(at)).replaceAll(" ", "\u00a0");
+	dateAndTime.format(new Date(at)).replace(/(?<!,) /g, "\u00a0");
 export const formatTime = at => timeOfDay.format(new Date(at));
 
 export const describeRating = ({ rating_avg, rating_count }) =>

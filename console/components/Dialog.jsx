@@ -14,7 +14,8 @@ export const Dialog = ({ title, isOpen, isWide, onClose, children }) => {
 			ref={dialog}
 			aria-labelledby={id}
 			className={isWide ? styles.wideDialog : styles.dialog}
-			onClose={onClose}
+			// The event comes a moment late, by when the dialog may be open again.
+			onClose={() => dialog.current.open || onClose()}
 		>
 			{isOpen && (
 				<>

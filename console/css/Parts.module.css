@@ -90,7 +90,7 @@
 		gap: 8px;
 	}
 	time {
-		width: 120px;
+		flex: 0 0 120px;
 		color: var(--quiet);
 		font-variant-numeric: tabular-nums;
 	}

@@ -25,7 +25,7 @@ export const DisputesPage = () => {
 				</label>
 			}
 		>
-			<Card title="Reports">
+			<Card title="Reported problems">
 				<PagedTable
 					query={usePages("/operator/disputes", filters)}
 					columns={{ ...JOB_COLUMN, ...disputeColumns(money) }}

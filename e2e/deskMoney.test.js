@@ -1,0 +1,187 @@
+import { readFile } from "node:fs/promises";
+import { MINUTE_MS } from "@towtruck/common";
+import { expect, test } from "vitest";
+import { submitTestCard } from "../backend/tests/support/cards.js";
+import { describeInBrowser } from "./support/browser.js";
+import { act, goTo, inspect, openConsole } from "./support/console.js";
+import { useProduct } from "./support/product.js";
+
+const LONG = `https://example.com/${"x".repeat(60)}`;
+
+describeInBrowser("money at the operator's desk", () => {
+	const product = useProduct();
+	const see = (scope, text) =>
+		scope.getByText(text).filter({ visible: true }).first().waitFor();
+	const open = async path => {
+		const page = await openConsole(product, path);
+		await page.setViewportSize({ width: 1280, height: 900 });
+		return page;
+	};
+	const doJob = async (customer, driver, request, completion) => {
+		const job = await customer.request(request);
+		await driver.accept(job);
+		await driver.finish(job, completion);
+		await product.settle();
+		return job;
+	};
+	const expectNothingOutOfView = async page =>
+		expect(
+			await page.evaluate(() =>
+				[document.documentElement, ...document.querySelectorAll(":has(> table)")]
+					.filter(box => box.scrollWidth > box.clientWidth)
+					.map(box => box.textContent.slice(0, 40)),
+			),
+		).toEqual([]);
+
+	test("a transfer records what was entered, once, and can be reversed", async () => {
+		const customer = await product.addCustomer();
+		const driver = await product.addDriver({ name: LONG });
+		const card = { payment_method: "card" };
+		const ledger = async () => (await driver.get("/driver/ledger")).items;
+		await doJob(customer, driver, card);
+		const page = await open(`drivers/${driver.id}`);
+		const dialog = page.getByRole("dialog");
+
+		await page.getByRole("button", { name: "Record a payout" }).click();
+		await doJob(customer, driver, card);
+		await driver.goOnline(driver.position);
+		await see(dialog, "€80.00 is due now");
+		await page.route("**/transfers", route => route.fetch().then(() => route.abort()), {
+			times: 1,
+		});
+		await act(page, "Record a payout", { Reason: LONG });
+		await dialog.getByRole("alert").waitFor();
+		await dialog.getByRole("button", { name: "Back" }).click();
+		expect((await ledger())[0]).toMatchObject({ kind: "payout", amount: -4000 });
+
+		await act(page, "Record a payout", { Amount: "45" });
+		await see(dialog, "Only €40.00 is due");
+		await dialog.getByLabel("It really was more").check();
+		await inspect(page, "payout");
+		await act(page, "Record a payout", {});
+		await see(page, "owed by the driver");
+		await dialog.waitFor({ state: "hidden" });
+		await page.getByRole("button", { name: "Reverse" }).first().click();
+		await act(page, "Reverse", { Reason: "It bounced" });
+		await see(page, "Entry reversed.");
+		expect((await ledger()).map(({ amount }) => amount)).toEqual([
+			4500, -4500, -4000, 4000, 4000,
+		]);
+
+		const job = await customer.request();
+		await driver.accept(job);
+		await page.reload();
+		await see(page.getByRole("region", { name: "Details" }), job.id.slice(0, 8));
+		await inspect(page, "balance");
+		await expectNothingOutOfView(page);
+		await page.getByRole("button", { name: "Enlarge Licence" }).click();
+		const widthOfPhoto = async () => (await dialog.getByRole("img").boundingBox()).width;
+		const fitted = await widthOfPhoto();
+		await dialog.getByRole("button", { name: "Zoom 4×" }).click();
+		expect(await widthOfPhoto()).toBeGreaterThan(3.5 * fitted);
+		await page.keyboard.press("Escape");
+		await goTo(page, "Record");
+		await page.getByRole("link", { name: LONG }).first().waitFor();
+		await expectNothingOutOfView(page);
+	});
+
+	test("a refused action stays open with its reason, though its row has gone", async () => {
+		const customer = await product.addCustomer({ name: LONG });
+		const job = await doJob(
+			customer,
+			await product.addDriver(),
+			{},
+			{ cash_collected: false },
+		);
+		const dispute = await customer.post(`/jobs/${job.id}/disputes`, { reason: LONG });
+		const page = await open("disputes");
+		const dialog = page.getByRole("dialog");
+		const row = page.getByRole("row").filter({ hasText: job.id.slice(0, 8) });
+		await row.getByRole("button", { name: "Write off" }).waitFor();
+		await inspect(page, "claims");
+		await expectNothingOutOfView(page);
+
+		await row.getByRole("button", { name: "Write off" }).click();
+		await customer.request();
+		await act(page, "Write off", { Reason: "Goodwill" });
+		await see(page, "No customer owes anything");
+		await see(dialog, "being collected");
+		await dialog.getByRole("button", { name: "Back" }).click();
+
+		await row.getByRole("button", { name: "Resolve" }).click();
+		await product.operator.post(`/operator/disputes/${dispute.id}/resolve`, {
+			resolution: "First",
+		});
+		await act(page, "Resolve", { Note: "Second" });
+		await row.waitFor({ state: "detached" });
+		await see(dialog, "already been resolved");
+	});
+
+	test("a refused refund comes back to the operator, and the report follows", async () => {
+		const customer = await product.addCustomer();
+		const { url } = await customer.post("/cards/setup");
+		await submitTestCard(product.origin + url, "refuses_refunds");
+		const job = await doJob(customer, await product.addDriver(), {
+			payment_method: "card",
+		});
+		const page = await open(`jobs/${job.id}`);
+		await act(page, "Give a refund", { Refund: "12€50", Reason: "Late" });
+		await see(page, "€12.50 refund refused");
+		await see(page, "Visa 5126");
+		await inspect(page, "refund");
+
+		await goTo(page, "Payments");
+		await inspect(page, "payments");
+		await page.getByRole("button", { name: "Paid another way" }).first().click();
+		await act(page, "Paid another way", { Reason: "Bank transfer" });
+		await customer.hears("job_status", { amount_refunded: 1250 });
+
+		await goTo(page, "Reports");
+		await see(page.getByRole("row", { name: /^Refunded/ }), "€12.50");
+		await inspect(page, "reports");
+		const downloading = page.waitForEvent("download");
+		await page.getByRole("button", { name: "Export jobs" }).click();
+		expect(await readFile(await (await downloading).path(), "utf8")).toContain(job.id);
+	});
+
+	test("a save never undoes a colleague's unseen change", async () => {
+		const page = await open("company");
+		await page.getByLabel("Tax rate").fill("8,1");
+		await product.operator.put("/operator/company", { name: "Renamed Towing" });
+		await page.getByRole("button", { name: "Save" }).click();
+		await see(page, "A colleague saved a change");
+		await inspect(page, "company");
+		await page.getByRole("button", { name: "Save" }).click();
+		await see(page, "Company details saved.");
+		expect(await product.operator.get("/operator/company")).toMatchObject({
+			name: "Renamed Towing",
+			tax_rate_pct: 8.1,
+		});
+	});
+
+	test("Live lists what is missing, reloads its map after an outage, and lets go of a job", async () => {
+		await product.operator.put("/operator/company", { name: "No phone yet" });
+		const customer = await product.addCustomer({ name: "Stranded" });
+		await customer.request();
+		await product.advance(5 * MINUTE_MS);
+		const page = await open("tariffs");
+		let link;
+		await page.routeWebSocket(/socket\.io/, socket => {
+			link = socket;
+			socket.connectToServer();
+		});
+		await page.reload();
+		await see(page, /^Connected$/);
+		await page.route("**/map/style.json*", route => route.abort(), { times: 1 });
+		await goTo(page, "Live");
+		await see(page, "Enter the company's name and help phone");
+		await see(page, "Part of the map did not load.");
+		const reloaded = page.waitForResponse("**/map/style.json*");
+		await link.close();
+		await reloaded;
+		await inspect(page, "set-up");
+
+		await act(page, "Dismiss", { Reason: "Rang them" });
+		await see(page, "No open jobs");
+	});
+});

@@ -5,6 +5,7 @@ import { createApp } from "./app.js";
 import { joinCluster } from "./cluster.js";
 import * as positions from "./services/drivers/positions.js";
 import { openInstallation } from "./services/installation.js";
+import * as learning from "./services/travel/learning.js";
 import { createWorld } from "./services/world.js";
 import { guardConnection } from "./sockets/guard.js";
 import { acceptSockets, createSocketServer } from "./sockets/index.js";
@@ -48,6 +49,7 @@ export const assembleServer = async outside => {
 		secretKey,
 		events: createPublisher(io, cluster),
 	});
+	await learning.load(world);
 	const http = createServer(createApp(world));
 	const stopSockets = acceptSockets(io, world);
 	io.attach(http).engine.on("connection", guardConnection);

@@ -7,4 +7,5 @@ export const EVENTS = {
 	message: "message",
 	rating: "rating",
 	fleet: "fleet",
+	tracksProgress: "tracks_progress",
 };

@@ -30,6 +30,8 @@ export const EN_ROUTE_AFTER_M = 100;
 
 export const MAX_PHOTOS = 4;
 export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
+export const MAX_TRACKS_MB = 25;
+export const TRACKS_TOO_LARGE = `A GPX file can be ${MAX_TRACKS_MB} MB at most. Export a shorter period, and upload each part.`;
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_MESSAGE_LENGTH = 500;
 export const MAX_COMMENT_LENGTH = 300;

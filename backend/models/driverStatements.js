@@ -90,13 +90,14 @@ const SAVE_POSITIONS = `
 	), saved AS (
 		UPDATE driver_accounts d SET last_lat = p.lat, last_lng = p.lng, last_heading = p.heading,
 			last_ping_at = to_timestamp(p.at / 1000),
-			last_seen = greatest(d.last_seen, to_timestamp(p.last_seen / 1000))
-		FROM free p WHERE d.profile_id = p.id AND d.last_ping_at <= to_timestamp(p.at / 1000)
+			last_seen = least($2, greatest(d.last_seen, to_timestamp(p.last_seen / 1000)))
+		FROM free p WHERE d.profile_id = p.id
+			AND (d.last_ping_at <= to_timestamp(p.at / 1000) OR d.last_ping_at > $2)
 	)
 	SELECT id FROM sent EXCEPT SELECT id FROM free`;
 
 /** Waits for no locked row. Gives the ids of the drivers that it passed over. */
-export const savePositions = async (db, trucks) => {
+export const savePositions = async (db, trucks, now) => {
 	const positions = trucks.map(({ id, lat, lng, heading, at, last_seen }) => ({
 		id,
 		lat,
@@ -105,13 +106,15 @@ export const savePositions = async (db, trucks) => {
 		at,
 		last_seen,
 	}));
-	return (await db.query(SAVE_POSITIONS, [JSON.stringify(positions)])).map(row => row.id);
+	return (await db.query(SAVE_POSITIONS, [JSON.stringify(positions), now])).map(
+		row => row.id,
+	);
 };
 
 const SAVE_TRAIL = `
-	INSERT INTO location_pings (job_id, driver_id, lat, lng, heading, at)
-	SELECT job_id, id, lat, lng, heading, to_timestamp(at / 1000)
+	INSERT INTO location_pings (job_id, driver_id, lat, lng, heading, at, is_simulated)
+	SELECT job_id, id, lat, lng, heading, to_timestamp(at / 1000), is_simulated
 	FROM json_to_recordset($1::json)
-		AS p (job_id uuid, id uuid, lat float8, lng float8, heading int, at float8)`;
+		AS p (job_id uuid, id uuid, lat float8, lng float8, heading int, at float8, is_simulated bool)`;
 
 export const saveTrail = (db, pings) => db.query(SAVE_TRAIL, [JSON.stringify(pings)]);

@@ -6,7 +6,7 @@ import {
 } from "@towtruck/common";
 import * as accounts from "../controllers/accountController.js";
 import { ACCESS } from "../middleware/access.js";
-import { photoUpload } from "../middleware/photoUpload.js";
+import { photoUpload } from "../middleware/uploads.js";
 import { CREATED, route } from "./route.js";
 
 const { anyone, account, member, party } = ACCESS;

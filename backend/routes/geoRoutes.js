@@ -1,6 +1,6 @@
 import {
 	mapStyleSchema,
-	pointQuerySchema,
+	pinQuerySchema,
 	routeSchema,
 	searchSchema,
 	serviceCentreSchema,
@@ -15,7 +15,7 @@ const COSTLY = { limit: "geo" };
 
 export const geoRoutes = [
 	route("GET /geo/search", member, searchSchema, geo.handleSearch, COSTLY),
-	route("GET /geo/reverse", member, pointQuerySchema, geo.handleReverse, COSTLY),
+	route("GET /geo/reverse", member, pinQuerySchema, geo.handleReverse, COSTLY),
 	route("POST /geo/route", member, routeSchema, geo.handleRoute, COSTLY),
 	route(
 		"GET /geo/service-centres",

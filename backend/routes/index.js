@@ -11,6 +11,7 @@ import { jobRoutes } from "./jobRoutes.js";
 import { moneyRoutes } from "./moneyRoutes.js";
 import { operatorRoutes } from "./operatorRoutes.js";
 import { systemRoutes } from "./systemRoutes.js";
+import { travelRoutes } from "./travelRoutes.js";
 
 export const ROUTES = [
 	...jobRoutes,
@@ -21,6 +22,7 @@ export const ROUTES = [
 	...operatorRoutes,
 	...moneyRoutes,
 	...companyRoutes,
+	...travelRoutes,
 	...systemRoutes,
 ];
 

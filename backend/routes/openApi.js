@@ -11,18 +11,18 @@ const REFUSAL = z.object({
 	}),
 });
 
-const PHOTO_FORM = {
+const formWith = field => ({
 	"multipart/form-data": {
 		schema: {
 			type: "object",
-			required: ["photo"],
-			properties: { photo: { type: "string", format: "binary" } },
+			required: [field],
+			properties: { [field]: { type: "string", format: "binary" } },
 		},
 	},
-};
+});
 
 const describeInput = ({ method, input, receive }) => {
-	if (receive) return { body: { content: PHOTO_FORM } };
+	if (receive) return { body: { content: formWith(receive.field) } };
 	if (!input) return {};
 	return method === "GET" ? { query: input } : { body: { content: json(input) } };
 };

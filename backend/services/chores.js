@@ -12,6 +12,8 @@ import * as upkeep from "./operations/upkeep.js";
 import * as fleetFeed from "./operator/fleetFeed.js";
 import * as holds from "./payments/holds.js";
 import * as paymentCalls from "./payments/paymentCalls.js";
+import * as learning from "./travel/learning.js";
+import * as ownJobs from "./travel/ownJobs.js";
 import * as receipts from "./payments/receipts.js";
 
 /** The work that no request starts, and how often to look for it. */
@@ -21,6 +23,8 @@ export const CHORES = [
 	{ name: "rescue", everyMs: SECOND_MS, run: rescue.runDue },
 	{ name: "payments", everyMs: SECOND_MS, run: paymentCalls.runDue },
 	{ name: "fleet", everyMs: 2 * SECOND_MS, run: fleetFeed.publish },
+	{ name: "paces", everyMs: SECOND_MS, run: learning.catchUp },
+	{ name: "learning", everyMs: 10 * SECOND_MS, run: ownJobs.learnFromEnded },
 	{ name: "holds", everyMs: 30 * SECOND_MS, run: holds.releaseUnclaimed },
 	{ name: "receipts", everyMs: 30 * SECOND_MS, run: receipts.issueNew },
 	{ name: "deletions", everyMs: 10 * MINUTE_MS, run: deletion.purgeDue },
@@ -30,6 +34,7 @@ export const CHORES = [
 	{ name: "limits", everyMs: 10 * MINUTE_MS, run: limits.pruneExpired },
 	{ name: "old positions", everyMs: HOUR_MS, run: upkeep.prunePositions },
 	{ name: "loose photos", everyMs: HOUR_MS, run: photos.pruneLoose },
+	{ name: "old paces", everyMs: HOUR_MS, run: learning.prune },
 	{ name: "vacuum", everyMs: 5 * MINUTE_MS, run: upkeep.vacuum },
 	{ name: "statistics", everyMs: HOUR_MS, run: upkeep.analyse },
 ];

@@ -1,5 +1,6 @@
 import { EventEmitter } from "node:events";
 import { createTokenMemory } from "./accounts/sessions.js";
+import { createFixMemory } from "./drivers/fixFilter.js";
 import { createFleet } from "./drivers/fleet.js";
 import { createUnsavedPositions } from "./drivers/positions.js";
 import { createLegs } from "./jobs/legs.js";
@@ -9,6 +10,7 @@ import { createRanking } from "./matching/ranking.js";
 import { createLimiters } from "./operations/limits.js";
 import * as paymentCalls from "./payments/paymentCalls.js";
 import { createBackground } from "./support/background.js";
+import { createPaces } from "./travel/paces.js";
 
 /** A signal lets a service set off one that imports it. */
 const SIGNALS = {
@@ -32,6 +34,8 @@ export const createWorld = outside => {
 			limiters: createLimiters(outside),
 			fleet: createFleet(),
 			positions: createUnsavedPositions(),
+			fixes: createFixMemory(),
+			paces: createPaces(),
 			legs: createLegs(),
 			origins: new WeakMap(),
 			ranking: createRanking({ roads: outside.region.roads }),

@@ -8,6 +8,7 @@ import {
 	longitude,
 	record,
 	text,
+	timestamp,
 	typed,
 } from "./fields.js";
 
@@ -17,6 +18,8 @@ export const pointQuerySchema = record({
 	lat: typed(latitude()),
 	lng: typed(longitude()),
 });
+
+export const pinQuerySchema = pointQuerySchema.extend({ heading: typed(heading) });
 
 export const searchSchema = pointQuerySchema
 	.partial()
@@ -37,6 +40,7 @@ export const routeSchema = record({
 	from: point,
 	to: point,
 	truck_type: choice("Truck type", TRUCK_TYPES).default("flatbed"),
+	depart_at: timestamp("Departure time").nullish(),
 });
 
 export const mapStyleSchema = record({

@@ -53,6 +53,11 @@ const ACTIONS = {
 		link: () => <Link to="/company">Company</Link>,
 		detail: ({ changed }) => changed.map(field => COMPANY_FIELDS[field]).join(" · "),
 	},
+	tracks: {
+		label: "Uploaded tracks",
+		link: () => <Link to="/reports">Reports</Link>,
+		detail: ({ tracks_used }) => `${tracks_used} used`,
+	},
 	cancel: {
 		label: "Cancelled a job",
 		link: ofJob,

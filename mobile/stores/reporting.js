@@ -15,7 +15,7 @@ import { useConnection } from "./connection";
 import { createUserStore } from "./createStore";
 import { refreshJob, useCurrentJob } from "./currentJob";
 import { refreshDriverAccount } from "./driverAccount";
-import { livePosition } from "./driverPosition";
+import { livePosition, useDriverPosition } from "./driverPosition";
 import { refreshOffer, usePendingOffer } from "./offer";
 import { sendTaps } from "./tapQueue";
 
@@ -47,6 +47,7 @@ export const useReporting = createUserStore({ isOtherPhone: false });
 const ping = position =>
 	sendEvent(EVENTS.driverPing, "/driver/ping", {
 		...position,
+		...(useDriverPosition.getState().isSimulated && { is_simulated: true }),
 		at: new Date(serverNow()).toISOString(),
 	}).then(
 		() => useReporting.setState({ isOtherPhone: false }),

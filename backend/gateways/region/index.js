@@ -14,6 +14,7 @@ export const openRegion = async dir => {
 	const roads = await openRoads({
 		dir,
 		covers: places.covers,
+		start: places.start,
 		anchorAt: places.anchorAt,
 	});
 

@@ -1,9 +1,10 @@
 import { MAX_ROAD_GAP_M, Refusal } from "@towtruck/common";
 import { findApproaches } from "./approaches.js";
 import { carriagewaysOf, levelsAt } from "./choices.js";
+import { createCourseOf } from "./course.js";
 import { openEngine, TOP_SPEED_KPH } from "./engine.js";
-import { estimateTrips } from "./estimate.js";
 import { createRoadsOf } from "./pinRoad.js";
+import { retrace } from "./retrace.js";
 import { findRoute } from "./route.js";
 import { createStandFor } from "./stand.js";
 
@@ -18,13 +19,18 @@ const MESSAGES = {
 const refuse = (code, end) => new Refusal(code, MESSAGES[code], end && { end });
 
 /**
- * The roads of the region built in `dir`. `covers(point)` says what lies inside it, and
- * `anchorAt(point)` which street or entrance a place off the road belongs to.
+ * The roads of the region built in `dir`. `covers(point)` says what lies inside it, `start` is on its
+ * main network, and `anchorAt(point)` says which street an address belongs to.
  */
-export const openRoads = async ({ dir, covers, anchorAt = () => null }) => {
+export const openRoads = async ({ dir, covers, start, anchorAt = () => null }) => {
 	const ask = await openEngine(dir);
 	const roadsOf = createRoadsOf({ ask, anchorAt });
-	const engine = { ask, roadsOf, standFor: createStandFor({ ask, roadsOf }) };
+	const engine = {
+		ask,
+		roadsOf,
+		standFor: createStandFor({ ask, roadsOf, start }),
+		courseOf: createCourseOf(ask),
+	};
 
 	const route = async ({ from, to, truckType }) => {
 		const ends = [from, to];
@@ -58,10 +64,9 @@ export const openRoads = async ({ dir, covers, anchorAt = () => null }) => {
 	return {
 		route,
 		roadOf,
-		assertNearRoad: roadOf,
 		locate,
+		retrace: fixes => retrace(engine, fixes),
 		approaches: request => findApproaches(engine, request),
-		estimate: request => estimateTrips(engine, request),
 		topSpeedMps: TOP_SPEED_KPH / 3.6,
 	};
 };

@@ -39,6 +39,7 @@ const toRoad = (found, _, all) => {
 		isGarage: edge.tunnel && roadClass === "service_other",
 		isBridge: edge.bridge,
 		isAtItsEnd: found.percent_along === 0 || found.percent_along === 1,
+		reach: Math.min(found.inbound_reach, found.outbound_reach),
 		takesLorries: edge.access.truck,
 		limits: access_restrictions
 			.filter(

@@ -2,7 +2,7 @@
 import { MAX_ROAD_GAP_M, degreesBetween } from "@towtruck/common";
 import anyAscii from "any-ascii";
 import { LRUCache } from "lru-cache";
-import { roadsAround, roadsNear, STREETS_ONLY } from "./nearby.js";
+import { roadsNear, STREETS_ONLY } from "./nearby.js";
 
 const PINS_KEPT = 20_000;
 const NO_ROAD = "no road";
@@ -104,14 +104,10 @@ const decideAll = async ({ ask, anchorAt }, points) => {
 		points.map(({ lat, lng }) => ({ lat, lng })),
 	);
 	return Promise.all(
-		points.map(async (point, index) => {
+		points.map((point, index) => {
 			const nearest = nearestOfEach[index];
 			const isOnStreet = nearest.some(road => road.gap_m <= ON_ROAD_M && !road.isTunnel);
-			const { entrance, street } = (!isOnStreet && (await anchorAt(point))) || {};
-			if (entrance) {
-				const road = await decide(ask, entrance, await roadsAround(ask, entrance));
-				if (road) return { ...road, isEntrance: true };
-			}
+			const street = isOnStreet ? null : anchorAt(point)?.street;
 			const { lat, lng, heading } = point;
 			return decide(ask, { lat, lng, heading, street }, nearest);
 		}),
@@ -122,9 +118,9 @@ export const pinKey = ({ lat, lng, heading }) => `${lat} ${lng} ${heading ?? ""}
 
 /**
  * Gives `roadsOf(points)`: for each `{ lat, lng, heading? }`, the spot on the road that it belongs
- * to, or null with no road nearby. `anchorAt(point)` knows an address's own `street` and a large
- * place's `entrance`. The heading goes no further than this, because the engine would forbid
- * turning round on an ordinary street. Answers are kept, since one point is asked about often.
+ * to, or null with no road nearby. `anchorAt(point)` knows an address's own `street`. The heading
+ * goes no further than this, because the engine would forbid turning round on an ordinary street.
+ * Answers are kept, since one point is asked about often.
  */
 export const createRoadsOf = sources => {
 	const known = new LRUCache({ max: PINS_KEPT });

@@ -1,9 +1,10 @@
 import polylineCodec from "@googlemaps/polyline-codec";
-import { AS_COURSE, courseOf } from "./course.js";
+import { AS_COURSE } from "./course.js";
 import { costingFor, orNoWay, toLocation } from "./engine.js";
-import { findBetween } from "./stand.js";
+import { admits } from "./nearby.js";
+import { pinKey } from "./pinRoad.js";
 
-const askRoute = async (ask, spots, truckType) => {
+const askRoute = async ({ ask, courseOf }, spots, truckType) => {
 	const request = {
 		...costingFor(truckType),
 		...AS_COURSE,
@@ -12,20 +13,37 @@ const askRoute = async (ask, spots, truckType) => {
 	const answer = await ask("route", request).catch(orNoWay);
 	if (!answer) return null;
 	const [route] = answer.routes;
-	const course = courseOf(route);
+	const course = await courseOf(route);
 	return {
 		distance_m: Math.round(route.distance),
 		duration_s: Math.round(route.duration),
 		polyline: polylineCodec.encode(course.pairs, 5),
+		course,
 	};
 };
 
-/** The quickest route between two points, or null when there is none. */
+/**
+ * The quickest route between two points, or null. Its `duration_s` is on empty roads. Where the
+ * points' own roads give none, it joins the nearest spots that the truck can use.
+ */
 export const findRoute = async (engine, { from, to, truckType }) => {
-	const [route] = await findBetween(
-		engine,
-		{ starts: [from], end: to, truckType },
-		async ([start], end) => [await askRoute(engine.ask, [start, end], truckType)],
+	const standAt = end =>
+		end === 0
+			? engine.standFor(from, truckType, "leave")
+			: engine.standFor(to, truckType, "enter");
+
+	const roads = await engine.roadsOf([from, to]);
+	if (roads.includes(null)) return null;
+	const spots = await Promise.all(
+		roads.map((road, end) => (admits(road, truckType) ? road : standAt(end))),
 	);
-	return route;
+	if (spots.includes(null)) return null;
+	const route = await askRoute(engine, spots, truckType);
+	if (route) return route;
+
+	const stands = await Promise.all(
+		spots.map(async (spot, end) => (await standAt(end)) ?? spot),
+	);
+	const isMoved = stands.some((stand, end) => pinKey(stand) !== pinKey(spots[end]));
+	return isMoved ? askRoute(engine, stands, truckType) : null;
 };

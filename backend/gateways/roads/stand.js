@@ -7,15 +7,20 @@ import { pinKey } from "./pinRoad.js";
 const STANDS_KEPT = 2_000;
 const SEARCH_RADII_M = [75, MAX_ROAD_GAP_M];
 const MOST_TRIES = 80;
+const MAIN_ROAD_WITHIN_M = 10_000;
+/** Junctions that can be reached from a road, and that can reach it. */
+const WELL_JOINED = 100;
 
-/** The engine finds this itself: the nearest through road that leads somewhere. */
-const mainRoadNear = ({ lat, lng }) => ({
-	lat,
-	lon: lng,
-	search_cutoff: 20_000,
-	minimum_reachability: 100,
-	search_filter: { min_road_class: "tertiary", exclude_restricted: true },
-});
+/** A road that is surely joined to the rest: the nearest through road that leads somewhere. */
+const findMainRoad = async ({ ask, roadsOf, start }, point, truckType) => {
+	const roads = await roadsAround(ask, point, {
+		search_cutoff: MAIN_ROAD_WITHIN_M,
+		minimum_reachability: WELL_JOINED,
+		search_filter: { min_road_class: "tertiary" },
+	});
+	const main = roads.find(road => road.reach >= WELL_JOINED && admits(road, truckType));
+	return main ?? (await roadsOf([start]))[0];
+};
 
 const isStreet = road => !road.isFast && !road.isTunnel;
 
@@ -30,13 +35,13 @@ const candidatesFor = async function* (ask, point, road) {
 	yield* roads.filter(each => !isStreet(each));
 };
 
-const findStand = async ({ ask, roadsOf }, { point, truckType, way }) => {
+const findStand = async (engine, { point, truckType, way }) => {
+	const { ask, roadsOf } = engine;
 	const [road] = await roadsOf([point]);
 	if (!road) return {};
-	// A large place's road is at its entrance, which may be far from the pin.
-	const centre = road.isEntrance ? road : point;
+	const main = await findMainRoad(engine, point, truckType);
 	const isJoined = spot => {
-		const ends = [mainRoadNear(centre), toLocation(spot)];
+		const ends = [main, spot].map(toLocation);
 		return ask("route", {
 			...costingFor(truckType),
 			directions_type: "none",
@@ -45,7 +50,7 @@ const findStand = async ({ ask, roadsOf }, { point, truckType, way }) => {
 	};
 
 	const tried = new Set();
-	for await (const spot of candidatesFor(ask, centre, road)) {
+	for await (const spot of candidatesFor(ask, point, road)) {
 		const key = `${spot.lat} ${spot.lng}`;
 		if (tried.has(key) || !admits(spot, truckType)) continue;
 		if (await isJoined(spot)) return { spot };
@@ -72,39 +77,4 @@ export const createStandFor = engine => {
 		});
 		return spot ?? null;
 	};
-};
-
-/**
- * Finds a trip or null from each of the `starts` to the `end`. `findTrips(spots, endSpot)` is asked
- * first about the points' own roads, and where that fails about the nearest that the truck can use.
- */
-export const findBetween = async ({ roadsOf, standFor }, journey, findTrips) => {
-	const { starts, end, truckType } = journey;
-	const attempt = async ([target, ...spots]) => {
-		const sources = spots.filter(Boolean);
-		const trips = target && sources.length > 0 ? await findTrips(sources, target) : [];
-		return spots.map(spot => (spot && trips.shift()) ?? null);
-	};
-	const points = [end, ...starts];
-	const standOf = index =>
-		standFor(points[index], truckType, index === 0 ? "enter" : "leave");
-
-	const roads = await roadsOf(points);
-	const spots = await Promise.all(
-		roads.map((road, index) =>
-			!road || admits(road, truckType) ? road : standOf(index),
-		),
-	);
-	const trips = await attempt(spots);
-	if (!spots[0] || trips.every(Boolean)) return trips;
-
-	const stands = await Promise.all(
-		spots.map((spot, index) => (spot && !trips[index - 1] ? standOf(index) : null)),
-	);
-	const isMoved = index =>
-		stands[index] && pinKey(stands[index]) !== pinKey(spots[index]);
-	const retried = await attempt(
-		stands.map((stand, index) => (index === 0 || isMoved(0) || isMoved(index)) && stand),
-	);
-	return trips.map((trip, index) => trip ?? (retried[index] || null));
 };

@@ -9,6 +9,7 @@ import * as searches from "../matching/searches.js";
 import * as audit from "../operator/audit.js";
 import { inTransaction } from "../support/transaction.js";
 import * as driverRecords from "./driverRecords.js";
+import * as fixFilter from "./fixFilter.js";
 
 /** Takes a driver offline, and withdraws any offer. Gives the `jobs` that they still have. */
 export const standDown = async (tx, driverId, changes) => {
@@ -23,12 +24,13 @@ export const standDown = async (tx, driverId, changes) => {
 	};
 };
 
-const goOnline = async (tx, driver, { lat, lng, heading = null }) => {
+const goOnline = async (tx, driver, { lat, lng, heading = null, accuracy_m }) => {
 	const account = await tx.db.DriverAccount.lock(driver.id);
 	if (account?.verification !== "approved") {
 		const reason = NOT_APPROVED_REASONS[account?.verification ?? "pending"];
 		throw new Refusal("not_approved", reason, { status: 403 });
 	}
+	fixFilter.startAfresh(tx, driver.id, { accuracy_m });
 	return driverRecords.change(tx, driver.id, {
 		online: true,
 		session_id: driver.session_id,

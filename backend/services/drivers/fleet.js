@@ -69,8 +69,11 @@ const absorb = (world, { lat, lng, heading, at, last_seen, ...state }) => {
 	}
 	const truck = Object.assign(trucks.get(state.id), state);
 	if (truck.job) onJobs.add(truck);
-	truck.last_seen = Math.max(truck.last_seen, last_seen.getTime());
-	if (position.at <= truck.at) return;
+	const now = world.clock.now().getTime();
+	truck.last_seen = Math.min(now, Math.max(truck.last_seen, last_seen.getTime()));
+	// A position from the future was dated before the server's clock was put back.
+	const isNewer = position.at > truck.at || (truck.at > now && position.at <= now);
+	if (!isNewer) return;
 	move(world, truck, position);
 	if (truck.job) signalMovedElsewhere(world, truck);
 };

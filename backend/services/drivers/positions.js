@@ -2,11 +2,12 @@
 import { conflict } from "@towtruck/common";
 import { savePositions, saveTrail } from "../../models/driverStatements.js";
 import * as tracking from "../jobs/tracking.js";
+import * as fixFilter from "./fixFilter.js";
 import * as fleet from "./fleet.js";
 
 export const createUnsavedPositions = () => ({ trucks: new Set(), trail: [] });
 
-export const report = async (world, driver, { lat, lng, heading = null, at }) => {
+export const report = async (world, driver, ping) => {
 	// An unknown driver may have gone online through another process a moment ago.
 	const reading = fleet.find(world, driver.id)
 		? fleet.catchUp(world)
@@ -18,15 +19,15 @@ export const report = async (world, driver, { lat, lng, heading = null, at }) =>
 		throw conflict("other_phone", "Another phone is reporting your position.");
 	}
 	const unsaved = world.memory.positions;
-	const now = world.clock.now().getTime();
-	const position = { lat, lng, heading, at: Math.min(Date.parse(at), now) };
-	truck.last_seen = now;
+	truck.last_seen = world.clock.now().getTime();
 	unsaved.trucks.add(truck);
-	if (position.at < truck.at) return;
+	const fix = fixFilter.believe(world, truck, ping);
+	if (!fix) return;
+	const { accuracy_m, is_simulated, ...position } = fix;
 	const from = { lat: truck.lat, lng: truck.lng };
 	fleet.move(world, truck, position);
 	if (!truck.job) return;
-	unsaved.trail.push({ job_id: truck.job.id, id: truck.id, ...position });
+	unsaved.trail.push({ job_id: truck.job.id, id: truck.id, is_simulated, ...position });
 	await tracking.follow(world, truck, from);
 };
 
@@ -38,7 +39,7 @@ export const flush = world =>
 		const trail = unsaved.trail.splice(0);
 		unsaved.trucks.clear();
 		if (trucks.length === 0) return;
-		for (const lockedId of await savePositions(world.db, trucks)) {
+		for (const lockedId of await savePositions(world.db, trucks, world.clock.now())) {
 			const truck = fleet.find(world, lockedId);
 			if (truck) unsaved.trucks.add(truck);
 		}

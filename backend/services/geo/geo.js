@@ -1,7 +1,14 @@
 import { Refusal, roundedKm } from "@towtruck/common";
 import { wholeList } from "../support/pick.js";
+import * as travel from "../travel/travel.js";
 
 const COMPASS = ["Northbound", "Eastbound", "Southbound", "Westbound"];
+const LEVELS = {
+	street: "On the street",
+	bridge: "On the bridge",
+	motorway: "On the motorway",
+	tunnel: "In the tunnel",
+};
 
 /** Turns "the roads say no" into `fallback`, and lets real failures through. */
 export const orIfRefused = (promise, fallback) =>
@@ -16,6 +23,15 @@ const labelCarriageway = (places, side) => {
 	return { ...side, label: town ? `${bound}, towards ${town}` : bound };
 };
 
+const labelLevel = ({ names: [name], ...choice }) => ({
+	...choice,
+	label: name ? `${LEVELS[choice.level]} (${name})` : LEVELS[choice.level],
+});
+
+/** Words for a pin, which name the road that its price and ETA use. */
+export const labelOf = async ({ region: { roads, places } }, point) =>
+	places.describe(point, await orIfRefused(roads.roadOf(point), null));
+
 export const assertCovered = (places, point) => {
 	if (!places.covers(point)) {
 		throw new Refusal("outside_region", "That place is outside the area that we serve.");
@@ -29,16 +45,27 @@ export const search = async ({ region: { places } }, { q, lat, lng }) =>
 
 export const describe = async ({ region: { roads, places } }, point) => {
 	assertCovered(places, point);
-	const { carriageways } = await orIfRefused(roads.locate(point), { carriageways: [] });
+	const road = await orIfRefused(roads.locate(point), null);
 	return {
-		label: places.describe(point),
-		carriageways: carriageways.map(side => labelCarriageway(places, side)),
+		label: places.describe(point, road),
+		carriageways: road?.carriageways.map(side => labelCarriageway(places, side)) ?? [],
+		levels: road?.levels.map(labelLevel) ?? [],
 	};
 };
 
-export const route = async ({ region: { roads } }, { from, to, truck_type }) => {
-	const { distance_m, ...found } = await roads.route({ from, to, truckType: truck_type });
-	return { distance_km: roundedKm(distance_m), ...found };
+export const route = async (world, { from, to, truck_type, depart_at }) => {
+	const found = await world.region.roads.route({ from, to, truckType: truck_type });
+	const duration_s = travel.driveSeconds(
+		world,
+		found,
+		depart_at ? new Date(depart_at) : undefined,
+	);
+	return {
+		distance_km: roundedKm(found.distance_m),
+		duration_s,
+		duration_latest_s: travel.latestOf(world, duration_s),
+		polyline: found.polyline,
+	};
 };
 
 export const mapStyle = ({ region }, options) => region.baseMap.style(options);

@@ -9,6 +9,7 @@ import {
 } from "@towtruck/common";
 import { wholeList } from "../support/pick.js";
 import { after } from "../support/time.js";
+import * as travel from "../travel/travel.js";
 import { assertCovered, orIfRefused } from "./geo.js";
 import { isClosedAt } from "./openingHours.js";
 
@@ -38,7 +39,7 @@ export const list = async (world, { kind, is_loaded, ...from }) => {
 				distance_km: roundedKm(found.distance_m),
 				is_closed_on_arrival: await isClosedAt(
 					shop,
-					arrivalAfter(world, waitMs, found.duration_s),
+					arrivalAfter(world, waitMs, travel.driveSeconds(world, found)),
 				),
 			};
 		}),

@@ -1,5 +1,6 @@
 import * as fleet from "../drivers/fleet.js";
 import * as candidates from "../matching/candidates.js";
+import * as travel from "../travel/travel.js";
 import * as jobRecords from "./jobRecords.js";
 
 /** How soon a truck could come to a job that found no driver, leaving out those just asked. */
@@ -11,5 +12,5 @@ export const read = async (world, customer, jobId) => {
 		fleet.refresh(world),
 	]);
 	const { trips } = await candidates.rank(world, { job, pastOffers });
-	return { eta_s: trips[0]?.eta_s ?? null };
+	return travel.waitFor(world, trips[0]?.eta_s);
 };

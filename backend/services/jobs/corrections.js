@@ -15,7 +15,7 @@ import {
 } from "@towtruck/common";
 import { tidyContact } from "../accounts/contactPerson.js";
 import * as driverRecords from "../drivers/driverRecords.js";
-import { orIfRefused } from "../geo/geo.js";
+import { labelOf, orIfRefused } from "../geo/geo.js";
 import { hoursAtDropOff } from "../geo/serviceCentres.js";
 import * as offers from "../matching/offers.js";
 import { pick } from "../support/pick.js";
@@ -38,13 +38,28 @@ const PARTS = {
 
 const differ = (fields, one, other) => fields.some(name => one[name] !== other[name]);
 
+/** Words for each pin that has moved, where the customer gave none. */
+const withAddresses = async (world, job, given) => {
+	const wanted = { ...job, ...given };
+	const addressOf = (field, pin, point) =>
+		given[field] ||
+		(differ(pin, job, wanted) && point ? labelOf(world, point) : undefined);
+	const pickup = { ...pickupOf(wanted), heading: given.pickup_heading };
+	return {
+		...given,
+		pickup_address: await addressOf(
+			"pickup_address",
+			["pickup_lat", "pickup_lng"],
+			pickup,
+		),
+		drop_address: await addressOf("drop_address", PINS.drop, dropOffOf(wanted)),
+	};
+};
+
 /** The job's details with the correction laid over them. A moved pin drops what described the old one. */
 const correctedDetails = (world, job, given) => {
 	const wanted = { ...job, plate: job.vehicle.plate, ...given };
-	const { places } = world.region;
 	const isPickupMoved = differ(["pickup_lat", "pickup_lng"], job, wanted);
-	const addressOf = (field, isMoved, point) =>
-		given[field] || (isMoved ? places.describe(point) : job[field]);
 	return {
 		...wanted,
 		...(("contact_name" in given || "contact_phone" in given) &&
@@ -53,12 +68,8 @@ const correctedDetails = (world, job, given) => {
 		pickup_heading: isPickupMoved
 			? (given.pickup_heading ?? null)
 			: wanted.pickup_heading,
-		pickup_address: addressOf("pickup_address", isPickupMoved, pickupOf(wanted)),
-		drop_address: addressOf(
-			"drop_address",
-			differ(PINS.drop, job, wanted),
-			dropOffOf(wanted),
-		),
+		pickup_address: given.pickup_address || job.pickup_address,
+		drop_address: given.drop_address || job.drop_address,
 	};
 };
 
@@ -141,8 +152,9 @@ const save = async (tx, job, { wanted, changed }, trip) => {
 	return saved;
 };
 
-export const correct = async (world, customer, jobId, given) => {
+export const correct = async (world, customer, jobId, correction) => {
 	const seen = await jobRecords.read(world, customer, jobId);
+	const given = await withAddresses(world, seen, correction);
 	const trip = await replan(world, seen, assess(world, seen, given).wanted);
 
 	return jobRecords.withLock(world, customer, jobId, async (tx, job) => {

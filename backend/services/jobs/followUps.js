@@ -12,6 +12,7 @@ import * as driverRecords from "../drivers/driverRecords.js";
 import * as fleet from "../drivers/fleet.js";
 import * as searches from "../matching/searches.js";
 import { after } from "../support/time.js";
+import { labelOf } from "../geo/geo.js";
 import * as jobRecords from "./jobRecords.js";
 import * as pricing from "./pricing.js";
 
@@ -77,7 +78,7 @@ export const askOnward = async (world, customer, jobId, place) => {
 	const { drop_lat, drop_lng } = place;
 	await pricing.planTrip(world, followUpTo({ ...seen, onward: place }));
 	const drop_address =
-		place.drop_address || world.region.places.describe({ lat: drop_lat, lng: drop_lng });
+		place.drop_address || (await labelOf(world, { lat: drop_lat, lng: drop_lng }));
 
 	return jobRecords.withLock(world, customer, jobId, async (tx, job) => {
 		const onward = { drop_lat, drop_lng, drop_address };

@@ -30,7 +30,7 @@ const WORK_FIELDS = [
 const JOB_FIELDS = [
 	...["id", "status", "version", "customer_id", "driver_id", "vehicle_id"],
 	...WORK_FIELDS,
-	...["customer", "vehicle", "polyline", "eta_s", "needs_tow"],
+	...["customer", "vehicle", "polyline", "eta_s", "eta_latest_s", "needs_tow"],
 	...["photo_urls", "pickup_photo_urls", "drop_photo_urls"],
 	...["contact_name", "contact_phone", "drop_opening_hours", "is_closed_on_arrival"],
 	...["covered_km", "correction", "is_no_show", "drop_closed_at", "onward"],

@@ -12,6 +12,7 @@ import {
 } from "@towtruck/common";
 import { orIfRefused } from "../geo/geo.js";
 import { timeZoneAt } from "../geo/timeZones.js";
+import * as travel from "../travel/travel.js";
 
 const ON_THE_SPOT = { distance_km: 0, duration_s: 0, polyline: null };
 
@@ -33,17 +34,18 @@ const explainRoadFault = (error, { isAtDropOff }) => {
 const isNightAt = ({ clock }, point) => isNight(clock.now(), timeZoneAt(point));
 
 /** The tow's `distance_km`, `duration_s` and `polyline`. */
-export const planTrip = async ({ region: { roads } }, request) => {
+export const planTrip = async (world, request) => {
+	const { roads } = world.region;
 	const [from, to] = [pickupOf(request), dropOffOf(request)];
 	try {
-		if (!to) return await roads.assertNearRoad(from).then(() => ON_THE_SPOT);
+		if (!to) return await roads.roadOf(from).then(() => ON_THE_SPOT);
 		const truckType = SERVICES[request.service].pricedAs;
-		const { distance_m, duration_s, polyline } = await roads.route({
-			from,
-			to,
-			truckType,
-		});
-		return { distance_km: roundedKm(distance_m), duration_s, polyline };
+		const route = await roads.route({ from, to, truckType });
+		return {
+			distance_km: roundedKm(route.distance_m),
+			duration_s: travel.driveSeconds(world, route),
+			polyline: route.polyline,
+		};
 	} catch (error) {
 		throw explainRoadFault(error, { isAtDropOff: to && error.details?.end !== "from" });
 	}

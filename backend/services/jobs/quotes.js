@@ -13,11 +13,14 @@ import { tidyContact } from "../accounts/contactPerson.js";
 import * as photos from "../accounts/photos.js";
 import * as vehicles from "../accounts/vehicles.js";
 import * as fleet from "../drivers/fleet.js";
+import { labelOf } from "../geo/geo.js";
+import { assertReachable } from "../geo/reach.js";
 import { hoursAtDropOff } from "../geo/serviceCentres.js";
 import * as candidates from "../matching/candidates.js";
 import * as debts from "../payments/debts.js";
 import { omit, pick } from "../support/pick.js";
 import { after } from "../support/time.js";
+import * as travel from "../travel/travel.js";
 import * as followUps from "./followUps.js";
 import * as jobRecords from "./jobRecords.js";
 import * as pricing from "./pricing.js";
@@ -29,10 +32,11 @@ export const jobActive = () =>
 const findRepeat = ({ db }, customer, { request_id }) =>
 	request_id && db.Job.row({ customer_id: customer.id, request_id });
 
-const addressesOf = ({ region: { places } }, request) => ({
-	pickup_address: request.pickup_address || places.describe(pickupOf(request)),
+const addressesOf = async (world, request) => ({
+	pickup_address: request.pickup_address || (await labelOf(world, pickupOf(request))),
 	drop_address:
-		dropOffOf(request) && (request.drop_address || places.describe(dropOffOf(request))),
+		dropOffOf(request) &&
+		(request.drop_address || (await labelOf(world, dropOffOf(request)))),
 });
 
 const prepare = async (world, customer, request) => {
@@ -59,11 +63,20 @@ const prepare = async (world, customer, request) => {
 		debt_ids: owed.map(debt => debt.id),
 		amount_owed: debts.totalOf(owed),
 	};
-	const [terms, [eta_s]] = await Promise.all([
+	const [terms, [drive_s]] = await Promise.all([
 		pricing.termsFor(world, request, tariff),
 		candidates.etasFor(world, [job]),
 	]);
-	const priced = { ...job, ...terms, ...addressesOf(world, request), eta_s };
+	if (drive_s === null) await assertReachable(world, request);
+	const wait = travel.waitFor(world, drive_s);
+	const promise = { promised_s: wait.eta_s, promised_latest_s: wait.eta_latest_s };
+	const priced = {
+		...job,
+		...terms,
+		...(await addressesOf(world, request)),
+		...wait,
+		...promise,
+	};
 	return { ...priced, ...(await hoursAtDropOff(world, priced)) };
 };
 

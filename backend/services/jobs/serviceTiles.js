@@ -2,6 +2,7 @@ import * as vehicles from "../accounts/vehicles.js";
 import * as fleet from "../drivers/fleet.js";
 import * as candidates from "../matching/candidates.js";
 import { wholeList } from "../support/pick.js";
+import * as travel from "../travel/travel.js";
 import * as pricing from "./pricing.js";
 import * as tariffs from "./tariffs.js";
 
@@ -26,7 +27,7 @@ export const list = async (world, customer, { lat, lng, vehicle_id }) => {
 			isPlaced ? { lat, lng } : places.start,
 		),
 		currency: tariff.currency,
-		eta_s: etas[index] ?? null,
+		...travel.waitFor(world, etas[index]),
 	}));
 	return wholeList(items);
 };

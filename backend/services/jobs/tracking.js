@@ -1,16 +1,25 @@
 import { EN_ROUTE_AFTER_M, EVENTS, metresBetween, notFound } from "@towtruck/common";
 import * as fleet from "../drivers/fleet.js";
+import * as travel from "../travel/travel.js";
 import * as jobRecords from "./jobRecords.js";
 import * as legs from "./legs.js";
 import * as progress from "./progress.js";
 
-const pingOf = ({ lat, lng, heading, at }, job, eta_s) => ({
+/** A driver who has not yet set off may be later by that too. */
+const latestOf = (world, job, eta_s) =>
+	travel.latestOf(
+		world,
+		eta_s && eta_s + (job.status === "assigned" ? travel.setOffSeconds(world) : 0),
+	);
+
+const pingOf = (world, { lat, lng, heading, at }, job, eta_s) => ({
 	job_id: job.id,
 	lat,
 	lng,
 	heading,
 	at: new Date(at).toISOString(),
 	eta_s,
+	eta_latest_s: latestOf(world, job, eta_s),
 });
 
 /** Every process relays to its own sockets, from its own copy of the fleet. */
@@ -23,7 +32,7 @@ export const relay = async (world, truck) => {
 		if (isOvertaken) return;
 		leg = legs.progressOf(world, truck);
 	}
-	const ping = pingOf(truck, job, leg.eta_s);
+	const ping = pingOf(world, truck, job, leg.eta_s);
 	world.events.toWatchersHere(job.customer_id, EVENTS.driverPing, ping);
 };
 
@@ -55,5 +64,5 @@ export const read = async (world, user, jobId) => {
 	};
 	await readProgress().planning;
 	const { eta_s, polyline } = readProgress();
-	return { ...pingOf(truck, job, eta_s), polyline };
+	return { ...pingOf(world, truck, job, eta_s), polyline };
 };

@@ -1,6 +1,7 @@
 // Puts the trucks that may be asked for a job in order.
 import { WIDE_RADIUS_KM, pickupOf, roundedKm } from "@towtruck/common";
 import * as fleet from "../drivers/fleet.js";
+import * as travel from "../travel/travel.js";
 import * as eligibility from "./eligibility.js";
 import { surveyFleet } from "./rankingSurvey.js";
 
@@ -22,6 +23,7 @@ const nearestOf = passedOver =>
 const findFastest = (world, job, request) =>
 	world.memory.ranking.findFastest({
 		pickup: pickupOf(job),
+		secondsFor: route => travel.driveSeconds(world, route),
 		...request,
 	});
 

@@ -1,6 +1,7 @@
 // When and where a busy truck will be free again.
 import { MINUTE_MS, SECOND_MS, dropOffOf, isTow, pickupOf } from "@towtruck/common";
 import * as legs from "../jobs/legs.js";
+import * as travel from "../travel/travel.js";
 
 const FINISHING_STATUSES = ["arrived", "in_progress"];
 const LONGEST_WAIT_S = (30 * MINUTE_MS) / SECOND_MS;
@@ -9,10 +10,6 @@ const HANDICAP_S = (3 * MINUTE_MS) / SECOND_MS;
 /** Work that has run long is not about to end: this share of its usual time is always left. */
 const LEAST_SHARE_LEFT = 0.4;
 
-const USUAL_WORK = {
-	tow: { at_pickup_s: 600, at_drop_s: 360 },
-	onTheSpot: { at_pickup_s: 1200, at_drop_s: 0 },
-};
 /** A truck with less than this left to drive is unloading. */
 const AT_DROP_S = 60;
 
@@ -20,7 +17,7 @@ const leftOf = (usualS, spentS) => Math.max(usualS - spentS, usualS * LEAST_SHAR
 
 const secondsLeft = (world, truck) => {
 	const { job } = truck;
-	const { at_pickup_s, at_drop_s } = isTow(job) ? USUAL_WORK.tow : USUAL_WORK.onTheSpot;
+	const { at_pickup_s, at_drop_s } = travel.workSeconds(world, job);
 	const since = moment => (world.clock.now() - Date.parse(moment)) / SECOND_MS;
 	const atPickupS = leftOf(at_pickup_s, since(job.arrived_at));
 	if (!isTow(job)) return atPickupS;

@@ -10,8 +10,6 @@ const ROUTES_AT_ONCE = 3;
 const PLACED_AT_ONCE = 12;
 /** More routes than this take longer than one search outward from the pickup. */
 const MOST_ROUTES = 20;
-/** Traffic may delay one truck this much less than it delays the leader. */
-const LUCK = 0.9;
 /** A drive usually takes up to this many times the least that it could. */
 const USUAL_DETOUR = 2;
 const CONSIDERED_COUNT = 10;
@@ -59,7 +57,8 @@ const findChallengers = contest => {
 	const { fleet, bounds, tripOf, count } = contest;
 	const seen = fleet.seen();
 	const last = leadersOf(contest)[count - 1];
-	const slowdown = Math.max(1, (last?.slowdown ?? 1) * LUCK);
+	// However slow the leader's roads are today, another truck's may be empty.
+	const slowdown = Math.min(1, last?.slowdown ?? 1);
 	const toBeatS = last ? (last.score - TIE_S) / slowdown : Infinity;
 	const hopesOf = trucks =>
 		trucks

@@ -5,6 +5,7 @@ import * as driverRecords from "../drivers/driverRecords.js";
 import * as fleet from "../drivers/fleet.js";
 import * as jobRecords from "../jobs/jobRecords.js";
 import { wholeList } from "../support/pick.js";
+import * as travel from "../travel/travel.js";
 import * as offers from "./offers.js";
 import * as searches from "./searches.js";
 import * as watching from "./watching.js";
@@ -26,6 +27,7 @@ const accept = (tx, job, driver, { offer, account }) => {
 		driver: shownToCustomer,
 		assigned_at: now,
 		eta_s: offer.eta_s,
+		eta_latest_s: travel.latestOf(tx, offer.eta_s + travel.setOffSeconds(tx)),
 		...(next_job_id === job.id
 			? watching.finishingFirst(offer.eta_s, now)
 			: watching.settingOff(position, now)),

@@ -69,6 +69,7 @@ describe("during a job", () => {
 		const pingAt = (point, ms) =>
 			driver.emit(EVENTS.driverPing, {
 				...point,
+				is_simulated: true,
 				at: new Date(+service.clock.now() + ms),
 			});
 		const tracked = () => customer.get(`/jobs/${job.id}/tracking`);

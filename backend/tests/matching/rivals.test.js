@@ -53,7 +53,7 @@ test("after No drivers, the customer can see as soon as another truck could come
 	await decliner.respond(await decliner.offerFor(job), "declined");
 	await service.advance(5 * MINUTE_MS, { pinging: [decliner] });
 	const look = () => customer.get(`/jobs/${job.id}/availability`);
-	expect(await look()).toEqual({ eta_s: null });
+	expect(await look()).toEqual({ eta_s: null, eta_latest_s: null });
 	await service.addDriver({ at: eightKmAway });
 	expect((await look()).eta_s).toBeGreaterThan(300);
 });

@@ -82,6 +82,8 @@ const WHO_MAY_CALL = {
 		"GET /driver/unpaid-jobs",
 	],
 	operator: [
+		"POST /operator/tracks",
+		"GET /operator/arrivals",
 		"GET /operator/trucks",
 		"GET /operator/live",
 		"GET /operator/waiting",

@@ -1,12 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { EventEmitter, once } from "node:events";
-import { EVENTS, servicesAllowedFor } from "@towtruck/common";
+import { EVENTS, metresBetween, servicesAllowedFor } from "@towtruck/common";
 import { DEMO_PHONE } from "../../demo/cast.js";
 import { createClient } from "../../demo/client.js";
 import { drawPortrait } from "../../demo/pictures.js";
 import { SAMPLE_PLACES } from "../../demo/sampleRegion/index.js";
 
 const HEARING_LIMIT_MS = 20_000;
+const LONGEST_STEP_M = 250;
 
 let portrait;
 
@@ -142,9 +143,16 @@ export const createApplicant = async (
 		driver.position = position;
 		return driver.put("/driver/online", { online: true, ...position });
 	};
+	/** A leap is sent as the demo's sped-up trucks send theirs, or it would not be believed. */
 	driver.ping = (position = driver.position) => {
+		const is_simulated =
+			metresBetween(driver.position ?? position, position) > LONGEST_STEP_M;
 		driver.position = position;
-		return driver.emit(EVENTS.driverPing, { ...position, at: clock.now().toISOString() });
+		return driver.emit(EVENTS.driverPing, {
+			is_simulated,
+			...position,
+			at: clock.now().toISOString(),
+		});
 	};
 	driver.offerFor = job =>
 		driver.hears(EVENTS.offer, { job_id: job.id, response: "pending" });

@@ -29,7 +29,9 @@ const townAhead = (book, point, heading) =>
 export const openPlaces = dir => {
 	const book = openBook(dir);
 	const { bounds, start, towns } = book.summary.get(0);
-	const searcher = createWorker(new URL("search/index.js", import.meta.url), "searchIn");
+	const searcher = createWorker(new URL("search/index.js", import.meta.url), "searchIn", {
+		isKept: true,
+	});
 	return {
 		bounds,
 		covers: point => isInRegion(bounds, point),

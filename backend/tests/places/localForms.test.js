@@ -91,10 +91,16 @@ describe("the first result", () => {
 	])("for the kind of place or crossing in %s is %s", expectFirst);
 
 	test.each([
+		["500 Quay Road", "Quay Road, Corby (number 500 not found)"],
 		["11 Quay Road, Xanadu", "11 Quay Road, Corby (“Xanadu” not understood)"],
 		["11 Quay Road, Veldam", "11 Quay Road, Corby (“Veldam” not understood)"],
 		["11 Quay Road YY1 1AA", "11 Quay Road, Corby (“YY1 1AA” not understood)"],
 	])("owns up in %s, as %s", expectFirst);
+});
+
+test("a street that is far away is found by its town, with a slip in either", async () => {
+	for (const q of ["500 Quay Road Faraway", "500 Qauy Road Farawy", "500 Quay Rd Fara"])
+		await expectFirst(q, "500 Quay Road, Faraway");
 });
 
 test("a word that names share, or half of a trade, finds no other place", async () => {

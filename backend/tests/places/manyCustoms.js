@@ -80,6 +80,10 @@ export const manyCustoms = () =>
 		housesOn("237th Street", undefined, "11428")([20_000, 15], "80-50");
 		housesOn("237th Street", undefined, "11428")([19_800, 15], "80-02");
 
+		node([90_000, 30], { place: "village", name: "Faraway" });
+		street("Quay Road", [89_800, 0], [90_200, 0]);
+		housesOn("Quay Road", "Faraway")([90_000, 15], "500");
+
 		const motorway = { highway: "motorway", ref: "A12", name: "Cross Parkway" };
 		way(motorway, [0, 1000], [4000, 1000], [5000, 1000]);
 		way(motorway, [5000, 1000], [8000, 1000], [9000, 1000]);

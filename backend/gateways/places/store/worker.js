@@ -4,8 +4,11 @@ const IDLE_WORKER_MS = 5 * 60_000;
 // V8 would otherwise keep 48 MB for short-lived objects.
 const YOUNG_HEAP_MB = 12;
 
-/** Runs a module's export in one thread, which starts when first needed and stops when idle. */
-export const createWorker = (moduleUrl, name) => {
+/**
+ * Runs a module's export in one thread, which starts when first needed. Unless it `isKept`,
+ * it stops when idle.
+ */
+export const createWorker = (moduleUrl, name, { isKept } = {}) => {
 	const running = new Set();
 	let pool;
 	return {
@@ -13,7 +16,7 @@ export const createWorker = (moduleUrl, name) => {
 			pool ??= new Tinypool({
 				filename: moduleUrl.href,
 				name,
-				minThreads: 0,
+				minThreads: isKept ? 1 : 0,
 				maxThreads: 1,
 				idleTimeout: IDLE_WORKER_MS,
 				resourceLimits: { maxYoungGenerationSizeMb: YOUNG_HEAP_MB },

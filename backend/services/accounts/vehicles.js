@@ -1,4 +1,5 @@
 import { conflict, Refusal, notFound } from "@towtruck/common";
+import { findVehicle } from "../../models/accountStatements.js";
 import { pick, wholeList } from "../support/pick.js";
 import { inTransaction } from "../support/transaction.js";
 
@@ -30,7 +31,7 @@ export const list = async ({ db }, owner) =>
 	wholeList((await db.query(BY_LAST_USE, [owner.id])).map(vehicleView));
 
 export const own = async ({ db }, owner, id) => {
-	const vehicle = await db.Vehicle.row({ id, owner_id: owner.id });
+	const vehicle = await findVehicle(db, id, owner.id);
 	if (vehicle) return vehicle;
 	throw new Refusal("not_found", "That vehicle was not found.", {
 		status: 404,

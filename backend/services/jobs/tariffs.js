@@ -1,4 +1,5 @@
 import { Refusal, SERVICES, SERVICE_NAMES } from "@towtruck/common";
+import { findTariff } from "../../models/moneyStatements.js";
 import * as audit from "../operator/audit.js";
 import { saveSharedRow } from "../operator/sharedEdits.js";
 import { inTransaction } from "../support/transaction.js";
@@ -9,7 +10,7 @@ export const list = async ({ db }) => {
 };
 
 export const of = async ({ db }, service) => {
-	const tariff = await db.Tariff.row(service);
+	const tariff = await findTariff(db, service);
 	if (tariff) return tariff;
 	const message = `${SERVICES[service].label} is not offered here yet.`;
 	throw new Refusal("service_unavailable", message, { field: "service" });

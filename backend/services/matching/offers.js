@@ -7,7 +7,7 @@ import {
 	roundedKm,
 } from "@towtruck/common";
 import { literal } from "sequelize";
-import { closePendingOffer } from "../../models/jobStatements.js";
+import { closePendingOffer, insertOffer } from "../../models/jobStatements.js";
 import * as driverRecords from "../drivers/driverRecords.js";
 import { workOf } from "../jobs/jobView.js";
 import { pick } from "../support/pick.js";
@@ -37,7 +37,7 @@ export const open = async (tx, job, { truck, route, eta_s }, details) => {
 	const is_next = Boolean(truck.is_next);
 	if (!(await driverRecords.reserve(tx, truck.id, job.id, { is_next }))) return null;
 	const now = tx.clock.now();
-	const offer = await tx.db.Offer.insert({
+	const offer = await insertOffer(tx.db, {
 		job_id: job.id,
 		driver_id: truck.id,
 		search_number: job.search_number,

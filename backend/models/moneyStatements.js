@@ -1,0 +1,19 @@
+// The statements that every quote and every paid job runs.
+import { columnsOf } from "./columns.js";
+import { Debt, LedgerEntry, Tariff } from "./money.js";
+import { inserterFor } from "./wideRows.js";
+
+const FIND_TARIFF = `SELECT ${columnsOf(Tariff)} FROM tariffs WHERE service = $1`;
+
+export const findTariff = (db, service) => db.queryOne(FIND_TARIFF, [service]);
+
+const OPEN_DEBTS = `SELECT ${columnsOf(Debt)} FROM debts WHERE customer_id = $1 AND status = 'open'`;
+
+export const listOpenDebts = (db, customerId) => db.query(OPEN_DEBTS, [customerId]);
+
+export const insertLedgerEntry = inserterFor(LedgerEntry);
+
+const HAS_OPEN_PAYMENT = "SELECT id FROM payments WHERE job_id = $1 AND is_open LIMIT 1";
+
+export const hasOpenPayment = async (db, jobId) =>
+	Boolean(await db.queryOne(HAS_OPEN_PAYMENT, [jobId]));

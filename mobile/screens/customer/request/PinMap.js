@@ -28,18 +28,21 @@ const keyOf = point => point && `${point.lat},${point.lng}`;
 
 /** The map moves under the pin of one `end`. A tap only places a pin that is missing. */
 const EndMap = ({ end, point, near, pins, children }) => {
-	// `before` is what `pins` held until the user began to move the map.
-	const [move, setMove] = useState(null);
-	const isByHand = Boolean(move) && move.to === keyOf(point);
-	if (move && !isByHand) setMove(null);
+	// `before` is what the draft held until the user began to move the map. The camera aims anew
+	// at each point that comes from elsewhere, but stays put under the user's own finger.
+	const [{ key, aims, isByHand, before }, setPin] = useState({
+		key: keyOf(point),
+		aims: 0,
+	});
+	if (key !== keyOf(point)) setPin({ key: keyOf(point), aims: aims + 1 });
 
 	const place = ({ lat, lng }) => pins.change({ [end]: { lat, lng } });
 
 	const handleMoved = centre => {
 		if (point && metresBetween(point, centre) < LEAST_MOVE_M) return;
-		const before = move ? move.before : pins.read()[end];
+		const first = isByHand ? before : pins.read()[end];
 		place(centre);
-		setMove({ to: keyOf(centre), before });
+		setPin({ key: keyOf(centre), aims, isByHand: true, before: first });
 	};
 
 	// A thumb that meant to scroll the form may have landed on the map.
@@ -49,7 +52,7 @@ const EndMap = ({ end, point, near, pins, children }) => {
 				isFloating
 				icon="arrow-undo-outline"
 				label="Put the pin back"
-				onPress={() => pins.change({ [end]: move.before })}
+				onPress={() => pins.change({ [end]: before })}
 			/>
 		</View>
 	);
@@ -68,13 +71,12 @@ const EndMap = ({ end, point, near, pins, children }) => {
 			}
 			style={styles.map}
 		>
-			{!isByHand && (
-				<MapCamera
-					key={keyOf(point)}
-					points={[point ?? near]}
-					spanM={point ? STREET_SPAN_M : TOWN_SPAN_M}
-				/>
-			)}
+			<MapCamera
+				key={aims}
+				moveKey={aims}
+				points={[point ?? near]}
+				spanM={point ? STREET_SPAN_M : TOWN_SPAN_M}
+			/>
 			{children}
 		</RegionMap>
 	);

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { MapCamera, RegionMap, TruckMarker } from "../../../components/map";
 import { useConfig } from "../../../stores/config";
 import { keepPositionFresh, useDriverPosition } from "../../../stores/driverPosition";
-import { RADIUS } from "../../../theme";
+import { RADIUS, useTheme } from "../../../theme";
 
 const SPAN_M = 1500;
 
@@ -15,7 +15,11 @@ export const OwnMap = ({ isOnline }) => {
 	useFocusEffect(keepPositionFresh);
 
 	return (
-		<RegionMap label="Map of where you are" isStatic style={styles.map}>
+		<RegionMap
+			label="Map of where you are"
+			isStatic
+			style={[useTheme().surface, styles.map]}
+		>
 			<MapCamera points={[position ?? start]} spanM={SPAN_M} />
 			{position && (
 				<TruckMarker point={position} label="Your truck" isStale={isLost || !isOnline} />

@@ -1,6 +1,6 @@
 // The statements that every quote and every paid job runs.
 import { columnsOf } from "./columns.js";
-import { Debt, LedgerEntry, Tariff } from "./money.js";
+import { Debt, LedgerEntry, Payment, Tariff } from "./money.js";
 import { inserterFor } from "./wideRows.js";
 
 const FIND_TARIFF = `SELECT ${columnsOf(Tariff)} FROM tariffs WHERE service = $1`;
@@ -13,7 +13,9 @@ export const listOpenDebts = (db, customerId) => db.query(OPEN_DEBTS, [customerI
 
 export const insertLedgerEntry = inserterFor(LedgerEntry);
 
-const HAS_OPEN_PAYMENT = "SELECT id FROM payments WHERE job_id = $1 AND is_open LIMIT 1";
+const CLOSE_HOLDS = `
+	UPDATE payments SET is_open = false WHERE job_id = $1 AND is_open AND is_claimed = $2
+	RETURNING ${columnsOf(Payment)}`;
 
-export const hasOpenPayment = async (db, jobId) =>
-	Boolean(await db.queryOne(HAS_OPEN_PAYMENT, [jobId]));
+export const closeHolds = (db, jobId, { isClaimed }) =>
+	db.query(CLOSE_HOLDS, [jobId, isClaimed]);

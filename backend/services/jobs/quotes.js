@@ -1,5 +1,4 @@
 import {
-	ACTIVE_STATUSES,
 	DAY_MS,
 	QUESTIONS,
 	QUOTE_LIFE_MS,
@@ -9,6 +8,7 @@ import {
 	pickupOf,
 } from "@towtruck/common";
 import { violates } from "../../gateways/database/index.js";
+import { hasActiveJob, insertJob } from "../../models/jobStatements.js";
 import { tidyContact } from "../accounts/contactPerson.js";
 import * as photos from "../accounts/photos.js";
 import * as vehicles from "../accounts/vehicles.js";
@@ -40,16 +40,16 @@ const addressesOf = async (world, request) => ({
 });
 
 const prepare = async (world, customer, request) => {
-	const [vehicle, tariff, owed, activeJob, earlier] = await Promise.all([
+	const [vehicle, tariff, owed, isBusy, earlier] = await Promise.all([
 		vehicles.own(world, customer, request.vehicle_id),
 		tariffs.of(world, request.service),
 		debts.listOpen(world, customer.id),
-		world.db.Job.row({ customer_id: customer.id, status: ACTIVE_STATUSES }),
+		hasActiveJob(world.db, customer.id),
 		followUps.readEarlier(world, customer, request),
 		photos.assertOwned(world, customer, request.photo_urls, "photo_urls"),
 		fleet.refresh(world),
 	]);
-	if (activeJob) throw jobActive();
+	if (isBusy) throw jobActive();
 
 	const job = {
 		...omit(request, Object.keys(QUESTIONS)),
@@ -84,7 +84,7 @@ const store = async (world, customer, request) => {
 	const job = await prepare(world, customer, request);
 	const now = world.clock.now();
 	try {
-		return await world.db.Job.insert({
+		return await insertJob(world.db, {
 			...job,
 			status: "quoted",
 			timeline: [{ status: "quoted", at: now, by: "customer" }],

@@ -1,6 +1,7 @@
 // Decides what a job's end means for money. Each function takes a job that the caller has
 // locked, and gives the changes to store with it.
 import { payoutOf } from "@towtruck/common";
+import { insertLedgerEntry } from "../../models/moneyStatements.js";
 import * as debts from "./debts.js";
 import * as processor from "./processor.js";
 
@@ -19,7 +20,7 @@ const closeHold = async (tx, job, kind, amount) => {
 export const recordPaid = async (tx, job, amount) => {
 	const earned = payoutOf(ownAmountOf(job), job.commission_pct);
 	const cash_held = job.payment_method === "cash" ? amount : 0;
-	await tx.db.LedgerEntry.insert({
+	await insertLedgerEntry(tx.db, {
 		driver_id: job.driver_id,
 		job_id: job.id,
 		service: job.service,

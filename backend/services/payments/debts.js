@@ -1,5 +1,6 @@
 // What customers owe from earlier jobs. A debt is collected with the next job.
 import { payoutOf } from "@towtruck/common";
+import { listOpenDebts } from "../../models/moneyStatements.js";
 import { lockJob } from "../../models/jobStatements.js";
 import * as jobRecords from "../jobs/jobRecords.js";
 
@@ -7,8 +8,7 @@ const CLOSED = { amount_unpaid: 0, is_debt_closed: true };
 
 export const totalOf = debts => debts.reduce((sum, debt) => sum + debt.amount, 0);
 
-export const listOpen = ({ db }, customer_id) =>
-	db.Debt.rows({ customer_id, status: "open" });
+export const listOpen = ({ db }, customer_id) => listOpenDebts(db, customer_id);
 
 const restate = async ({ db }, ids, from, to) =>
 	ids.length > 0 ? db.Debt.patchAll({ id: ids, status: from }, { status: to }) : [];

@@ -1,6 +1,7 @@
 // Card authorisations. One waits from the tap on Confirm until the job claims it, and the
 // job's own stays open until it is captured or released.
 import { MINUTE_MS, Refusal } from "@towtruck/common";
+import { closeHolds } from "../../models/moneyStatements.js";
 import * as jobRecords from "../jobs/jobRecords.js";
 import { after } from "../support/time.js";
 import * as paymentCalls from "./paymentCalls.js";
@@ -20,18 +21,18 @@ export const unconfirmed = () =>
 const waitingFor = job => ({ job_id: job.id, is_open: true, is_claimed: false });
 
 /** One that the processor has not answered about is released when it does. */
-const drop = async (tx, where) => {
-	for (const hold of await tx.db.Payment.patchAll(where, { is_open: false })) {
+const drop = async (tx, job, which) => {
+	for (const hold of await closeHolds(tx.db, job.id, which)) {
 		if (hold.provider_ref) await paymentCalls.releaseHold(tx, hold);
 	}
 };
 
 /** Lets go of the hold that waits for this locked job, if there is one. */
-export const dropWaiting = (tx, job) => tx.processor && drop(tx, waitingFor(job));
+export const dropWaiting = (tx, job) =>
+	tx.processor && drop(tx, job, { isClaimed: false });
 
 /** Lets go of the hold that the job has. */
-export const dropClaimed = (tx, job) =>
-	drop(tx, { job_id: job.id, is_open: true, is_claimed: true });
+export const dropClaimed = (tx, job) => drop(tx, job, { isClaimed: true });
 
 /** Takes a locked job. A repeated confirm finds the hold that the first one opened. */
 export const open = async (tx, job, card) => {

@@ -41,6 +41,8 @@ const PHRASES = [
 	["unit", `(${anyOf("namedFloors")})`],
 	["unit", `# ?${DOOR}`],
 	["ordinal", `(\\d{1,3})${anyOf("ordinalEndings")}`],
+	// "Towards Hilversum" says which way the car faces, and not where it is.
+	["heading", `(${anyOf("headings")}|${anyOf("towards")} (?:[a-z]{1,3}[ -])?[a-z]+)`],
 	["crossing", `(${anyOf("crossingPhrases")})`],
 ];
 
@@ -69,6 +71,7 @@ const LITERAL = grammarOf(PHRASES.filter(([kind]) => !isLabelledNumber(kind)));
 
 const wordFor = (kind, value) => {
 	if (kind === "postcode") return value.replace(/\W/g, "");
+	if (kind === "heading") return "heading#";
 	if (isLabelledNumber(kind))
 		return `${kind}#${value.replace(/[/-]/g, "-").replace(",", ".")}`;
 	return value;

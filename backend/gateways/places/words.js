@@ -11,6 +11,7 @@ const ORDINALS = phrasesUnder("ordinals");
 const ENDINGS = rowsUnder("endings");
 const COMPASS = rowsUnder("compass");
 const NUMBER_WORDS = new Set(phrasesUnder("numberWords"));
+const NUMBER_ENDINGS = new Set(phrasesUnder("numberEndings"));
 const BUILDING_PARTS = new Map(
 	rowsUnder("buildingParts").flatMap(row => row.map(word => [word, row[1]])),
 );
@@ -23,11 +24,12 @@ for (const row of [...COMPASS, ...rowsUnder("spellings")]) {
 const FILLERS = new Set([
 	...COMPASS.flat(),
 	...NUMBER_WORDS,
+	...NUMBER_ENDINGS,
 	...["fillers", "crossings", "crossingPhrases"].flatMap(key => phrasesUnder(key)),
 ]);
 
 /** Words that people add to an address, and that a result need not have. */
-export const isFiller = word => FILLERS.has(word) || word.startsWith("unit#");
+export const isFiller = word => FILLERS.has(word) || /^(unit|heading)#/.test(word);
 /** "Street", "North" or "San": words so usual in names that they have short forms. */
 export const isStockWord = word => rowsByWord.has(word);
 export const isNumber = word => /^\d/.test(word);
@@ -59,7 +61,9 @@ export const postcodeKeyOf = remembered(text => wordsOf(text).join(""));
 export const houseKeyOfWords = words =>
 	joinWords(
 		words
-			.filter((word, at) => !(word === "号" || (at === 0 && isNumberWord(word))))
+			.filter(
+				(word, at) => !(NUMBER_ENDINGS.has(word) || (at === 0 && isNumberWord(word))),
+			)
 			.map(word => BUILDING_PARTS.get(word) ?? word.replace(/^0+(?=\d)/, "")),
 	);
 

@@ -71,6 +71,8 @@ describe("the first result", () => {
 	test.each([
 		["Cross Pkwy exit 28A", "Dunmore (A12 junction 28A), near Corby", [4000, 1000]],
 		["A12 afrit 31", "A12 junction 31, near Veldam", [8000, 1000]],
+		["A12 richting Veldam afslag Dunmore", "Dunmore (A12 junction 28A), near Corby"],
+		["A12 eastbound exit 31", "A12 junction 31, near Veldam"],
 		["afrit 31", "A12 junction 31, near Veldam"],
 		["A12 exit 99", "Cross Parkway (A12), Corby (exit 99 not found)"],
 		["A12 hmp 61,5", "A12 marker 61.5, near Corby", [5500, 1000]],
@@ -91,6 +93,7 @@ describe("the first result", () => {
 	])("for the kind of place or crossing in %s is %s", expectFirst);
 
 	test.each([
+		["Quay Road 11-7", "11 Quay Road, Corby (“7” not understood)"],
 		["500 Quay Road", "Quay Road, Corby (number 500 not found)"],
 		["11 Quay Road, Xanadu", "11 Quay Road, Corby (“Xanadu” not understood)"],
 		["11 Quay Road, Veldam", "11 Quay Road, Corby (“Veldam” not understood)"],

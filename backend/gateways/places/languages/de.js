@@ -10,6 +10,7 @@ export const de = {
 	namedFloors: "erdgeschoss, dachgeschoss, hinterhaus",
 	exits: "ausfahrt, abfahrt, anschlussstelle, anschluss",
 	markers: "kilometer",
+	towards: "richtung, fahrtrichtung",
 	crossings: "und, ecke, kreuzung",
 	trades: {
 		repair: "werkstatt, autowerkstatt, kfz werkstatt, autogarage, autoreparatur",

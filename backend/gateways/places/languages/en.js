@@ -19,6 +19,8 @@ export const en = {
 	namedFloors: "ground floor, first floor, second floor, third floor, top floor",
 	exits: "exit, junction, jct, jn",
 	markers: "km, milepost, mile marker, mile post, mm, mp, marker, marker post",
+	headings: "northbound, southbound, eastbound, westbound",
+	towards: "towards, toward, heading to",
 	crossings: "and, at, x",
 	crossingPhrases: "corner of, junction of, intersection of",
 	countries: {

@@ -5,6 +5,7 @@ export const fr = {
 	fillers: "près",
 	units: "appt, bâtiment, bât",
 	exits: "sortie",
+	towards: "direction",
 	crossings: "et, angle",
 	trades: {
 		repair: "garagiste",

@@ -7,6 +7,7 @@ export const it = {
 	units: "interno, int, scala",
 	floors: "piano",
 	exits: "uscita, svincolo",
+	towards: "direzione",
 	crossings: "angolo, ang, incrocio, con",
 	trades: {
 		repair: "officina, autofficina, meccanico, carrozzeria",

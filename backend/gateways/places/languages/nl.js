@@ -16,6 +16,7 @@ export const nl = {
 	namedFloors: "begane grond",
 	exits: "afrit, afslag",
 	markers: "hmp, hm, hectometerpaal, hectometerpaaltje, hectometer",
+	towards: "richting",
 	crossings: "hoek, en, kruising, kruispunt",
 	trades: {
 		repair: "autobedrijf, werkplaats, monteur",

@@ -6,6 +6,7 @@ export const pt = {
 	floors: "andar, piso, esq, dto",
 	namedFloors: "rés do chão",
 	exits: "saída",
+	towards: "sentido",
 	crossings: "e, com, esquina, cruzamento",
 	trades: {
 		repair: "oficina, mecânico",

@@ -10,6 +10,7 @@ export const ru = {
 	floors: "этаж, эт",
 	exits: "съезд",
 	markers: "километр",
+	towards: "в сторону",
 	crossings: "и, угол, перекрёсток, пересечение",
 	countries: { RU: "РФ, Российская Федерация" },
 	trades: {

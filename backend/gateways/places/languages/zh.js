@@ -1,6 +1,6 @@
 export const zh = {
 	fillers: "市, 县, 区, 省, 镇, 村, 口",
-	numberWords: "号",
+	numberEndings: "号, hao",
 	floors: "楼, 层, 室",
 	exits: "出口",
 	markers: "公里",

@@ -1,4 +1,5 @@
 import { listed, roadTitle, whereabouts } from "../labels.js";
+import { phrasesUnder } from "../languages/index.js";
 import { leastBy } from "../shapes.js";
 import { asTyped } from "../tokens.js";
 import { spellingOf } from "../words.js";
@@ -12,6 +13,8 @@ const SAME_SPELLING_BONUS = 0.03;
 const KIND_BONUS = { town: 0.02, street: 0.01, junction: 0.005, address: 0, business: 0 };
 const SETTLEMENT_BONUS = 0.02;
 const FRONTAGE = { quality: 0.8, leastCover: 0.5 };
+
+const EXIT_WORDS = new Set(phrasesUnder("exits"));
 
 const plainly = text => text.normalize("NFKC").toLowerCase();
 
@@ -27,14 +30,26 @@ const fitPremises = ({ fit, trade }, { street, number, trades = [] }, used) => {
 	);
 };
 
+/** An exit may be given by its name, as in "exit Heath Cross". */
+const fitExitWord = ({ tokens, weights }, used) => {
+	const at = tokens.findIndex(
+		({ word }, each) => EXIT_WORDS.has(word) && !(used & (1 << each)),
+	);
+	return at < 0 ? NOTHING : { typed: 1 << at, gain: weights[at] };
+};
+
+const fitDetail = (scene, entry, used, nameMask) => {
+	if (entry.kind === "street") return scene.fitHouse(entry.id, used, nameMask);
+	return entry.kind === "junction"
+		? fitExitWord(scene, used)
+		: fitPremises(scene, entry, used);
+};
+
 /** Everything that the tokens beside a name add. A number may be a postcode or a house. */
 const readingsAround = (scene, entry, name, town) => {
 	const used = name.typed | town.typed;
 	return [NOTHING, ...scene.fitPostcodes(entry, used)].map(postcode => {
-		const detail =
-			entry.kind === "street"
-				? scene.fitHouse(entry.id, used | postcode.typed, name.typed)
-				: fitPremises(scene, entry, used | postcode.typed);
+		const detail = fitDetail(scene, entry, used | postcode.typed, name.typed);
 		const sofar = together(town, postcode, detail);
 		const rest = together(sofar, scene.fitWider(entry, used | sofar.typed, town.typed));
 		const score = name.score + rest.gain + (detail.house ? HOUSE_BONUS : 0);

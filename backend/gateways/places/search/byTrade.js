@@ -24,10 +24,13 @@ const TRADE_BY_TERM = new Map(
 
 const TERMS = [...TRADE_BY_TERM.keys()];
 
-const readTerm = term => {
+const readTerm = words => {
+	const term = joinWords(words);
 	const name = TRADE_BY_TERM.get(term) ?? TRADE_BY_TERM.get(term.replace(/s$/, ""));
 	if (name) return { name, quality: 1 };
-	if (term.length < SLIP.leastLetters) return null;
+	// A stray letter or a number beside the word is no slip.
+	if (term.length < SLIP.leastLetters || !words.every(word => /^[a-z]{3,}$/.test(word)))
+		return null;
 	const like = TERMS.find(each => isWithinSlips(term, each, 1));
 	return like ? { name: TRADE_BY_TERM.get(like), quality: SLIP.quality } : null;
 };
@@ -36,7 +39,7 @@ const readTerm = term => {
 export const findTrade = ({ words, weights }) =>
 	runsOf(words, LONGEST_PHRASE)
 		.flatMap(({ run, mask }) => {
-			const { name, quality } = (!/\d/.test(run) && readTerm(joinWords(run))) || {};
+			const { name, quality } = readTerm(run) ?? {};
 			return name ? { name, typed: mask, gain: quality * sumOver(mask, weights) } : [];
 		})
 		.sort((a, b) => b.gain - a.gain)[0];

@@ -129,6 +129,7 @@ const readUnit = (tokens, isFree, byKey) => {
 /**
  * Reads a house number on a `street` from the tokens that are not yet `used`. Gives the `mask`
  * of tokens explained, and the `house`, or else the `missingNumber` and its `neighbour`.
+ * `unmatched` masks the part of the typed number that no house has.
  */
 export const readHouse = (tokens, used, nameMask, street) => {
 	const isFree = at => at >= 0 && at < tokens.length && !(used & (1 << at));
@@ -153,13 +154,15 @@ export const readHouse = (tokens, used, nameMask, street) => {
 		const hasFlat = tokens
 			.slice(span[0] + 1, span[1])
 			.some(({ gap }) => gap.includes("/"));
-		return { mask: maskOfSpan(reading) | (hasFlat ? maskOfSpan(span) : 0), house };
+		const mask = maskOfSpan(reading) | (hasFlat ? maskOfSpan(span) : 0);
+		return { mask, house, unmatched: maskOfSpan(span) & ~mask };
 	}
 	// A long number after the name is a postcode that the map lacks.
 	if (isLong(span) && !isBeforeName) return { mask: 0 };
 	const number = tokens.slice(...span).filter(({ word }) => !isNumberWord(word));
 	return {
 		mask: maskOfSpan(span),
+		unmatched: maskOfSpan(span),
 		missingNumber: asTyped(number).replace(/ (?=\p{L}$)/u, ""),
 		neighbour: neighbourOf(table, keyOfSpan(span)),
 	};

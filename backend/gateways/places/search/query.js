@@ -3,6 +3,7 @@ import {
 	isBuildingPart,
 	isFiller,
 	isNumber,
+	isStockWord,
 	joinWords,
 	maskWhere,
 	runsOf,
@@ -106,7 +107,11 @@ const lossOf = (run, term, lead) => {
 	if (isBegun && run.prefixLoss < LOSS.swapped) return run.prefixLoss;
 	if (run.slips > 0 && isWithinSlips(run.term, term, 1) && !/\d/.test(term)) {
 		if (isShuffled(run.term, term)) return LOSS.swapped;
-		if (run.term.length >= LEAST_LETTERS.slip) return LOSS.slip;
+		if (
+			run.term.length >= LEAST_LETTERS.slip ||
+			(isStockWord(term) && term.length > run.term.length)
+		)
+			return LOSS.slip;
 	}
 	if (isBegun) return run.prefixLoss;
 	const mayHaveTwo = run.slips > 1 && !run.isKnown;

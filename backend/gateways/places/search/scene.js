@@ -36,6 +36,7 @@ export const setScene = ({ book, index }, tokens, near, { isStreetOnly }) => {
 	return {
 		book,
 		tokens,
+		weights: query.weights,
 		total,
 		postcodes,
 		trade: findTrade(query),
@@ -47,9 +48,11 @@ export const setScene = ({ book, index }, tokens, near, { isStreetOnly }) => {
 		fitHouse: (streetId, used, nameMask) => {
 			if (!mayHaveHouse) return NOTHING;
 			const street = book.streets.get(streetId);
-			const { mask, ...found } = readHouse(tokens, used, nameMask, street);
-			const quality = found.house ? 1 : MISSING_NUMBER_QUALITY;
-			return { typed: mask, gain: sumOver(mask, query.weights) * quality, ...found };
+			const { mask, unmatched = 0, ...found } = readHouse(tokens, used, nameMask, street);
+			const gain =
+				sumOver(mask & ~unmatched, query.weights) +
+				sumOver(unmatched, query.weights) * MISSING_NUMBER_QUALITY;
+			return { typed: mask, gain, ...found };
 		},
 
 		houseResults: (street, house) =>

@@ -38,7 +38,7 @@ program
 program
 	.command("region")
 	.description("build a region ahead of time")
-	.argument("[extract]", "the path or URL of an .osm.pbf file (default: REGION)")
+	.argument("[extract]", "the path or URL of an OpenStreetMap extract (default: REGION)")
 	.option("--refresh", "download a URL again")
 	.action(from("maintenance", "buildRegion"));
 

@@ -52,7 +52,7 @@ const describeSettings = mode => {
 		),
 		REGION: setting(
 			mode === "demo" ? z.string().optional() : z.string(),
-			"the path or URL of an .osm.pbf extract",
+			"the path or URL of an OpenStreetMap extract",
 		),
 		CURRENCY: setting(
 			inDemo(

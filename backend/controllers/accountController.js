@@ -34,3 +34,6 @@ export const handleReadPhoto = async ({ world, user, params, response }) => {
 		.vary("Authorization");
 	response.send(jpeg);
 };
+
+export const handleSetNotifications = ({ world, user, input }) =>
+	profiles.setNotifications(world, user, input);

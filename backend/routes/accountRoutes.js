@@ -1,6 +1,7 @@
 import {
 	codeCheckSchema,
 	codeRequestSchema,
+	notificationsSchema,
 	profileSchema,
 	refreshSchema,
 } from "@towtruck/common";
@@ -18,6 +19,12 @@ export const accountRoutes = [
 	route("POST /auth/sign-out", anyone, refreshSchema, accounts.handleSignOut),
 	route("GET /me", account, null, accounts.handleReadProfile),
 	route("PUT /me", account, profileSchema, accounts.handleSaveProfile),
+	route(
+		"PUT /me/notifications",
+		ACCESS.customer,
+		notificationsSchema,
+		accounts.handleSetNotifications,
+	),
 	route("DELETE /me", party, null, accounts.handleDeleteAccount),
 	route("POST /photos", party, null, accounts.handleUploadPhoto, {
 		...CREATED,

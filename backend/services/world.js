@@ -3,7 +3,9 @@ import { createTokenMemory } from "./accounts/sessions.js";
 import { createFixMemory } from "./drivers/fixFilter.js";
 import { createFleet } from "./drivers/fleet.js";
 import { createUnsavedPositions } from "./drivers/positions.js";
+import * as followUps from "./jobs/followUps.js";
 import { createLegs } from "./jobs/legs.js";
+import * as texts from "./jobs/texts.js";
 import * as tracking from "./jobs/tracking.js";
 import * as dispatch from "./matching/dispatch.js";
 import { createRanking } from "./matching/ranking.js";
@@ -16,6 +18,11 @@ import { createPaces } from "./travel/paces.js";
 const SIGNALS = {
 	match: dispatch.runDue,
 	pay: paymentCalls.runDue,
+	jobChanged: (world, change) =>
+		Promise.all([
+			texts.followChange(world, change),
+			followUps.followChange(world, change),
+		]),
 	movedElsewhere: tracking.relay,
 };
 

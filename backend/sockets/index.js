@@ -5,6 +5,7 @@ import { describeError } from "../middleware/errors.js";
 import { startChores } from "../scheduler.js";
 import * as sessions from "../services/accounts/sessions.js";
 import * as history from "../services/jobs/history.js";
+import * as texts from "../services/jobs/texts.js";
 import * as responses from "../services/matching/responses.js";
 import * as limits from "../services/operations/limits.js";
 import * as fleetFeed from "../services/operator/fleetFeed.js";
@@ -97,6 +98,12 @@ export const acceptSockets = (io, world) => {
 				acknowledge?.(reply);
 			});
 		}
+		socket.on("disconnect", reason => {
+			if (reason !== "ping timeout" || socket.user.role !== "customer") return;
+			texts
+				.followSilence(world, socket.user.id)
+				.catch(err => log.error({ err }, "a customer who fell silent was not texted"));
+		});
 		greet(socket).catch(err => {
 			log.error({ err }, "greeting a socket failed");
 			// Dropping the transport makes the client reconnect and be greeted again.

@@ -28,6 +28,7 @@ import { queryClient } from "./queryClient";
 import { useQuote, followQuote } from "./quote";
 import { closeSession, restoreSession, useSession } from "./session";
 import { followTaps } from "./tapQueue";
+import { followTextPreference } from "./textMessages";
 
 export { reportCrash };
 
@@ -71,6 +72,7 @@ const connectStores = () => [
 	followExpiries(),
 	followTaps(),
 	followEarnings(),
+	followTextPreference(),
 	onSessionEnd(closeSession),
 	watchNetwork(handleNetwork),
 	watchForeground(handleForeground),

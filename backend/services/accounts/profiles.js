@@ -45,6 +45,9 @@ export const save = async (world, user, { name, phone, role }) => {
 	return profile;
 };
 
+export const setNotifications = ({ db }, user, choice) =>
+	db.Profile.patch(user.id, choice);
+
 /** Only a command on the server calls this; no route does. */
 export const addOperator = async (world, contact) => {
 	const { db, clock, settings } = world;

@@ -67,6 +67,13 @@ export const letGo = (world, user, jobId) =>
 		jobRecords.view(tx, await endWait(tx, job), user),
 	);
 
+/** The wait is over once the search for the tow has ended, whoever took it. */
+export const followChange = async (world, { before, after: job }) => {
+	if (job.follows_job_id && before.status === "searching" && job.status !== "searching") {
+		await jobRecords.withLock(world, jobRecords.SYSTEM, job.follows_job_id, endWait);
+	}
+};
+
 /** The customer wants the truck to go on from a closed drop-off, further than the price covers. */
 export const askOnward = async (world, customer, jobId, place) => {
 	const assertClosed = job => {

@@ -13,6 +13,7 @@ import { LOCK_WAIT_MS } from "../../gateways/database/index.js";
 import { lockJob, saveJob } from "../../models/jobStatements.js";
 import * as driverRecords from "../drivers/driverRecords.js";
 import * as watching from "../matching/watching.js";
+import { signalJobChanged } from "../support/signals.js";
 import { inTransaction } from "../support/transaction.js";
 import { endedJobView } from "./endedJobView.js";
 import { jobView, lostJobView } from "./jobView.js";
@@ -82,6 +83,7 @@ export const changeQuietly = (tx, job, changes) => saveJob(tx.db, job, changes);
 export const change = async (tx, job, changes) => {
 	const changed = await changeQuietly(tx, job, changes);
 	announce(tx, changed, job.driver_id);
+	signalJobChanged(tx, job, changed);
 	return changed;
 };
 

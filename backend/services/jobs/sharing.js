@@ -2,6 +2,7 @@
 import { randomBytes } from "node:crypto";
 import {
 	PING_STALE_MS,
+	SECOND_MS,
 	TRUCKS,
 	destinationOf,
 	formatEta,
@@ -35,7 +36,9 @@ export const withdraw = (world, customer, jobId) =>
 const headlineOf = job =>
 	({
 		searching: "Finding a driver",
-		assigned: "A driver has the job",
+		assigned: job.driver_is_finishing
+			? "The driver is finishing another job"
+			: "A driver has the job",
 		en_route: "The truck is on its way",
 		arrived: "The truck has arrived",
 		in_progress: isTow(job) ? "On the way to the drop-off" : "The driver is at work",
@@ -52,11 +55,14 @@ export const readStatus = async (world, token) => {
 		: null;
 	const { driver } = job;
 	const isDelayed = leg && world.clock.now() - Date.parse(leg.at) > PING_STALE_MS;
+	const eta_s = job.driver_is_finishing
+		? (job.expected_at - world.clock.now()) / SECOND_MS
+		: leg?.eta_s;
 	return {
 		status: job.status,
 		words: {
 			headline: headlineOf(job),
-			eta: leg?.eta_s == null ? null : formatEta(leg.eta_s),
+			eta: eta_s == null ? null : formatEta(eta_s),
 			truck: driver && `${TRUCKS[driver.truck_type].label} · ${driver.truck_model}`,
 			plate: driver && driver.truck_plate,
 			remark: isDelayed ? "Location delayed" : null,

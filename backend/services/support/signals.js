@@ -9,3 +9,6 @@ export const wakePayments = ({ db, signals }) =>
 /** Another process has heard from this truck, which has a job. */
 export const signalMovedElsewhere = ({ signals }, truck) =>
 	signals.emit("movedElsewhere", truck);
+
+export const signalJobChanged = ({ db, signals }, before, after) =>
+	db.afterCommit(() => signals.emit("jobChanged", { before, after }));

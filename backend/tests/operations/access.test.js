@@ -48,6 +48,7 @@ const WHO_MAY_CALL = {
 		"POST /jobs/:id/rating",
 		"PATCH /jobs/:id",
 		"POST /jobs/:id/onward",
+		"PUT /me/notifications",
 		"POST /jobs/:id/another-driver",
 		"GET /jobs/:id/availability",
 		"POST /jobs/:id/share",

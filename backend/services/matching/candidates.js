@@ -24,6 +24,7 @@ const findFastest = (world, job, request) =>
 	world.memory.ranking.findFastest({
 		pickup: pickupOf(job),
 		secondsFor: route => travel.driveSeconds(world, route),
+		usualSecondsFor: route => travel.guessedSeconds(world, route),
 		...request,
 	});
 

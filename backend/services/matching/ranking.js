@@ -26,18 +26,21 @@ const routeTo = (roads, to) => async from => {
 };
 
 /** Gives a truck's `route`, `eta_s` and `score`: null if it has no route, undefined until asked. */
-const createTrips = (memory, secondsFor) => {
+const createTrips = (memory, { secondsFor, usualSecondsFor = secondsFor }) => {
 	const trips = new Map();
 	return truck => {
 		const route = memory.routeOf(truck);
 		if (route && !trips.has(truck)) {
 			const drive_s = secondsFor(route);
+			let usual_s;
 			trips.set(truck, {
 				truck,
 				route,
 				eta_s: Math.round((truck.wait_s ?? 0) + drive_s),
 				score: delayOf(truck) + drive_s,
-				slowdown: drive_s / route.duration_s || 1,
+				// The town and the hour slow its rivals too, but a jam learnt on its own road does not.
+				sharedSlowdown: () =>
+					Math.min(drive_s, (usual_s ??= usualSecondsFor(route))) / route.duration_s || 1,
 			});
 		}
 		return route && trips.get(truck);
@@ -57,15 +60,14 @@ const findChallengers = contest => {
 	const { fleet, bounds, tripOf, count } = contest;
 	const seen = fleet.seen();
 	const last = leadersOf(contest)[count - 1];
-	// However slow the leader's roads are today, another truck's may be empty.
-	const slowdown = Math.min(1, last?.slowdown ?? 1);
-	const toBeatS = last ? (last.score - TIE_S) / slowdown : Infinity;
+	const slowdown = last?.sharedSlowdown() ?? 1;
+	const toBeatS = last ? last.score - TIE_S : Infinity;
 	const hopesOf = trucks =>
 		trucks
 			.filter(truck => tripOf(truck) === undefined)
 			.map(truck => ({
 				truck,
-				leastS: delayOf(truck) / slowdown + bounds.leastSecondsOf(truck),
+				leastS: delayOf(truck) + bounds.leastSecondsOf(truck, slowdown),
 			}))
 			.sort((a, b) => a.leastS - b.leastS);
 
@@ -73,13 +75,13 @@ const findChallengers = contest => {
 	const known = seen.filter(truck => tripOf(truck) !== undefined).length;
 	const hopeS = last ? null : (hopesOf(fleet.nearest(known + count)).at(-1)?.leastS ?? 0);
 	const near = last
-		? fleet.nearest(0, crowMetresIn(toBeatS))
+		? fleet.nearest(0, crowMetresIn(toBeatS / slowdown))
 		: fleet.nearest(known + count + ROUTES_AT_ONCE, crowMetresIn(hopeS));
 	// Looking further out may have turned up a truck that is remembered to be faster.
 	if (seen !== fleet.seen()) return findChallengers(contest);
 	const limitS = last ? toBeatS : USUAL_DETOUR * hopeS + TIE_S;
 	const hopes = hopesOf(near).filter(({ leastS }) => leastS < limitS);
-	return { challengers: hopes.map(({ truck }) => truck), toBeatS };
+	return { challengers: hopes.map(({ truck }) => truck), toBeatS, slowdown };
 };
 
 /** Each turn learns the cheapest thing that could settle the likeliest challengers. */
@@ -87,7 +89,7 @@ const settle = async contest => {
 	const { bounds, route, count } = contest;
 	let routesLeft = MOST_ROUTES + count;
 	for (;;) {
-		const { challengers, toBeatS } = findChallengers(contest);
+		const { challengers, toBeatS, slowdown } = findChallengers(contest);
 		if (challengers.length === 0) return;
 		const next = challengers.slice(0, ROUTES_AT_ONCE);
 		const untimed = challengers.filter(truck => !bounds.isTimed(truck));
@@ -97,7 +99,7 @@ const settle = async contest => {
 				challengers.filter(bounds.needsPlacing).slice(0, PLACED_AT_ONCE),
 			);
 		} else if (isCrowded && bounds.canSearchFurther()) {
-			await bounds.searchOutward(toBeatS + TIE_S);
+			await bounds.searchOutward(toBeatS + TIE_S, slowdown);
 		} else {
 			// A truck that is known to be close is not kept waiting by one that only might be.
 			const trucks = bounds.isTimed(next[0]) ? next.filter(bounds.isTimed) : next;
@@ -134,7 +136,8 @@ export const createRanking = ({ roads }) => {
 	/**
 	 * The trips of the `count` soonest trucks that `trucksWithin(metres)` gives, up to `limitM`
 	 * away. A truck may have a `wait_s` before it can set off, and a `handicap_s` that counts only
-	 * towards its `score`. `secondsFor(route)` says how long a route takes in today's traffic.
+	 * towards its `score`. `secondsFor(route)` says how long a route takes in today's traffic,
+	 * and `usualSecondsFor(route)` the same by the town and the hour alone.
 	 */
 	const findFastest = async ({
 		pickup,
@@ -142,6 +145,7 @@ export const createRanking = ({ roads }) => {
 		trucksWithin,
 		count = 1,
 		secondsFor = route => route.duration_s,
+		usualSecondsFor,
 	}) => {
 		const fleet = surveyFleet({ pickup, limitM, trucksWithin });
 		const memory = memoryOf(pickup);
@@ -149,7 +153,7 @@ export const createRanking = ({ roads }) => {
 			fleet,
 			count,
 			bounds: createBounds(memory, fleet.metresTo),
-			tripOf: createTrips(memory, secondsFor),
+			tripOf: createTrips(memory, { secondsFor, usualSecondsFor }),
 			route: truck => memory.learnRoute(truck, routeTo(roads, pickup)),
 		};
 		await settle(contest);

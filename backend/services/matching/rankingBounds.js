@@ -1,4 +1,5 @@
-// The least time, on empty roads, that a truck could take to a pickup.
+// The least time that a truck could take to a pickup, when the leader's drive takes `slowdown`
+// times as long as on empty roads.
 
 /** As the crow flies, a truck gains this much each second in town, and more once out of it. */
 const CROW = { townMps: 17, townS: 120, openMps: 24 };
@@ -11,6 +12,9 @@ export const crowMetresIn = seconds =>
 
 const crowSecondsFor = metres =>
 	Math.min(metres / CROW.townMps, (metres + CROW_LOSS_MPS * CROW.townS) / CROW.openMps);
+
+/** Fast roads are slowed less than streets, so another truck may lose only half as much. */
+const luckiest = slowdown => Math.min(slowdown, (1 + slowdown) / 2);
 
 /**
  * A bound starts as a straight line. Once the pickup's approaches are known, a truck among them
@@ -34,10 +38,13 @@ export const createBounds = (memory, metresTo) => {
 		needsPlacing: truck => isTimed(truck) && !placed.has(truck),
 		canSearchFurther: () => reachS() < OUTWARD_S.most,
 
-		leastSecondsOf: truck =>
+		leastSecondsOf: (truck, slowdown = 1) =>
 			isTimed(truck)
-				? secondsByRoad(truck)
-				: Math.max(reachS(), crowSecondsFor(metresTo(truck))),
+				? secondsByRoad(truck) * luckiest(slowdown)
+				: Math.max(
+						reachS() * luckiest(slowdown),
+						crowSecondsFor(metresTo(truck)) * slowdown,
+					),
 
 		async place(trucks) {
 			const seconds = await approaches.secondsFrom(trucks);
@@ -47,7 +54,8 @@ export const createBounds = (memory, metresTo) => {
 			});
 		},
 
-		async searchOutward(wantedS) {
+		async searchOutward(seconds, slowdown) {
+			const wantedS = seconds / luckiest(slowdown);
 			const most = Math.min(Math.max(OUTWARD_S.first, 3 * reachS()), OUTWARD_S.most);
 			await memory.learnApproaches(
 				Math.ceil(Math.min(Math.max(wantedS, OUTWARD_S.least), most)),

@@ -3,7 +3,7 @@ import { dropOffOf } from "@towtruck/common";
 import { ENDS_S, busynessAt, guessSeconds } from "./firstGuess.js";
 import { LATENESS_KEY, taskKey } from "./keys.js";
 import { linksOf } from "./links.js";
-import { lean, pacesAt } from "./paces.js";
+import { createPaces, lean, pacesAt } from "./paces.js";
 import { hourOfWeek } from "./week.js";
 
 /** A long drive runs into other hours. */
@@ -47,6 +47,12 @@ export const timeCourse = ({ memory: { paces } }, course, at) => {
 /** The likeliest driving time of a route from `roads.route`, leaving now or at `departAt`. */
 export const driveSeconds = (world, { course }, departAt = world.clock.now()) =>
 	Math.round(timeCourse(world, course, Number(departAt)).at(-1));
+
+const UNTAUGHT = { memory: { paces: createPaces() } };
+
+/** The same by the town and the hour alone, as if nothing had been learnt. */
+export const guessedSeconds = ({ clock }, route) =>
+	driveSeconds(UNTAUGHT, route, clock.now());
 
 /** What one drive in ten overruns by, before learning. Delays even out over a long one. */
 export const usualOverrun = seconds => 2.5 * seconds ** 0.72;

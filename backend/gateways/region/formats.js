@@ -27,6 +27,10 @@ const UNREADABLE = [
 		"is a file of changes; apply it to an extract with `osmium apply-changes`",
 	],
 	[
+		/^(\xff\xfe|\xfe\xff)/,
+		"is in UTF-16; convert it with `iconv -f UTF-16 -t UTF-8 FILE > region.osm`",
+	],
+	[
 		/^PK/,
 		"is a zip archive; unpack it with `unzip FILE`, and give the .osm or .pbf inside",
 	],

@@ -15,6 +15,14 @@ const elementOf = (type, attributes) => ({
 	...{ node: positionIn(attributes), way: { refs: [] }, relation: { members: [] } }[type],
 });
 
+const textOf = (decoder, chunk) => {
+	try {
+		return decoder.decode(chunk, { stream: true });
+	} catch {
+		throw new ExtractFault("is XML that is not in UTF-8; save it again in UTF-8");
+	}
+};
+
 /** Yields OpenStreetMap XML as arrays of elements, in the shape that `readBatches` gives. */
 export const readXmlBatches = async function* (chunks) {
 	const parser = new SaxesParser();
@@ -52,9 +60,9 @@ export const readXmlBatches = async function* (chunks) {
 		);
 	});
 
-	const decoder = new TextDecoder();
+	const decoder = new TextDecoder("utf-8", { fatal: true });
 	for await (const chunk of chunks) {
-		parser.write(decoder.decode(chunk, { stream: true }));
+		parser.write(textOf(decoder, chunk));
 		yield finished.splice(0);
 	}
 	parser.close();

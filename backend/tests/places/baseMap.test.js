@@ -5,6 +5,7 @@ import { PbfReader } from "pbf";
 import { beforeAll, describe, expect, onTestFinished, test } from "vitest";
 import { shoreOf } from "../../gateways/baseMap/coast.js";
 import { openBaseMap } from "../../gateways/baseMap/index.js";
+import { polygonPieces } from "../../gateways/baseMap/pieces.js";
 import { ringTester } from "../../gateways/places/shapes.js";
 import { drawExtract, importExtract } from "./madeUpExtract.js";
 
@@ -90,6 +91,29 @@ test.each(["light", "dark"])("the %s style is valid and fetches only tiles", the
 	expect(validateStyleMin(style)).toEqual([]);
 	expect(Object.keys(style)).toEqual(["version", "sources", "layers"]);
 	expect(style.sources.region.attribution).toContain("OpenStreetMap contributors");
+});
+
+test("a long shore is stored in small pieces that cover the same water", () => {
+	const circle = (radius, points) =>
+		Array.from({ length: points + 1 }, (_, at) =>
+			[Math.sin, Math.cos].map(
+				axis => radius * axis((2 * Math.PI * (at % points)) / points),
+			),
+		);
+	const pieces = polygonPieces([circle(1, 20_000), circle(0.3, 500)]);
+	expect(Math.max(...pieces.map(rings => rings.flat().length))).toBeLessThanOrEqual(1500);
+
+	const testers = pieces.map(rings => rings.map(ringTester));
+	const isWet = point =>
+		testers.some(
+			([shore, ...islands]) => shore(point) && !islands.some(holds => holds(point)),
+		);
+	for (let lat = -1.13; lat < 1.2; lat += 0.1) {
+		for (let lng = -1.17; lng < 1.2; lng += 0.1) {
+			const radius = Math.hypot(lat, lng);
+			expect(isWet({ lat, lng })).toBe(radius > 0.3 && radius < 1);
+		}
+	}
 });
 
 describe("the sea", () => {

@@ -101,6 +101,8 @@ test("what an editor has just drawn gets ids above zero, and stays joined", asyn
 test.each([
 	["is compressed with LZ4; convert it with `osmium cat", () => fixture("lz4.pbf")],
 	["is XML that is damaged or cut short (line 3", () => XML.slice(0, 160)],
+	["is XML that is not in UTF-8", () => Buffer.from(XML, "latin1")],
+	["is in UTF-16", () => Buffer.from(`\uFEFF${XML}`, "utf16le")],
 	["lacks its id or position", () => xmlOf('<node id="1"/>')],
 	["is a file of changes", () => '<?xml version="1.0"?><osmChange></osmChange>'],
 	["is a zip archive; unpack it with `unzip", () => "PK\x03\x04"],

@@ -32,10 +32,10 @@ export const QUESTIONS = {
 		summary: "Problem",
 		options: [
 			{ value: "wont_start", label: "Won't start" },
+			{ value: "flat_tyre", label: "Flat tyre", towTo: "tyres" },
 			{ value: "stalled", label: "Stopped while driving" },
 			{ value: "overheating", label: "Overheating" },
 			{ value: "warning_light", label: "Warning light" },
-			{ value: "flat_tyre", label: "Flat tyre", towTo: "tyres" },
 			{ value: "keys_locked_in", label: "Keys locked in" },
 			{
 				value: "electric_empty",

@@ -3,8 +3,8 @@ import { timeZoneAt } from "./timeZones.js";
 // The parser knows the holidays of some countries only, so every day counts as an ordinary one.
 const withoutHolidays = hours =>
 	hours
-		.replace(/,\s*[PS]H\b|\b[PS]H\s*,/g, "")
-		.split(";")
+		.replace(/(?<=Mo|Tu|We|Th|Fr|Sa|Su),\s*[PS]H\b|\b[PS]H\s*,/g, "")
+		.split(/;|,\s*(?=[PS]H\b)/)
 		.filter(rule => !/\b[PS]H\b/.test(rule))
 		.join(";");
 

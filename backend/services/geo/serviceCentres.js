@@ -1,6 +1,5 @@
 // Places to tow a vehicle to, and whether they will be open when it gets there.
 import {
-	MINUTE_MS,
 	SAME_PLACE_M,
 	SECOND_MS,
 	dropOffOf,
@@ -17,30 +16,36 @@ const SHOPS_ROUTED = 16;
 const SHOPS_LISTED = 10;
 const KINDS = ["repair", "tyres", "charger"];
 
-const LOADING_MS = 10 * MINUTE_MS;
 // Stands in for the truck's ETA until a quote has one.
-const USUAL_WAIT_MS = 20 * MINUTE_MS;
+const USUAL_WAIT_S = 20 * 60;
 
-const arrivalAfter = ({ clock }, waitMs, duration_s) =>
-	after(clock.now(), waitMs + duration_s * SECOND_MS);
+/** When a tow would end: after the wait for its truck and the loading, unless those are over. */
+const arrivalOf = (world, tow) => {
+	const untilLoaded =
+		(tow.eta_s ?? USUAL_WAIT_S) + travel.workSeconds(world, tow).at_pickup_s;
+	const seconds = (tow.status === "in_progress" ? 0 : untilLoaded) + tow.duration_s;
+	return after(world.clock.now(), seconds * SECOND_MS);
+};
 
 /** Nearest by road first. With `is_loaded` the truck sets off now. */
 export const list = async (world, { kind, is_loaded, ...from }) => {
 	const { roads, places } = world.region;
 	assertCovered(places, from);
-	const waitMs = is_loaded ? 0 : USUAL_WAIT_MS + LOADING_MS;
 	const routed = await Promise.all(
 		places.nearby(from, kind, SHOPS_ROUTED).map(async shop => {
 			const trip = { from, to: shop, truckType: "flatbed" };
 			const found = await orIfRefused(roads.route(trip), null);
 			if (!found) return null;
+			const tow = {
+				service: "transport",
+				status: is_loaded ? "in_progress" : "quoted",
+				drop_lat: shop.lat,
+				duration_s: travel.driveSeconds(world, found),
+			};
 			return {
 				...shop,
 				distance_km: roundedKm(found.distance_m),
-				is_closed_on_arrival: await isClosedAt(
-					shop,
-					arrivalAfter(world, waitMs, travel.driveSeconds(world, found)),
-				),
+				is_closed_on_arrival: await isClosedAt(shop, arrivalOf(world, tow)),
 			};
 		}),
 	);
@@ -55,14 +60,9 @@ export const hoursAtDropOff = async (world, job) => {
 		.flatMap(kind => world.region.places.nearby(drop, kind, 1))
 		.filter(place => metresBetween(place, drop) <= SAME_PLACE_M)
 		.sort((a, b) => metresBetween(a, drop) - metresBetween(b, drop));
-	const waitMs = (job.eta_s == null ? USUAL_WAIT_MS : job.eta_s * SECOND_MS) + LOADING_MS;
-	const arrival = arrivalAfter(
-		world,
-		job.status === "in_progress" ? 0 : waitMs,
-		job.duration_s,
-	);
 	return {
 		drop_opening_hours: shop?.opening_hours ?? null,
-		is_closed_on_arrival: Boolean(shop) && (await isClosedAt(shop, arrival)),
+		is_closed_on_arrival:
+			Boolean(shop) && (await isClosedAt(shop, arrivalOf(world, job))),
 	};
 };

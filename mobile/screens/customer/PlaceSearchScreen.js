@@ -58,14 +58,14 @@ const toneOf = place => {
 	return place.is_closed_on_arrival ? "amber" : "green";
 };
 
-const PlaceRows = ({ places, near, onChoose }) => (
+const PlaceRows = ({ places, near, icon, onChoose }) => (
 	<RowGroup>
 		{places.map(place => {
 			const [name, ...rest] = place.label.split(", ");
 			return (
 				<Row
 					key={`${place.label} ${place.lat} ${place.lng}`}
-					icon={ICONS[place.kind] ?? "construct-outline"}
+					icon={icon ?? ICONS[place.kind] ?? "location-outline"}
 					tone={toneOf(place)}
 					title={place.kind === "coordinates" ? place.label : name}
 					detail={
@@ -80,33 +80,29 @@ const PlaceRows = ({ places, near, onChoose }) => (
 	</RowGroup>
 );
 
-const SUGGESTIONS = {
-	repair: "Service centres",
-	tyres: "Tyre shops",
-	charger: "Chargers",
-};
-
-const KIND_OPTIONS = Object.entries(SUGGESTIONS).map(([value, label]) => ({
-	value,
-	label,
-}));
+const SUGGESTIONS = [
+	{ value: "repair", label: "Service centres", icon: "construct-outline" },
+	{ value: "tyres", label: "Tyre shops", icon: "disc-outline" },
+	{ value: "charger", label: "Chargers", icon: "flash-outline" },
+];
 
 const ServiceCentres = ({ near, work, onChoose }) => {
 	const [kind, setKind] = useState(dropOffKindFor(work));
+	const { label, icon } = SUGGESTIONS.find(({ value }) => value === kind);
 	const is_loaded = work.status === "in_progress";
 	return (
 		<>
 			<Chips
 				label="Suggest"
 				isLabelHidden
-				options={KIND_OPTIONS}
+				options={SUGGESTIONS}
 				value={kind}
 				onChange={setKind}
 			/>
 			<QueryView query={useServiceCentres(near, { kind, is_loaded })} empty={PROMPT}>
 				{places => (
-					<Section title={`${SUGGESTIONS[kind]}, nearest by road`}>
-						<PlaceRows places={places} onChoose={onChoose} />
+					<Section title={`${label}, nearest by road`}>
+						<PlaceRows places={places} icon={icon} onChoose={onChoose} />
 					</Section>
 				)}
 			</QueryView>

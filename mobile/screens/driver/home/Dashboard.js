@@ -13,6 +13,7 @@ import { UnreadRow } from "../../account/chat/UnreadRow";
 import { DutyNotices } from "../DutyNotices";
 import { NextJob } from "../job/NextJob";
 import { StillComing } from "../job/StillComing";
+import { WaitingForTow } from "../job/WaitingForTow";
 import { countOf } from "../words";
 import { AlertNotice } from "./AlertNotice";
 import { NextJobsSwitch } from "./NextJobsSwitch";
@@ -70,6 +71,7 @@ export const Dashboard = ({ account, navigation }) => {
 		<>
 			{job && <JobBanner job={job} onPress={open("DriverJob")} />}
 			{job && <StillComing job={job} />}
+			{job && <WaitingForTow job={job} />}
 			<NextJob />
 			<UnreadRow />
 			<VerificationNotice account={account} onApply={open("DriverOnboarding")} />

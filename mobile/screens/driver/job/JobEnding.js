@@ -1,10 +1,11 @@
 import { SERVICES, accountOf, chargeLinesOf, formatMoney } from "@towtruck/common";
 import { Button, Card, EmptyState, Fact, Screen } from "../../../components";
-import { TruckWait } from "../../../components/TruckWait";
+import { useCountdown } from "../../../stores/clock";
 import { dismissJob } from "../../../stores/currentJob";
 import { useTapQueue } from "../../../stores/tapQueue";
 import { SHARE_WORDS } from "../../customer/job/Charges";
 import { TapNotices } from "./TapNotices";
+import { WaitingForTow } from "./WaitingForTow";
 
 const completionMessage = job => {
 	if (job.cash_collected === false) {
@@ -52,7 +53,9 @@ export const JobEnding = ({ job, navigation }) => {
 	const isUnsent = useTapQueue(({ taps }) => taps.some(tap => tap.job_id === job.id));
 	const money = amount => formatMoney(amount, job.currency);
 	// Until the server has the last tap, the job must stay at hand in case it refuses.
-	const handleLeave = isUnsent ? navigation.goBack : dismissJob;
+	// So it must while the truck waits, for Home to say why no offers come.
+	const isWaiting = useCountdown(job.truck_waits_until) > 0;
+	const handleLeave = isUnsent || isWaiting ? navigation.goBack : dismissJob;
 
 	return (
 		<Screen
@@ -63,12 +66,7 @@ export const JobEnding = ({ job, navigation }) => {
 		>
 			<TapNotices job={job} />
 			<EmptyState {...endingOf(job)} />
-			<TruckWait
-				job={job}
-				title="Stay by the vehicle"
-				message="The customer's tow is offered to you first. Until then you get no other offer."
-				leaveLabel="Stop waiting"
-			/>
+			<WaitingForTow job={job} />
 			{job.driver_id && job.status === "completed" && (
 				<Card>
 					<Fact label="Price" value={money(job.price)} />

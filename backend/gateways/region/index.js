@@ -7,10 +7,23 @@ import { manifestPath } from "./prepare.js";
 
 export { prepareRegion } from "./prepare.js";
 
+const damaged = problem =>
+	new Refusal("region_damaged", `${problem}; delete that folder to build it again.`);
+
+const openPlacesIn = dir => {
+	try {
+		return openPlaces(dir);
+	} catch (error) {
+		throw damaged(
+			`The address book in ${dir} cannot be read (${error.code ?? error.message})`,
+		);
+	}
+};
+
 /** Opens a folder that `prepareRegion` built. */
 export const openRegion = async dir => {
 	const { name } = JSON.parse(await readFile(manifestPath(dir), "utf8"));
-	const places = openPlaces(dir);
+	const places = openPlacesIn(dir);
 	const roads = await openRoads({
 		dir,
 		covers: places.covers,
@@ -21,10 +34,7 @@ export const openRegion = async dir => {
 	// With its graph missing, the engine would only ever say that no road is nearby.
 	const knownRoute = { from: places.start, to: places.start, truckType: "service_van" };
 	await roads.route(knownRoute).catch(() => {
-		throw new Refusal(
-			"region_damaged",
-			`The road network in ${dir} gives no routes; delete that folder to build it again.`,
-		);
+		throw damaged(`The road network in ${dir} gives no routes`);
 	});
 
 	const baseMap = openBaseMap(dir);

@@ -27,5 +27,9 @@ let countriesByZone;
  * The ISO 3166 code of the country at a point, or undefined at sea. An extract seldom holds a
  * whole border, but every point has a time zone, and each zone belongs to one country.
  */
-export const countryAt = (lat, lng) =>
-	(countriesByZone ??= listCountriesByZone()).get(canonical(timeZonesAt(lat, lng)[0]));
+export const countryAt = (lat, lng) => {
+	countriesByZone ??= listCountriesByZone();
+	const country = countriesByZone.get(canonical(timeZonesAt(lat, lng)[0]));
+	// The one exception: Bangkok's zone also covers northern Vietnam, on the far side of Laos.
+	return country === "TH" && (lng > 105.7 || (lat > 18.6 && lng > 102)) ? "VN" : country;
+};

@@ -1,7 +1,7 @@
 import { leastBy, spotOf } from "../shapes.js";
 
-/** A town is on the network when it has this much of it, by either measure. */
-const SERVED = { share: 0.01, stretches: 3000 };
+/** A town to start in has this much of the network, by either measure, and so many people. */
+const SERVED = { share: 0.01, stretches: 3000, people: 100 };
 const BLOCKS_PER_DEGREE = 50;
 
 const increment = (counts, key) => counts.set(key, (counts.get(key) ?? 0) + 1);
@@ -22,7 +22,8 @@ export const startOf = (roads, towns) => {
 	const [lat, lng] = leastBy(byBlock, ([, count]) => -count)[0]
 		.split(",")
 		.map(block => block / BLOCKS_PER_DEGREE);
-	const isServed = (_, id) =>
+	const isServed = ({ population }, id) =>
+		population >= SERVED.people &&
 		byTown.get(id) > Math.min(total * SERVED.share, SERVED.stretches);
 	const centre = towns.find(isServed) ?? { lat, lng };
 

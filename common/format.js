@@ -8,6 +8,15 @@ export const formatEta = seconds => {
 		: `${Math.floor(minutes / 60)} h ${pad(minutes % 60)} min`;
 };
 
+/** A wait before any driver has accepted: "12–18 min", or "50 min – 1 h 10 min". */
+export const formatWait = ({ eta_s, eta_latest_s }) => {
+	const [soonest, latest] = [eta_s, eta_latest_s ?? eta_s].map(formatEta);
+	if (soonest === latest) return latest;
+	return latest.includes("h")
+		? `${soonest} – ${latest}`
+		: `${parseInt(soonest)}–${latest}`;
+};
+
 /** A countdown: "9:05". */
 export const formatCountdown = seconds =>
 	`${Math.floor(seconds / 60)}:${pad(seconds % 60)}`;

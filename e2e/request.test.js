@@ -28,7 +28,7 @@ describeInBrowser("asking for help", () => {
 		await customer.post(`/jobs/${earlier.id}/cancel`);
 		await product.addDriver();
 		const page = await openAs(product, customer.contact, { position: pickup });
-		await button(page, /^Breakdown, From €50, \d+ min away/).waitFor();
+		await button(page, /^Breakdown, From €50, \d+–\d+ min away/).waitFor();
 		await review(page, "home");
 
 		await tile(page, "Breakdown").click();

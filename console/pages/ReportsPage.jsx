@@ -4,9 +4,10 @@ import { Field, Filters } from "../components/Fields";
 import { Columns, Page } from "../components/Page";
 import { Loaded } from "../components/States";
 import { useFilters, useRecord } from "../hooks/queries";
-
+import { Arrivals } from "./reports/Arrivals";
 import { Export } from "./reports/Export";
 import { Money, Outcomes, Waits } from "./reports/Sections";
+import { TrackUpload } from "./reports/TrackUpload";
 
 const thisMonth = () => {
 	const to = new Date(serverNow()).toLocaleDateString("sv");
@@ -68,6 +69,7 @@ export const ReportsPage = () => {
 				))}
 			</Filters>
 			{values && <Report range={range} />}
+			<Columns main={<Arrivals />} side={<TrackUpload />} />
 		</Page>
 	);
 };

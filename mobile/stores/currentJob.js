@@ -1,4 +1,5 @@
-import { hasDriver, isActive } from "@towtruck/common";
+import { serverNow } from "@towtruck/client";
+import { PING_ON_JOB_MS, hasDriver, isActive } from "@towtruck/common";
 import { z } from "zod";
 import { api } from "../services/api";
 import { createUserStore } from "./createStore";
@@ -56,7 +57,9 @@ export const receiveJob = incoming => {
 export const receiveTruck = position => {
 	const { job, truck } = useCurrentJob.getState();
 	if (position.job_id !== job?.id || !hasDriver(job)) return;
-	if (truck && Date.parse(position.at) < Date.parse(truck.at)) return;
+	const knownAt = Date.parse(truck?.at);
+	// One from the future was dated before the server's clock was put back.
+	if (Date.parse(position.at) < knownAt && knownAt < serverNow() + PING_ON_JOB_MS) return;
 	useCurrentJob.setState({ truck: position });
 };
 

@@ -16,8 +16,13 @@ const useGeoQuery = (url, point, params, options) => {
 
 const itemsOf = list => list.items;
 
-/** A point's `label` and `carriageways`. */
-export const usePlace = point => useGeoQuery("/geo/reverse", point);
+/** What says which road a pin is on. Choosing a carriageway changes only its `heading`. */
+export const roadHeadingOf = point =>
+	(point && "road_heading" in point ? point.road_heading : point?.heading) ?? null;
+
+/** A point's `label`, `carriageways` and `levels`. */
+export const usePlace = point =>
+	useGeoQuery("/geo/reverse", point, { heading: roadHeadingOf(point) ?? undefined });
 
 export const usePlaceSearch = (q, near) =>
 	useGeoQuery(

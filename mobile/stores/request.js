@@ -21,6 +21,9 @@ export const useRequest = () => {
 
 	const sides = place.data?.carriageways ?? [];
 	const side = pickup && sideOf(pickup, sides);
+	const levels = place.data?.levels ?? [];
+	// The server lists the pin's own level first.
+	const spot = side ?? levels[0];
 	const vehicle =
 		vehicles.data?.find(({ id }) => id === draft.vehicle_id) ?? vehicles.data?.[0];
 	const isTowing = hasDropOff(draft);
@@ -40,12 +43,12 @@ export const useRequest = () => {
 			...Object.fromEntries(questions.map(key => [key, draft.answers[key]])),
 			service: draft.service,
 			vehicle_id: vehicle?.id,
-			pickup_lat: (side ?? pickup)?.lat,
-			pickup_lng: (side ?? pickup)?.lng,
-			// On a two-way road the direction does not matter, and would only slow the truck.
-			pickup_heading: place.data ? side?.heading : pickup?.heading,
-			// The side's own point is on the road, where it would be named without its house.
-			pickup_address: pickup?.address ?? (side && place.data.label),
+			pickup_lat: (spot ?? pickup)?.lat,
+			pickup_lng: (spot ?? pickup)?.lng,
+			// On an ordinary street the direction says nothing.
+			pickup_heading: place.data ? spot?.heading : pickup?.heading,
+			// The spot is on the road, where it would be named without its house.
+			pickup_address: pickup?.address ?? (spot && place.data.label),
 			drop_lat: drop?.lat,
 			drop_lng: drop?.lng,
 			drop_address: drop?.address,
@@ -69,6 +72,7 @@ export const useRequest = () => {
 		place,
 		sides,
 		side,
+		levels,
 		isFixRough,
 		isTowing,
 		drop,

@@ -37,6 +37,27 @@ test("the ETA follows each ping, and after 60 quiet seconds the location is dela
 	expect(screen.getByText("Location delayed")).toBeOnTheScreen();
 });
 
+test("the minutes do not flicker upwards, and a truck that will miss its time is late", async () => {
+	server.on("GET /jobs/:id/tracking", { ...aPing(), polyline: encode(CORNER) });
+	const job = aJob({ status: "en_route", assigned_at: inSeconds(0), eta_latest_s: 800 });
+	await renderApp({ profile: CUSTOMER, job });
+	await hear(EVENTS.driverPing, aPing({ eta_s: 620 }));
+	await hear(EVENTS.driverPing, aPing({ eta_s: 640 }));
+	expect(screen.getByText("10 min")).toBeOnTheScreen();
+	expect(screen.getByText(/^at \d+:\d\d/)).toBeOnTheScreen();
+	expect(screen.queryByText("Running late")).toBeNull();
+	await hear(EVENTS.driverPing, aPing({ eta_s: 900 }));
+	expect(screen.getByText("15 min")).toBeOnTheScreen();
+	expect(screen.getByText("Running late")).toBeOnTheScreen();
+});
+
+test("a position dated in the future does not hold back the next", async () => {
+	await openTracking();
+	await hear(EVENTS.driverPing, aPing({ at: inSeconds(600) }));
+	await hear(EVENTS.driverPing, aPing({ eta_s: 240 }));
+	expect(screen.getByText("4 min")).toBeOnTheScreen();
+});
+
 test("a socket that has died silently does not hide the truck's arrival", async () => {
 	await openTracking();
 	server.on("GET /jobs/:id", aJob({ status: "arrived", version: 9 }));

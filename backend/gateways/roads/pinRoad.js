@@ -32,23 +32,27 @@ const turnTo = (road, { heading }) =>
 const runsWith = (road, pin) => pin.heading != null && turnTo(road, pin) <= ALONG_DEGREES;
 const runsAgainst = (road, pin) => turnTo(road, pin) >= 180 - ALONG_DEGREES;
 
+const isAlong = (road, pin) => runsWith(road, pin) || runsAgainst(road, pin);
+
 const plainName = name => anyAscii(name).toLowerCase().replace(/\W/g, "");
 const isNamed = (road, name) =>
 	Boolean(name) && road.names.some(each => plainName(each) === plainName(name));
 
 const handicapOf = (road, pin) => {
 	if (road.isGarage) return HANDICAP.garage;
-	const isAlong = runsWith(road, pin) || runsAgainst(road, pin);
-	const across = pin.heading == null || isAlong ? 0 : HANDICAP.acrossHeading;
+	const across = pin.heading == null || isAlong(road, pin) ? 0 : HANDICAP.acrossHeading;
 	if (!road.isTunnel && isNamed(road, pin.street)) return HANDICAP.ownStreet;
 	if (!road.isTunnel && !road.isFast) return across;
 
 	const beside = Math.max(0, road.gap_m - ON_ROAD_M) * HANDICAP.perMetreBeside;
-	if (!road.isTunnel) return across + beside + (isAlong ? 0 : HANDICAP.motorway);
-	return across + beside + (isAlong ? HANDICAP.tunnelAlongHeading : HANDICAP.tunnel);
+	if (!road.isTunnel)
+		return across + beside + (isAlong(road, pin) ? 0 : HANDICAP.motorway);
+	return (
+		across + beside + (isAlong(road, pin) ? HANDICAP.tunnelAlongHeading : HANDICAP.tunnel)
+	);
 };
 
-const isChosen = (road, pin) => road.gap_m <= CHOSEN_M && runsWith(road, pin);
+const isChosen = (road, pin) => road.gap_m <= CHOSEN_M && isAlong(road, pin);
 
 const likeliest = (roads, pin) => {
 	const scoreOf = road =>
@@ -71,7 +75,7 @@ const choose = (roads, pin) => {
 
 /** The searches that could turn up a likelier road than the nearest. Most pins need none. */
 const furtherSearches = (nearest, pin) => {
-	if (isChosen(nearest, pin)) return [];
+	if (isChosen(nearest, pin) && !isWrongWay(nearest, pin)) return [];
 	const handicap = handicapOf(nearest, pin);
 	const searches = [];
 	if (nearest.isTunnel || nearest.isFast) searches.push(STREETS_ONLY);

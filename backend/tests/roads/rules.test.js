@@ -164,6 +164,7 @@ describe("a pin", () => {
 		["on a motorway", [3500, -97], "M1"],
 		["heading along the tunnel", [2702, 3, 0], "M1"],
 		["heading along the street above it", [2702, 3, 90], "High Street"],
+		["chosen in the tunnel, heading the other way", [2700, 3, 180], "M1"],
 		["between two streets", [2040, 150], "Back Street"],
 		["at an address between them", [2040, 200], "Front Street"],
 	])("%s belongs to its road", async (_, spot, name) => {

@@ -1,4 +1,4 @@
-import { pickupOf } from "@towtruck/common";
+import { formatWait, pickupOf } from "@towtruck/common";
 import { useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import {
@@ -78,6 +78,13 @@ export const MatchingScreen = ({ job, navigation }) => {
 						label={`Within ${job.search_radius_km} km`}
 					/>
 					<TimeLeft until={job.search_ends_at} />
+					{job.eta_s !== null && !job.has_lost_driver && (
+						<Badge
+							tone="green"
+							icon="time-outline"
+							label={`Truck in ${formatWait(job)}`}
+						/>
+					)}
 				</Inline>
 				<OperatorMessage />
 				<Stops work={job} />

@@ -1,7 +1,13 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { SERVICES, SERVICE_NAMES, formatMoney, isActive } from "@towtruck/common";
+import {
+	SERVICES,
+	SERVICE_NAMES,
+	formatMoney,
+	formatWait,
+	isActive,
+} from "@towtruck/common";
 import { Platform, StyleSheet, View, useWindowDimensions } from "react-native";
-import { Card, IconTile, Inline, Notice, Text, formatEta } from "../../../components";
+import { Card, IconTile, Inline, Notice, Text } from "../../../components";
 import { dismissJob, useJob } from "../../../stores/currentJob";
 import { startDraft } from "../../../stores/draft";
 import { useServiceOffers } from "../../../stores/geo";
@@ -16,7 +22,7 @@ const Tile = ({ service, offer, isPlaced, onPress }) => {
 	const price =
 		offer && `From ${formatMoney(offer.from_price, offer.currency, { isCompact: true })}`;
 	const noTruck = offer && isPlaced ? "No truck near" : null;
-	const wait = offer?.eta_s == null ? noTruck : `${formatEta(offer.eta_s)} away`;
+	const wait = offer?.eta_s == null ? noTruck : `${formatWait(offer)} away`;
 	return (
 		<Card
 			label={[label, price ?? blurb, wait].filter(Boolean).join(", ")}

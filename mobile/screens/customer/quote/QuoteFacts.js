@@ -1,4 +1,4 @@
-import { formatMoney, isTow } from "@towtruck/common";
+import { formatMoney, formatWait, isTow } from "@towtruck/common";
 import { Badge, Inline, Notice, formatEta, formatKm } from "../../../components";
 
 export const Timings = ({ quote }) => {
@@ -7,7 +7,7 @@ export const Timings = ({ quote }) => {
 	return (
 		<Inline gap="sm" isWrapping>
 			{hasTruck && (
-				<Badge tone="green" icon="time-outline" label={`Truck in ${formatEta(eta_s)}`} />
+				<Badge tone="green" icon="time-outline" label={`Truck in ${formatWait(quote)}`} />
 			)}
 			{isTow(quote) && (
 				<Badge

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { Button, Chips, Field, Notice, Row, RowGroup, Stack } from "../../../components";
 import { changeDraft } from "../../../stores/draft";
-import { usePlace } from "../../../stores/geo";
+import { roadHeadingOf, usePlace } from "../../../stores/geo";
 import { locateMe } from "../../../stores/here";
 import { FarPickupNotice } from "../FarPickupNotice";
 import { HereNotice } from "../HereNotice";
@@ -19,7 +19,24 @@ const Carriageways = ({ pickup, sides, side, error }) => (
 			.map(each => ({ value: each, label: each.label }))}
 		value={side}
 		error={error}
-		onChange={({ heading }) => changeDraft({ pickup: { ...pickup, heading } })}
+		onChange={({ heading }) =>
+			changeDraft({ pickup: { ...pickup, heading, road_heading: roadHeadingOf(pickup) } })
+		}
+	/>
+);
+
+const Levels = ({ levels }) => (
+	<Chips
+		label="Which road are you on?"
+		options={[...levels]
+			.sort((a, b) => a.level.localeCompare(b.level))
+			.map(each => ({ value: each, label: each.label }))}
+		value={levels[0]}
+		onChange={level => {
+			const { lat, lng, heading } = level;
+			if (level !== levels[0])
+				changeDraft({ pickup: { lat, lng, road_heading: heading } });
+		}}
 	/>
 );
 
@@ -53,6 +70,7 @@ export const Places = ({ request, errors }) => {
 					}}
 				/>
 			)}
+			{request.levels.length > 0 && <Levels levels={request.levels} />}
 			{sides.length > 0 && (
 				<Carriageways
 					pickup={pickup}

@@ -1,10 +1,12 @@
-import { PING_STALE_MS, destinationOf, isTow } from "@towtruck/common";
+import { PING_STALE_MS, isTow } from "@towtruck/common";
+import { format } from "date-fns/format";
 import { StyleSheet } from "react-native";
 import { Badge, Card, Inline, Text, formatEta } from "../../../components";
 import { useNow } from "../../../stores/clock";
 import { useIsCutOff } from "../../../stores/connection";
 import { useTruck } from "../../../stores/tracking";
 import { SPACE } from "../../../theme";
+import { useArrival } from "./useArrival";
 
 const headlineOf = job =>
 	({
@@ -20,11 +22,10 @@ export const useIsDelayed = truck => useNow() - Date.parse(truck?.at) > PING_STA
 
 export const StatusCard = ({ job }) => {
 	const truck = useTruck();
-	const isLate = useIsDelayed(truck);
+	const isSilent = useIsDelayed(truck);
 	const isCutOff = useIsCutOff();
-	const plannedEta = job.status === "in_progress" ? job.duration_s : job.eta_s;
-	const isDelayed = isLate || isCutOff;
-	const eta = destinationOf(job) && (truck?.eta_s ?? plannedEta);
+	const isDelayed = isSilent || isCutOff;
+	const { seconds: eta, at, isLate } = useArrival(job, truck);
 	return (
 		<Card style={styles.card}>
 			<Text
@@ -40,6 +41,12 @@ export const StatusCard = ({ job }) => {
 						<Text variant="hero" colour={isDelayed ? "quiet" : "blue"}>
 							{formatEta(eta)}
 						</Text>
+					)}
+					{at !== null && !isDelayed && (
+						<Text colour="quiet">at {format(at, "HH:mm")}</Text>
+					)}
+					{isLate && !isDelayed && (
+						<Badge tone="amber" icon="time-outline" label="Running late" />
 					)}
 					{isDelayed && (
 						<Badge tone="amber" icon="warning-outline" label="Location delayed" />

@@ -1,6 +1,8 @@
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { requestAmong } from "../../../bench/rankingWorkload.js";
 import { createRanking } from "../../services/matching/ranking.js";
+import { createPaces } from "../../services/travel/paces.js";
+import * as travel from "../../services/travel/travel.js";
 import { describeOnRealRoads, readCases } from "../support/needs.js";
 import { openRealRegion } from "../support/regions.js";
 
@@ -13,7 +15,13 @@ const REFUSAL_CODES = {
 describeOnRealRoads("on real roads", () => {
 	const regions = {};
 	beforeAll(async () => {
-		for (const name of ["faroe-islands", "milan", "porto", "china-anhui"]) {
+		for (const name of [
+			"faroe-islands",
+			"milan",
+			"porto",
+			"china-anhui",
+			"liechtenstein-2024",
+		]) {
 			regions[name] = await openRealRegion(name);
 		}
 	});
@@ -30,6 +38,38 @@ describeOnRealRoads("on real roads", () => {
 	test.each(readCases("refusals"))("a trip is refused: $why", async trip => {
 		await expect(route(trip)).rejects.toMatchObject({ code: REFUSAL_CODES[trip.why] });
 	});
+
+	test.each(["2027-01-12T02:00:00Z", "2027-01-12T08:30:00Z"])(
+		"at %s, 98 routes in 100 are as short and as quick as another router's",
+		async at => {
+			const untaught = { memory: { paces: createPaces() } };
+			const secondsOf = found => travel.driveSeconds(untaught, found, new Date(at));
+			const cases = readCases("quickest");
+			const wrong = [];
+			for (const { via, ...trip } of cases) {
+				const [whole, ...halves] = await Promise.all(
+					[{}, { to: via }, { from: via }].map(end => route({ ...trip, ...end })),
+				);
+				const isQuick =
+					secondsOf(whole) <= 1.1 * (secondsOf(halves[0]) + secondsOf(halves[1]));
+				if (!isQuick || whole.distance_m > trip.km * 1080) wrong.push(trip);
+			}
+			expect(wrong.length, JSON.stringify(wrong)).toBeLessThanOrEqual(
+				cases.length * 0.02,
+			);
+		},
+	);
+
+	// Utrecht takes longer to build than all the others together.
+	test.each(readCases("pins").filter(({ region }) => region !== "utrecht"))(
+		"a pin over a garage or tunnel in $region is priced from its street",
+		async ({ region, pin, on_its_street, to }) => {
+			const [fromPin, fromStreet] = await Promise.all(
+				[pin, on_its_street].map(from => route({ region, from, to })),
+			);
+			expect(Math.abs(fromPin.distance_m - fromStreet.distance_m)).toBeLessThan(700);
+		},
+	);
 
 	test("a carrier is routed 500 km", async () => {
 		const { distance_m } = await route({

@@ -15,7 +15,9 @@ export const insertLedgerEntry = inserterFor(LedgerEntry);
 
 const CLOSE_HOLDS = `
 	UPDATE payments SET is_open = false WHERE job_id = $1 AND is_open AND is_claimed = $2
+		AND id = coalesce($3, id)
 	RETURNING ${columnsOf(Payment)}`;
 
-export const closeHolds = (db, jobId, { isClaimed }) =>
-	db.query(CLOSE_HOLDS, [jobId, isClaimed]);
+/** With an `id`, only that hold. */
+export const closeHolds = (db, jobId, { isClaimed, id = null }) =>
+	db.query(CLOSE_HOLDS, [jobId, isClaimed, id]);

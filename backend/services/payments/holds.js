@@ -101,7 +101,7 @@ export const releaseUnclaimed = async world => {
 	for (const { id, job_id } of unclaimed) {
 		await world.background.isolate(`hold ${job_id}`, () =>
 			jobRecords.withLock(world, jobRecords.SYSTEM, job_id, (tx, job) =>
-				drop(tx, { id, ...waitingFor(job) }),
+				drop(tx, job, { isClaimed: false, id }),
 			),
 		);
 	}

@@ -34,10 +34,11 @@ const QUICKEST = {
 	// Otherwise it shuns every road whose limit is above that speed.
 	speed_penalty_factor: 0,
 	// Of two routes that are nearly as quick, the shorter.
-	use_distance: 0.5,
+	use_distance: 0.43,
 	// Offsets that liking for short routes on motorways, where a detour costs little time.
-	use_highways: 0.9,
+	use_highways: 1,
 	service_penalty: 15,
+	maneuver_penalty: 2,
 	country_crossing_cost: 0,
 };
 

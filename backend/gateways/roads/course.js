@@ -41,11 +41,15 @@ export const createCourseOf = ask => {
 	const known = new LRUCache({ max: SQUARES_KEPT });
 
 	const densitiesAlong = async pairs => {
-		const squares = new Map(pairs.map(pair => [squareOf(pair), pair]));
-		const unknown = [...squares.values()].filter(pair => !known.has(squareOf(pair)));
+		const squares = pairs.map(squareOf);
+		const entries = pairs.filter((_, index) => squares[index] !== squares[index - 1]);
+		const unknown = entries.filter(pair => !known.has(squareOf(pair)));
 		const found = unknown.length > 0 ? await askDensities(ask, unknown) : [];
 		unknown.forEach((pair, index) => known.set(squareOf(pair), found[index]));
-		return pairs.map(pair => known.get(squareOf(pair)));
+		let density;
+		return squares.map((square, index) =>
+			square === squares[index - 1] ? density : (density = known.get(square)),
+		);
 	};
 
 	return async ({ geometry, legs, duration }) => {

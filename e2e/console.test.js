@@ -113,6 +113,7 @@ describeInBrowser("the operator's console", () => {
 		expect(await customer.confirm(earlier)).toMatchObject({ price: 7000 });
 		await goTo(page, "Record");
 		await see(page, "Diesel is dearer");
+		await see(page, "Price per km €2.00 → €2.50");
 		await inspect(page, "record");
 	});
 

@@ -159,7 +159,7 @@ describeInBrowser("money at the operator's desk", () => {
 		});
 	});
 
-	test("Live lists what is missing, reloads its map after an outage, and lets go of a job", async () => {
+	test("Live lists what is missing, reloads its map after an outage, and keeps no stale job or ETA", async () => {
 		await product.operator.put("/operator/company", { name: "No phone yet" });
 		const customer = await product.addCustomer({ name: "Stranded" });
 		await customer.request();
@@ -179,9 +179,24 @@ describeInBrowser("money at the operator's desk", () => {
 		const reloaded = page.waitForResponse("**/map/style.json*");
 		await link.close();
 		await reloaded;
+		await page.locator("[aria-busy=false] canvas").waitFor();
 		await inspect(page, "set-up");
 
 		await act(page, "Dismiss", { Reason: "Rang them" });
 		await see(page, "No open jobs");
+
+		const { driver, job } = await product.assignJob();
+		const row = page.getByRole("region", { name: "Open jobs" }).getByRole("listitem");
+		await see(row, "Assigned");
+		await driver.ping();
+		await see(row, "away");
+		const next = await product.addDriver({ name: "Second driver" });
+		await product.operator.post(`/operator/jobs/${job.id}/reassign`, {
+			driver_id: driver.id,
+			reason: "Slow",
+		});
+		await next.accept(job);
+		await see(row, "Second driver");
+		expect(await row.textContent()).not.toContain("away");
 	});
 });

@@ -80,6 +80,7 @@ export const followLive = () => {
 		}),
 		onSocketEvent("disconnect", () => {
 			isOpen = false;
+			pings.clear();
 			clearTimeout(retryTimer);
 			useIsConnected.setState(false);
 		}),

@@ -98,3 +98,10 @@ test("deleting an account names what is still owed", async () => {
 	await tap("Delete my account");
 	expect(await screen.findByText(/^You still owe €15.00/)).toBeOnTheScreen();
 });
+
+test("Tracking keeps the fixed price apart from what is owed", async () => {
+	server.on("GET /jobs/:id/messages", listOf());
+	await renderApp({ profile: CUSTOMER, job: aJob({ amount_owed: 1500 }) });
+	expect(await screen.findByText("€50.00")).toBeOnTheScreen();
+	expect(screen.getByText("€15.00")).toBeOnTheScreen();
+});

@@ -7,16 +7,18 @@ const LOOK_UP_WITHIN_MS = 4 * SECOND_MS;
 export const MOVE_MONEY_WITHIN_MS = 10 * SECOND_MS;
 
 /** Calls the adapter, and stops waiting at the limit whatever the adapter does. */
-const callWithin = (ms, { processor, log }, method, args) =>
+const callWithin = (ms, { processor }, method, args) =>
 	waitAtMost(ms, (async () => processor[method](...args))(), () => {
-		log.error({ method }, "the card processor did not answer in time");
-		const message = "Card payments are not answering. Try again, or pay in cash.";
-		throw new Refusal("processor_silent", message, { status: 503 });
+		throw new Error(`The card processor did not answer ${method} in time.`);
 	});
 
 /** For the calls about customers and their cards. */
 export const ask = (world, method, ...args) =>
-	callWithin(LOOK_UP_WITHIN_MS, world, method, args);
+	callWithin(LOOK_UP_WITHIN_MS, world, method, args).catch(err => {
+		world.log.error({ err, method }, "a call to the card processor failed");
+		const message = "Card payments are not answering. Try again, or pay in cash.";
+		throw new Refusal("processor_silent", message, { status: 503 });
+	});
 
 /** Makes a stored call, or asks what has become of one that the processor left pending. */
 export const send = async (world, { id, kind, amount, request, pending_ref }) => {

@@ -48,8 +48,14 @@ const INVARIANTS = {
 		WHERE j.payment_method = 'card' AND j.status <> 'quoted' AND j.ended_at IS NULL
 			AND NOT EXISTS (
 				SELECT FROM payments WHERE job_id = j.id AND is_open AND status = 'authorised'
-					AND amount >= j.price + j.amount_owed
+					AND is_claimed AND amount >= j.price + j.amount_owed
 			)`,
+
+	"only the card that a job names is kept held for it, or charged": `
+		SELECT p.id FROM payments p JOIN jobs j ON j.id = p.job_id
+		JOIN sandbox.charges c ON c.reference = p.provider_ref
+		WHERE (c.captured > 0 OR (p.is_open AND p.is_claimed))
+			AND c.card_id IS DISTINCT FROM j.card ->> 'id' AND j.customer_id IS NOT NULL`,
 
 	"a settled job charged what was quoted, or left it as a debt": `
 		SELECT j.id FROM jobs j LEFT JOIN debts d ON d.job_id = j.id

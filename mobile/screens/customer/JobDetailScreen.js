@@ -58,6 +58,9 @@ const Details = ({ job }) => {
 					</Card>
 				</>
 			)}
+			{Boolean(job.pickup_town) && (
+				<Text>{[job.pickup_town, job.drop_town].filter(Boolean).join(" to ")}</Text>
+			)}
 			{isCustomer && job.driver && (
 				<Card>
 					<DriverSummary driver={job.driver} />

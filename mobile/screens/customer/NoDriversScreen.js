@@ -44,24 +44,24 @@ export const NoDriversScreen = ({ job }) => {
 		<Screen
 			footer={
 				<>
-					<ConfirmRefusal
-						error={retry.error}
-						onConfirmAgain={handleRetry}
-						onPayInCash={() => retry.run({ payment_method: "cash" })}
-					>
-						<Button
-							kind="secondary"
-							isCompact
-							label="Use another card"
-							isBusy={changing.isBusy}
-							onPress={changing.run}
-						/>
-					</ConfirmRefusal>
 					<Button label="Try again" isBusy={retry.isBusy} onPress={handleRetry} />
 					<Button label="Back to Home" kind="link" onPress={dismissJob} />
 				</>
 			}
 		>
+			<ConfirmRefusal
+				error={retry.error}
+				onConfirmAgain={handleRetry}
+				onPayInCash={() => retry.run({ payment_method: "cash" })}
+			>
+				<Button
+					kind="secondary"
+					isCompact
+					label="Use another card"
+					isBusy={changing.isBusy}
+					onPress={changing.run}
+				/>
+			</ConfirmRefusal>
 			<EmptyState
 				icon="car-outline"
 				tone="amber"

@@ -21,6 +21,7 @@ export const PastJob = ({ job, onPress }) => {
 	const { label, icon, tone } = SERVICES[job.service];
 	const money = amount => formatMoney(amount, job.currency);
 	const date = format(job.confirmed_at, "d MMM yyyy, HH:mm");
+	const place = job.pickup_address ?? job.pickup_town;
 	const account = accountOf(job);
 	const total = money(isDriver ? job.driver_share : account.due);
 	// A refund leaves the driver's share alone.
@@ -34,7 +35,7 @@ export const PastJob = ({ job, onPress }) => {
 				label,
 				date,
 				STATUS_BADGES[job.status].label,
-				job.pickup_address,
+				place,
 				total,
 				...badges.map(badge => badge.label),
 			].join(", ")}
@@ -50,7 +51,7 @@ export const PastJob = ({ job, onPress }) => {
 			</Inline>
 			<Inline>
 				<Text variant="caption" numberOfLines={2} style={styles.words}>
-					{job.pickup_address}
+					{place}
 				</Text>
 				<Text variant="price">{total}</Text>
 			</Inline>

@@ -2,7 +2,7 @@ import { Button, ErrorNotice, Notice, useAction } from "../../../components";
 import { showBankPage } from "../../../stores/cards";
 import { showError } from "../../../stores/toast";
 
-export const isCardRefusal = error => Boolean(error?.code.startsWith("card"));
+const isCardRefusal = error => /^(card|processor)/.test(error?.code);
 
 /** Why a confirm did not go through. A card's refusal always leaves cash as a way on. */
 export const ConfirmRefusal = ({ error, onConfirmAgain, onPayInCash, children }) => {

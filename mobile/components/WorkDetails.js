@@ -18,6 +18,11 @@ import { Text } from "./Text";
 /** Whatever is unusual, and the note: what a driver should read before anything else. */
 export const WorkAlerts = ({ work }) => (
 	<>
+		{work.unsafe_location && (
+			<Inline>
+				<Badge tone="red" icon="warning-outline" label="Stopped in an unsafe place" />
+			</Inline>
+		)}
 		{alertsOf(work).length > 0 && (
 			<Inline gap="sm" isWrapping>
 				{alertsOf(work).map(label => (
@@ -41,11 +46,6 @@ const Stop = ({ icon, tone, label, address }) => (
 
 export const Stops = ({ work }) => (
 	<Stack gap="sm">
-		{work.unsafe_location && (
-			<Inline>
-				<Badge tone="red" icon="warning-outline" label="Stopped in an unsafe place" />
-			</Inline>
-		)}
 		<Stop
 			icon="location-outline"
 			tone="blue"

@@ -39,7 +39,8 @@ const newsOf = (job, profileId) => {
 
 /** What the other side has done within a status, as `[title, when]`. */
 const hitchOf = (job, profileId) => {
-	if (!hasDriver(job)) return null;
+	// The question to a stalled driver matters more than an old correction.
+	if (!hasDriver(job) || job.stall_answer_by) return null;
 	if (job.customer_id === profileId) {
 		if (job.no_show_from) return ["Your driver cannot find you", job.no_show_from];
 		return job.drop_closed_at && ["The drop-off is closed", job.drop_closed_at];

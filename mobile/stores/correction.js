@@ -1,4 +1,7 @@
+import { pickupOf } from "@towtruck/common";
 import { createUserStore } from "./createStore";
+import { usePlace } from "./geo";
+import { sideOf } from "./request";
 
 const UNMOVED = { pickup: null, drop: null };
 
@@ -8,6 +11,20 @@ export const useMovedPins = createUserStore(UNMOVED);
 export const movePins = pins => useMovedPins.setState(pins);
 
 export const forgetMovedPins = () => useMovedPins.setState(UNMOVED);
+
+/** The pickup as it would be saved. On a divided road it stays on the side that was chosen. */
+export const useCorrectedPickup = (job, moved) => {
+	const pickup = { ...pickupOf(job), ...moved };
+	const sides = usePlace({ lat: pickup.lat, lng: pickup.lng }).data?.carriageways ?? [];
+	const side = sideOf(pickup, sides);
+	const { lat, lng } = side ?? pickup;
+	return {
+		pickup,
+		sides,
+		side,
+		toSave: moved && { ...moved, lat, lng, heading: side?.heading ?? null },
+	};
+};
 
 /** One end's `{ lat, lng, heading?, address? }` as a request's fields. */
 export const fieldsOf = (end, pin) =>

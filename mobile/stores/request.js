@@ -6,7 +6,7 @@ import { isRough, locateIfStale, useHere } from "./here";
 import { useVehicles } from "./vehicles";
 
 /** The side that runs the way the car was heading. A position alone is too rough to say. */
-const sideOf = (pickup, sides) =>
+export const sideOf = (pickup, sides) =>
 	sides.find(
 		side => pickup.heading != null && degreesBetween(side.heading, pickup.heading) < 90,
 	);

@@ -1,7 +1,13 @@
 import { decode } from "@googlemaps/polyline-codec";
 import { useQuery } from "@tanstack/react-query";
 import { serverNow } from "@towtruck/client";
-import { PING_ON_JOB_MS, hasDriver, measurePath, projectOnPath } from "@towtruck/common";
+import {
+	PING_ON_JOB_MS,
+	destinationOf,
+	hasDriver,
+	measurePath,
+	projectOnPath,
+} from "@towtruck/common";
 import { useEffect, useMemo } from "react";
 import { api } from "../services/api";
 import { receiveTruck, refreshJob, useCurrentJob } from "./currentJob";
@@ -23,13 +29,7 @@ export const useLeg = job => {
 	// A truck that is on another customer's job cannot be seen.
 	const isHidden = Boolean(job.driver_is_finishing);
 	const { data: polyline, refetch } = useQuery({
-		queryKey: [
-			"leg",
-			job.id,
-			job.driver_id,
-			isHidden,
-			job.status === "en_route" ? "assigned" : job.status,
-		],
+		queryKey: ["leg", job.id, job.driver_id, isHidden, destinationOf(job)],
 		queryFn: () => readLeg(job.id),
 		enabled: hasDriver(job) && !isHidden,
 	});

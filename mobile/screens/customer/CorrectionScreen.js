@@ -9,7 +9,12 @@ import {
 	Screen,
 	useAction,
 } from "../../components";
-import { fieldsOf, forgetMovedPins, useMovedPins } from "../../stores/correction";
+import {
+	fieldsOf,
+	forgetMovedPins,
+	useCorrectedPickup,
+	useMovedPins,
+} from "../../stores/correction";
 import { useJob } from "../../stores/currentJob";
 import { useSavedForm } from "../../stores/formEdits";
 import { showError, showToast } from "../../stores/toast";
@@ -41,6 +46,7 @@ const OnwardOffer = ({ job, drop, refusal, onAsked }) => {
 
 const CorrectionForm = ({ job, navigation }) => {
 	const pins = useMovedPins();
+	const corrected = useCorrectedPickup(job, pins.pickup);
 	const [sentPins, setSentPins] = useState(null);
 	const form = useSavedForm(`correction ${job.id}`, {
 		schema: correctionSchema,
@@ -53,7 +59,7 @@ const CorrectionForm = ({ job, navigation }) => {
 		async onSubmit(values) {
 			setSentPins(pins);
 			const places = {
-				...fieldsOf("pickup", pins.pickup),
+				...fieldsOf("pickup", corrected.toSave),
 				...fieldsOf("drop", pins.drop),
 			};
 			await correctJob(job, { ...values, ...places });
@@ -89,7 +95,7 @@ const CorrectionForm = ({ job, navigation }) => {
 
 	return (
 		<Screen title="Change details" subtitle="The price stays the same" footer={footer}>
-			<CorrectedPlaces job={job} pins={pins} />
+			<CorrectedPlaces job={job} pins={pins} corrected={corrected} />
 			<Card>
 				<Input
 					label="Plate"

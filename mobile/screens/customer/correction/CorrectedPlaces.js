@@ -5,12 +5,12 @@ import {
 	dropOffOf,
 	formatKm,
 	isTow,
-	pickupOf,
 } from "@towtruck/common";
 import { Field, Row, RowGroup, Stack } from "../../../components";
 import { movePins, useMovedPins } from "../../../stores/correction";
 import { usePlace } from "../../../stores/geo";
 import { PinMap } from "../request/PinMap";
+import { Carriageways } from "../request/Places";
 
 const MOVED_PINS = { read: useMovedPins.getState, change: movePins };
 
@@ -25,12 +25,11 @@ const PlaceRow = ({ pin, address, ...row }) => {
 };
 
 /** The ends of the job that can still move. */
-export const CorrectedPlaces = ({ job, pins }) => {
+export const CorrectedPlaces = ({ job, pins, corrected: { pickup, sides, side } }) => {
 	const navigation = useNavigation();
 	const [isPickupFree, isTowing] = [canMovePickup(job), isTow(job)];
 	if (!isPickupFree && !isTowing) return null;
 
-	const pickup = pins.pickup ?? pickupOf(job);
 	const near = job.drop_closed_at ? dropOffOf(job) : pickup;
 	const search = end =>
 		navigation.navigate("PlaceSearch", { end, near, isCorrection: true });
@@ -49,6 +48,13 @@ export const CorrectedPlaces = ({ job, pins }) => {
 				isTowing={isTowing}
 				isPickupFixed={!isPickupFree}
 			/>
+			{isPickupFree && sides.length > 0 && (
+				<Carriageways
+					sides={sides}
+					side={side}
+					onChange={({ heading }) => movePins({ pickup: { ...pickup, heading } })}
+				/>
+			)}
 			<Field hint={limits.filter(Boolean).join(" ")}>
 				<RowGroup>
 					{isPickupFree && (

@@ -10,7 +10,7 @@ import { PinMap } from "./PinMap";
 const labelOf = (point, place) =>
 	point && (point.address ?? place.data?.label ?? "The pin on the map");
 
-const Carriageways = ({ pickup, sides, side, error }) => (
+export const Carriageways = ({ sides, side, error, onChange }) => (
 	<Chips
 		label="Which way were you driving?"
 		hint="This road is divided, so the truck must come on your side."
@@ -19,9 +19,7 @@ const Carriageways = ({ pickup, sides, side, error }) => (
 			.map(each => ({ value: each, label: each.label }))}
 		value={side}
 		error={error}
-		onChange={({ heading }) =>
-			changeDraft({ pickup: { ...pickup, heading, road_heading: roadHeadingOf(pickup) } })
-		}
+		onChange={onChange}
 	/>
 );
 
@@ -73,8 +71,12 @@ export const Places = ({ request, errors }) => {
 			{request.levels.length > 0 && <Levels levels={request.levels} />}
 			{sides.length > 0 && (
 				<Carriageways
-					pickup={pickup}
 					sides={sides}
+					onChange={({ heading }) =>
+						changeDraft({
+							pickup: { ...pickup, heading, road_heading: roadHeadingOf(pickup) },
+						})
+					}
 					side={side}
 					error={errors.pickup_heading}
 				/>

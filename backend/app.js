@@ -4,6 +4,7 @@ import { refuseUnknownRoute, replyWithError } from "./middleware/errors.js";
 import { observeRequests } from "./middleware/observe.js";
 import { serveWebApp } from "./middleware/webApps.js";
 import { createRouter } from "./routes/index.js";
+import * as firstWords from "./services/company/firstWords.js";
 
 const securityHeaders = helmet({
 	contentSecurityPolicy: {
@@ -30,7 +31,10 @@ export const createApp = world => {
 	});
 	app.use(createRouter(world));
 	if (processor?.pages) app.use(processor.pages);
-	app.use("/app", serveWebApp(settings.appDir));
+	app.use(
+		"/app",
+		serveWebApp(settings.appDir, html => firstWords.addTo(world, html)),
+	);
 	app.use("/console", serveWebApp(settings.consoleDir));
 	app.get("/", (_request, response) => response.redirect("/app/"));
 	return app.use(refuseUnknownRoute, replyWithError(log));

@@ -2,6 +2,7 @@
 import { createHash } from "node:crypto";
 import { existsSync, readFileSync, readdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
+import { compressFolder } from "./compress.js";
 import { ROOT, run } from "./run.js";
 
 const NOT_SOURCE = /^(\..*|node_modules|dist|tests|android|ios)$/;
@@ -14,7 +15,7 @@ const filesIn = name =>
 		);
 
 /** Runs `make` unless `output` was made from these very `sources`. */
-const keepFresh = ({ what, output, sources, make }) => {
+const keepFresh = async ({ what, output, sources, make, finish }) => {
 	const hash = createHash("sha256");
 	for (const file of sources.sort())
 		hash.update(file).update(readFileSync(path.join(ROOT, file)));
@@ -24,6 +25,7 @@ const keepFresh = ({ what, output, sources, make }) => {
 
 	console.error(`${what}…`);
 	if (!make()) process.exit(1);
+	await finish?.(path.join(ROOT, output));
 	writeFileSync(stamp, fingerprint);
 };
 
@@ -32,7 +34,7 @@ const isInstalled =
 	process.env.npm_lifecycle_event === "prepare" &&
 	existsSync(path.join(ROOT, "node_modules/expo"));
 
-keepFresh({
+await keepFresh({
 	what: "Installing the libraries",
 	output: "node_modules",
 	sources: ["package-lock.json"],
@@ -41,16 +43,18 @@ keepFresh({
 
 const shared = ["package-lock.json", ...filesIn("common"), ...filesIn("client")];
 
-keepFresh({
+await keepFresh({
 	what: "Building the app",
 	output: "mobile/dist",
 	sources: [...shared, ...filesIn("mobile")],
 	make: () => run(process.execPath, "mobile/scripts/exportWeb.js"),
+	finish: compressFolder,
 });
 
-keepFresh({
+await keepFresh({
 	what: "Building the console",
 	output: "console/dist",
 	sources: [...shared, ...filesIn("console")],
 	make: () => run("npm", "run", "build", "--workspace", "console"),
+	finish: compressFolder,
 });

@@ -58,10 +58,12 @@ const skipRests = restMs => {
 };
 
 /** Opens `url` with storage of its own. `options` are those of a Playwright context. */
-export const openPage = async (url, { hasRests, ...options } = {}) => {
+export const openPage = async (url, { hasRests, hasMap = true, ...options } = {}) => {
 	launching ??= chromium.launch({ executablePath, args: ARGUMENTS });
 	const context = await (await launching).newContext({ locale: "en-GB", ...options });
 	if (!hasRests) await context.addInitScript(skipRests, REST_MS);
+	// Drawing a map in software is most of a test's work.
+	if (!hasMap) await context.route("**/maplibre-gl-*.js", route => route.abort());
 	const page = await context.newPage();
 	page.on("pageerror", error => pageErrors.push(error.stack ?? error.message));
 	await page.goto(url);

@@ -5,8 +5,8 @@ import { StyleSheet } from "react-native";
 import { pickFromLibrary, keepPhoto } from "../stores/photos";
 import { showError } from "../stores/toast";
 import { Button, IconButton } from "./Button";
-import { CameraDialog } from "./CameraDialog";
 import { Field } from "./Field";
+import { CameraDialog } from "./heavyParts";
 import { Inline, Stack } from "./Layout";
 import { Photo } from "./Photo";
 

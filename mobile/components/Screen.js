@@ -1,60 +1,20 @@
-import { useEffect } from "react";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { COLUMN, SPACE, useTheme } from "../theme";
-import { withdrawQuestion } from "./ConfirmDialog";
+import { COLUMN, SPACE } from "../theme";
 import { Header } from "./Header";
-import { useNewScene } from "./rest";
-import { ScrollingBody } from "./ScrollingBody";
+import { Page } from "./Page";
 
-/**
- * The shell of a screen: a header if it has a `title`, a body, and a sticky `footer`.
- * `body` is "scroll", "fixed" for a list that scrolls itself, or "full" for a map.
- */
-export const Screen = ({ body = "scroll", footer, scrollRef, children, ...header }) => {
-	const { colours } = useTheme();
-	const insets = useSafeAreaInsets();
-	useNewScene();
-	// A question is about the screen that asked it.
-	useEffect(() => withdrawQuestion, []);
-	const clearance = {
-		paddingTop: header.title ? 0 : insets.top,
-		paddingBottom: footer ? 0 : insets.bottom,
-	};
-	const footerLook = {
-		backgroundColor: colours.card,
-		borderColor: colours.border,
-		paddingBottom: insets.bottom,
-	};
-
-	return (
-		<KeyboardAvoidingView
-			// Edge to edge, Android no longer shrinks the window for the keyboard, so both pad.
-			behavior="padding"
-			// The keyboard covers the home bar, which the body or the footer already keeps clear of.
-			keyboardVerticalOffset={-insets.bottom}
-			style={[styles.fill, { backgroundColor: colours.page }]}
-		>
-			{Boolean(header.title) && <Header {...header} />}
-			<View
-				style={[styles.fill, body !== "full" && clearance, body === "fixed" && COLUMN]}
-			>
-				{body === "scroll" ? (
-					<ScrollingBody ref={scrollRef} contentContainerStyle={[COLUMN, styles.content]}>
-						{children}
-					</ScrollingBody>
-				) : (
-					children
-				)}
-			</View>
-			{Boolean(footer) && (
-				<View style={[styles.footer, footerLook]}>
-					<View style={[COLUMN, styles.footerContent]}>{footer}</View>
-				</View>
-			)}
-		</KeyboardAvoidingView>
-	);
-};
+/** A Page in a navigator, with a Header if it has a `title`. */
+export const Screen = ({ body, footer, scrollRef, children, ...header }) => (
+	<Page
+		body={body}
+		footer={footer}
+		scrollRef={scrollRef}
+		header={Boolean(header.title) && <Header {...header} />}
+	>
+		{children}
+	</Page>
+);
 
 /** Floats controls over the top of a map, clear of the status bar. */
 export const TopOverlay = ({ style, ...props }) => (
@@ -64,14 +24,6 @@ export const TopOverlay = ({ style, ...props }) => (
 );
 
 const styles = StyleSheet.create({
-	fill: { flex: 1 },
-	content: { flexGrow: 1, gap: SPACE.lg, padding: SPACE.lg },
-	footer: { borderTopWidth: 1 },
-	footerContent: {
-		gap: SPACE.sm,
-		paddingHorizontal: SPACE.lg,
-		paddingVertical: SPACE.md,
-	},
 	overlay: { position: "absolute", left: 0, right: 0, pointerEvents: "box-none" },
 	overlayContent: { gap: SPACE.sm, padding: SPACE.lg, pointerEvents: "box-none" },
 });

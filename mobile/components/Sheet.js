@@ -1,8 +1,7 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { ReduceMotion, useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { RADIUS, SCRIM, SIZE, SPACE, useTheme } from "../theme";
+import { RADIUS, SIZE, SPACE, useTheme } from "../theme";
+import { SheetFrame } from "./SheetFrame";
 
 const HANDLE_HEIGHT = 24;
 
@@ -14,54 +13,29 @@ const Handle = () => (
 	</View>
 );
 
-/**
- * Rises over its parent, as tall as its content up to `maxShare` of the window, and scrolls
- * past that. `peek` is a height that it can be dragged down to.
- */
-export const Sheet = ({
-	label,
-	peek,
-	maxShare = 0.7,
-	isModal,
-	onHeightChange,
-	children,
-}) => {
+/** Stands over its parent, as tall as its content. Past `maxShare` of the window it scrolls. */
+export const Sheet = ({ label, maxShare = 0.7, onHeightChange, children }) => {
 	const { width, height } = useWindowDimensions();
 	const insets = useSafeAreaInsets();
-	const isStill = useReducedMotion();
 	const maxHeight = height * maxShare;
 	return (
-		<>
-			{isModal && <View style={[StyleSheet.absoluteFill, SCRIM]} />}
-			<BottomSheet
-				index={peek ? 1 : 0}
-				snapPoints={peek ? [peek] : undefined}
-				maxDynamicContentSize={maxHeight}
-				topInset={insets.top}
-				// Left to follow Reduce Motion by itself, the sheet never opens.
-				overrideReduceMotion={ReduceMotion.Never}
-				animationConfigs={{ duration: isStill ? 1 : 250 }}
-				accessible={false}
-				accessibilityRole="none"
-				accessibilityLabel={null}
-				backgroundComponent={Ground}
-				handleComponent={Handle}
-				style={{ marginHorizontal: Math.max(0, (width - SIZE.content) / 2) }}
+		<SheetFrame
+			Ground={Ground}
+			Handle={Handle}
+			maxHeight={maxHeight}
+			style={{ marginHorizontal: Math.max(0, (width - SIZE.content) / 2) }}
+		>
+			<View
+				role="region"
+				aria-label={label}
+				onLayout={({ nativeEvent: { layout } }) =>
+					onHeightChange?.(Math.min(layout.height + HANDLE_HEIGHT, maxHeight))
+				}
+				style={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}
 			>
-				<BottomSheetScrollView>
-					<View
-						role={isModal ? "dialog" : "region"}
-						aria-label={label}
-						onLayout={({ nativeEvent: { layout } }) =>
-							onHeightChange?.(Math.min(layout.height + HANDLE_HEIGHT, maxHeight))
-						}
-						style={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}
-					>
-						{children}
-					</View>
-				</BottomSheetScrollView>
-			</BottomSheet>
-		</>
+				{children}
+			</View>
+		</SheetFrame>
 	);
 };
 

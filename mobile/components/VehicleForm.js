@@ -8,6 +8,7 @@ import { Chips } from "./Chips";
 import { Input } from "./Input";
 import { Inline, Stack } from "./Layout";
 import { ErrorNotice } from "./Notice";
+import { useNewScene } from "./rest";
 import { ToggleRow } from "./Row";
 
 const BLANK = {
@@ -74,6 +75,8 @@ export const VehicleFields = ({ form }) => {
 /** The fields with their own Save button, to stand inside another screen. */
 export const VehicleForm = ({ vehicle, onSaved, onCancel }) => {
 	const form = useVehicleForm({ vehicle, onSaved });
+	// When it folds away, the rest of the screen moves under the finger.
+	useNewScene();
 	return (
 		<Stack>
 			<VehicleFields form={form} />

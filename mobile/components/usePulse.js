@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { Animated } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import { useReducedMotion } from "./motion";
 import { useNativeDriver } from "./Touchable";
 
 /** A repeating animation. Gives a function that spreads values over one beat of it. */

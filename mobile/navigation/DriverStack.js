@@ -1,4 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect } from "react";
+import { preloadCamera } from "../components/heavyParts";
 import { ChatScreen } from "../screens/account/ChatScreen";
 import { SettingsScreen } from "../screens/account/SettingsScreen";
 import { HistoryScreen } from "../screens/customer/HistoryScreen";
@@ -19,22 +21,26 @@ const DriverJobRoute = props => {
 	return job && <DriverJobScreen job={job} {...props} />;
 };
 
-export const DriverStack = () => (
-	<Stack.Navigator
-		screenOptions={STACK_OPTIONS}
-		layout={props => (
-			<OfferHost>
-				<FollowJob route="DriverJob" {...props} />
-			</OfferHost>
-		)}
-	>
-		<Stack.Screen name="DriverHome" component={DriverHomeScreen} />
-		<Stack.Screen name="DriverOnboarding" component={DriverOnboardingScreen} />
-		<Stack.Screen name="DriverJob" component={DriverJobRoute} />
-		<Stack.Screen name="Chat" component={ChatScreen} />
-		<Stack.Screen name="Earnings" component={EarningsScreen} />
-		<Stack.Screen name="History" component={HistoryScreen} />
-		<Stack.Screen name="JobDetail" component={JobDetailScreen} />
-		<Stack.Screen name="Settings" component={SettingsScreen} />
-	</Stack.Navigator>
-);
+export const DriverStack = () => {
+	// A driver may need the camera where there is no signal.
+	useEffect(() => void preloadCamera(), []);
+	return (
+		<Stack.Navigator
+			screenOptions={STACK_OPTIONS}
+			layout={props => (
+				<OfferHost>
+					<FollowJob route="DriverJob" {...props} />
+				</OfferHost>
+			)}
+		>
+			<Stack.Screen name="DriverHome" component={DriverHomeScreen} />
+			<Stack.Screen name="DriverOnboarding" component={DriverOnboardingScreen} />
+			<Stack.Screen name="DriverJob" component={DriverJobRoute} />
+			<Stack.Screen name="Chat" component={ChatScreen} />
+			<Stack.Screen name="Earnings" component={EarningsScreen} />
+			<Stack.Screen name="History" component={HistoryScreen} />
+			<Stack.Screen name="JobDetail" component={JobDetailScreen} />
+			<Stack.Screen name="Settings" component={SettingsScreen} />
+		</Stack.Navigator>
+	);
+};

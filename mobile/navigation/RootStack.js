@@ -1,9 +1,7 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { ProfileSetupScreen } from "../screens/account/ProfileSetupScreen";
-import { SignInScreen } from "../screens/account/SignInScreen";
 import { useSession } from "../stores/session";
-import { useStartUp } from "../stores/startApp";
 import { useTheme } from "../theme";
 import { CustomerStack } from "./CustomerStack";
 import { DriverStack } from "./DriverStack";
@@ -12,24 +10,20 @@ import { STACK_OPTIONS } from "./stackOptions";
 const Stack = createNativeStackNavigator();
 
 const BRANCHES = {
-	SignIn: SignInScreen,
 	ProfileSetup: ProfileSetupScreen,
 	Customer: CustomerStack,
 	Driver: DriverStack,
 };
 
-const branchOf = ({ isSignedIn, profile }) => {
-	if (!isSignedIn) return "SignIn";
+const branchOf = ({ profile }) => {
 	if (!profile) return "ProfileSetup";
 	return profile.role === "driver" ? "Driver" : "Customer";
 };
 
+/** What someone who is signed in sees, by their role. */
 export const RootStack = () => {
 	const { colours, scheme } = useTheme();
 	const branch = useSession(branchOf);
-	const { isRestored } = useStartUp();
-	if (!isRestored) return null;
-
 	const theme = {
 		...DefaultTheme,
 		dark: scheme === "dark",

@@ -1,5 +1,5 @@
 import { Linking } from "react-native";
-import { Button, Inline, Stack, Text } from "../../components";
+import { Button, Inline, Stack, Text } from "../../components/basics";
 import { serverUrlOf, useConfig } from "../../stores/config";
 import { showToast } from "../../stores/toast";
 

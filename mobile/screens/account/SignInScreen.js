@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { ErrorNotice, Screen, Skeleton, Stack } from "../../components";
+import { ErrorNotice, Page, Skeleton, Stack } from "../../components/basics";
 import { loadConfig, useConfigStore } from "../../stores/config";
 import { leaveCodeStep, useCodeStep } from "../../stores/signIn";
 import { SPACE } from "../../theme";
@@ -21,7 +21,7 @@ export const SignInScreen = () => {
 	};
 
 	return (
-		<Screen>
+		<Page>
 			<Stack gap="xl" style={styles.page}>
 				<Brand />
 				{!config &&
@@ -39,7 +39,7 @@ export const SignInScreen = () => {
 				{step && <CodeCard step={step} onBack={handleBack} />}
 				<CompanyFooter />
 			</Stack>
-		</Screen>
+		</Page>
 	);
 };
 

@@ -22,7 +22,7 @@ const RequestForm = ({ navigation }) => {
 	const request = useRequest();
 	const { draft, vehicles, vehicle } = request;
 	const scrollRef = useRef(null);
-	const placesBottom = useRef(0);
+	const placesRef = useRef(null);
 	const [isChecked, setIsChecked] = useState(false);
 	const [isAddingVehicle, setIsAddingVehicle] = useState(false);
 	const { errors = {} } = request.check();
@@ -38,10 +38,10 @@ const RequestForm = ({ navigation }) => {
 		setIsChecked(true);
 		const [field] = Object.keys(faults);
 		if (/^(note|contact_)/.test(field)) return scrollRef.current?.scrollToEnd();
-		const isPlace = /^(pickup|drop)_/.test(field);
-		scrollRef.current?.scrollTo({
-			y: isPlace ? Math.max(0, placesBottom.current - PLACES_FOOT_HEIGHT) : 0,
-		});
+		if (!/^(pickup|drop)_/.test(field)) return scrollRef.current?.scrollTo({ y: 0 });
+		return placesRef.current.measure((_x, y, _width, height) =>
+			scrollRef.current?.scrollTo({ y: Math.max(0, y + height - PLACES_FOOT_HEIGHT) }),
+		);
 	};
 	const pricing = useGetPrice(request, { onInvalid: showFaults });
 	const { refusal } = pricing;
@@ -50,6 +50,7 @@ const RequestForm = ({ navigation }) => {
 
 	// With no vehicle there is no price, so its form comes first.
 	const isFirstVehicle = vehicles.data?.length === 0;
+	useEffect(() => void scrollRef.current?.scrollTo({ y: 0 }), [isFirstVehicle]);
 	const vehicleChoice = (
 		<VehicleChoice
 			request={request}
@@ -75,11 +76,7 @@ const RequestForm = ({ navigation }) => {
 			{isFirstVehicle && vehicleChoice}
 			<Questions part="trouble" request={request} errors={shownErrors} />
 			<TowChoice request={request} />
-			<View
-				onLayout={({ nativeEvent: { layout } }) =>
-					(placesBottom.current = layout.y + layout.height)
-				}
-			>
+			<View ref={placesRef} collapsable={false}>
 				<Places request={request} errors={shownErrors} />
 			</View>
 			<UnsafePlace isUnsafe={draft.unsafe_location} />

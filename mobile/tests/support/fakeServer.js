@@ -18,9 +18,9 @@ const cannedAnswers = () => ({
 	"POST /auth/verify": ({ body }) =>
 		body.code === CODE
 			? { ...TOKENS, profile: server.profile }
-			: refuse(400, "wrong_code", "That code is not right.", { field: "code" }),
+			: refuse(401, "code_wrong", "That code is not right.", { field: "code" }),
 	"POST /auth/refresh": { access_token: "access-2", refresh_token: "refresh-2" },
-	"POST /auth/sign-out": {},
+	"POST /auth/sign-out": "",
 	"GET /me": () => server.profile ?? NOT_FOUND,
 	"PUT /me": ({ body }) => (server.profile = { ...CUSTOMER, ...server.profile, ...body }),
 	"GET /jobs": listOf(),
@@ -36,7 +36,12 @@ let answers = {};
 export const server = {
 	reset: () => {
 		answers = cannedAnswers();
-		Object.assign(server, { profile: CUSTOMER, requests: [], clockOffsetMs: 0 });
+		Object.assign(server, {
+			profile: CUSTOMER,
+			requests: [],
+			clockOffsetMs: 0,
+			isDown: false,
+		});
 	},
 	/** `answer` is a body, a `refuse(…)`, or a function of `{ body, query, token, id }`. */
 	on: (route, answer) => void (answers[route] = answer),
@@ -54,7 +59,7 @@ export const adapter = async config => {
 		token: config.headers.Authorization?.replace("Bearer ", ""),
 	};
 	server.requests.push(request);
-	const answer = answers[request.route] ?? NOT_FOUND;
+	const answer = server.isDown ? BROKEN_LINK : (answers[request.route] ?? NOT_FOUND);
 	const result = await Promise.race([
 		typeof answer === "function" ? answer(request) : answer,
 		new Promise((_resolve, reject) => config.signal.addEventListener("abort", reject)),

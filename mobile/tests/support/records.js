@@ -75,7 +75,7 @@ export const aJob = changes => ({
 	customer_id: CUSTOMER.id,
 	driver_id: DRIVER.id,
 	vehicle_id: VEHICLE.id,
-	vehicle: VEHICLE,
+	vehicle: { ...VEHICLE, id: undefined },
 	service: "breakdown",
 	problem: "wont_start",
 	unsafe_location: false,
@@ -123,15 +123,28 @@ export const aJob = changes => ({
 	...changes,
 });
 
+const OFFERED = [
+	...["driver_id", "service", "problem", "note", "unsafe_location", "eta_s", "polyline"],
+	...[
+		"pickup_lat",
+		"pickup_lng",
+		"pickup_address",
+		"drop_lat",
+		"drop_lng",
+		"drop_address",
+	],
+	...["distance_km", "payout", "currency", "payment_method"],
+];
+
 /** The same job as its driver was offered it, with the full 30 seconds left. */
 export const anOffer = changes => ({
-	...aJob(),
+	...Object.fromEntries(OFFERED.map(field => [field, aJob()[field]])),
 	id: randomUUID(),
 	job_id: aJob().id,
 	response: "pending",
 	expires_at: inSeconds(30),
 	pickup_distance_km: 3.2,
 	tow_polyline: null,
-	vehicle: { ...VEHICLE, plate: undefined },
+	vehicle: { ...VEHICLE, id: undefined, plate: undefined },
 	...changes,
 });

@@ -1,6 +1,7 @@
-import { act, cleanup, configure } from "@testing-library/react-native";
+import { act, cleanupAsync, configure } from "@testing-library/react-native";
 import { http } from "../../services/api";
 import { useConfigStore } from "../../stores/config";
+import { useConnection } from "../../stores/connection";
 import { clearUserData } from "../../stores/createStore";
 import { usePreferences } from "../../stores/preferences";
 import { useCodeStep } from "../../stores/signIn";
@@ -21,10 +22,16 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-	cleanup();
+	await cleanupAsync();
 	await act(() => jest.advanceTimersByTimeAsync(0));
 	clearUserData();
-	for (const store of [useCodeStep, useConfigStore, usePreferences, useStartUp]) {
+	for (const store of [
+		useCodeStep,
+		useConfigStore,
+		useConnection,
+		usePreferences,
+		useStartUp,
+	]) {
 		store.setState(store.getInitialState(), true);
 	}
 	jest.clearAllTimers();

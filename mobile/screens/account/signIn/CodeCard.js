@@ -9,7 +9,7 @@ import {
 	Stack,
 	Text,
 	useAction,
-} from "../../../components";
+} from "../../../components/basics";
 import { isRetryable } from "../../../stores/connection";
 import { requestCode, verifyCode } from "../../../stores/signIn";
 import { showToast } from "../../../stores/toast";

@@ -8,7 +8,7 @@ import {
 	Stack,
 	Text,
 	useForm,
-} from "../../../components";
+} from "../../../components/basics";
 import { awaitCode, codeStepDespite, requestCode } from "../../../stores/signIn";
 
 const EMAIL = { icon: "mail-outline", inputMode: "email", autoComplete: "email" };

@@ -1,6 +1,6 @@
 import { PING_ON_JOB_MS, measurePath, pointAlong, projectOnPath } from "@towtruck/common";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { useReducedMotion } from "react-native-reanimated";
+import { useReducedMotion } from "../../../components/motion";
 import { OFF_ROUTE_M } from "../../../stores/tracking";
 
 const FRAME_MS = 50;

@@ -1,0 +1,3 @@
+export { RootStack } from "./RootStack";
+
+export const preloadRootStack = () => {};

@@ -11,10 +11,11 @@ import * as learning from "./learning.js";
 import { lessonsOf } from "./lessons.js";
 
 const DRIVES_AT_ONCE = 20;
-/** Leaves the road engine a thread for matching. */
-const RETRACED_AT_ONCE = 2;
 /** Other processes look for new paces every second. */
 const SPREADING_MS = 1.5 * SECOND_MS;
+
+// However many files are being learnt, the road engine keeps a thread for matching.
+const retracing = pLimit(2);
 
 const refuse = (code, message) => new Refusal(code, message, { field: "file" });
 
@@ -79,7 +80,7 @@ const findDrives = async ({ region: { places }, clock }, tracks) => {
 		);
 	throw refuse(
 		"no_driving",
-		"That file's tracks hold no driving: they stand still, go faster than a truck can, or have over 2 minutes between points.",
+		"That file's tracks hold no driving: they stand still, go faster than a truck can, or have minutes between their points.",
 	);
 };
 
@@ -88,13 +89,15 @@ const learnFrom = async (world, drives) => {
 		world.db,
 		drives.map(({ id }) => id),
 	);
-	const sources = await pLimit(RETRACED_AT_ONCE).map(
+	const sources = await retracing.map(
 		drives.filter(({ id }) => !known.has(id)),
 		async ({ id, fixes }) => ({ id, lessons: await lessonsOf(world, fixes) }),
 	);
 	const useful = sources.filter(({ lessons }) => lessons.length > 0);
 	const used =
 		useful.length > 0 ? await learning.learn(world, useful, claimDrives) : new Set();
+	// Another upload may have learnt some of them meanwhile.
+	for (const { id } of useful) if (!used.has(id)) known.add(id);
 	return { used, known };
 };
 
@@ -131,9 +134,7 @@ const learnFile = async (world, operator, bytes) => {
 
 /** Each batch is kept as it is learnt, so a file that is sent again goes on from where it stopped. */
 export const upload = async (world, operator, bytes) => {
-	const counts = await world.background.inTurn("tracks", () =>
-		learnFile(world, operator, bytes),
-	);
+	const counts = await learnFile(world, operator, bytes);
 	await audit.record(world, operator, "tracks", "tracks", counts);
 	if (!world.events.isAlone()) await sleep(SPREADING_MS);
 	return counts;

@@ -102,7 +102,8 @@ describe("uploaded tracks", () => {
 
 	test("count once, however their times and segments are written", async () => {
 		const tracks = await drives(3, { seconds: 500 });
-		await upload(gpxOf(tracks));
+		const atOnce = await Promise.all([upload(gpxOf(tracks)), upload(gpxOf(tracks))]);
+		expect(atOnce.map(counts => counts.tracks_used).sort()).toEqual([0, 3]);
 		const learnt = await service.db.query("SELECT * FROM paces ORDER BY key");
 		const inIndia = at =>
 			new Date(at + 330 * MINUTE_MS).toISOString().replace("Z", "+05:30");

@@ -207,7 +207,11 @@ describe.each(RELEASES)("what release %s stored", release => {
 			);
 			count += 1;
 		}
-		expect(records).toHaveLength(count);
+		// Its one paid job is given a receipt.
+		expect(records.filter(({ table }) => table === "receipts")).toMatchObject([
+			{ number: 1 },
+		]);
+		expect(records).toHaveLength(count + 1);
 	};
 
 	test("opens whole as an embedded database", async () => {

@@ -1,4 +1,4 @@
-import { DAY_MS, Refusal, notFound } from "@towtruck/common";
+import { DAY_MS, HOUR_MS, Refusal, SECOND_MS, notFound } from "@towtruck/common";
 import { after } from "../support/time.js";
 import { toJpeg } from "./photoEncoding.js";
 
@@ -44,7 +44,11 @@ export const store = async (world, owner, upload) => {
 		const { bytes } = await db.queryOne(STORED_SINCE, [owner.id, after(now, -DAY_MS)]);
 		if (bytes + jpeg.length > DAILY_QUOTA_MB * 1e6) {
 			const message = `You can add ${DAILY_QUOTA_MB} MB of photos in 24 hours. Try again later.`;
-			throw new Refusal("photo_quota", message, { status: 429, field: "photo" });
+			throw new Refusal("photo_quota", message, {
+				status: 429,
+				field: "photo",
+				retry_after_s: HOUR_MS / SECOND_MS,
+			});
 		}
 		const { id } = await db.Photo.insert({ owner_id: owner.id, jpeg, created_at: now });
 		return { url: urlOf(id) };

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { CODE_LENGTH, Refusal, SECOND_MS } from "@towtruck/common";
+import { CODE_LENGTH, HOUR_MS, Refusal, SECOND_MS } from "@towtruck/common";
 import * as duty from "../drivers/duty.js";
 import * as limits from "../operations/limits.js";
 import { waitAtMost } from "../support/time.js";
@@ -28,7 +28,7 @@ const notSent = ({ senders }, outcome, details) =>
 		: new Refusal(
 				"texts_paused",
 				`No more text messages can be sent today.${senders.email ? " Sign in with your e-mail address." : ""}`,
-				{ status: 429, field: "contact" },
+				{ status: 429, field: "contact", retry_after_s: HOUR_MS / SECOND_MS },
 			);
 
 const messageWith = digits => ({

@@ -3,9 +3,11 @@ import fs from "node:fs";
 import { mkdir, mkdtemp, readdir, rm, stat, utimes, writeFile } from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
 import v8 from "node:v8";
 import vm from "node:vm";
-import { expect, onTestFinished, test, vi } from "vitest";
+import { afterAll, expect, onTestFinished, test, vi } from "vitest";
+import { copyLiveFolder, keepLog } from "../../gateways/database/backup/liveCopy.js";
 import { openEmbedded } from "../../gateways/database/embedded.js";
 import { connectPostgres } from "../../gateways/database/index.js";
 import { createTestDatabase } from "../support/databases.js";
@@ -24,10 +26,12 @@ const WRITER = `
 		await pglite.exec("SELECT pg_switch_wal()");
 	}`;
 
+// A new database takes seconds to make, so two tests share this one.
+const folder = await mkdtemp(path.join(os.tmpdir(), "towtruck-embedded-"));
+const dir = path.join(folder, "database");
+afterAll(() => rm(folder, { recursive: true }));
+
 test("the embedded database is private and synced, ends on a full disk, and recovers", async () => {
-	const folder = await mkdtemp(path.join(os.tmpdir(), "towtruck-embedded-"));
-	onTestFinished(() => rm(folder, { recursive: true }));
-	const dir = path.join(folder, "database");
 	await mkdir(`${dir}.draft`);
 	await writeFile(`${dir}.draft/PG_VERSION`, "left by a kill");
 	await mkdir(`${dir}.lock`);
@@ -35,6 +39,7 @@ test("the embedded database is private and synced, ends on a full disk, and reco
 
 	const first = await openEmbedded(dir);
 	const fsync = vi.spyOn(fs, "fsyncSync");
+	onTestFinished(() => fsync.mockRestore());
 	await first.pglite.exec("SELECT pg_switch_wal(); CREATE TABLE synced ()");
 	expect(fsync).toHaveBeenCalled();
 	await first.close();
@@ -58,6 +63,35 @@ test("the embedded database is private and synced, ends on a full disk, and reco
 	expect(fsync.mock.calls.length).toBeGreaterThan(100);
 	const { rows } = await recovered.pglite.query("SELECT n FROM written");
 	expect(rows.map(({ n }) => n)).toEqual(stdout.trim().split("\n").map(Number));
+}, 180_000);
+
+test("a copy made across commits and checkpoints is one moment of the database", async () => {
+	const { pglite, close } = await openEmbedded(dir);
+	onTestFinished(close);
+	await pglite.exec(`
+		CREATE TABLE debit AS SELECT generate_series(1, 200) AS id, 0 AS n;
+		CREATE TABLE credit AS TABLE debit`);
+	await keepLog(pglite);
+
+	let isCopying = true;
+	const copy = path.join(folder, "copy");
+	const copying = copyLiveFolder(dir, copy).finally(() => (isCopying = false));
+	for (let round = 1; isCopying; round += 1) {
+		await pglite.exec("UPDATE debit SET n = n + 1; UPDATE credit SET n = n + 1");
+		await pglite.exec("CHECKPOINT");
+		// Rounds 1, 2, 4, 8 and so on start a new part of the log, which frees the last.
+		if ((round & (round - 1)) === 0) await pglite.exec("SELECT pg_switch_wal()");
+		await sleep(25);
+	}
+	await copying;
+
+	const copied = await openEmbedded(copy);
+	onTestFinished(copied.close);
+	const { rows } = await copied.pglite.query(
+		"SELECT n, count(*) FROM (TABLE debit UNION ALL TABLE credit) AS both_sides GROUP BY n",
+	);
+	expect(rows).toEqual([{ n: expect.any(Number), count: 400 }]);
+	expect(rows[0].n).toBeGreaterThan(2);
 }, 180_000);
 
 test("the embedded database does not keep the answers that it has given", async () => {

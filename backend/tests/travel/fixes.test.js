@@ -1,4 +1,4 @@
-import { EVENTS, HOUR_MS, SECOND_MS } from "@towtruck/common";
+import { EVENTS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@towtruck/common";
 import { describe, expect, test } from "vitest";
 import { SAMPLE_PLACES as AT } from "../../demo/sampleRegion/index.js";
 import * as fixFilter from "../../services/drivers/fixFilter.js";
@@ -98,6 +98,15 @@ describe("a wrong clock", () => {
 			const late = { clockMs: -seconds * SECOND_MS, afterMs: 0 };
 			expect(await send(driver, north(HERE, seconds), late)).toEqual(newest);
 		}
+	});
+
+	test("on the server, put back during a job, still lets pings reach the customer", async () => {
+		const { customer, driver } = await service.assignJob();
+		await send(driver, north(HERE, 20));
+		await send(driver, north(HERE, 40), { afterMs: -10 * MINUTE_MS });
+		await customer.hears(EVENTS.driverPing, north(HERE, 40));
+		await send(driver, north(HERE, 60));
+		await customer.hears(EVENTS.driverPing, north(HERE, 60));
 	});
 
 	test("on the server, put back an hour, hides nobody", async () => {

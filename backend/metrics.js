@@ -26,7 +26,7 @@ export const createMetrics = ({ db, log }) => {
 				this.set(await count());
 			},
 		});
-	const countWhere = (model, where) => () => model.count({ where });
+	const countWhere = (model, where) => () => model.count(where);
 	countRows(
 		"towtruck_active_jobs",
 		"Jobs under way",

@@ -14,6 +14,7 @@ export const useLocationAccess = createUserStore({
 	state: null,
 	canAsk: false,
 	hasAsked: false,
+	asking: null,
 });
 
 /** Gives the present state, and raises no dialog. */
@@ -23,18 +24,20 @@ export const checkLocation = async () => {
 	return access.state;
 };
 
-let asking = null;
-
+/** Those who ask while a dialog is open share its answer. */
 const ask = () => {
-	useLocationAccess.setState({ hasAsked: true });
-	return (asking ??= askForAccess()
-		.then(checkLocation)
-		.finally(() => (asking = null)));
+	const asking =
+		useLocationAccess.getState().asking ??
+		askForAccess()
+			.then(checkLocation)
+			.finally(() => useLocationAccess.setState({ asking: null }));
+	useLocationAccess.setState({ hasAsked: true, asking });
+	return asking;
 };
 
 /** Gives the state, after asking if it may. */
 export const seekLocation = async ({ isTap = false } = {}) => {
-	const state = await (asking ?? checkLocation());
+	const state = await (useLocationAccess.getState().asking ?? checkLocation());
 	const { canAsk, hasAsked } = useLocationAccess.getState();
 	const isFirstUse = !hasAsked && state !== "denied";
 	return canAsk && (isTap || isFirstUse) ? ask() : state;

@@ -116,6 +116,7 @@ describe("behind another app", () => {
 		phone.jobRationMs = 30 * MINUTE_MS;
 		await leaveApp();
 		await passTime(MINUTE_MS);
+		expect(pings().length).toBeGreaterThan(10);
 		expect((30 * MINUTE_MS - phone.jobRationMs) * 12 * 60).toBeLessThan(30 * MINUTE_MS);
 	});
 

@@ -21,6 +21,10 @@ for (const row of [...COMPASS, ...rowsUnder("spellings")]) {
 	for (const word of row) addTo(rowsByWord, word, row);
 }
 
+const STOCK_WORDS = new Set(
+	[...rowsByWord.keys()].flatMap(word => [word, withoutDigraphs(word)]),
+);
+
 const FILLERS = new Set([
 	...COMPASS.flat(),
 	...NUMBER_WORDS,
@@ -31,7 +35,7 @@ const FILLERS = new Set([
 /** Words that people add to an address, and that a result need not have. */
 export const isFiller = word => FILLERS.has(word) || /^(unit|heading)#/.test(word);
 /** "Street", "North" or "San": words so usual in names that they have short forms. */
-export const isStockWord = word => rowsByWord.has(word);
+export const isStockWord = word => STOCK_WORDS.has(word);
 export const isNumber = word => /^\d/.test(word);
 export const isNumberWord = word => NUMBER_WORDS.has(word);
 export const isBuildingPart = word => BUILDING_PARTS.has(word);

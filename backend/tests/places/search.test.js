@@ -46,6 +46,10 @@ describe("addresses as people type them", () => {
 		expect(await firstFor(q)).toMatchObject({ label, kind: "address" });
 	});
 
+	test("a street that is not there is not replaced by another avenue", async () => {
+		expect(await labelsFor("12 Nowhere Avenue")).toEqual([]);
+	});
+
 	test("23 comes with its lettered neighbours, and without 230", async () => {
 		expect((await labelsFor("23 Main Street Ashby")).slice(0, 2)).toEqual([
 			"23 Main Street, Ashby",

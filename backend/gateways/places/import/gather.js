@@ -122,8 +122,8 @@ export const createGatherer = drafts => {
 		const spot = centreOf(box);
 		const address = addressAt(spot, tags);
 		if (address.city) found.postalTally.add(address.city, spot);
-		if (isDrivable(tags)) return;
 		if (address.number) found.houses.add(address);
+		if (isDrivable(tags)) return;
 		const postcode = address.postcode ?? tags.postal_code;
 		if (postcode && !address.number)
 			found.postcodeSpots.add({ postcode, city: address.city, ...spot });

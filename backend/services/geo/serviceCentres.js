@@ -27,12 +27,20 @@ const arrivalOf = (world, tow) => {
 	return after(world.clock.now(), seconds * SECOND_MS);
 };
 
+/** Many regions map no tyre shop, and a garage can change a tyre too. */
+const shopsNear = (places, from, kind) => {
+	const shops = places.nearby(from, kind, SHOPS_ROUTED);
+	return shops.length === 0 && kind === "tyres"
+		? shopsNear(places, from, "repair")
+		: shops;
+};
+
 /** Nearest by road first. With `is_loaded` the truck sets off now. */
 export const list = async (world, { kind, is_loaded, ...from }) => {
 	const { roads, places } = world.region;
 	assertCovered(places, from);
 	const routed = await Promise.all(
-		places.nearby(from, kind, SHOPS_ROUTED).map(async shop => {
+		shopsNear(places, from, kind).map(async shop => {
 			const trip = { from, to: shop, truckType: "flatbed" };
 			const found = await orIfRefused(roads.route(trip), null);
 			if (!found) return null;

@@ -82,7 +82,7 @@ const PlaceRows = ({ places, near, icon, onChoose }) => (
 
 const SUGGESTIONS = [
 	{ value: "repair", label: "Service centres", icon: "construct-outline" },
-	{ value: "tyres", label: "Tyre shops", icon: "disc-outline" },
+	{ value: "tyres", label: "Tyre repairs", icon: "disc-outline" },
 	{ value: "charger", label: "Chargers", icon: "flash-outline" },
 ];
 

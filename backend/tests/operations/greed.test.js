@@ -110,11 +110,14 @@ describeOnPostgres("a greedy account", () => {
 
 		const image = await blank(8).png().toBuffer();
 		const roomForOne = 250e6 - (await toJpeg(image)).length;
-		await service.db.query(
-			`INSERT INTO photos (id, owner_id, jpeg, created_at)
+		// In parts, to stay within the time that one statement may take.
+		for (let left = roomForOne; left > 0; left -= 25e6) {
+			await service.db.query(
+				`INSERT INTO photos (id, owner_id, jpeg, created_at)
 			VALUES (gen_random_uuid(), $1, repeat(' ', $2)::bytea, $3)`,
-			[customer.id, roomForOne, service.clock.now()],
-		);
+				[customer.id, Math.min(left, 25e6), service.clock.now()],
+			);
+		}
 		expect(await atOnce(() => customer.upload(image))).toEqual([
 			"ok",
 			...Array(5).fill("photo_quota"),

@@ -83,6 +83,7 @@ test("nobody reads or changes a job, chat, position, photo or document that is n
 				response: "declined",
 				job_id: job.id,
 				offer_id: offer.id,
+				driver_id: driver.id,
 			},
 		};
 		for (const { method, path } of ROUTES.filter(route => route.path.includes(":id"))) {

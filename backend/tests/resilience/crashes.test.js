@@ -1,5 +1,6 @@
-import { EVENTS } from "@towtruck/common";
+import { EVENTS, STALL_AFTER_MS, STALL_ANSWER_MS } from "@towtruck/common";
 import { expect, onTestFinished, test } from "vitest";
+import { openDatabase } from "../../commands/storage.js";
 import { SAMPLE_PLACES } from "../../demo/sampleRegion/index.js";
 import { describeOnEachDatabase } from "../support/databases.js";
 import { describeOnPostgres } from "../support/needs.js";
@@ -8,7 +9,8 @@ import { createDeployment } from "../support/serverProcess.js";
 import { killAndRestart, runDrill } from "./drills.js";
 import { enrolPeople } from "./load.js";
 
-const { threeKmAway, tenKmFrom } = SAMPLE_PLACES;
+const { threeKmAway } = SAMPLE_PLACES;
+const A_LITTLE_ON = { ...threeKmAway, lat: threeKmAway.lat + 0.0005 };
 const PATIENCE = { timeout: 180_000 };
 
 const deploy = async engine => {
@@ -48,6 +50,49 @@ describeOnEachDatabase("kill -9", engine => {
 					amount_charged: job.price,
 				});
 			}
+		},
+	);
+
+	test(
+		"with a next job waiting and a driver parked: both are seen to",
+		PATIENCE,
+		async () => {
+			const deployment = await deploy(engine);
+			const server = await deployment.start();
+			const { customers, drivers } = await enrolPeople([server.origin], 3);
+			const [busy, parked, rescuer] = drivers;
+			const assign = async (customer, driver) => {
+				const job = await customer.request();
+				await driver.accept(job);
+				return job;
+			};
+			await parked.goOnline(threeKmAway);
+			const stalled = await assign(customers[0], parked);
+			await busy.goOnline(threeKmAway);
+			const inHand = await assign(customers[1], busy);
+			await busy.tap(inHand, "arrived");
+			const next = await assign(customers[2], busy);
+
+			await server.stop("SIGKILL");
+			// The server stays down while the time for an answer runs out.
+			const db = await openDatabase(deployment);
+			const askedAt = new Date(Date.now() - STALL_ANSWER_MS);
+			const { last_move } = await db.Job.row(stalled.id);
+			await db.Job.patch(stalled.id, {
+				last_move: { ...last_move, at: new Date(askedAt - STALL_AFTER_MS) },
+				stalled_at: askedAt,
+				stall_asked_at: askedAt,
+				watch_at: askedAt,
+			});
+			await db.close();
+			await server.restart();
+
+			await Promise.all([...customers, ...drivers].map(person => person.connect()));
+			await rescuer.goOnline(threeKmAway);
+			expect(await rescuer.accept(stalled)).toEqual({ ok: true });
+			await busy.tap(inHand, "in_progress");
+			await busy.tap(inHand, "completed");
+			expect(await busy.finish(next)).toMatchObject({ status: "completed" });
 		},
 	);
 
@@ -116,8 +161,8 @@ describeOnPostgres("two processes", () => {
 				await expect.poll(() => person.socket.connected, { timeout: 20_000 }).toBe(false);
 				await person.connect();
 			}
-			await driver.ping(tenKmFrom);
-			await customer.hears(EVENTS.driverPing, tenKmFrom);
+			await driver.ping(A_LITTLE_ON);
+			await customer.hears(EVENTS.driverPing, A_LITTLE_ON);
 			await driver.finish(job);
 			expect(
 				await customer.hears(EVENTS.jobStatus, { status: "completed" }),

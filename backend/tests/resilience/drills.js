@@ -15,7 +15,8 @@ export const runDrill = async (deployment, { processes, times, disrupt, seed }) 
 		servers.map(({ origin }) => origin),
 		PAIRS,
 	);
-	const load = startLoad(people);
+	// With a driver short, some jobs have to wait as next jobs.
+	const load = startLoad({ ...people, drivers: people.drivers.slice(1) });
 	for (let strike = 0; strike < times; strike += 1) {
 		await load.progress(1 + Math.floor(random() * 12));
 		await sleep(random() * 30);

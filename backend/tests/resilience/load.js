@@ -62,6 +62,16 @@ export const startLoad = ({ customers, drivers }) => {
 		}
 	};
 
+	const acceptAnyOffer = async driver => {
+		const [offer] = (await persist(() => driver.get("/driver/offers"))).items;
+		if (!offer) return;
+		const accept = () =>
+			driver.post(`/driver/offers/${offer.id}/response`, { response: "accepted" });
+		await persist(accept).catch(error => {
+			if (error.code !== "offer_expired") throw error;
+		});
+	};
+
 	const work = async (driver, assigned) => {
 		const message = { id: randomUUID(), body: "On my way" };
 		await persist(() => driver.post(`/jobs/${assigned.id}/messages`, message));
@@ -70,20 +80,14 @@ export const startLoad = ({ customers, drivers }) => {
 			const [{ status }, tap_id] = [nextStepFor(job), randomUUID()];
 			job = await persist(() => driver.tap(assigned, status, { tap_id }));
 			acknowledged.taps.push(tap_id);
+			if (job.status === "in_progress") await acceptAnyOffer(driver);
 		}
 	};
 
 	const playDriver = async driver => {
 		while (!areCustomersDone) {
 			await persist(() => driver.goOnline(SAMPLE_PLACES.threeKmAway));
-			const [offer] = (await persist(() => driver.get("/driver/offers"))).items;
-			if (offer) {
-				const accept = () =>
-					driver.post(`/driver/offers/${offer.id}/response`, { response: "accepted" });
-				await persist(accept).catch(error => {
-					if (error.code !== "offer_expired") throw error;
-				});
-			}
+			await acceptAnyOffer(driver);
 			const [job] = (await persist(() => driver.get("/jobs?status=active"))).items;
 			await (job ? work(driver, job) : sleep(RETRY_MS));
 		}

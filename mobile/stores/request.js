@@ -48,7 +48,7 @@ export const useRequest = () => {
 			// On an ordinary street the direction says nothing.
 			pickup_heading: place.data ? spot?.heading : pickup?.heading,
 			// The spot is on the road, where it would be named without its house.
-			pickup_address: pickup?.address ?? (spot && place.data.label),
+			pickup_address: pickup?.address ?? (spot && (side?.address ?? place.data.label)),
 			drop_lat: drop?.lat,
 			drop_lng: drop?.lng,
 			drop_address: drop?.address,

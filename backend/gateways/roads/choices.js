@@ -8,8 +8,6 @@ const OPPOSITE_DEGREES = 145;
 const ALWAYS_DIVIDED = ["motorway", "trunk"];
 const SAME_SPOT_M = 20;
 
-const pointOn = ({ lat, lng, heading }) => ({ lat, lng, heading });
-
 /** Two one-way streets side by side are not one divided road unless they share a name. */
 const areTwins = (a, b) =>
 	degreesBetween(a.heading, b.heading) >= OPPOSITE_DEGREES &&
@@ -21,7 +19,7 @@ export const carriagewaysOf = async (ask, road) => {
 	if (!road.isCarriageway) return [];
 	const roads = await roadsAround(ask, road, { radius: WIDEST_MEDIAN_M });
 	const twin = roads.find(other => other.isCarriageway && areTwins(road, other));
-	return twin ? [road, twin].map(pointOn) : [];
+	return twin ? [road, twin] : [];
 };
 
 const levelOf = road => {
@@ -40,8 +38,7 @@ export const levelsAt = async (ask, pin, road) => {
 	}
 	if (levels.size === 1) return [];
 	return [...levels].map(([level, each]) => ({
-		...pointOn(each),
+		...each,
 		level,
-		names: each.names,
 	}));
 };

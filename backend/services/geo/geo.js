@@ -17,15 +17,22 @@ export const orIfRefused = (promise, fallback) =>
 		throw error;
 	});
 
-const labelCarriageway = (places, side) => {
+const pointOn = ({ lat, lng, heading }) => ({ lat, lng, heading });
+
+const labelCarriageway = (places, pin, side) => {
 	const bound = COMPASS[Math.round(side.heading / 90) % 4];
 	const town = places.townAhead(side, side.heading);
-	return { ...side, label: town ? `${bound}, towards ${town}` : bound };
+	return {
+		...pointOn(side),
+		label: town ? `${bound}, towards ${town}` : bound,
+		address: places.describe(pin, side),
+	};
 };
 
-const labelLevel = ({ names: [name], ...choice }) => ({
-	...choice,
-	label: name ? `${LEVELS[choice.level]} (${name})` : LEVELS[choice.level],
+const labelLevel = ({ level, names: [name], ...road }) => ({
+	...pointOn(road),
+	level,
+	label: name ? `${LEVELS[level]} (${name})` : LEVELS[level],
 });
 
 /** Words for a pin, which name the road that its price and ETA use. */
@@ -48,7 +55,8 @@ export const describe = async ({ region: { roads, places } }, point) => {
 	const road = await orIfRefused(roads.locate(point), null);
 	return {
 		label: places.describe(point, road),
-		carriageways: road?.carriageways.map(side => labelCarriageway(places, side)) ?? [],
+		carriageways:
+			road?.carriageways.map(side => labelCarriageway(places, point, side)) ?? [],
 		levels: road?.levels.map(labelLevel) ?? [],
 	};
 };

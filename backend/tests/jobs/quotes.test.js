@@ -222,6 +222,10 @@ describe("a quote", () => {
 		const { lat, lng } = SAMPLE_PLACES.motorwayPickup;
 		const customer = await service.addCustomer();
 		const { carriageways } = await customer.get(`/geo/reverse?lat=${lat}&lng=${lng}`);
+		expect(carriageways.map(side => side.address.match(/\w+bound/)[0])).toEqual([
+			"eastbound",
+			"westbound",
+		]);
 		expect(carriageways.map(side => side.label.split(",")[0])).toEqual([
 			"Eastbound",
 			"Westbound",

@@ -7,8 +7,8 @@ import { FarPickupNotice } from "../FarPickupNotice";
 import { HereNotice } from "../HereNotice";
 import { PinMap } from "./PinMap";
 
-const labelOf = (point, place) =>
-	point && (point.address ?? place.data?.label ?? "The pin on the map");
+const labelOf = (point, place, side) =>
+	point && (point.address ?? side?.address ?? place.data?.label ?? "The pin on the map");
 
 export const Carriageways = ({ sides, side, error, onChange }) => (
 	<Chips
@@ -88,7 +88,7 @@ export const Places = ({ request, errors }) => {
 						tone="blue"
 						title="Pickup"
 						detail={
-							labelOf(pickup, place) ??
+							labelOf(pickup, place, side) ??
 							(here.isLocating ? "Finding your location…" : "Search for the place")
 						}
 						onPress={() => search("pickup")}

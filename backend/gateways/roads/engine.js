@@ -34,7 +34,7 @@ const QUICKEST = {
 	// Otherwise it shuns every road whose limit is above that speed.
 	speed_penalty_factor: 0,
 	// Of two routes that are nearly as quick, the shorter.
-	use_distance: 0.43,
+	use_distance: 0.47,
 	// Offsets that liking for short routes on motorways, where a detour costs little time.
 	use_highways: 1,
 	service_penalty: 15,

@@ -1,6 +1,9 @@
 import path from "node:path";
 import { Refusal } from "@towtruck/common";
-import { copyLiveFolder } from "../gateways/database/backup/liveCopy.js";
+import {
+	assertReplayedTo,
+	copyLiveFolder,
+} from "../gateways/database/backup/liveCopy.js";
 import { restoreBackup } from "../gateways/database/backup/restore.js";
 import { dumpDatabase, writeNewFile } from "../gateways/database/backup/write.js";
 import { callHotline } from "./hotline.js";
@@ -15,16 +18,19 @@ import {
 // A backup changes nothing, not even the schema of an older release.
 const AS_IT_IS = { isBare: true };
 
-/** Copies a running server's database into `dataDir`, and gives the settings that open it. */
-const copyFromServer = (settings, dataDir) =>
-	callHotline(settings.dataDir, async ask => {
-		const copy = { dataDir };
+/** Copies a running server's database beside the `draft`, and reads the copy. */
+const dumpFromServer = async (settings, draft) => {
+	const copy = { dataDir: path.dirname(draft) };
+	const position = await callHotline(settings.dataDir, async ask => {
 		await ask("keepLog");
-		await copyLiveFolder(embeddedDir(settings), embeddedDir(copy));
-		// A server that hung up meanwhile may have dropped some of the log.
-		await ask("answer");
-		return copy;
+		return copyLiveFolder(embeddedDir(settings), embeddedDir(copy), () => ask("markLog"));
 	});
+	const dumpIfWhole = async db => {
+		await assertReplayedTo(db, position);
+		return dumpDatabase(db, draft);
+	};
+	return withDatabase(copy, dumpIfWhole, AS_IT_IS);
+};
 
 export const backUp = async file => {
 	const settings = readStorageSettings();
@@ -34,12 +40,11 @@ export const backUp = async file => {
 			`There is no database in ${settings.dataDir}; check DATA_DIR.`,
 		);
 	}
-	const count = await writeNewFile(file, async draft => {
-		const source = (await isTaken(settings))
-			? await copyFromServer(settings, path.dirname(draft))
-			: settings;
-		return withDatabase(source, db => dumpDatabase(db, draft), AS_IT_IS);
-	});
+	const count = await writeNewFile(file, async draft =>
+		(await isTaken(settings))
+			? dumpFromServer(settings, draft)
+			: withDatabase(settings, db => dumpDatabase(db, draft), AS_IT_IS),
+	);
 	console.log(`Saved ${count} records to ${file}.`);
 };
 

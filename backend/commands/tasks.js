@@ -1,4 +1,4 @@
-import { keepLog } from "../gateways/database/backup/liveCopy.js";
+import { keepLog, markLog } from "../gateways/database/backup/liveCopy.js";
 import { listApplied } from "../gateways/database/migrate.js";
 import * as profiles from "../services/accounts/profiles.js";
 import { readInstallation } from "../services/installation.js";
@@ -20,7 +20,7 @@ export const TASKS = {
 	},
 
 	keepLog: async ({ db }, _input, onHangUp) => onHangUp(await keepLog(db)),
-	answer() {},
+	markLog: ({ db }) => markLog(db),
 };
 
 /** Does a task in this process, or has it done by the server that holds the database. */

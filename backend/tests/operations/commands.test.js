@@ -51,7 +51,7 @@ test("the data folder is its owner's alone, and so is the way to the server", as
 			.on("connect_error", () => resolve("refused")),
 	);
 	expect(outcome).toBe("refused");
-	await callHotline(deployment.dataDir, ask => ask("answer"));
+	await callHotline(deployment.dataDir, ask => ask("describe"));
 });
 
 test("an operator is added, and a refusal comes back in words", async () => {

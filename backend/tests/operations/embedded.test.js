@@ -7,9 +7,14 @@ import { setTimeout as sleep } from "node:timers/promises";
 import v8 from "node:v8";
 import vm from "node:vm";
 import { afterAll, expect, onTestFinished, test, vi } from "vitest";
-import { copyLiveFolder, keepLog } from "../../gateways/database/backup/liveCopy.js";
+import {
+	assertReplayedTo,
+	copyLiveFolder,
+	keepLog,
+	markLog,
+} from "../../gateways/database/backup/liveCopy.js";
 import { openEmbedded } from "../../gateways/database/embedded.js";
-import { connectPostgres } from "../../gateways/database/index.js";
+import { connectEmbedded, connectPostgres } from "../../gateways/database/index.js";
 import { createTestDatabase } from "../support/databases.js";
 import { describeOnPostgres } from "../support/needs.js";
 import { createScratchPostgres } from "../support/scratchPostgres.js";
@@ -66,28 +71,35 @@ test("the embedded database is private and synced, ends on a full disk, and reco
 }, 180_000);
 
 test("a copy made across commits and checkpoints is one moment of the database", async () => {
-	const { pglite, close } = await openEmbedded(dir);
-	onTestFinished(close);
-	await pglite.exec(`
+	const open = async from => {
+		const opened = await connectEmbedded(await openEmbedded(from), { isBare: true });
+		onTestFinished(opened.close);
+		return opened;
+	};
+	const db = await open(dir);
+	await db.script(`
 		CREATE TABLE debit AS SELECT generate_series(1, 200) AS id, 0 AS n;
 		CREATE TABLE credit AS TABLE debit`);
-	await keepLog(pglite);
+	await keepLog(db);
 
 	let isCopying = true;
 	const copy = path.join(folder, "copy");
-	const copying = copyLiveFolder(dir, copy).finally(() => (isCopying = false));
+	const copying = copyLiveFolder(dir, copy, () => markLog(db)).finally(
+		() => (isCopying = false),
+	);
 	for (let round = 1; isCopying; round += 1) {
-		await pglite.exec("UPDATE debit SET n = n + 1; UPDATE credit SET n = n + 1");
-		await pglite.exec("CHECKPOINT");
+		await db.script("UPDATE debit SET n = n + 1; UPDATE credit SET n = n + 1");
+		await db.script("CHECKPOINT");
 		// Rounds 1, 2, 4, 8 and so on start a new part of the log, which frees the last.
-		if ((round & (round - 1)) === 0) await pglite.exec("SELECT pg_switch_wal()");
+		if ((round & (round - 1)) === 0) await db.script("SELECT pg_switch_wal()");
 		await sleep(25);
 	}
-	await copying;
 
-	const copied = await openEmbedded(copy);
-	onTestFinished(copied.close);
-	const { rows } = await copied.pglite.query(
+	const position = await copying;
+	const copied = await open(copy);
+	await assertReplayedTo(copied, position);
+	await expect(assertReplayedTo(copied, await markLog(db))).rejects.toThrow("not whole");
+	const rows = await copied.query(
 		"SELECT n, count(*) FROM (TABLE debit UNION ALL TABLE credit) AS both_sides GROUP BY n",
 	);
 	expect(rows).toEqual([{ n: expect.any(Number), count: 400 }]);

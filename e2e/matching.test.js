@@ -1,0 +1,103 @@
+import { EVENTS, MINUTE_MS } from "@towtruck/common";
+import { expect, test } from "vitest";
+import { SAMPLE_PLACES } from "../backend/demo/sampleRegion/index.js";
+import { describeInBrowser, review } from "./support/browser.js";
+import { act, inspect, openConsole } from "./support/console.js";
+import { heading, openCustomerAt } from "./support/customer.js";
+import {
+	acceptOffer,
+	button,
+	offerSheet,
+	openDriverAt,
+	takeStep,
+} from "./support/driver.js";
+import { useProduct } from "./support/product.js";
+
+const { pickup, threeKmAway, eightKmAway, farTown } = SAMPLE_PLACES;
+
+describeInBrowser("a small, busy fleet", () => {
+	const product = useProduct();
+
+	test("a driver takes a next job beside the one in hand, and is asked when they stall", async () => {
+		const { page: cab } = await openDriverAt(product, pickup, { hasMap: false });
+		await (await product.addCustomer()).request();
+		await acceptOffer(cab);
+		await takeStep(cab, "Arrived");
+
+		const { customer, page: phone } = await openCustomerAt(product, threeKmAway);
+		const next = await customer.request({ from: threeKmAway, note: "Blue hatchback" });
+		const bar = cab.getByRole("region", { name: "Offer of a next job" });
+		await bar.waitFor();
+		expect(await offerSheet(cab).count()).toBe(0);
+		await button(cab, "Working").click();
+		await review(cab, "next-job-offer");
+		await button(bar, "Accept").click();
+		await cab
+			.getByText(/^Next: /)
+			.last()
+			.waitFor();
+		await review(cab, "next-job-waiting");
+
+		await heading(phone, "Your driver is finishing a job").waitFor();
+		expect(await phone.getByRole("img", { name: "Truck", exact: true }).count()).toBe(0);
+		await review(phone, "tracking-driver-finishing");
+
+		await button(cab, "Done").click();
+		await button(cab, "Cash collected").click();
+		await button(cab, "Arrived").waitFor();
+		await phone.getByRole("img", { name: "Truck", exact: true }).waitFor();
+
+		await product.advance(5 * MINUTE_MS);
+		await button(cab, "Yes, I am coming").waitFor();
+		await review(cab, "still-coming");
+		await button(cab, "Yes, I am coming").click();
+		await phone.getByText("They say that they are still coming.").waitFor();
+		await review(phone, "tracking-driver-stalled");
+
+		const other = await product.addDriver({ at: eightKmAway });
+		await button(phone, "Find another driver").click();
+		await button(phone, "Yes, look for another").click();
+		await other.offerFor(next);
+		await heading(cab, "This job is no longer yours").waitFor();
+	}, 240_000);
+
+	test("a search with nobody to ask calls the operator, who writes and sends a far truck", async () => {
+		const desk = await openConsole(product);
+		await desk.evaluate(() => {
+			const { start } = window.OscillatorNode.prototype;
+			window.OscillatorNode.prototype.start = function (...times) {
+				window.hasChimed = true;
+				start.apply(this, times);
+			};
+		});
+		const far = await product.addDriver({ at: farTown, name: "Fay Farr" });
+		const { customer, page: phone } = await openCustomerAt(product);
+		const job = await customer.request({ unsafe_location: true });
+
+		await desk.getByText("Nobody to ask").waitFor();
+		expect(await desk.title()).toMatch(/^\(1\) Needs you/);
+		expect(await desk.evaluate(() => window.hasChimed)).toBe(true);
+		await inspect(desk, "live-alarm");
+		await desk.getByRole("link", { name: /Test customer/ }).click();
+		await desk
+			.getByLabel("Write to the customer")
+			.fill("Try again, and we send a truck.");
+		await button(desk, "Send").click();
+		await phone.getByText("Try again, and we send a truck.").waitFor();
+
+		await product.advance(5 * MINUTE_MS, { pinging: [far] });
+		await phone.getByText(/^We keep watching/).waitFor();
+		const near = await product.addDriver();
+		await phone.getByText("A truck could come now").waitFor();
+		await review(phone, "no-drivers-truck-found");
+		await near.put("/driver/online", { online: false });
+		await button(phone, "Try again").click();
+
+		await button(desk, "Offer to this truck").waitFor();
+		await button(desk, "Offer to this truck").scrollIntoViewIfNeeded();
+		await inspect(desk, "job-trucks");
+		await act(desk, "Offer to this truck", { Reason: "Nobody nearer" });
+		await far.hears(EVENTS.offer, { job_id: job.id });
+		await expect.poll(() => desk.title()).not.toMatch(/Needs you/);
+	}, 240_000);
+});

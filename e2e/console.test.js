@@ -44,6 +44,12 @@ describeInBrowser("the operator's console", () => {
 		await see(page, HOSTILE);
 		await inspect(page, "deletions");
 
+		const json = { items: [null], next_cursor: null };
+		await page.route("**/operator/actions*", route => route.fulfill({ json }));
+		await goTo(page, "Record");
+		await see(page, "This page could not be shown");
+		await page.unroute("**/operator/actions*");
+
 		await goTo(page, "Disputes");
 		await inspect(page, "disputes");
 		await goTo(page, "Drivers");

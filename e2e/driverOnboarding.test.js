@@ -68,12 +68,16 @@ describeInBrowser("driver onboarding", () => {
 		await capture(page, "driver-home-rejected");
 		await button(page, "Correct and resubmit").click();
 		await page.getByLabel("Plate", { exact: true }).fill("VAN 8");
+		// Submitted at once, before the new photo can have been uploaded.
+		await takePhoto(page, "Portrait");
 		await button(page, "Submit for review").click();
 		await page.getByText("Ford Transit · VAN 8").waitFor();
 
 		await product.setVerification(driver, "approved");
 		await goOnline(page);
-		expect(await person.get("/driver/account")).toMatchObject({
+		const resubmitted = await person.get("/driver/account");
+		expect(resubmitted.portrait_url).not.toBe(account.portrait_url);
+		expect(resubmitted).toMatchObject({
 			online: true,
 			last_lat: position.lat,
 			doc_photo_urls: account.doc_photo_urls,

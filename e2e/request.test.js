@@ -180,7 +180,8 @@ describeInBrowser("asking for help", () => {
 		await button(page, "Get price").click();
 		await page.getByRole("alert").getByText("No connection.").waitFor();
 		await page.context().setOffline(false);
-		const quote = await getPrice(page, "Try again");
+		const quote = await getPrice(page);
+		expect(await page.getByText("No connection.").count()).toBe(0);
 		expect(quote).toMatchObject({ roadside_kind: "battery", note: "By the <b>gate</b>" });
 		expect(quote.pickup_lng).toBeGreaterThan(pickup.lng);
 	});

@@ -1,4 +1,4 @@
-import { serverNow, useNow } from "@towtruck/client";
+import { useNow } from "@towtruck/client";
 import {
 	MINUTE_MS,
 	answersIn,
@@ -58,7 +58,7 @@ export const useDraft = createUserStore(BLANK, {
 });
 
 export const changeDraft = changes =>
-	useDraft.setState({ ...changes, changedAt: serverNow() });
+	useDraft.setState({ ...changes, changedAt: Date.now() });
 
 export const answerQuestion = (key, value) =>
 	changeDraft({ answers: { ...useDraft.getState().answers, [key]: value } });
@@ -67,7 +67,7 @@ export const discardDraft = () => useDraft.setState(BLANK);
 
 export const discardStaleDraft = () => {
 	const { changedAt } = useDraft.getState();
-	if (changedAt && serverNow() - changedAt > DRAFT_LIFE_MS) discardDraft();
+	if (changedAt && Date.now() - changedAt > DRAFT_LIFE_MS) discardDraft();
 };
 
 /**
@@ -77,7 +77,7 @@ export const discardStaleDraft = () => {
 export const useRecentPickup = herePoint => {
 	useNow(MINUTE_MS);
 	const { pickup, changedAt } = useDraft();
-	return !herePoint || serverNow() - changedAt < PICKUP_LIFE_MS ? pickup : null;
+	return !herePoint || Date.now() - changedAt < PICKUP_LIFE_MS ? pickup : null;
 };
 
 /** Choosing another service keeps all that was entered. `pickup` is the one that Home shows. */

@@ -1,9 +1,23 @@
 import { useQuery } from "@tanstack/react-query";
 import { isRetryable } from "@towtruck/client";
-import { downloadPhoto, isStoredPhoto, localUriOf } from "../services/photos";
+import { create } from "zustand";
+import {
+	keepPhoto as keepSmallCopy,
+	downloadPhoto,
+	isStoredPhoto,
+	localUriOf,
+} from "../services/photos";
 
 export { pickFromLibrary } from "../services/photoLibrary";
-export { keepPhoto, uploadPhoto } from "../services/photos";
+export { uploadPhoto } from "../services/photos";
+
+/** How many photos have been taken or picked, and are not ready to send yet. */
+export const usePhotosInHand = create(() => 0);
+
+export const keepPhoto = file => {
+	usePhotosInHand.setState(count => count + 1);
+	return keepSmallCopy(file).finally(() => usePhotosInHand.setState(count => count - 1));
+};
 
 /** What an image view can show for a photo on the server, or for one on the phone. */
 export const usePhotoUri = url =>

@@ -16,7 +16,7 @@ export const useQuote = createUserStore(
 	{
 		quote: null,
 		request: null,
-		isShown: false,
+		shownUntil: 0,
 		pickedPayment: null,
 		unanswered: null,
 		lastPaymentMethod: null,
@@ -26,7 +26,7 @@ export const useQuote = createUserStore(
 		saved: {
 			quote: jobShape,
 			request: z.looseObject({ service: serviceShape }),
-			isShown: z.boolean(),
+			shownUntil: z.number(),
 			pickedPayment: z.string(),
 			unanswered: z.object({ question: z.string(), id: z.string() }),
 			lastPaymentMethod: z.string(),
@@ -37,13 +37,16 @@ export const useQuote = createUserStore(
 /** Takes a card's id, or "cash". */
 export const pickPayment = pickedPayment => useQuote.setState({ pickedPayment });
 
-export const setQuoteShown = isShown => useQuote.setState({ isShown });
+/** Takes the quote on screen, or null. A start knows only the phone's clock, so that is used. */
+export const noteQuoteShown = quote =>
+	useQuote.setState({
+		shownUntil: quote ? Date.now() + Date.parse(quote.expires_at) - serverNow() : 0,
+	});
 
 /** Whether the app was closed on a quote that still holds. */
 export const wasLeftOnQuote = () => {
-	const { quote, isShown } = useQuote.getState();
-	const isHeld = Date.parse(quote?.expires_at) > serverNow();
-	return isShown && isHeld && Boolean(useDraft.getState().service);
+	const { quote, shownUntil } = useQuote.getState();
+	return Boolean(quote && useDraft.getState().service) && Date.now() < shownUntil;
 };
 
 /** Asking again after a lost reply uses the same id, so the server makes one quote. */

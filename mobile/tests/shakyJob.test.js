@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { EVENTS } from "@towtruck/common";
 import { api } from "../services/api";
 import { refreshDriverAccount, useDriverAccount } from "../stores/driverAccount";
+import { giveUpJob } from "../stores/driverJob";
 import { setPreferences, usePreferences } from "../stores/preferences";
 import { signOut } from "../stores/session";
 import {
@@ -118,6 +119,26 @@ describe("a driver", () => {
 		sees(/^Waiting for offers/);
 	});
 
+	test("whose cancel lost its reply is not told to try again", async () => {
+		await renderDriver({ online: true, job: aJob() });
+		server.on("POST /jobs/:id/cancel", BROKEN_LINK);
+		server.on("GET /jobs/:id", refuse(404, "not_found", "That job was not found."));
+		server.on("GET /jobs", listOf());
+		await act(() => giveUpJob(aJob()));
+		sees(/^Waiting for offers/);
+		expect(alerts()).toEqual([]);
+	});
+
+	test("can remove a wrong photo", async () => {
+		const job = aJob({ status: "arrived", pickup_photo_urls: [`/photos/${DRIVER.id}`] });
+		await renderDriver({ online: true, job });
+		server.on("GET /jobs/:id", { ...job, pickup_photo_urls: [], version: 4 });
+		await tap("Remove Pickup photos 1");
+		await tap("Remove");
+		expect(server.requestsTo(`DELETE /jobs/:id/photos/${DRIVER.id}`)).toHaveLength(1);
+		expect(screen.queryByRole("button", { name: "Open Pickup photos 1" })).toBeNull();
+	});
+
 	test("is told that another phone reports, and can take over", async () => {
 		realtime.acknowledge = () => ({
 			error: { code: "other_phone", message: "Another." },
@@ -199,6 +220,26 @@ describe("a customer", () => {
 		misses(/^Thank you/);
 		await tap("Leave without rating");
 		sees("What do you need?");
+	});
+
+	test("finds a report's outcome flagged in History, and still there beside a second report", async () => {
+		const answered = {
+			id: "1",
+			status: "resolved",
+			resolution: "We are sorry.",
+			refund: 0,
+		};
+		const open = { id: "2", status: "open", reason: "And a dent" };
+		const job = ended("completed");
+		server.on("GET /jobs", ({ query }) =>
+			query.status ? listOf() : listOf({ ...job, dispute: answered }),
+		);
+		server.on("GET /jobs/:id", { ...job, dispute: open, disputes: [answered, open] });
+		await renderApp({ profile: CUSTOMER });
+		await tap("History");
+		await tap(/Report answered$/);
+		await screen.findByText("We are sorry.");
+		sees("And a dent");
 	});
 
 	test("can leave a job whose driver has been erased", async () => {

@@ -17,7 +17,7 @@ import {
 	useAction,
 } from "../../components";
 import { TripMap } from "../../components/map";
-import { setQuoteShown, renewQuote, useQuote } from "../../stores/quote";
+import { noteQuoteShown, renewQuote, useQuote } from "../../stores/quote";
 import { FarPickupNotice } from "./FarPickupNotice";
 import { ConfirmFooter } from "./quote/ConfirmFooter";
 import { PaymentChoice, usePayment } from "./quote/PaymentChoice";
@@ -65,10 +65,10 @@ const QuoteView = ({ quote }) => {
 
 /** The quote is gone a moment before this screen is, once it has become a job. */
 export const QuoteScreen = ({ navigation }) => {
-	useEffect(() => {
-		setQuoteShown(true);
-		return navigation.addListener("beforeRemove", () => setQuoteShown(false));
-	}, [navigation]);
 	const quote = useQuote(state => state.quote);
+	useEffect(() => {
+		noteQuoteShown(quote);
+		return navigation.addListener("beforeRemove", () => noteQuoteShown(null));
+	}, [navigation, quote]);
 	return quote && <QuoteView quote={quote} />;
 };

@@ -11,6 +11,7 @@ import {
 import { useJob } from "../../stores/currentJob";
 import { submitApplication, useDriverAccount } from "../../stores/driverAccount";
 import { useSavedForm } from "../../stores/formEdits";
+import { usePhotosInHand } from "../../stores/photos";
 import { isWorking } from "../../stores/reporting";
 import { showToast } from "../../stores/toast";
 import { VerificationNotice } from "./home/VerificationNotice";
@@ -37,6 +38,7 @@ export const DriverOnboardingScreen = ({ navigation }) => {
 	const isOnJob = isWorking(useJob());
 	const [initial] = useState(() => formValuesOf(account));
 	const isSaved = useRef(false);
+	const isAddingPhoto = usePhotosInHand() > 0;
 	const isApproved = account?.verification === "approved";
 
 	const form = useSavedForm("application", {
@@ -78,7 +80,7 @@ export const DriverOnboardingScreen = ({ navigation }) => {
 					)}
 					<Button
 						label={isForReview ? "Submit for review" : "Save"}
-						isBusy={form.isBusy}
+						isBusy={form.isBusy || isAddingPhoto}
 						isDisabled={isLocked}
 						onPress={form.submit}
 					/>

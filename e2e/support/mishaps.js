@@ -74,7 +74,7 @@ export const playShakily = async (page, { seed, moves, isDone, log }) => {
 		const { name, control, text, before } = (await findMove()) ?? {};
 		if (
 			!name ||
-			!(await control.isEnabled({ timeout: LOOK_AGAIN_MS }).catch(() => false))
+			!(await control.isEnabled({ timeout: PATIENCE_MS }).catch(() => false))
 		) {
 			await page.waitForTimeout(LOOK_AGAIN_MS);
 			continue;

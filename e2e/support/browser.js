@@ -10,19 +10,21 @@ const SCREENSHOT_DIR = path.resolve(import.meta.dirname, "../screenshots");
 const PHONE = { width: 390, height: 844 };
 const REDRAW_MS = 700;
 
+// The headless shell comes first, as the whole browser also draws a window for each page.
 const executablePath =
 	process.env.CHROMIUM_PATH ??
-	process.env.PATH.split(path.delimiter)
-		.flatMap(folder =>
-			["chromium", "chromium-browser", "google-chrome"].map(name =>
-				path.join(folder, name),
-			),
+	["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"]
+		.flatMap(name =>
+			process.env.PATH.split(path.delimiter).map(folder => path.join(folder, name)),
 		)
 		.find(existsSync);
 
 const ARGUMENTS = [
 	"--use-angle=swiftshader",
 	"--enable-unsafe-swiftshader",
+	// Only the map needs the emulated graphics card; pages are cheaper to draw without it.
+	"--disable-gpu-compositing",
+	"--disable-gpu-rasterization",
 	"--use-fake-device-for-media-stream",
 	"--use-fake-ui-for-media-stream",
 	"--disable-background-networking",

@@ -1,5 +1,4 @@
 import NetInfo from "@react-native-community/netinfo";
-import { AppState } from "react-native";
 
 // Only the link's state is used, so nothing needs to probe the internet.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -11,10 +10,3 @@ export const isOnline = async () => isUp(await NetInfo.fetch());
 
 export const watchNetwork = listener =>
 	NetInfo.addEventListener(state => listener(isUp(state)));
-
-export const watchForeground = listener => {
-	const subscription = AppState.addEventListener("change", state => {
-		if (state === "active") listener();
-	});
-	return () => subscription.remove();
-};

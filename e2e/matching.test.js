@@ -93,7 +93,10 @@ describeInBrowser("a small, busy fleet", () => {
 		await near.put("/driver/online", { online: false });
 		await button(phone, "Try again").click();
 
-		await button(desk, "Offer to this truck").waitFor();
+		// The list may still have the near truck, until it is next read.
+		await expect
+			.poll(() => button(desk, "Offer to this truck").count(), { timeout: MINUTE_MS })
+			.toBe(1);
 		await button(desk, "Offer to this truck").scrollIntoViewIfNeeded();
 		await inspect(desk, "job-trucks");
 		await act(desk, "Offer to this truck", { Reason: "Nobody nearer" });

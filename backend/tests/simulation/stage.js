@@ -1,6 +1,7 @@
 import { createSecretKey, randomBytes } from "node:crypto";
 import { SERVICE_NAMES, TRUCK_TYPES } from "@towtruck/common";
 import { LRUCache } from "lru-cache";
+import { readSettings } from "../../config/settings.js";
 import { enrol, enrolDriver } from "../../demo/enrolment.js";
 import { openSandbox } from "../../gateways/cards/sandbox.js";
 import { TEST_CARDS } from "../../gateways/cards/sandboxPage.js";
@@ -43,7 +44,8 @@ export const createStage = async ({ db, region, pick }) => {
 		},
 		clock: { now: () => new Date(stage.now) },
 		log: { debug: unheard, warn: unheard, error: record },
-		settings: { mode: "demo", currency: "EUR" },
+		settings: readSettings("demo", {}),
+		senders: { email: unheard },
 		secretKey: createSecretKey(randomBytes(32)),
 		processor: withFaults(
 			sandbox,

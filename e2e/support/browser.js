@@ -108,7 +108,7 @@ export const capture = async (page, name) => {
 		await page.waitForTimeout(REDRAW_MS);
 		// A map that never settles, as when offline, is pictured as it is.
 		await page
-			.locator(".maplibregl-map[aria-busy=true]:visible")
+			.locator("[aria-busy=true]:is(.maplibregl-map, :has(.maplibregl-map)):visible")
 			.first()
 			.waitFor({ state: "detached", timeout: 8000 })
 			.catch(() => {});

@@ -1,14 +1,18 @@
 import { MINUTE_MS, SECOND_MS, destinationOf } from "@towtruck/common";
-import { useState } from "react";
+import { useEffect, useRef } from "react";
 import { useCountdown } from "../../../stores/clock";
 
 /** Follows `value`, but only once `hasMoved(value, shown)`, so that it does not flicker. */
 const useSteady = (value, hasMoved) => {
-	const [shown, setShown] = useState(value);
+	const lastShown = useRef(value);
+	const shown = lastShown.current;
 	const isOutdated =
 		value !== shown && (value === null || shown === null || hasMoved(value, shown));
-	if (isOutdated) setShown(value);
-	return isOutdated ? value : shown;
+	const steady = isOutdated ? value : shown;
+	useEffect(() => {
+		lastShown.current = steady;
+	}, [steady]);
+	return steady;
 };
 
 /** Minutes fall at once, and rise only by a whole one. */

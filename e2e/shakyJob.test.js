@@ -26,8 +26,10 @@ const typing = (page, label, text) => ({
 	isOnce: true,
 });
 
-const customerMoves = (page, pricesSeen) => ({
+const customerMoves = (page, pricesSeen, isRated) => ({
 	"Send rating": { control: button(page, "Send rating") },
+	// A restart can find that a rating whose reply was lost has arrived.
+	Done: { control: button(page, "Done"), isDue: isRated },
 	Stars: { control: radio(page, "4 stars"), isOnce: true },
 	Write: typing(page, "Your message", MESSAGE),
 	Send: { control: button(page, "Send"), isOnce: true },
@@ -87,7 +89,9 @@ describeInBrowser("a whole job with shaky thumbs and a poor signal", () => {
 		const [asked, driven] = await Promise.all([
 			playShakily(phone, {
 				seed: `customer ${seed}`,
-				moves: customerMoves(phone, pricesSeen),
+				moves: customerMoves(phone, pricesSeen, async () =>
+					Boolean((await readJob()).rating),
+				),
 				isDone: async () =>
 					(await heading(phone, "What do you need?").isVisible()) &&
 					(await readJob()).rating,

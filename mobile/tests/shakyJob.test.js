@@ -74,6 +74,25 @@ describe("a driver", () => {
 		expect(server.requestsTo(TAP)).toEqual([]);
 	});
 
+	test("who taps twice to finish a job does not accept the next offer", async () => {
+		const job = aJob({
+			status: "in_progress",
+			payment_method: "card",
+			drop_lat: null,
+			drop_lng: null,
+		});
+		const finished = { ...job, status: "completed", version: 9, ended_at: inSeconds(0) };
+		server.on(TAP, finished);
+		await renderDriver({ online: true, job });
+		await tap("Done");
+		await offerArrives();
+		await tapAgain("Accept");
+		expect(server.requestsTo(TAP)).toHaveLength(1);
+		expect(answers()).toEqual([]);
+		await tap("Accept");
+		expect(answers()).toHaveLength(1);
+	});
+
 	test("sees a cancellation through the next offer, and no question outlives the job", async () => {
 		await renderDriver({ online: true, job: aJob() });
 		await tap("Cancel job");

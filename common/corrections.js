@@ -1,6 +1,3 @@
-import { isTow } from "./services.js";
-import { isActive } from "./statuses.js";
-
 /** How far the pickup may move from where it was confirmed. */
 export const PICKUP_LEEWAY_M = 500;
 
@@ -15,8 +12,6 @@ export const CORRECTABLE = {
 
 export const canMovePickup = job =>
 	["searching", "assigned", "en_route"].includes(job.status);
-
-export const canChangeDropOff = job => isActive(job) && isTow(job);
 
 /** "The customer changed the pickup, plate and note" */
 export const describeCorrection = ({ changed }) => {

@@ -38,11 +38,13 @@ ALTER TABLE jobs
 
 	ADD COLUMN origin text, -- the address by which the customer reached this server
 	ADD COLUMN share_token text,
-	ADD COLUMN last_texted text;
+	ADD COLUMN text_moment text, -- the latest that the customer was to be texted about
+	ADD COLUMN text_due_at timestamptz; -- null once that is sent or dropped
 
 UPDATE jobs SET covered_km = distance_km
 WHERE status NOT IN ('completed', 'cancelled');
 CREATE UNIQUE INDEX ON jobs (share_token) WHERE share_token IS NOT NULL;
+CREATE INDEX ON jobs (text_due_at) WHERE text_due_at IS NOT NULL;
 
 UPDATE jobs SET driver = driver || jsonb_build_object('phone', p.phone, 'seats', 2)
 FROM profiles p

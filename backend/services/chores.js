@@ -5,6 +5,7 @@ import * as photos from "./accounts/photos.js";
 import * as sessions from "./accounts/sessions.js";
 import * as positions from "./drivers/positions.js";
 import * as quotes from "./jobs/quotes.js";
+import * as texts from "./jobs/texts.js";
 import * as dispatch from "./matching/dispatch.js";
 import * as rescue from "./matching/rescue.js";
 import * as limits from "./operations/limits.js";
@@ -22,6 +23,7 @@ export const CHORES = [
 	{ name: "positions", everyMs: SECOND_MS, run: positions.flush },
 	{ name: "rescue", everyMs: SECOND_MS, run: rescue.runDue },
 	{ name: "payments", everyMs: SECOND_MS, run: paymentCalls.runDue },
+	{ name: "texts", everyMs: 2 * SECOND_MS, run: texts.runDue },
 	{ name: "fleet", everyMs: 2 * SECOND_MS, run: fleetFeed.publish },
 	{ name: "paces", everyMs: SECOND_MS, run: learning.catchUp },
 	{ name: "learning", everyMs: 10 * SECOND_MS, run: ownJobs.learnFromEnded },

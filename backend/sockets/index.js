@@ -17,6 +17,9 @@ import { operatorSockets, roomsOf, socketsOf } from "./publisher.js";
 // Enough for an operator's tabs. The oldest go first, since they are the likeliest to be dead.
 const MOST_SOCKETS_EACH = 20;
 
+// The ends that neither side chose. A phone may reset a link that it has long stopped reading.
+const LOSSES = ["ping timeout", "transport close", "transport error"];
+
 export const createSocketServer = () =>
 	new Server({
 		transports: ["websocket"],
@@ -84,6 +87,17 @@ export const acceptSockets = (io, world) => {
 		for (const offer of offers.items) socket.emit(EVENTS.offer, offer);
 	};
 
+	const textIfLost = socket => {
+		let answeredAt = world.clock.now();
+		socket.conn.on("heartbeat", () => (answeredAt = world.clock.now()));
+		socket.on("disconnect", reason => {
+			if (!LOSSES.includes(reason)) return;
+			texts
+				.followLostSocket(world, socket.user.id, answeredAt)
+				.catch(err => log.error({ err }, "a customer who fell silent was not texted"));
+		});
+	};
+
 	io.use(authenticate).on("connection", socket => {
 		socket.join(roomsOf(socket.user));
 		const surplus = socketsOf(io, socket.user).slice(0, -MOST_SOCKETS_EACH);
@@ -98,12 +112,7 @@ export const acceptSockets = (io, world) => {
 				acknowledge?.(reply);
 			});
 		}
-		socket.on("disconnect", reason => {
-			if (reason !== "ping timeout" || socket.user.role !== "customer") return;
-			texts
-				.followSilence(world, socket.user.id)
-				.catch(err => log.error({ err }, "a customer who fell silent was not texted"));
-		});
+		if (socket.user.role === "customer") textIfLost(socket);
 		greet(socket).catch(err => {
 			log.error({ err }, "greeting a socket failed");
 			// Dropping the transport makes the client reconnect and be greeted again.

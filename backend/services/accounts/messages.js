@@ -40,7 +40,3 @@ export const deliver = async (world, contact, message, asker = {}) => {
 	await charge?.refund();
 	return "failed";
 };
-
-/** Gives whether the gateway took the message. */
-export const sendMessage = async (world, contact, message) =>
-	(await deliver(world, contact, message)) === "sent";

@@ -6,13 +6,20 @@ import {
 	formatEta,
 	formatMoney,
 } from "@towtruck/common";
-import { sendMessage } from "../accounts/messages.js";
+import { Op } from "sequelize";
+import { deliver } from "../accounts/messages.js";
 import * as company from "../company/company.js";
 import { orIfRefused } from "../geo/geo.js";
+import { after } from "../support/time.js";
 import * as sharing from "./sharing.js";
 
-// A socket that dies in silence is noticed up to 25 s later.
-const UNNOTICED_MS = 30 * SECOND_MS;
+/** How long a moment is worth telling of. */
+const NEWS_MS = 5 * MINUTE_MS;
+const FIRST_RETRY_MS = 10 * SECOND_MS;
+/** An app that only reloaded, or changed network, is back by then. */
+const RECONNECT_MS = 5 * SECOND_MS;
+
+const timeUntil = (moment, { clock }) => formatEta((moment - clock.now()) / SECOND_MS);
 
 const feeOf = (amount, { currency }) =>
 	amount > 0
@@ -34,15 +41,17 @@ const MOMENTS = [
 	{
 		subject: "A driver has your job",
 		since: job => ["assigned", "en_route"].includes(job.status) && job.assigned_at,
-		text: async (job, world) =>
-			`Truck ${job.driver.truck_plate} will be there in about ${formatEta(job.eta_s)}.${await linkTo(world, job)}`,
+		text: async (job, world) => {
+			const wait = timeUntil(after(job.assigned_at, job.eta_s * SECOND_MS), world);
+			return `Truck ${job.driver.truck_plate} will be there in about ${wait}.${await linkTo(world, job)}`;
+		},
 	},
 	{
 		subject: "Your driver cannot find you",
 		since: job =>
 			job.status === "arrived" && job.no_show_from && job.no_show_from - NO_SHOW_WAIT_MS,
-		text: job =>
-			`Call ${job.driver.phone}. They may leave in ${NO_SHOW_WAIT_MS / MINUTE_MS} minutes.${feeOf(job.late_cancel_fee, job)}`,
+		text: (job, world) =>
+			`Call ${job.driver.phone}. They may leave in ${timeUntil(job.no_show_from, world)}.${feeOf(job.late_cancel_fee, job)}`,
 	},
 	{
 		subject: "Your truck has arrived",
@@ -78,37 +87,71 @@ const momentOf = job => {
 	return { ...moment, at, key: `${job.search_number} ${moment.subject} ${at.getTime()}` };
 };
 
-// Whichever process marks the moment first is the one that sends it.
-const CLAIM = `
-	UPDATE jobs j SET last_texted = $2 FROM profiles p JOIN accounts a ON a.id = p.id
-	WHERE j.id = $1 AND j.last_texted IS DISTINCT FROM $2
-		AND p.id = j.customer_id AND p.wants_notifications AND a.contact IS NOT NULL
-	RETURNING a.contact`;
+// Whichever process books a moment first is the only one that does.
+const BOOK = `
+	UPDATE jobs SET text_moment = $2, text_due_at = $3
+	WHERE id = $1 AND text_moment IS DISTINCT FROM $2 RETURNING id`;
 
-// One job's messages go in order.
-const sendUnlessConnected = (world, job, { key, subject, text }) =>
-	world.background.inTurn(`texts ${job.id}`, async () => {
-		if (await world.events.isConnected(job.customer_id)) return;
-		const claimed = await world.db.queryOne(CLAIM, [job.id, key]);
-		if (!claimed) return;
-		const sender = (await company.readPublic(world)).name ?? "Tow Truck";
-		const message = { subject, text: `${sender}: ${subject}. ${await text(job, world)}` };
-		await sendMessage(world, claimed.contact, message);
-	});
+// The booking is taken before the gateway is called, so a crash never sends a text twice.
+const TAKE = `
+	UPDATE jobs j SET text_due_at = NULL WHERE id = $1 AND text_due_at <= $2
+	RETURNING text_moment, (
+		SELECT contact FROM accounts JOIN profiles USING (id)
+		WHERE id = j.customer_id AND wants_notifications
+	)`;
 
-export const followChange = async (world, { before, after }) => {
-	const moment = momentOf(after);
-	if (moment && moment.key !== momentOf(before)?.key) {
-		await sendUnlessConnected(world, after, moment);
-	}
+const sendIfDue = async (world, jobId) => {
+	const { db, clock, events } = world;
+	const taken = await db.queryOne(TAKE, [jobId, clock.now()]);
+	if (!taken?.contact) return;
+	const job = await db.Job.row(jobId);
+	const moment = momentOf(job);
+	const isNews = moment?.key === taken.text_moment && clock.now() - moment.at <= NEWS_MS;
+	// An app that has connected since was told the present state.
+	if (!isNews || (await events.isConnected(job.customer_id))) return;
+
+	const { key, at, subject } = moment;
+	const sender = (await company.readPublic(world)).name ?? "Tow Truck";
+	const text = `${sender}: ${subject}. ${await moment.text(job, world)}`;
+	if ((await deliver(world, taken.contact, { subject, text })) !== "failed") return;
+	// Waiting as long as the moment is old doubles each wait.
+	const text_due_at = after(clock.now(), Math.max(FIRST_RETRY_MS, clock.now() - at));
+	await db.Job.patch({ id: jobId, text_moment: key }, { text_due_at });
 };
 
-/** A customer's socket has turned out to be dead, so what it was last told may have been lost. */
-export const followSilence = async (world, customerId) => {
-	const order = [["seq", "DESC"]];
-	const job = await world.db.Job.row({ customer_id: customerId }, { order });
-	const moment = job && momentOf(job);
-	if (moment && world.clock.now() - moment.at <= UNNOTICED_MS) {
-		await sendUnlessConnected(world, job, moment);
+// One customer's messages go in order.
+const laneOf = customerId => `texts ${customerId}`;
+
+export const followChange = async (world, { before, after: job }) => {
+	const moment = momentOf(job);
+	if (!moment || moment.key === momentOf(before)?.key) return;
+	await world.background.inTurn(laneOf(job.customer_id), async () => {
+		if (await world.events.isConnected(job.customer_id)) return;
+		// The job may have moved on while this waited behind a slow gateway.
+		if (momentOf(await world.db.Job.row(job.id))?.key !== moment.key) return;
+		await world.db.query(BOOK, [job.id, moment.key, world.clock.now()]);
+		await sendIfDue(world, job.id);
+	});
+};
+
+/** A customer's socket has died, so what it was told since it last answered may have been lost. */
+export const followLostSocket = (world, customerId, answeredAt) =>
+	world.background.inTurn(laneOf(customerId), async () => {
+		const where = { customer_id: customerId, confirmed_at: { [Op.ne]: null } };
+		const job = await world.db.Job.row(where, { order: [["confirmed_at", "DESC"]] });
+		const moment = job && momentOf(job);
+		if (!moment || moment.at < answeredAt) return;
+		const dueAt = after(world.clock.now(), RECONNECT_MS);
+		await world.db.query(BOOK, [job.id, moment.key, dueAt]);
+	});
+
+/** Starts each text that is due, and waits for none of them. */
+export const runDue = async world => {
+	const due = await world.db.Job.rows(
+		{ text_due_at: { [Op.lte]: world.clock.now() } },
+		{ attributes: ["id", "customer_id"] },
+	);
+	for (const { id, customer_id } of due) {
+		world.background.isolate(laneOf(customer_id), () => sendIfDue(world, id));
 	}
 };

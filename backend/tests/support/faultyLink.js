@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { connect, createServer } from "node:net";
 
 /**
- * A relay to the PostgreSQL at `url`. After `goSilent`, no connection carries anything or
+ * A relay to the server at `url`. After `goSilent`, no connection carries anything or
  * closes. After `letNewOnesThrough`, the old ones stay that way, as behind a lost NAT entry.
  */
 export const openFaultyLink = async url => {

@@ -18,10 +18,12 @@ export const thinned = (line, tolerance) => {
 	});
 };
 
-export const linePieces = line =>
-	Array.from({ length: Math.ceil((line.length - 1) / MOST_POINTS) }, (_, piece) =>
-		line.slice(piece * MOST_POINTS, (piece + 1) * MOST_POINTS + 1),
-	);
+export const linePieces = line => {
+	const pieces = [];
+	for (let start = 0; start < line.length - 1; start += MOST_POINTS)
+		pieces.push(line.slice(start, start + MOST_POINTS + 1));
+	return pieces;
+};
 
 const clipped = (ring, window) => {
 	const inside = clipPolygon(ring, window);

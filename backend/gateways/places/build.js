@@ -6,7 +6,7 @@ import { Refusal } from "@towtruck/common";
 import { ExtractFault } from "../region/pbf/read.js";
 
 /** Built regions are cached under this number. Raise it whenever the files change. */
-export const PLACES_FORMAT = 5;
+export const PLACES_FORMAT = 6;
 
 const HEAP_MB = 3072;
 

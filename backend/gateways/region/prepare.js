@@ -19,11 +19,11 @@ const BUILD_PREFIX = "build-";
 const BUILDS_KEPT = 2;
 const PROGRESS_EVERY_MS = 10_000;
 
-const DOWNLOAD_STEP = ["Downloading the extract", downloadExtract];
+const DOWNLOAD_STEP = { label: "Downloading the extract", run: downloadExtract };
 const BUILD_STEPS = [
-	["Checking the extract", takeInExtract],
-	["Indexing addresses and drawing the map", buildPlaces],
-	["Building the road network", buildGraph],
+	{ label: "Checking the extract", run: takeInExtract },
+	{ label: "Indexing addresses and drawing the map", run: buildPlaces },
+	{ label: "Building the road network", run: buildGraph, isAlongside: true },
 ];
 
 export const manifestPath = dir => path.join(dir, "region.json");
@@ -59,21 +59,32 @@ const badExtract = (source, problem) =>
 		`The region file ${source} ${problem.replace("FILE", () => shellWord(source))}.`,
 	);
 
-/** Reports each step as it starts and, while a long one runs, how far it has got. */
+const startStep = ({ run }, work) => {
+	const step = { began: Date.now(), share: 0 };
+	step.finished = run({ ...work, onProgress: share => (step.share = share) });
+	// A failure waits for the step's turn, since the step before may name its cause.
+	step.finished.catch(() => {});
+	return step;
+};
+
+/**
+ * Reports each step in turn and, while a long one runs, how far it has got. A step that
+ * `isAlongside` starts with the one before it.
+ */
 const runSteps = async (steps, work, onProgress) => {
-	for (const [index, [label, run]] of steps.entries()) {
+	let early;
+	for (const [index, { label }] of steps.entries()) {
 		const report = more =>
 			onProgress?.({ step: index + 1, steps: steps.length, label, ...more });
-		const began = Date.now();
-		let share = 0;
 		report();
+		const step = early ?? startStep(steps[index], work);
+		const next = steps[index + 1];
+		early = next?.isAlongside ? startStep(next, work) : undefined;
 		const timer = setInterval(() => {
-			const seconds = Math.round((Date.now() - began) / 1000);
-			report({ percent: Math.floor(share * 100), seconds });
+			const seconds = Math.round((Date.now() - step.began) / 1000);
+			report({ percent: Math.floor(step.share * 100), seconds });
 		}, PROGRESS_EVERY_MS);
-		await run({ ...work, onProgress: done => (share = done) }).finally(() =>
-			clearInterval(timer),
-		);
+		await step.finished.finally(() => clearInterval(timer));
 	}
 };
 

@@ -1,7 +1,10 @@
-import { execFile } from "node:child_process";
+import { spawn } from "node:child_process";
+import { once } from "node:events";
 import { readdir, rm, writeFile } from "node:fs/promises";
+import { availableParallelism } from "node:os";
 import path from "node:path";
-import { promisify } from "node:util";
+import { createInterface } from "node:readline";
+import { text } from "node:stream/consumers";
 import { Refusal } from "@towtruck/common";
 import * as tar from "tar";
 import { builderConfig, graphPath } from "./config.js";
@@ -9,7 +12,38 @@ import { toolPath } from "./platform.js";
 import { writeRoadExtract } from "./roadExtract.js";
 
 const BUILDER = "valhalla_build_tiles";
-const REWRITING_SHARE = 0.3;
+const REWRITING_SHARE = 0.2;
+// Each thread keeps its own cache of tiles.
+const MOST_THREADS = 4;
+
+/** How the builder's log begins each long stage, and about how much is done by then. */
+const STAGES = [
+	["Parsing nodes", 0.45],
+	["Creating graph edges", 0.55],
+	["Enhancing local graph", 0.65],
+	["GraphFilter", 0.75],
+	["HierarchyBuilder", 0.9],
+	["Validating, finishing", 0.97],
+];
+
+/** Resolves to why the builder failed, if it did. */
+const runBuilder = async (args, { dir, signal, onProgress }) => {
+	const threads = Math.min(MOST_THREADS, availableParallelism());
+	const builder = spawn(toolPath(BUILDER), ["--concurrency", threads, ...args], {
+		cwd: dir,
+		signal,
+		killSignal: "SIGKILL",
+	});
+	createInterface(builder.stdout).on("line", line => {
+		const [, share] = STAGES.find(([words]) => line.includes(`] ${words}`)) ?? [];
+		if (share) onProgress?.(share);
+	});
+	const [complaint, [code, killedBy]] = await Promise.all([
+		text(builder.stderr),
+		once(builder, "close"),
+	]);
+	return code !== 0 && (complaint.trim().split("\n").at(-1) || killedBy || code);
+};
 
 /** Builds the routing graph of an extract inside `dir`. `signal` kills the builder. */
 export const buildGraph = async ({ pbfPath, dir, signal, onProgress }) => {
@@ -24,14 +58,12 @@ export const buildGraph = async ({ pbfPath, dir, signal, onProgress }) => {
 		onProgress: share => onProgress?.(share * REWRITING_SHARE),
 	});
 
-	try {
-		await promisify(execFile)(toolPath(BUILDER), ["--config", configPath, roadsPath], {
-			cwd: dir,
-			signal,
-			killSignal: "SIGKILL",
-		});
-	} catch (error) {
-		const cause = error.stderr?.trim().split("\n").at(-1) || error.signal || error.code;
+	const cause = await runBuilder(["--config", configPath, roadsPath], {
+		dir,
+		signal,
+		onProgress,
+	});
+	if (cause) {
 		throw new Refusal(
 			"region_build_failed",
 			`The road engine could not build ${path.basename(pbfPath)} (${BUILDER}: ${cause}).`,

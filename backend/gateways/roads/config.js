@@ -16,6 +16,9 @@ export const graphPath = dir => path.join(dir, "graph.tar");
 
 const withGraph = graph => ({ ...BASE, mjolnir: { ...BASE.mjolnir, ...graph } });
 
-export const builderConfig = tileDir => withGraph({ tile_dir: tileDir });
+export const builderConfig = tileDir => ({
+	...withGraph({ tile_dir: tileDir }),
+	logging: { type: "std_out" },
+});
 
 export const engineConfig = dir => withGraph({ tile_extract: graphPath(dir) });

@@ -34,8 +34,8 @@ const hasLapsed = condition => {
 };
 
 /** "no @ (Nov-Apr); yes @ permit" as `{ value, condition }` pairs, without finished roadworks. */
-const clausesOf = (text = "") =>
-	[...text.matchAll(/([^;@]+)@\s*(\([^)]*\)|[^;]*)/g)]
+const clausesOf = text =>
+	[...(text?.matchAll(/([^;@]+)@\s*(\([^)]*\)|[^;]*)/g) ?? [])]
 		.map(([, value, condition]) => ({ value: value.trim(), condition }))
 		.filter(({ condition }) => !hasLapsed(condition));
 

@@ -20,6 +20,7 @@ import { encodeOsmPbf } from "../../demo/sampleRegion/osmPbf.js";
 import { km, toLatLng } from "../../demo/sampleRegion/shapes.js";
 import { createSheet } from "../../demo/sampleRegion/sheet.js";
 import { openRegion, prepareRegion } from "../../gateways/region/index.js";
+import { buildGraph } from "../../gateways/roads/build.js";
 import { checkPlatform } from "../../gateways/roads/platform.js";
 
 const [WEST, EAST] = [km(0, 0), km(2, 0)];
@@ -78,6 +79,14 @@ describe("preparing a region", () => {
 		expect(await streetLengthIn(first)).toBe(2);
 		expect(await streetLengthIn(second)).toBe(2.8);
 		expect(await litter()).toEqual([]);
+	});
+
+	test("follows the road engine's builder through each of its stages", async () => {
+		await writeFile(file, STRAIGHT);
+		const shares = new Set();
+		const onProgress = share => shares.add(share);
+		await buildGraph({ pbfPath: file, dir: folder, onProgress });
+		expect([...shares].slice(-7)).toEqual([0.2, 0.45, 0.55, 0.65, 0.75, 0.9, 0.97]);
 	});
 
 	test("downloads a URL once, and keeps that copy when a refresh fails", async () => {

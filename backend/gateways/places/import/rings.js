@@ -1,7 +1,9 @@
 import { boxOf, groupBy, indexByPlace, ringTester } from "../shapes.js";
 
-const startOf = line => String(line[0]);
-const endOf = line => String(line.at(-1));
+// Whole numbers become text several times faster than fractions do.
+const keyOf = pair => `${Math.round(pair[0] * 1e7)} ${Math.round(pair[1] * 1e7)}`;
+const startOf = line => keyOf(line[0]);
+const endOf = line => keyOf(line.at(-1));
 
 export const isClosed = line =>
 	line.length > 3 && line[0][0] === line.at(-1)[0] && line[0][1] === line.at(-1)[1];

@@ -19,18 +19,21 @@ const STEP_M = LONGEST_STRETCH_M / 2;
 const OWN_HOUSE_M = 250;
 
 /** A long straight may be mapped with just its two ends. */
-const withWaypoints = line =>
-	line.flatMap((pair, index) => {
-		if (index === 0) return [pair];
-		const [[fromLat, fromLng], [lat, lng]] = [line[index - 1], pair];
-		const metres = metresBetween({ lat: fromLat, lng: fromLng }, { lat, lng });
+const withWaypoints = line => {
+	const pairs = [line[0]];
+	for (let end = 1; end < line.length; end += 1) {
+		const [from, to] = [line[end - 1], line[end]];
+		const metres = metresBetween(
+			{ lat: from[0], lng: from[1] },
+			{ lat: to[0], lng: to[1] },
+		);
 		const steps = Math.floor(metres / STEP_M) + 1;
-		const between = Array.from({ length: steps - 1 }, (_, step) => [
-			fromLat + ((lat - fromLat) * (step + 1)) / steps,
-			fromLng + ((lng - fromLng) * (step + 1)) / steps,
-		]);
-		return [...between, pair];
-	});
+		for (let step = 1; step < steps; step += 1)
+			pairs.push(from.map((start, axis) => start + ((to[axis] - start) * step) / steps));
+		pairs.push(to);
+	}
+	return pairs;
+};
 
 /** Short stretches can be found by their middles, and each lies in one town. */
 const cutUp = line => {
@@ -54,8 +57,7 @@ const cutUp = line => {
 };
 
 // A flag that is off is left out, since a country has millions of stretches.
-const flags = values =>
-	Object.fromEntries(Object.entries(values).filter(([, isOn]) => isOn));
+const flag = isOn => isOn || undefined;
 
 /** Cuts one line of a way into stretches, and joins it to the ways that it meets. */
 export const draftStretches = ({ tags, line, slots }, { networks, motorways }) => {
@@ -74,14 +76,12 @@ export const draftStretches = ({ tags, line, slots }, { networks, motorways }) =
 		)[0],
 		slot: slots[0],
 		carriageway: isRoad ? motorways.addWay(tags, line, slots) : undefined,
-		...flags({
-			isPath: !isRoad,
-			isFast: isFast(tags),
-			isTunnel: isYes(tags.tunnel),
-			isOrdinary: isOrdinary(tags),
-			isShut: isShut(tags),
-			isJoin: isLink(tags) || isRoundabout(tags),
-		}),
+		isPath: flag(!isRoad),
+		isFast: flag(isFast(tags)),
+		isTunnel: flag(isYes(tags.tunnel)),
+		isOrdinary: flag(isOrdinary(tags)),
+		isShut: flag(isShut(tags)),
+		isJoin: flag(isLink(tags) || isRoundabout(tags)),
 	};
 	return stretches.map(stretch => Object.assign(stretch, way));
 };
@@ -97,10 +97,10 @@ export const placeStretches = ({ found, book, townAt, addPart, onProgress }) => 
 
 	// A street along a town's edge belongs where its own houses do.
 	const townOf = (stretch, street) => {
-		const where = house => streetKeyOf(house.street) === streetKeyOf(street);
-		const [own] = street
-			? book.houses.nearest(stretch, { withinM: OWN_HOUSE_M, where })
-			: [];
+		if (!street) return townAt(stretch);
+		const key = streetKeyOf(street);
+		const where = house => streetKeyOf(house.street) === key;
+		const [own] = book.houses.nearest(stretch, { withinM: OWN_HOUSE_M, where });
 		return own ? { town: own.town, isOutOfTown: own.isOutOfTown } : townAt(stretch);
 	};
 

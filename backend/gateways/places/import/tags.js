@@ -33,14 +33,11 @@ export const isCarriageway = tags =>
 export const isFast = ({ highway, motorroad }) =>
 	/^(motorway|trunk)/.test(highway) || motorroad === "yes";
 
-export const valuesOf = (...tagValues) => [
-	...new Set(
-		tagValues
-			.flatMap(value => value?.split(";") ?? [])
-			.map(value => value.trim())
-			.filter(Boolean),
-	),
-];
+export const valuesOf = (...tagValues) => {
+	const all = tagValues.filter(Boolean).join(";");
+	if (!all) return [];
+	return [...new Set(all.split(";").map(value => value.trim()))].filter(Boolean);
+};
 
 export const namesOf = tags =>
 	valuesOf(

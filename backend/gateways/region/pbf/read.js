@@ -107,10 +107,10 @@ export const readBatches = async function* (
 		const blocks = (await listBlocks(file)).filter(({ type }) => type === "OSMData");
 		if (isBackwards) blocks.reverse();
 		const options = { node: withTags, way: withTags, relation: withTags, withInfo };
-		for (const [index, block] of blocks.entries()) {
+		for (const block of blocks) {
 			const content = await contentOf(file, block);
 			yield await decoding(block.at, () => parse(content, options));
-			onProgress?.((index + 1) / blocks.length);
+			onProgress?.(block.end / blocks.at(-1).end);
 		}
 	} finally {
 		await file.close();

@@ -16,7 +16,8 @@ const message = write => {
 	return pbf.finish();
 };
 
-const deltas = values => values.map((value, index) => value - (values[index - 1] ?? 0));
+const deltas = values =>
+	values.map((value, index) => (index === 0 ? value : value - values[index - 1]));
 
 const frame = (type, content) => {
 	const blob = message(pbf => {
@@ -79,8 +80,7 @@ const dataFrame = elements => {
 	const strings = new Map();
 	const intern = value => {
 		const text = String(value);
-		if (!strings.has(text)) strings.set(text, strings.size + 1);
-		return strings.get(text);
+		return strings.get(text) ?? strings.set(text, strings.size + 1).size;
 	};
 	const group = message(pbf => WRITERS[elements[0].type](pbf, elements, intern));
 	const table = message(pbf => {

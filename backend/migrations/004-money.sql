@@ -28,16 +28,14 @@ ALTER TABLE jobs
 	ADD CONSTRAINT refund_within_charge
 		CHECK (amount_refunded + amount_refunding <= amount_charged + amount_paid_late);
 
-UPDATE jobs j SET amount_paid_late = d.amount, paid_late_with = coalesce(
-	(
-		SELECT jsonb_build_object('job_id', id, 'payment_method', payment_method) FROM jobs later
-		WHERE later.customer_id = j.customer_id AND d.id = ANY (debt_ids)
-			AND status = 'completed' AND amount_charged > 0
-		LIMIT 1
-	),
-	'{"payment_method": null}'
+UPDATE jobs j SET amount_paid_late = d.amount, paid_late_with = jsonb_build_object(
+	'job_id', later.id, 'payment_method', later.payment_method
 )
-FROM debts d WHERE d.job_id = j.id AND d.status = 'paid';
+FROM debts d LEFT JOIN (
+	SELECT id, payment_method, unnest(debt_ids) AS debt_id FROM jobs
+	WHERE status = 'completed' AND amount_charged > 0
+) later ON later.debt_id = d.id
+WHERE d.job_id = j.id AND d.status = 'paid';
 
 -- A job has its own hold, and at most one that waits to take its place.
 ALTER TABLE payments
@@ -57,6 +55,7 @@ CREATE TABLE refunds (
 	job_id uuid NOT NULL REFERENCES jobs,
 	dispute_id uuid REFERENCES disputes,
 	payment_id uuid REFERENCES payments, -- null when the company hands the money back itself
+	part_of uuid REFERENCES refunds, -- the refund whose unanswered call covers this one too
 	amount bigint NOT NULL CHECK (amount > 0),
 	status text NOT NULL CHECK (status IN ('pending', 'made', 'refused', 'dropped')),
 	created_at timestamptz NOT NULL,
@@ -99,10 +98,44 @@ UPDATE operator_actions a SET details = details || jsonb_build_object('refund_id
 FROM refunds r WHERE a.action = 'dispute' AND a.subject_id = r.job_id::text
 	AND (a.details ->> 'refund')::bigint = r.amount
 	AND r.created_at BETWEEN a.at AND a.at + interval '5 seconds';
-UPDATE jobs j SET amount_refunded = amount_refunded - pending, amount_refunding = pending,
-	amount_refund_refused = refused
+
+-- A refund could then reach past its job's price, into the debts that were collected with it.
+-- Each such part moves to the debt's own job, or it could be refunded there a second time.
+WITH shares AS (
+	SELECT charged_id, job_id,
+		int8range((sum(amount) OVER w - amount)::bigint, (sum(amount) OVER w)::bigint) AS span
+	FROM (
+		SELECT id AS charged_id, id AS job_id, price AS amount, 0 AS turn FROM jobs
+		WHERE amount_charged > price
+		UNION ALL
+		SELECT (paid_late_with ->> 'job_id')::uuid, id, amount_paid_late, seq FROM jobs
+		WHERE amount_paid_late > 0
+	) paid
+	WINDOW w AS (PARTITION BY charged_id ORDER BY turn)
+), taken AS (
+	SELECT *, coalesce(sum(amount) FILTER (WHERE status <> 'refused') OVER (
+		PARTITION BY job_id ORDER BY seq ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING
+	), 0)::bigint AS before
+	FROM refunds
+), parts AS (
+	SELECT r.id, s.job_id, upper(span * asked) - lower(span * asked) AS amount,
+		span @> before AS is_first
+	FROM taken r JOIN shares s ON s.charged_id = r.job_id, int8range(before, before + amount) asked
+	WHERE span && asked
+), firsts AS (
+	UPDATE refunds r SET job_id = p.job_id, amount = p.amount FROM parts p
+	WHERE p.id = r.id AND is_first
+)
+INSERT INTO refunds (id, job_id, payment_id, part_of, amount, status, created_at, made_at)
+SELECT gen_random_uuid(), p.job_id, payment_id, CASE WHEN status = 'pending' THEN id END,
+	p.amount, status, created_at, made_at
+FROM parts p JOIN refunds USING (id) WHERE NOT is_first;
+
+UPDATE jobs SET amount_refunded = 0 WHERE amount_refunded > 0;
+UPDATE jobs j SET amount_refunded = made, amount_refunding = pending, amount_refund_refused = refused
 FROM (
-	SELECT job_id, coalesce(sum(amount) FILTER (WHERE status = 'pending'), 0) AS pending,
+	SELECT job_id, coalesce(sum(amount) FILTER (WHERE status = 'made'), 0) AS made,
+		coalesce(sum(amount) FILTER (WHERE status = 'pending'), 0) AS pending,
 		coalesce(sum(amount) FILTER (WHERE status = 'refused'), 0) AS refused
 	FROM refunds GROUP BY job_id
 ) r WHERE r.job_id = j.id;

@@ -87,6 +87,7 @@ export const Refund = {
 		job_id: UUID,
 		dispute_id: UUID,
 		payment_id: UUID,
+		part_of: UUID,
 		amount: MONEY,
 		status: TEXT,
 		created_at: DATE,

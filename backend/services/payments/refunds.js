@@ -2,6 +2,7 @@
 // the company, and only recorded here. Each function takes the refund's job, locked.
 import { accountOf, conflict, formatMoney } from "@towtruck/common";
 import { literal } from "sequelize";
+import { lockJob } from "../../models/jobStatements.js";
 import * as jobRecords from "../jobs/jobRecords.js";
 import * as processor from "./processor.js";
 
@@ -15,7 +16,11 @@ export const assertRefundable = (job, amount, field) => {
 	const { refundable } = accountOf(job);
 	if (amount <= refundable) return;
 	const most = formatMoney(refundable, job.currency, { locale: "en" });
-	throw conflict("refund_too_large", `At most ${most} can be refunded.`, { field });
+	const message =
+		refundable > 0
+			? `At most ${most} can be refunded.`
+			: "Nothing is left to refund on this job.";
+	throw conflict("refund_too_large", message, { field });
 };
 
 /** The only way that a refund's status changes. Gives the job with its new totals. */
@@ -67,6 +72,11 @@ export const give = async (tx, job, { id, amount, dispute_id }) => {
 
 export const recordAnswer = async (tx, job, refundId, isApproved) => {
 	const refund = await tx.db.Refund.row(refundId);
+	// One call that 0.1.0 stored may cover refunds on several jobs.
+	const parts = await tx.db.Refund.patchAll({ part_of: refundId }, { part_of: null });
+	for (const part of parts) {
+		await recordAnswer(tx, await lockJob(tx.db, part.job_id), part.id, isApproved);
+	}
 	if (isApproved) {
 		// Two jobs may refund from one charge, and neither's lock covers it.
 		const refunded = `refunded + ${refund.amount}`;

@@ -4,17 +4,7 @@ import { accountOf, currencyExponent, meansName, wholeUnit } from "@towtruck/com
 import { stringify } from "csv-stringify";
 import { findPeople } from "../operator/names.js";
 import { periodOf, readBatches, readJobs } from "./period.js";
-
-// Such text would be run as a formula, or read as a number, a date or a truth value.
-const NOT_READ_AS_TEXT = [
-	/^\s*[=+\-@＝＋－＠]/,
-	/^[^\p{L}]*(?:(?:e|[ap]m?)[^\p{L}]*)?$/iu,
-	/^[\d\s,./-]*(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*[\d\s,./-]*$/i,
-	/^(?:true|false)$/i,
-];
-
-const text = value =>
-	value && NOT_READ_AS_TEXT.some(pattern => pattern.test(value)) ? `'${value}` : value;
+import { textCell } from "./textCell.js";
 
 const cellsIn = ({ currency }, timeZone, decimalMark) => {
 	const number = (value, places) => value.toFixed(places).replace(".", decimalMark);
@@ -43,15 +33,15 @@ const SHEETS = {
 			ended_at: ({ job }) => time(job.ended_at),
 			service: ({ job }) => job.service,
 			status: ({ job }) => job.status,
-			customer: ({ job }) => text(job.customer?.name),
-			plate: ({ job }) => text(job.vehicle?.plate),
-			pickup: ({ job }) => text(job.pickup_address),
-			drop_off: ({ job }) => text(job.drop_address),
-			driver: ({ job }) => text(job.driver?.name),
+			customer: ({ job }) => textCell(job.customer?.name),
+			plate: ({ job }) => textCell(job.vehicle?.plate),
+			pickup: ({ job }) => textCell(job.pickup_address),
+			drop_off: ({ job }) => textCell(job.drop_address),
+			driver: ({ job }) => textCell(job.driver?.name),
 			distance_km: ({ job }) => number(job.distance_km, 1),
 			accepted_after_s: ({ waits }) => waits.accepted,
 			arrived_after_s: ({ waits }) => waits.arrived,
-			paid_by: ({ job }) => text(meansName(accountOf(job).means)),
+			paid_by: ({ job }) => textCell(meansName(accountOf(job).means)),
 			currency: ({ job }) => job.currency,
 			price: ({ job }) => money(job.price),
 			cancel_fee: ({ job }) => money(job.cancel_fee),
@@ -76,7 +66,7 @@ const SHEETS = {
 		columns: ({ money, time }) => ({
 			at: entry => time(entry.at),
 			driver_id: entry => entry.driver_id,
-			driver: entry => text(entry.name),
+			driver: entry => textCell(entry.name),
 			kind: entry => entry.kind,
 			job_id: entry => entry.job_id,
 			currency: entry => entry.currency,

@@ -32,8 +32,8 @@ const receiptFor = (job, receipt) => {
 		["Drop-off", job.drop_address],
 		["Driver", driver && `${driver.name}, ${driver.truck_plate}`],
 	];
-	const amounts = [
-		...lines.map(({ label, amount }) => [label, money(amount)]),
+	const charges = lines.map(({ label, amount }) => [label, money(amount)]);
+	const totals = [
 		["Total", money(total)],
 		[`Tax included, ${company.tax_rate_pct}%`, company.tax_rate_pct && money(tax)],
 		["Refunded", amount_refunded && money(amount_refunded)],
@@ -47,14 +47,15 @@ const receiptFor = (job, receipt) => {
 	].filter(Boolean);
 	return `<!doctype html><html lang="en"><meta charset="utf-8"><title>Receipt ${number}</title>
 <style>
-	body { margin: 40px; font: 15px/1.6 system-ui, sans-serif; }
+	body { margin: 40px; font: 15px/1.6 system-ui, sans-serif; background: white; color: black; }
 	p { white-space: pre-line; }
-	table { width: 100%; margin-bottom: 24px; border-top: 1px solid; }
-	th { text-align: left; font-weight: 400; }
-	td { text-align: right; font-weight: 600; overflow-wrap: anywhere; }
+	table { width: 100%; padding: 12px 0; border-top: 1px solid; }
+	th { padding-right: 24px; text-align: left; vertical-align: top; font-weight: 400; white-space: nowrap; }
+	td { text-align: right; overflow-wrap: anywhere; }
+	table:last-of-type tr:first-child > * { font-size: 20px; font-weight: 700; }
 </style>
 <h1>Receipt ${number}</h1><p>${escapeHtml(issuer.join("\n"))}</p>
-<table>${rowsOf(facts)}</table><table>${rowsOf(amounts)}</table></html>`;
+${[facts, charges, totals].map(pairs => `<table>${rowsOf(pairs)}</table>`).join("")}</html>`;
 };
 
 export const printReceipt = async job =>

@@ -76,7 +76,7 @@ test("a driver hears that the capture failed", async () => {
 	});
 	await renderDriver({ job });
 	await hear(EVENTS.jobStatus, { ...job, amount_unpaid: 5000, version: 9 });
-	expect(await screen.findByText(/^The customer has not paid/)).toBeOnTheScreen();
+	expect(await screen.findByText(/card could not be charged/)).toBeOnTheScreen();
 });
 
 test("Today follows a late payment, and starts again at midnight", async () => {

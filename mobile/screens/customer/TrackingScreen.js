@@ -1,4 +1,4 @@
-import { canMove, formatMoney, meansName } from "@towtruck/common";
+import { canMove, chargeLinesOf, formatMoney, meansName } from "@towtruck/common";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import {
@@ -48,7 +48,10 @@ export const TrackingScreen = ({ job, navigation }) => {
 				<Divider />
 				<Fact label={`Fixed price, by ${meansName(job)}`} value={money(job.price)} />
 				{job.amount_owed > 0 && (
-					<Fact label="Owed from an earlier job" value={money(job.amount_owed)} />
+					<>
+						<Fact label="Owed from an earlier job" value={money(job.amount_owed)} />
+						<Fact isTotal label="To pay" value={money(chargeLinesOf(job).total)} />
+					</>
 				)}
 				<Inline gap="sm" isWrapping style={styles.links}>
 					<Button

@@ -1,4 +1,5 @@
 import { chargeLinesOf, formatMoney, meansName } from "@towtruck/common";
+import { useState } from "react";
 import {
 	Button,
 	Inline,
@@ -13,7 +14,11 @@ import { ConfirmRefusal } from "./ConfirmRefusal";
 
 export const ConfirmFooter = ({ quote, payment, renewal }) => {
 	const secondsLeft = useCountdown(quote.expires_at);
-	const { run, isBusy, error } = useAction(body => confirmJob(quote, body));
+	const [triedCardId, setTriedCardId] = useState();
+	const { run, isBusy, error } = useAction(body => {
+		setTriedCardId(body.card_id);
+		return confirmJob(quote, body);
+	});
 
 	if (error?.code === "quote_expired" || (secondsLeft === 0 && !isBusy)) {
 		return (
@@ -34,11 +39,22 @@ export const ConfirmFooter = ({ quote, payment, renewal }) => {
 
 	return (
 		<>
+			{/* A refusal says nothing about another card, or about cash. */}
 			<ConfirmRefusal
-				error={error}
+				error={triedCardId === payment.card?.id ? error : null}
 				onConfirmAgain={() => run(payment.body)}
 				onPayInCash={handlePayInCash}
-			/>
+			>
+				{error?.code === "card_declined" && (
+					<Button
+						kind="secondary"
+						isCompact
+						label="Add another card"
+						isBusy={payment.adding.isBusy}
+						onPress={payment.adding.run}
+					/>
+				)}
+			</ConfirmRefusal>
 			<Inline isSpread isWrapping gap="xs">
 				<Text variant="strong">
 					{formatMoney(chargeLinesOf(quote).total, quote.currency)} by {means}

@@ -8,6 +8,24 @@ import { showError } from "../../../stores/toast";
 
 const CASH = "cash";
 
+/** A card that is added from here is the one to pay with, whenever it turns up. */
+const useAddedCard = cards => {
+	const before = useRef(null);
+	useEffect(() => {
+		const added = before.current && cards.find(({ id }) => !before.current.includes(id));
+		if (!added) return;
+		before.current = null;
+		pickPayment(added.id);
+	}, [cards]);
+	return useAction(
+		() => {
+			before.current = cards.map(({ id }) => id);
+			return addCard();
+		},
+		{ onError: showError },
+	);
+};
+
 /** Starts from the way that the customer paid last time. Only a card on screen is ever sent. */
 export const usePayment = () => {
 	const takesCards = useConfig()?.payment_methods.includes("card");
@@ -28,32 +46,14 @@ export const usePayment = () => {
 		cards,
 		card,
 		pick: pickPayment,
+		adding: useAddedCard(cards),
 		isUndecided: Boolean(wantsCard) && query.isPending,
 		body: card ? { payment_method: "card", card_id: card.id } : { payment_method: CASH },
 	};
 };
 
-/** A card that is added from here is the one to pay with, whenever it turns up. */
-const useAddedCard = ({ cards, pick }) => {
-	const before = useRef(null);
-	useEffect(() => {
-		const added = before.current && cards.find(({ id }) => !before.current.includes(id));
-		if (!added) return;
-		before.current = null;
-		pick(added.id);
-	}, [cards, pick]);
-	return useAction(
-		() => {
-			before.current = cards.map(({ id }) => id);
-			return addCard();
-		},
-		{ onError: showError },
-	);
-};
-
 export const PaymentChoice = ({ payment }) => {
-	const { takesCards, query, cards, card, pick, isUndecided } = payment;
-	const adding = useAddedCard(payment);
+	const { takesCards, query, cards, card, pick, adding, isUndecided } = payment;
 	const options = [
 		...cards.map(each => ({
 			value: each.id,

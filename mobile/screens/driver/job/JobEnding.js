@@ -12,7 +12,10 @@ const completionMessage = job => {
 		return "The cash is reported as not collected. You are credited when the customer pays.";
 	}
 	const { state } = accountOf(job);
-	if (state === "owed" || state === "waived") return SHARE_WORDS[state];
+	if (state === "owed") {
+		return "The customer's card could not be charged. Take no cash: you are credited when they pay the company.";
+	}
+	if (state === "waived") return SHARE_WORDS.waived;
 	if (job.needs_tow) return "The customer can now request a tow, as a separate job.";
 	return job.payment_method === "card"
 		? "The customer pays by card, so there is nothing to collect."

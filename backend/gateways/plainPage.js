@@ -34,6 +34,7 @@ export const plainPage = (title, body) => `<!doctype html>
 	${THEME_CSS}
 	body { margin: 16px; font: 15px/1.5 system-ui; background: var(--page); color: var(--text); overflow-wrap: anywhere; }
 	main { max-width: 560px; margin: auto; padding: 4px 20px 20px; border-radius: 20px; background: var(--card); }
+	h1 { font-size: 22px; line-height: 1.25; }
 	input, button { box-sizing: border-box; width: 100%; height: 48px; margin-top: 8px; border-radius: 14px; font: inherit; }
 	input { padding: 0 14px; border: 1px solid var(--outline); background: none; color: inherit; }
 	button { border: 0; background: var(--action); color: var(--onAction); font-weight: 700; }

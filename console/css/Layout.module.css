@@ -39,6 +39,7 @@
 	}
 }
 .item {
+	text-align: left;
 	display: flex;
 	align-items: center;
 	gap: 10px;

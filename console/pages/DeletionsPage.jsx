@@ -1,3 +1,4 @@
+import { Link } from "react-router";
 import { Badge } from "../components/Badge";
 import { DriverLink, PhoneLink } from "../components/Links";
 import { Card, Page, TwoLines } from "../components/Page";
@@ -43,8 +44,9 @@ const COLUMNS = {
 export const DeletionsPage = () => (
 	<Page title="Deletions">
 		<small>
-			Erasure happens by itself. Settle any dispute or balance before it is due: what a
-			customer still owes is then written off.
+			Erasure happens by itself. Before it is due, settle a driver's balance on their
+			page, and a customer's under <Link to="/disputes">Disputes</Link>. What a customer
+			still owes is then written off.
 		</small>
 		<Card>
 			<PagedTable

@@ -1,20 +1,30 @@
-import { JobLink } from "../components/Links";
-import { Card, Page } from "../components/Page";
+import { JobLink, PhoneLink } from "../components/Links";
+import { Card, Page, TwoLines } from "../components/Page";
 import { callColumns, refundColumns } from "../components/Refunds";
 import { PagedTable } from "../components/Table";
 import { useMoney, usePages } from "../hooks/queries";
+import { nameOf } from "../words";
 
 const JOB_COLUMN = { Job: ({ job_id }) => <JobLink id={job_id} /> };
+const CUSTOMER_COLUMN = {
+	Customer: ({ person }) => (
+		<TwoLines
+			first={nameOf(person)}
+			second={person && <PhoneLink phone={person.phone} />}
+		/>
+	),
+};
 
 export const PaymentsPage = () => {
 	const money = useMoney();
-	const refunds = { ...JOB_COLUMN, ...refundColumns(money) };
+	const { Refund, Status, Next } = refundColumns(money);
+	const refunds = { ...JOB_COLUMN, ...CUSTOMER_COLUMN, Refund };
 	return (
 		<Page title="Payments">
 			<Card title="Refused refunds">
 				<PagedTable
 					query={usePages("/operator/refunds", { status: "refused" })}
-					columns={refunds}
+					columns={{ ...refunds, Next }}
 					empty="None. A refund that the card processor refuses comes back here."
 				/>
 			</Card>
@@ -28,7 +38,7 @@ export const PaymentsPage = () => {
 			<Card title="All refunds">
 				<PagedTable
 					query={usePages("/operator/refunds")}
-					columns={refunds}
+					columns={{ ...refunds, Status }}
 					empty="No refunds yet. Give one from a job's page."
 				/>
 			</Card>

@@ -91,6 +91,10 @@ export const followLive = () => {
 			queryClient.invalidateQueries({
 				queryKey: ["/operator/actions", { subject_id: job.id }],
 			});
+			if (job.amount_refunded + job.amount_refund_refused > 0) {
+				for (const path of ["/operator/refunds", "/operator/waiting"])
+					queryClient.invalidateQueries({ queryKey: [path] });
+			}
 		}),
 		onSocketEvent(EVENTS.message, ({ job_id }) => refetch(`/operator/jobs/${job_id}`)),
 		onSocketEvent(EVENTS.driverPing, ping => pings.set(ping.job_id, ping)),

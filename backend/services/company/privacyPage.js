@@ -22,7 +22,7 @@ const TOPICS = {
 	"Who sees it":
 		"The company's operators see all of this. A driver sees a customer's name and phone number during their job, and the customer sees that driver's name, photo, phone number, truck and position. Anyone with a link that the customer shares sees the truck and its progress until the job ends.",
 	"Other companies":
-		"Sign-in codes and job notices pass through the company's e-mail or text provider. On a phone, Google draws the map, and Firebase Crashlytics may get crash reports that carry only your account's id.",
+		"Sign-in codes and job notices pass through the company's e-mail or text provider. On a phone, Google or Apple draws the map, and Firebase Crashlytics may get crash reports that carry only your account's id.",
 	"Deleting your account": `Choose Settings, then Delete my account. You are signed out at once, and all of the above is erased after ${days(PURGE_AFTER_MS)}. The amounts, dates and services of jobs stay, without your name, and so does what the other person wrote in a rating or a report. Backups made before then hold the old data until the company discards them.`,
 };
 

@@ -46,14 +46,14 @@ export const read = async (world, driverId) => {
 export const review = (world, operator, driverId, { version, ...decision }) =>
 	inTransaction(world, async tx => {
 		const { account } = await driverRecords.lockWithJob(tx, driverId);
+		if (await isLeaving(tx, driverId)) {
+			throw conflict("account_deleted", "This driver has deleted their account.");
+		}
 		if (account && version && version !== account.version) {
 			throw conflict(
 				"driver_changed",
 				"This driver's details have changed. Look at them again.",
 			);
-		}
-		if (await isLeaving(tx, driverId)) {
-			throw conflict("account_deleted", "This driver has deleted their account.");
 		}
 		const held = await listOpenJobs(tx, driverId);
 		const reviewed = await duty.setVerification(tx, operator, driverId, decision);

@@ -6,6 +6,7 @@ import * as refunds from "../payments/refunds.js";
 import { mapPage, pick } from "../support/pick.js";
 import * as audit from "./audit.js";
 import { withLockedJob } from "./claims.js";
+import { namePage } from "./names.js";
 
 export const refundView = refund =>
 	pick(refund, [
@@ -18,8 +19,16 @@ export const refundView = refund =>
 		"made_at",
 	]);
 
-export const listRefunds = async ({ db }, { cursor, limit, ...filters }) =>
-	mapPage(await db.Refund.page(filters, { cursor, limit }), refundView);
+/** Each names the `person` whom it is for, so that an operator can ring them. */
+export const listRefunds = async ({ db }, { cursor, limit, ...filters }) => {
+	const page = await db.Refund.page(filters, { cursor, limit });
+	const jobs = await db.Job.rows({ id: page.items.map(refund => refund.job_id) });
+	const withCustomers = mapPage(page, refund => ({
+		...refundView(refund),
+		customer_id: jobs.find(job => job.id === refund.job_id).customer_id,
+	}));
+	return namePage(db, withCustomers, "customer_id");
+};
 
 const recordAction = (tx, operator, action, { id, job_id, amount }, reason) =>
 	audit.record(tx, operator, action, job_id, { refund: amount, refund_id: id }, reason);

@@ -1,6 +1,5 @@
 import { EVENTS, MINUTE_MS } from "@towtruck/common";
 import { expect, test } from "vitest";
-import { CUSTOMER_CONTACT } from "../backend/demo/cast.js";
 import { SAMPLE_PLACES } from "../backend/demo/sampleRegion/index.js";
 import { seedDemo } from "../backend/demo/seed.js";
 import { describeInBrowser } from "./support/browser.js";
@@ -10,6 +9,7 @@ import {
 	inspect,
 	openConsole,
 	openSignIn,
+	see,
 	signInAs,
 } from "./support/console.js";
 import { useProduct } from "./support/product.js";
@@ -18,16 +18,16 @@ const HOSTILE = `<img src=x onerror=alert(1)>`;
 
 describeInBrowser("the operator's console", () => {
 	const product = useProduct();
-	const see = (scope, text) =>
-		scope.getByText(text).filter({ visible: true }).first().waitFor();
 
 	test("only an operator gets in, and finds the demo's work waiting once", async () => {
 		await seedDemo(product.world);
 		const page = await openSignIn(product, "disputes");
 		await see(page, "Send the code");
 		await inspect(page, "sign-in");
-		await signInAs(page, CUSTOMER_CONTACT);
+		const driver = await product.addDriver();
+		await signInAs(page, driver.contact);
 		await see(page, "not an operator's");
+		expect(await driver.get("/driver/account")).toMatchObject({ online: true });
 		await page.getByRole("button", { name: "Start again" }).click();
 		await signInAs(page, product.operator.contact);
 		await see(page, "Demo dispute");
@@ -105,17 +105,31 @@ describeInBrowser("the operator's console", () => {
 		const earlier = await customer.quote(trip);
 		const page = await openConsole(product, "tariffs");
 		const card = page.getByRole("region", { name: "Transport", exact: true });
-		await card.getByLabel("Price per km").fill("2,500");
-		await card.getByLabel("Reason").fill("Diesel is dearer");
-		await page.keyboard.press("Enter");
-		await see(card, "Price per km is ambiguous");
+		for (const [typed, fault] of [
+			["1.255", "can have at most 2 decimal places in EUR; for thousands, write 1255"],
+			["99999999", "can be at most €"],
+			["¥8,000", "must be an amount in EUR"],
+			["2,500", "is ambiguous"],
+		]) {
+			await card.getByLabel("Price per km").fill(typed);
+			await card.getByLabel("Reason").fill("Diesel is dearer");
+			await page.keyboard.press("Enter");
+			await see(card, `Price per km ${fault}`);
+		}
 		await inspect(page, "tariffs");
-		await card.getByLabel("Price per km").fill("2,50");
+		await card.getByLabel("Price per km").fill("2€50");
 		await see(card, "€75.00");
+		await product.setTariff("transport", { cancel_fee: 2000 });
+		await page.keyboard.press("Enter");
+		await see(card, "A colleague saved a change");
+		await expect.poll(() => card.getByLabel("Cancel fee").inputValue()).toBe("20.00");
 		await page.keyboard.press("Enter");
 		await see(page, "tariff saved");
 
-		expect(await customer.quote(trip)).toMatchObject({ price: 7500 });
+		expect(await customer.quote(trip)).toMatchObject({
+			price: 7500,
+			late_cancel_fee: 2000,
+		});
 		expect(await customer.confirm(earlier)).toMatchObject({ price: 7000 });
 		await goTo(page, "Record");
 		await see(page, "Diesel is dearer");
@@ -185,6 +199,56 @@ describeInBrowser("the operator's console", () => {
 		await inspect(page, "owed");
 		await act(page, "Write off", { Reason: "Goodwill" });
 		await customer.hears(EVENTS.jobStatus, { status: "cancelled", amount_unpaid: 0 });
+	});
+
+	test("a job is found as people type, and its people are shown as they are now", async () => {
+		const { customer, driver, job } = await product.assignJob({
+			pickup_address: "Hauptstraße 4, ΑΘΉΝΑΣ",
+		});
+		await driver.put("/me", { name: "Dee", phone: "+442079460456" });
+		await customer.put("/me", { name: "Test customer", phone: "+442079460789" });
+		const other = await product.addCustomer();
+		await other.post(`/jobs/${(await other.request()).id}/cancel`);
+		const page = await openConsole(product, "jobs");
+		const found = page.getByRole("row").getByRole("link");
+		for (const typed of [
+			"020 7946 0456",
+			"460789",
+			"customer 020 7946 0789",
+			"hauptstrasse",
+			"αθηνας",
+			"ΑΘΗΝΑΣ",
+		]) {
+			await page.getByLabel("Search").fill(`nothing like ${typed}`);
+			await see(page, "No job matches");
+			await page.getByLabel("Search").fill(typed);
+			await expect
+				.poll(() => found.allTextContents(), { message: typed })
+				.toEqual([expect.stringContaining(job.id.slice(0, 8))]);
+		}
+
+		await found.click();
+		await see(page.getByRole("region", { name: "People" }), "+442079460789");
+		await product.setVerification(driver, "suspended", "Insurance lapsed");
+		const actions = page.getByRole("region", { name: "Operators' actions" });
+		await see(actions, "Taken from Dee, who was suspended");
+		await see(actions, "Insurance lapsed");
+
+		const applicant = await product.addApplicant({ name: "Second thoughts" });
+		await goTo(page, "Drivers");
+		const waiting = page.getByRole("region", { name: "Waiting for review" });
+		await waiting.getByRole("link", { name: "Second thoughts" }).click();
+		await page.getByRole("button", { name: "Approve" }).click();
+		await applicant.delete("/me");
+		await act(page, "Approve", {});
+		await see(page.getByRole("dialog"), "This driver has deleted their account.");
+		await page.getByRole("button", { name: "Back" }).click();
+		await see(page, "Account deleted");
+		expect(await page.getByRole("button", { name: "Approve" }).count()).toBe(0);
+		await inspect(page, "deleted-applicant");
+		await goTo(page, "Drivers");
+		await see(waiting, "Demo applicant");
+		await waiting.getByText("Second thoughts").waitFor({ state: "detached" });
 	});
 
 	test("a dispute is refunded in part, and the driver settles up", async () => {

@@ -1,29 +1,18 @@
+import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
-import { MINUTE_MS } from "@towtruck/common";
+import { HOUR_MS, MINUTE_MS } from "@towtruck/common";
 import { expect, test } from "vitest";
-import { submitTestCard } from "../backend/tests/support/cards.js";
+import { useTill } from "../backend/tests/payments/till.js";
 import { describeInBrowser } from "./support/browser.js";
-import { act, goTo, inspect, openConsole } from "./support/console.js";
+import { act, goTo, inspect, openConsole, see } from "./support/console.js";
 import { useProduct } from "./support/product.js";
 
 const LONG = `https://example.com/${"x".repeat(60)}`;
 
 describeInBrowser("money at the operator's desk", () => {
-	const product = useProduct();
-	const see = (scope, text) =>
-		scope.getByText(text).filter({ visible: true }).first().waitFor();
-	const open = async path => {
-		const page = await openConsole(product, path);
-		await page.setViewportSize({ width: 1280, height: 900 });
-		return page;
-	};
-	const doJob = async (customer, driver, request, completion) => {
-		const job = await customer.request(request);
-		await driver.accept(job);
-		await driver.finish(job, completion);
-		await product.settle();
-		return job;
-	};
+	const till = useTill(useProduct);
+	const { service: product, doJob } = till;
+	const open = path => openConsole(product, path);
 	const expectNothingOutOfView = async page =>
 		expect(
 			await page.evaluate(() =>
@@ -68,6 +57,14 @@ describeInBrowser("money at the operator's desk", () => {
 			4500, -4500, -4000, 4000, 4000,
 		]);
 
+		await page.getByRole("button", { name: "Record a settlement" }).click();
+		await dialog.getByLabel("Amount").fill("20");
+		await doJob(customer, driver, card);
+		await dialog.getByLabel("It really was more").check();
+		await act(page, "Record a settlement", { Reason: "Paid at the yard" });
+		await see(page, "Settlement recorded.");
+		expect((await ledger())[0]).toMatchObject({ kind: "settlement", amount: 2000 });
+
 		const job = await customer.request();
 		await driver.accept(job);
 		await page.reload();
@@ -102,7 +99,7 @@ describeInBrowser("money at the operator's desk", () => {
 		await expectNothingOutOfView(page);
 
 		await row.getByRole("button", { name: "Write off" }).click();
-		await customer.request();
+		const collecting = await customer.request();
 		await act(page, "Write off", { Reason: "Goodwill" });
 		await see(page, "No customer owes anything");
 		await see(dialog, "being collected");
@@ -115,21 +112,37 @@ describeInBrowser("money at the operator's desk", () => {
 		await act(page, "Resolve", { Note: "Second" });
 		await row.waitFor({ state: "detached" });
 		await see(dialog, "already been resolved");
+		await customer.post(`/jobs/${collecting.id}/cancel`);
 	});
 
-	test("a refused refund comes back to the operator, and the report follows", async () => {
-		const customer = await product.addCustomer();
-		const { url } = await customer.post("/cards/setup");
-		await submitTestCard(product.origin + url, "refuses_refunds");
+	test("an unanswered or refused refund comes back to the operator, and the report follows", async () => {
+		const customer = await till.addCustomerWhoseCard("refuses_refunds");
 		const job = await doJob(customer, await product.addDriver(), {
 			payment_method: "card",
 		});
 		const page = await open(`jobs/${job.id}`);
+		const dialog = page.getByRole("dialog");
+		till.faults.refund = "unsent";
 		await act(page, "Give a refund", { Refund: "12€50", Reason: "Late" });
-		await see(page, "€12.50 refund refused");
+		await see(page, "€12.50 refund pending");
 		await see(page, "Visa 5126");
+		expect(await page.getByText("refunded").count()).toBe(0);
 		await inspect(page, "refund");
 
+		await product.advance(12 * HOUR_MS);
+		till.faults = {};
+		await goTo(page, "Payments");
+		await see(page, "Refund €12.50");
+		await inspect(page, "payments-unanswered");
+		await act(page, "It did not", { Reason: "Not in their records" });
+		await dialog.waitFor({ state: "hidden" });
+		await page.getByRole("button", { name: "Try again" }).first().click();
+		await act(page, "Try again", { Reason: "They are back" });
+		await dialog.waitFor({ state: "hidden" });
+		await product.settle();
+		await see(page.getByRole("region", { name: "Refused refunds" }), "Test customer");
+		await goTo(page, "Record");
+		await see(page.getByRole("row", { name: /Tried a refund again/ }), "refund refused");
 		await goTo(page, "Payments");
 		await inspect(page, "payments");
 		await page.getByRole("button", { name: "Paid another way" }).first().click();
@@ -139,9 +152,60 @@ describeInBrowser("money at the operator's desk", () => {
 		await goTo(page, "Reports");
 		await see(page.getByRole("row", { name: /^Refunded/ }), "€12.50");
 		await inspect(page, "reports");
-		const downloading = page.waitForEvent("download");
-		await page.getByRole("button", { name: "Export jobs" }).click();
-		expect(await readFile(await (await downloading).path(), "utf8")).toContain(job.id);
+		for (const name of ["Export jobs", "Export ledger"]) {
+			const downloading = page.waitForEvent("download");
+			await page.getByRole("button", { name }).click();
+			expect(await readFile(await (await downloading).path(), "utf8")).toContain(job.id);
+		}
+	});
+
+	test("a cancel that came second is refused, and the fee can be refunded once it is paid", async () => {
+		const { customer, driver, job } = await product.assignJob();
+		await product.advance(3 * MINUTE_MS, { pinging: [driver] });
+		const page = await open(`jobs/${job.id}`);
+		const dialog = page.getByRole("dialog");
+		await page.getByRole("button", { name: "Cancel job" }).click();
+		await customer.post(`/jobs/${job.id}/cancel`, { expected_fee: 1500 });
+		await act(page, "Cancel job", { Reason: "Our mistake" });
+		await see(dialog, "The customer cancelled this job first, with a fee of €15.00");
+		await dialog.getByRole("button", { name: "Back" }).click();
+
+		await doJob(customer, driver, { payment_method: "card" });
+		const payment = page.getByRole("region", { name: "Payment" });
+		await see(payment, /^With .*, by Visa 4242$/);
+		expect(await payment.textContent()).toContain("Paid€15.00");
+		await act(page, "Give a refund", { Refund: "15", Reason: "Our mistake" });
+		await see(payment, "€15.00 refunded");
+		const [card] = (await customer.get("/cards")).items;
+		expect(await till.onCard(card)).toMatchObject({ captured: 6500, refunded: 1500 });
+	});
+
+	test("Resolve says why it did nothing, also when its refund field is not on screen", async () => {
+		const customer = await product.addCustomer();
+		const job = await doJob(customer, await product.addDriver());
+		await customer.post(`/jobs/${job.id}/disputes`, { reason: "Scratched" });
+		const page = await open(`jobs/${job.id}`);
+		const dialog = page.getByRole("dialog");
+		await page.getByRole("button", { name: "Resolve" }).click();
+		await dialog.getByLabel("Refund").fill("20");
+		const refund = { id: randomUUID(), amount: 5000, reason: "By a colleague" };
+		await product.operator.post(`/operator/jobs/${job.id}/refunds`, refund);
+		await see(page, "€50.00 refunded");
+		await act(page, "Resolve", { Note: "Sorry" });
+		await see(dialog, "Nothing is left to refund on this job.");
+		await dialog.getByRole("button", { name: "Back" }).click();
+
+		// The field is now hidden and holds 0, so only a changed request is faulted for it.
+		await page.route(
+			"**/resolve",
+			route => route.continue({ postData: { resolution: "Sorry", refund: 1 } }),
+			{ times: 1 },
+		);
+		await act(page, "Resolve", {});
+		await see(dialog.getByRole("alert"), "Nothing is left to refund on this job.");
+		expect(await dialog.getByLabel("Refund").count()).toBe(0);
+		await act(page, "Resolve", {});
+		await see(page, "Dispute resolved.");
 	});
 
 	test("a save never undoes a colleague's unseen change", async () => {
@@ -162,7 +226,8 @@ describeInBrowser("money at the operator's desk", () => {
 	test("Live lists what is missing, reloads its map after an outage, and keeps no stale job or ETA", async () => {
 		await product.operator.put("/operator/company", { name: "No phone yet" });
 		const customer = await product.addCustomer({ name: "Stranded" });
-		await customer.request();
+		const served = await product.addCustomer({ name: "Asks again" });
+		await Promise.all([customer.request(), served.request()]);
 		await product.advance(5 * MINUTE_MS);
 		const page = await open("tariffs");
 		let link;
@@ -182,6 +247,9 @@ describeInBrowser("money at the operator's desk", () => {
 		await page.locator("[aria-busy=false] canvas").waitFor();
 		await inspect(page, "set-up");
 
+		await see(page, "Asks again");
+		await served.post(`/jobs/${(await served.request()).id}/cancel`);
+		await page.getByText("Asks again").waitFor({ state: "detached" });
 		await act(page, "Dismiss", { Reason: "Rang them" });
 		await see(page, "No open jobs");
 

@@ -1,7 +1,10 @@
 import { OPERATOR_CONTACT } from "../../backend/demo/cast.js";
 import { capture, expectAccessible, openPage } from "./browser.js";
 
-const DESK = { width: 1440, height: 900 };
+const DESK = { width: 1280, height: 900 };
+
+export const see = (scope, text) =>
+	scope.getByText(text).filter({ visible: true }).first().waitFor();
 
 /** Signs in by keyboard alone. */
 export const signInAs = async (page, contact) => {

@@ -1,6 +1,13 @@
 import { SAMPLE_PLACES } from "../../backend/demo/sampleRegion/index.js";
 import { button, openAs } from "./driver.js";
 
+/** The narrowest phone, at the sample pickup, for tests that need no map. */
+export const SMALL_PHONE = {
+	viewport: { width: 320, height: 640 },
+	position: SAMPLE_PLACES.pickup,
+	hasMap: false,
+};
+
 export const radio = (page, name) => page.getByRole("radio", { name, exact: true });
 export const heading = (page, name) => page.getByRole("heading", { name });
 export const tile = (page, label) => button(page, new RegExp(`^${label}, `));

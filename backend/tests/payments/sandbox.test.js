@@ -1,7 +1,8 @@
+import { randomUUID } from "node:crypto";
 import { once } from "node:events";
-import { wholeUnit } from "@towtruck/common";
+import { HOUR_MS, wholeUnit } from "@towtruck/common";
 import express from "express";
-import { afterAll, beforeAll } from "vitest";
+import { afterAll, beforeAll, expect, test } from "vitest";
 import { openSandbox } from "../../gateways/cards/sandbox.js";
 import { SCALES } from "../../gateways/cards/sandboxLedger.js";
 import { TEST_CARDS } from "../../gateways/cards/sandboxPage.js";
@@ -27,6 +28,26 @@ describeOnEachDatabase("the sandbox keeps the processor's contract", engine => {
 	});
 
 	const urlOf = path => `http://127.0.0.1:${pages.address().port}${path}`;
+
+	test("it forgets a key after 24 hours, and then acts on it again", async () => {
+		const customerId = randomUUID();
+		await processor.addCustomer(customerId);
+		const [{ id: cardId }] = await processor.listCards(customerId);
+		const request = {
+			key: randomUUID(),
+			customerId,
+			cardId,
+			amount: 7000,
+			currency: "EUR",
+		};
+		const holdAfter = async hours => {
+			now += hours * HOUR_MS;
+			return (await processor.authorise(request)).reference;
+		};
+		const first = await holdAfter(0);
+		expect(await holdAfter(23)).toBe(first);
+		expect(await holdAfter(1)).not.toBe(first);
+	});
 
 	testProcessorContract(() => ({
 		processor,

@@ -5,10 +5,13 @@ import { submitTestCard, withFaults } from "../support/cards.js";
 import { findUnsettledMoney } from "../support/invariants.js";
 import { useService } from "../support/service.js";
 
-/** A service whose processor has the `faults` that a test sets. Its money must add up after each. */
-export const useTill = () => {
+/**
+ * A service, made by `use`, whose processor has the `faults` that a test sets. Its money must
+ * add up after each test.
+ */
+export const useTill = (use = useService) => {
 	const till = { faults: {} };
-	const service = useService({
+	const service = use({
 		equip: ({ processor }) => ({
 			processor: withFaults(processor, kind => till.faults[kind]),
 		}),

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { MINUTE_MS, SECOND_MS } from "@towtruck/common";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@towtruck/common";
 import { expect, test } from "vitest";
 import { useTill } from "../backend/tests/payments/till.js";
 import { describeInBrowser, review } from "./support/browser.js";
@@ -66,6 +66,13 @@ describeInBrowser("money that is owed", () => {
 		till.faults.refund = "unsent";
 		await refund(1000);
 		await see(page, "Refund pending");
+		await product.advance(12 * HOUR_MS);
+		const [call] = (await product.operator.get("/operator/payment-calls")).items;
+		await product.operator.post(`/operator/payment-calls/${call.id}/answer`, {
+			is_approved: false,
+			reason: "Not in their records",
+		});
+		await see(page, "A refund of €10.00 did not go through");
 
 		const phone = await openAs(product, driver.contact, SMALL_PHONE);
 		await button(phone, /^Earnings, /).click();
@@ -74,8 +81,11 @@ describeInBrowser("money that is owed", () => {
 		await button(phone, "All past jobs").click();
 		await button(phone, /Cancelled.*€12.00$/).click();
 		await phone.getByText("Your share is in your earnings.").waitFor();
-		await button(phone, "Report a problem").waitFor();
 		await review(phone, "driver-past-job");
+		await button(phone, "Report a problem").click();
+		await phone.getByLabel("What went wrong?").fill("I drove further than this");
+		await button(phone, "Send report").click();
+		await see(phone, "Your report is being looked at");
 	});
 
 	test("a debt stands apart from the next price, and is named when the account is deleted", async () => {

@@ -87,6 +87,15 @@ describe("with a card processor", () => {
 		},
 	);
 
+	test("a card job's cancel fee is captured, and its driver earns a share of the fee alone", async () => {
+		const { customer, driver, job } = await service.assignJob({ payment_method: "card" });
+		await service.advance(3 * MINUTE_MS, { pinging: [driver] });
+		await customer.post(`/jobs/${job.id}/cancel`, { expected_fee: 1500 });
+		await service.settle();
+		expect(await paymentsOf(job)).toMatchObject([{ amount: 5000, captured: 1500 }]);
+		expect(await balanceOf(driver)).toBe(1200);
+	});
+
 	test("a cash job's cancel fee stays owed until a job completes", async () => {
 		const { customer, driver, job } = await service.assignJob();
 		await service.advance(3 * MINUTE_MS, { pinging: [driver] });

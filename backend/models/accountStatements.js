@@ -7,9 +7,9 @@ const SESSION_USER = `
 	FROM sessions s LEFT JOIN profiles p ON p.id = s.account_id WHERE s.id = $1`;
 
 /** Every signed-in call runs this. */
-export const findSessionUser = (db, sessionId) => db.queryOne(SESSION_USER, [sessionId]);
+export const findSessionUser = (db, sessionId) => db.readOne(SESSION_USER, [sessionId]);
 
 const FIND_VEHICLE = `SELECT ${columnsOf(Vehicle)} FROM vehicles WHERE id = $1 AND owner_id = $2`;
 
 /** Every quote runs this. */
-export const findVehicle = (db, id, ownerId) => db.queryOne(FIND_VEHICLE, [id, ownerId]);
+export const findVehicle = (db, id, ownerId) => db.readOne(FIND_VEHICLE, [id, ownerId]);

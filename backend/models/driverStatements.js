@@ -36,7 +36,7 @@ export const promoteNextJob = (db, driverId) => db.queryOne(PROMOTE, [driverId])
 
 const TOUCH = "UPDATE driver_accounts SET job_id = job_id WHERE profile_id = $1";
 
-export const touchDriver = (db, driverId) => db.query(TOUCH, [driverId]);
+export const touchDriver = (db, driverId) => db.write(TOUCH, [driverId]);
 
 const NOTE_ANSWER = `
 	UPDATE driver_accounts SET missed_offers = 0 FROM profiles
@@ -73,7 +73,7 @@ const CHANGED_TRUCKS = `
 
 /** The drivers that the snapshot `since` could not see, so nothing slips between two reads. */
 export const listChangedTrucks = async (db, since = "1:1:") => {
-	const rows = await db.query(CHANGED_TRUCKS, [since]);
+	const rows = await db.read(CHANGED_TRUCKS, [since]);
 	return {
 		snapshot: rows[0].snapshot,
 		changed: rows.filter(row => row.id).map(({ snapshot, ...truck }) => truck),

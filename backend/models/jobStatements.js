@@ -1,7 +1,7 @@
 // The statements that every job runs. Sequelize takes longer to write one than to run it.
 import { ACTIVE_STATUSES } from "@towtruck/common";
 import { Job, Offer } from "./jobs.js";
-import { inserterFor, rowsAsJson, valuesAsJson } from "./wideRows.js";
+import { inserterFor, rowsAsJson, valuesAsJson, writerFor } from "./wideRows.js";
 
 const JOB = rowsAsJson(Job);
 const OFFER = rowsAsJson(Offer);
@@ -12,7 +12,7 @@ const HAS_ACTIVE_JOB = `
 	SELECT id FROM jobs WHERE customer_id = $1 AND status IN ('${ACTIVE_STATUSES.join("', '")}')`;
 
 export const hasActiveJob = async (db, customerId) =>
-	Boolean(await db.queryOne(HAS_ACTIVE_JOB, [customerId]));
+	Boolean(await db.readOne(HAS_ACTIVE_JOB, [customerId]));
 
 const LOCK_JOB = `SELECT ${JOB.json} FROM jobs WHERE id = $1 FOR NO KEY UPDATE OF jobs`;
 
@@ -21,17 +21,15 @@ export const lockJob = (db, id) => {
 	return db.queryOne(LOCK_JOB, [id]).then(JOB.read);
 };
 
-/** Gives the job as it now is. It throws if `job` was out of date. */
-export const saveJob = async (db, job, changes) => {
-	db.assertInTransaction();
+/** Gives the job as it now is. The transaction fails if `job` was out of date. */
+export const saveJob = (db, job, changes) => {
 	const { values, names, select } = valuesAsJson(Job, {
 		...changes,
 		version: job.version + 1,
 	});
-	const sql = `UPDATE jobs SET (${names}) = (${select}) WHERE id = $2 AND version = $3 RETURNING id`;
-	if (!(await db.queryOne(sql, [JSON.stringify(values), job.id, job.version]))) {
-		throw new Error(`Job ${job.id} has changed since it was read.`);
-	}
+	// An outdated job selects nothing, and the table refuses the null version that it then gets.
+	const sql = `UPDATE jobs SET (${names}) = (${select} WHERE jobs.version = $3) WHERE id = $2`;
+	db.write(sql, [JSON.stringify(values), job.id, job.version]);
 	return { ...job, ...values };
 };
 
@@ -49,7 +47,7 @@ const DUE_SEARCHES = `
 
 /** Each search that needs a step, with the offers that it has made; most urgent first. */
 export const listDueSearches = async (db, now) =>
-	(await db.query(DUE_SEARCHES, [now])).map(found => ({
+	(await db.read(DUE_SEARCHES, [now])).map(found => ({
 		job: JOB.read(found),
 		pastOffers: found.offers.map(offer => ({
 			...offer,
@@ -57,17 +55,20 @@ export const listDueSearches = async (db, now) =>
 		})),
 	}));
 
-export const insertOffer = inserterFor(Offer);
+export const insertOffer = writerFor(Offer);
 
-const FIND_OFFER = `SELECT ${OFFER.json} FROM offers WHERE id = $1 AND driver_id = $2`;
+const OFFERED_JOB = "SELECT job_id FROM offers WHERE id = $1 AND driver_id = $2";
 
-export const findOffer = (db, id, driverId) =>
-	db.queryOne(FIND_OFFER, [id, driverId]).then(OFFER.read);
+export const findOfferedJobId = async (db, id, driverId) =>
+	(await db.readOne(OFFERED_JOB, [id, driverId]))?.job_id;
 
-const ANSWER_OFFER = `
+const CLOSE_OFFER = `
 	UPDATE offers SET response = $2, is_withdrawn = $3, answered_at = $4
-	WHERE job_id = $1 AND response = 'pending' RETURNING ${OFFER.json}`;
+	WHERE job_id = $1 AND response = 'pending' AND id = coalesce($5, id) RETURNING ${OFFER.json}`;
 
-/** Gives the offer that was pending, or null. */
-export const closePendingOffer = (db, jobId, { response, isWithdrawn = false, at }) =>
-	db.queryOne(ANSWER_OFFER, [jobId, response, isWithdrawn, at]).then(OFFER.read);
+/** Gives the offer that was pending, or null. With an `id`, only that offer. */
+export const closePendingOffer = (
+	db,
+	jobId,
+	{ response, isWithdrawn = false, at, id = null },
+) => db.queryOne(CLOSE_OFFER, [jobId, response, isWithdrawn, at, id]).then(OFFER.read);

@@ -5,7 +5,7 @@ import { Job } from "./jobs.js";
 // With only one bound, a plan made while the table is small would scan it all.
 const WATCHED_JOBS = `SELECT ${columnsOf(Job)} FROM jobs WHERE watch_at BETWEEN '-infinity' AND $1`;
 
-export const listWatchedJobs = (db, now) => db.query(WATCHED_JOBS, [now]);
+export const listWatchedJobs = (db, now) => db.read(WATCHED_JOBS, [now]);
 
 const TRAIL = `
 	SELECT lat, lng, at FROM location_pings
@@ -13,4 +13,4 @@ const TRAIL = `
 
 /** The positions that the job's driver has reported since their last move. */
 export const listTrail = (db, { id, driver_id, last_move }) =>
-	db.query(TRAIL, [id, driver_id, last_move.at]);
+	db.read(TRAIL, [id, driver_id, last_move.at]);

@@ -1,5 +1,6 @@
 // For the plain SQL on wide tables. `pg` takes several times longer to read a row column by
 // column than as one JSON value, and PostgreSQL turns JSON into each column's type by itself.
+import { randomUUID } from "node:crypto";
 import { DATE, columnsOf } from "./columns.js";
 import { assertColumns } from "./Table.js";
 
@@ -28,14 +29,23 @@ export const valuesAsJson = (model, record) => {
 	};
 };
 
-/** Gives the function that adds a row to this model's table. */
+const insertionOf = (model, record) => {
+	const { values, names, select } = valuesAsJson(model, { id: randomUUID(), ...record });
+	return { values, sql: `INSERT INTO ${model.tableName} (${names}) ${select}` };
+};
+
+/** Gives the function that adds a row to this model's table, and gives it whole. */
 export const inserterFor = model => {
 	const { json, read } = rowsAsJson(model);
 	return async (db, record) => {
-		const { values, names, select } = valuesAsJson(model, record);
-		const sql = `
-			INSERT INTO ${model.tableName} (id, ${names})
-			SELECT gen_random_uuid(), given.* FROM (${select}) given RETURNING ${json}`;
-		return read(await db.queryOne(sql, [JSON.stringify(values)]));
+		const { values, sql } = insertionOf(model, record);
+		return read(await db.queryOne(`${sql} RETURNING ${json}`, [JSON.stringify(values)]));
 	};
+};
+
+/** The same inside a transaction, with no wait. That gives only the `id` and what it was given. */
+export const writerFor = model => (db, record) => {
+	const { values, sql } = insertionOf(model, record);
+	db.write(sql, [JSON.stringify(values)]);
+	return values;
 };

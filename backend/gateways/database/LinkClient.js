@@ -2,6 +2,7 @@ import { SECOND_MS } from "@towtruck/common";
 import pg from "pg";
 
 const GOODBYE_MS = SECOND_MS;
+const SEQUELIZE_BEGIN = "START TRANSACTION;";
 
 /** How long to wait for PostgreSQL to connect or answer, before taking the link for dead. */
 export const LINK_LIMITS = {
@@ -23,7 +24,15 @@ export class LinkClient extends pg.Client {
 		const { stream } = this.connection;
 		stream.cork();
 		process.nextTick(() => stream.uncork());
-		return super.query(...request);
+		return request[0] === SEQUELIZE_BEGIN
+			? this.#begin(...request)
+			: super.query(...request);
+	}
+
+	/** It fails only with the link, so the transaction's first query need not wait for it. */
+	#begin(sql, answer) {
+		super.query(sql, error => error && this.connection.stream.destroy());
+		answer(null, { rows: [] });
 	}
 
 	end(...callback) {

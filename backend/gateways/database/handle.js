@@ -20,12 +20,34 @@ const runPrepared = (connection, sql, values) =>
 		connection.query(query);
 	});
 
+/** Gives `borrow(use)`. All who borrow in one turn get the same connection. */
+const createLender = pool => {
+	let open = null;
+	return use => {
+		if (!open) {
+			const loan = (open = { connection: pool.getConnection(), uses: [] });
+			process.nextTick(async () => {
+				open = null;
+				await Promise.allSettled(loan.uses);
+				await loan.connection.then(
+					connection => pool.releaseConnection(connection),
+					() => {},
+				);
+			});
+		}
+		open.uses.push(open.connection.then(use));
+		return open.uses.at(-1);
+	};
+};
+
 /**
  * The database as the rest of the code sees it: a Table for each model, and plain SQL. The
  * handle that `transaction` passes on does all of that inside the transaction.
  */
 export const createHandle = (sequelize, { isShared, close }) => {
 	const { connectionManager: pool } = sequelize;
+
+	const borrowShared = createLender(pool);
 
 	const outside = {
 		/** Whether other processes may be using this database too. */
@@ -36,13 +58,14 @@ export const createHandle = (sequelize, { isShared, close }) => {
 
 		assertInTransaction() {
 			if (!this.scope) throw new Error("This needs a transaction.");
+			if (this.scope.isOver) throw new Error("This transaction is over.");
 		},
 
 		/** Every query leaves through here. `make` is given Sequelize's transaction, if any. */
 		async send(make) {
 			const { scope } = this;
 			if (!scope) return make(undefined);
-			if (scope.isOver) throw new Error("This transaction is over.");
+			this.assertInTransaction();
 			try {
 				return await make(scope.transaction);
 			} catch (error) {
@@ -68,6 +91,24 @@ export const createHandle = (sequelize, { isShared, close }) => {
 			return (await this.query(sql, values))[0] ?? null;
 		},
 
+		/**
+		 * The same, for a quick SELECT that waits for no lock. Those of one turn share a round trip.
+		 */
+		read(sql, values) {
+			if (this.scope) return this.query(sql, values);
+			return borrowShared(connection => runPrepared(connection, sql, values));
+		},
+
+		async readOne(sql, values) {
+			return (await this.read(sql, values))[0] ?? null;
+		},
+
+		/** A write whose answer nobody needs, so it can leave with the commit. Failing undoes all. */
+		write(sql, values) {
+			this.assertInTransaction();
+			this.scope.writes.push(this.query(sql, values).catch(() => {}));
+		},
+
 		/** Runs any number of statements that take no values, and gives their rows. */
 		async script(sql) {
 			const [rows] = await this.send(transaction =>
@@ -79,28 +120,38 @@ export const createHandle = (sequelize, { isShared, close }) => {
 		/** Runs `work(db)` in a transaction, or as part of this handle's own. */
 		async transaction(work) {
 			if (this.scope) return work(this);
-			const followUps = [];
-			const result = await sequelize.transaction(async transaction => {
-				const scope = { transaction, followUps, failure: null, isOver: false };
+			const scope = {
+				transaction: null,
+				writes: [],
+				followUps: [],
+				failure: null,
+				isOver: false,
+			};
+			const run = async transaction => {
+				scope.transaction = transaction;
 				try {
 					const outcome = await work(Object.assign(Object.create(outside), { scope }));
-					// After a failed query, PostgreSQL answers COMMIT by quietly rolling back.
 					if (scope.failure) throw scope.failure;
 					return outcome;
 				} finally {
 					scope.isOver = true;
 				}
+			};
+			const result = await sequelize.transaction(run).finally(async () => {
+				await Promise.all(scope.writes);
+				// After a failed query, PostgreSQL refuses the rest, and answers COMMIT by rolling back.
+				if (scope.failure) throw scope.failure;
 			});
 			// Sequelize's own afterCommit also fires when the commit has failed.
-			for (const followUp of followUps) followUp();
+			for (const followUp of scope.followUps) followUp();
 			return result;
 		},
 
 		/** Runs `followUp` once what has been written so far is committed, and never otherwise. */
 		afterCommit(followUp) {
-			if (this.scope?.isOver) throw new Error("This transaction is over.");
-			if (this.scope) this.scope.followUps.push(followUp);
-			else followUp();
+			if (!this.scope) return void followUp();
+			this.assertInTransaction();
+			this.scope.followUps.push(followUp);
 		},
 	};
 

@@ -83,7 +83,7 @@ export const reserve = (tx, driverId, jobId, { is_next }) => {
 /** Touches the driver's row, which is how each process's fleet learns that their job moved. */
 export const noteJobMoved = (tx, driverId) => {
 	fleet.noteChange(tx);
-	return touchDriver(tx.db, driverId);
+	touchDriver(tx.db, driverId);
 };
 
 /** Ends a run of missed offers, and gives what an accept needs to know of the driver. */

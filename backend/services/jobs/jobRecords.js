@@ -72,7 +72,7 @@ const announce = (tx, job, formerDriverId) =>
 		tell(job.customer_id, viewFor("customer"));
 		if (job.driver_id) tell(job.driver_id, viewFor("driver"));
 		else if (formerDriverId) tell(formerDriverId, lostJobView(job));
-		if (job.confirmed_at) {
+		if (job.confirmed_at && events.mayHaveOperators()) {
 			events.toOperators(EVENTS.jobStatus, viewFor("operator"));
 		}
 	});
@@ -80,8 +80,8 @@ const announce = (tx, job, formerDriverId) =>
 /** For what only matching cares about. */
 export const changeQuietly = (tx, job, changes) => saveJob(tx.db, job, changes);
 
-export const change = async (tx, job, changes) => {
-	const changed = await changeQuietly(tx, job, changes);
+export const change = (tx, job, changes) => {
+	const changed = changeQuietly(tx, job, changes);
 	announce(tx, changed, job.driver_id);
 	signalJobChanged(tx, job, changed);
 	return changed;
@@ -91,7 +91,7 @@ const updateDriver = async (tx, { id, driver_id }, status) => {
 	if (hasDriver({ status })) return driverRecords.noteJobMoved(tx, driver_id);
 	const { nextJob, position } = await driverRecords.free(tx, driver_id, id);
 	if (!nextJob?.driver_is_finishing) return;
-	await change(tx, nextJob, watching.settingOff(position, tx.clock.now()));
+	change(tx, nextJob, watching.settingOff(position, tx.clock.now()));
 };
 
 /** The only way that a status changes. `remarks` go into the timeline. */
@@ -101,17 +101,15 @@ export const move = async (tx, job, status, actor, changes = {}, remarks = {}) =
 		throw conflict("finish_first", "Finish the job in hand before you start the next.");
 	}
 	const now = tx.clock.now();
-	const [moved] = await Promise.all([
-		change(tx, job, {
-			...(isAwaitingDriver({ status }) ? {} : watching.UNWATCHED),
-			has_nobody_to_ask: false,
-			...changes,
-			status,
-			timeline: [...job.timeline, { status, at: now, by: actor.role, ...remarks }],
-			due_at: status === "searching" ? now : null,
-			ended_at: isActive({ status }) ? null : now,
-		}),
-		job.driver_id && updateDriver(tx, job, status),
-	]);
+	const moved = change(tx, job, {
+		...(isAwaitingDriver({ status }) ? {} : watching.UNWATCHED),
+		has_nobody_to_ask: false,
+		...changes,
+		status,
+		timeline: [...job.timeline, { status, at: now, by: actor.role, ...remarks }],
+		due_at: status === "searching" ? now : null,
+		ended_at: isActive({ status }) ? null : now,
+	});
+	if (job.driver_id) await updateDriver(tx, job, status);
 	return moved;
 };

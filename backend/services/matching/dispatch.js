@@ -59,11 +59,12 @@ const advanceAll = (world, due) => {
 	const choices = rivals.choose(world, idle.filter(needsDriver));
 	for (const search of idle) {
 		background.isolate(keyOf(search), async () => {
+			let isOffered = false;
 			try {
-				if (choices.has(search)) await ask(world, search.job, await choices.get(search));
-				else await keepTime(world, search);
+				if (!choices.has(search)) await keepTime(world, search);
+				else isOffered = await ask(world, search.job, await choices.get(search));
 			} finally {
-				if (memory.dispatch.overtaken.delete(keyOf(search))) catchUp(world);
+				if (memory.dispatch.overtaken.delete(keyOf(search)) && !isOffered) catchUp(world);
 			}
 		});
 	}
@@ -75,17 +76,19 @@ const take = (world, { id, version }, step) =>
 		job.version === version ? step(tx, job) : wakeMatching(tx),
 	);
 
-/** A search with no open offer stays due, so every pass looks for a driver for it. */
+/** Gives whether an offer went out. Until one does, the search stays due for every pass. */
 const ask = async (world, job, { trip, isOutbid, record }) => {
 	if (trip) {
 		const considered = record(trip);
-		await take(world, job, async (tx, locked) => {
-			if (tx.clock.now() > searches.lastOfferAt(locked)) return;
-			if (!(await searches.offer(tx, locked, trip, { considered }))) wakeMatching(tx);
+		return take(world, job, async (tx, locked) => {
+			if (tx.clock.now() > searches.lastOfferAt(locked)) return false;
+			const isOffered = Boolean(await searches.offer(tx, locked, trip, { considered }));
+			if (!isOffered) wakeMatching(tx);
+			return isOffered;
 		});
-	} else if (!isOutbid && !job.has_nobody_to_ask) {
-		await take(world, job, searches.noteNobody);
 	}
+	if (!isOutbid && !job.has_nobody_to_ask) await take(world, job, searches.noteNobody);
+	return false;
 };
 
 /** What the clock alone brings about: a wider radius, an offer that runs out, and the end. */
@@ -99,7 +102,7 @@ const keepTime = async (world, search) => {
 		const isDriverConnected = await world.events.isConnected(pending.driver_id);
 		await take(world, job, async (tx, locked) => {
 			await offers.expire(tx, locked, { isDriverConnected });
-			await searches.resume(tx, locked);
+			searches.resume(tx, locked);
 		});
 	} else if (now >= searchEndOf(job)) {
 		const considered = await recordOf(world, search);

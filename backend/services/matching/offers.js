@@ -37,7 +37,7 @@ export const open = async (tx, job, { truck, route, eta_s }, details) => {
 	const is_next = Boolean(truck.is_next);
 	if (!(await driverRecords.reserve(tx, truck.id, job.id, { is_next }))) return null;
 	const now = tx.clock.now();
-	const offer = await insertOffer(tx.db, {
+	const offer = insertOffer(tx.db, {
 		job_id: job.id,
 		driver_id: truck.id,
 		search_number: job.search_number,

@@ -14,6 +14,8 @@ const MOST_ROUTES = 20;
 const USUAL_DETOUR = 2;
 const CONSIDERED_COUNT = 10;
 
+const NEVER_ROUTED = { leastS: 0, likelyS: Infinity };
+
 const delayOf = ({ wait_s = 0, handicap_s = 0 }) => wait_s + handicap_s;
 
 const routeTo = (roads, to) => async from => {
@@ -47,6 +49,17 @@ const createTrips = (memory, { secondsFor, usualSecondsFor = secondsFor }) => {
 	};
 };
 
+/** Gives the `leastS` and the `likelyS` of a truck that was routed before it drove on. */
+const createFormerTimes = (memory, secondsFor) => {
+	const times = new Map();
+	const timeOf = truck => {
+		const former = memory.formerOf(truck);
+		const likelyS = former && secondsFor(former.route);
+		return former ? { leastS: likelyS - former.gainS, likelyS } : NEVER_ROUTED;
+	};
+	return truck => times.get(truck) ?? times.set(truck, timeOf(truck)).get(truck);
+};
+
 const leadersOf = ({ fleet, tripOf, count }) =>
 	fleet
 		.seen()
@@ -57,7 +70,7 @@ const leadersOf = ({ fleet, tripOf, count }) =>
 
 /** The trucks not yet routed that could still be among the leaders, likeliest first. */
 const findChallengers = contest => {
-	const { fleet, bounds, tripOf, count } = contest;
+	const { fleet, bounds, tripOf, formerTimeOf, count } = contest;
 	const seen = fleet.seen();
 	const last = leadersOf(contest)[count - 1];
 	const slowdown = last?.sharedSlowdown() ?? 1;
@@ -65,10 +78,12 @@ const findChallengers = contest => {
 	const hopesOf = trucks =>
 		trucks
 			.filter(truck => tripOf(truck) === undefined)
-			.map(truck => ({
-				truck,
-				leastS: delayOf(truck) + bounds.leastSecondsOf(truck, slowdown),
-			}))
+			.map(truck => {
+				const former = formerTimeOf(truck);
+				const driveS = Math.max(bounds.leastSecondsOf(truck, slowdown), former.leastS);
+				const leastS = delayOf(truck) + driveS;
+				return { truck, leastS, likelyS: Math.max(leastS, former.likelyS) };
+			})
 			.sort((a, b) => a.leastS - b.leastS);
 
 	// With no time to beat yet, the nearest trucks suggest what it will be.
@@ -79,9 +94,17 @@ const findChallengers = contest => {
 		: fleet.nearest(known + count + ROUTES_AT_ONCE, crowMetresIn(hopeS));
 	// Looking further out may have turned up a truck that is remembered to be faster.
 	if (seen !== fleet.seen()) return findChallengers(contest);
-	const limitS = last ? toBeatS : USUAL_DETOUR * hopeS + TIE_S;
-	const hopes = hopesOf(near).filter(({ leastS }) => leastS < limitS);
-	return { challengers: hopes.map(({ truck }) => truck), toBeatS, slowdown };
+	const hopes = hopesOf(near);
+	const limitS = last
+		? toBeatS
+		: hopes.reduce(
+				(least, { likelyS }) => Math.min(least, likelyS),
+				USUAL_DETOUR * hopeS,
+			) + TIE_S;
+	const challengers = hopes
+		.filter(({ leastS }) => leastS < limitS)
+		.map(({ truck }) => truck);
+	return { challengers, toBeatS, slowdown };
 };
 
 /** Each turn learns the cheapest thing that could settle the likeliest challengers. */
@@ -154,6 +177,7 @@ export const createRanking = ({ roads }) => {
 			count,
 			bounds: createBounds(memory, fleet.metresTo),
 			tripOf: createTrips(memory, { secondsFor, usualSecondsFor }),
+			formerTimeOf: createFormerTimes(memory, secondsFor),
 			route: truck => memory.learnRoute(truck, routeTo(roads, pickup)),
 		};
 		await settle(contest);

@@ -1,24 +1,38 @@
-import { degreesBetween, metresBetween } from "@towtruck/common";
+import { SECOND_MS, degreesBetween, metresBetween } from "@towtruck/common";
 import { LRUCache } from "lru-cache";
 
 // Weights are roughly in kilobytes.
 const MOST_WEIGHT = 30_000;
 const WEIGHTS = { pickup: 1, trip: 4, edge: 0.06 };
 const JITTER = { metres: 10, degrees: 20 };
+/** Any more of a turn may mean the other side of a divided road, or a road that was mistaken. */
+const DRIVING_ON_DEGREES = 120;
+/** The most that a drive can have taken off an ETA, for each second and each metre of it. */
+const MOST_GAIN = { perSecond: 2, perMetre: 0.3 };
 
-const isHeadingAlike = (then, now) =>
-	then === null || now === null
-		? then === now
-		: degreesBetween(then, now) <= JITTER.degrees;
+const isFacingAlike = (then, now, degrees) =>
+	then.truck_type === now.truck_type &&
+	(then.heading === null || now.heading === null
+		? then.heading === now.heading
+		: degreesBetween(then.heading, now.heading) <= degrees);
 
 const isUnmoved = (then, now) =>
-	then.truck_type === now.truck_type &&
-	isHeadingAlike(then.heading, now.heading) &&
-	metresBetween(then, now) <= JITTER.metres;
+	isFacingAlike(then, now, JITTER.degrees) && metresBetween(then, now) <= JITTER.metres;
+
+/** A finishing truck is ranked from where its job ends, which it has yet to drive to. */
+const hasDrivenOn = (then, now) =>
+	!then.is_next && !now.is_next && isFacingAlike(then, now, DRIVING_ON_DEGREES);
+
+const mostGainS = (then, now) =>
+	Math.max(
+		MOST_GAIN.perMetre * metresBetween(then, now),
+		MOST_GAIN.perSecond * (Math.abs(now.at - then.at) / SECOND_MS || 0),
+	);
 
 /**
  * What the road engine has found for each recent pickup: its `approaches`, which hold wherever
- * the trucks go, and each truck's route, which holds while the truck stands where it stood.
+ * the trucks go, and each truck's route, which holds while the truck stands where it stood, and
+ * afterwards still says roughly how far away it is.
  */
 export const createRankingMemory = roads => {
 	const pickups = new LRUCache({ maxSize: MOST_WEIGHT });
@@ -52,10 +66,18 @@ export const createRankingMemory = roads => {
 				return trip && isUnmoved(trip.from, truck) ? trip.route : undefined;
 			},
 
+			/** The `route` of a truck that has since driven on, and the most that it can have gained. */
+			formerOf(truck) {
+				const trip = known.trips.get(truck.id);
+				return trip?.route && hasDrivenOn(trip.from, truck)
+					? { route: trip.route, gainS: mostGainS(trip.from, truck) }
+					: null;
+			},
+
 			/** Asks `findRoute` about the truck where it stands now, and keeps the answer. */
 			async learnRoute(truck, findRoute) {
-				const { truck_type, lat, lng, heading = null } = truck;
-				const from = { truck_type, lat, lng, heading };
+				const { truck_type, lat, lng, heading = null, at, is_next } = truck;
+				const from = { truck_type, lat, lng, heading, at, is_next };
 				const route = await findRoute(from);
 				learnt.set(truck, route);
 				known.trips.set(truck.id, { from, route });

@@ -1,6 +1,6 @@
 // The driver's side of an offer.
 import { conflict, notFound } from "@towtruck/common";
-import { findOffer } from "../../models/jobStatements.js";
+import { findOfferedJobId } from "../../models/jobStatements.js";
 import * as driverRecords from "../drivers/driverRecords.js";
 import * as fleet from "../drivers/fleet.js";
 import * as jobRecords from "../jobs/jobRecords.js";
@@ -10,11 +10,15 @@ import * as offers from "./offers.js";
 import * as searches from "./searches.js";
 import * as watching from "./watching.js";
 
-const whyClosed = offer => {
-	if (offer.is_withdrawn) return conflict("offer_withdrawn", "This offer was withdrawn.");
-	return ["accepted", "declined"].includes(offer.response)
-		? conflict("offer_answered", `You have already ${offer.response} this offer.`)
-		: conflict("offer_expired", "This offer ran out before your answer arrived.");
+const tooLate = () =>
+	conflict("offer_expired", "This offer ran out before your answer arrived.");
+
+/** An answer to a closed offer stands only if it is the one that closed it. */
+const repeat = (tx, job, offer, response) => {
+	if (offer.response === response) return offers.view(tx, offer, job);
+	if (offer.is_withdrawn) throw conflict("offer_withdrawn", "This offer was withdrawn.");
+	if (offer.response === "expired") throw tooLate();
+	throw conflict("offer_answered", `You have already ${offer.response} this offer.`);
 };
 
 /** The driver's row, and not the offer, says whether their last job has ended meanwhile. */
@@ -34,27 +38,27 @@ const accept = (tx, job, driver, { offer, account }) => {
 	});
 };
 
-const decline = (tx, job, driver) =>
-	Promise.all([driverRecords.free(tx, driver.id, job.id), searches.resume(tx, job)]);
+const decline = (tx, job, driver) => {
+	searches.resume(tx, job);
+	return driverRecords.free(tx, driver.id, job.id);
+};
 
 export const respond = async (world, driver, { offer_id, response }) => {
-	const seen = await findOffer(world.db, offer_id, driver.id);
-	if (!seen) throw notFound("offer");
-	return jobRecords.withLock(world, jobRecords.SYSTEM, seen.job_id, async (tx, job) => {
-		// Offers change only under their job's lock, so read this one again behind it.
-		const offer = await findOffer(tx.db, offer_id, driver.id);
-		if (offer.response === response) return offers.view(tx, offer, job);
+	const jobId = await findOfferedJobId(world.db, offer_id, driver.id);
+	if (!jobId) throw notFound("offer");
+	return jobRecords.withLock(world, jobRecords.SYSTEM, jobId, async (tx, job) => {
 		const at = tx.clock.now();
-		if (offer.response !== "pending" || at >= offer.expires_at) throw whyClosed(offer);
-		const [answered, account] = await Promise.all([
-			offers.close(tx, job, { response, at }),
+		const [offer, account] = await Promise.all([
+			offers.close(tx, job, { id: offer_id, response, at }),
 			driverRecords.noteAnswer(tx, driver.id),
 		]);
+		if (!offer) return repeat(tx, job, await tx.db.Offer.row(offer_id), response);
+		if (at >= offer.expires_at) throw tooLate();
 		await (response === "accepted" ? accept : decline)(tx, job, driver, {
 			offer,
 			account,
 		});
-		return offers.view(tx, answered, job);
+		return offers.view(tx, offer, job);
 	});
 };
 

@@ -25,26 +25,47 @@ const bidOf = ({ clock }, job, { trips, isFirstDriver }) => ({
 	isOverdue: clock.now() - job.search_started_at >= WIDEN_AFTER_MS,
 });
 
+/** A search needs a further choice only while its rivals want every one that it has. */
+const needsMoreChoices = (entry, entries) => {
+	const isWantedBy = (other, { truck }) =>
+		other !== entry && other.ranked?.trips.some(trip => trip.truck.id === truck.id);
+	return (
+		entry.count < MOST_CHOICES &&
+		entry.ranked?.trips.length === entry.count &&
+		entry.ranked.trips.every(trip => entries.some(other => isWantedBy(other, trip)))
+	);
+};
+
 const chooseTogether = (world, rivals) => {
-	const count = Math.min(rivals.length, MOST_CHOICES);
-	const bids = [];
-	const rankings = rivals.map(async (search, place) => {
-		const ranked = await candidates.rank(world, search, { count });
-		bids[place] = bidOf(world, search.job, ranked);
-		return ranked;
+	const entries = rivals.map(search => ({ search, count: 0, ranked: null }));
+	const rankFurther = async entry => {
+		entry.count += 1;
+		entry.ranked = await candidates.rank(world, entry.search, { count: entry.count });
+		return entry.ranked;
+	};
+	const firstRankings = entries.map(rankFurther);
+	const rankEnough = async rankings => {
+		await Promise.allSettled(rankings);
+		const short = entries.filter(entry => needsMoreChoices(entry, entries));
+		if (short.length > 0) await rankEnough(short.map(rankFurther));
+	};
+	const pairing = waitAtMost(RIVAL_WAIT_MS, rankEnough(firstRankings)).then(() => {
+		const inTime = new Map(
+			entries
+				.filter(({ ranked }) => ranked)
+				.map(({ search, ranked }) => [search, ranked]),
+		);
+		const bids = [...inTime].map(([{ job }, ranked]) => bidOf(world, job, ranked));
+		return { inTime, trips: pair(bids) };
 	});
-	const pairing = waitAtMost(RIVAL_WAIT_MS, Promise.allSettled(rankings)).then(() => {
-		const inTime = bids.filter(Boolean);
-		return { inTime, trips: pair(inTime) };
-	});
-	return rivals.map((search, place) => {
-		const choice = Promise.all([rankings[place], pairing]).then(([ranked, paired]) => {
-			const isPaired = paired.inTime.includes(bids[place]);
-			const trip = isPaired ? paired.trips.get(search.job.id) : ranked.trips[0];
-			return { trip, isOutbid: !trip && ranked.trips.length > 0, record: ranked.record };
-		});
-		return [search, choice];
-	});
+
+	const choiceOf = async (search, place) => {
+		const [first, paired] = await Promise.all([firstRankings[place], pairing]);
+		const { trips, record } = paired.inTime.get(search) ?? first;
+		const trip = paired.inTime.has(search) ? paired.trips.get(search.job.id) : trips[0];
+		return { trip, isOutbid: !trip && trips.length > 0, record };
+	};
+	return rivals.map((search, place) => [search, choiceOf(search, place)]);
 };
 
 /**

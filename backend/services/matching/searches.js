@@ -88,7 +88,7 @@ export const noteNobody = (tx, job) =>
 export const moveOn = async (tx, job) => {
 	if (job?.status !== "searching") return;
 	await offers.withdraw(tx, job);
-	await resume(tx, job);
+	resume(tx, job);
 };
 
 /** The open offer is gone, so the next driver can be asked at once. */

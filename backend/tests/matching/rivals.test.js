@@ -1,6 +1,7 @@
 import { EVENTS, MINUTE_MS, WIDEN_AFTER_MS } from "@towtruck/common";
 import { describe, expect, test, vi } from "vitest";
 import { SAMPLE_PLACES } from "../../demo/sampleRegion/index.js";
+import * as rivals from "../../services/matching/rivals.js";
 import { useService } from "../support/service.js";
 
 const { pickup, threeKmAway, eightKmAway, fifteenKmAway, farTown, island } =
@@ -27,6 +28,20 @@ describe("of two waiting jobs, a truck that comes free goes", () => {
 		const { items } = await driver.get("/driver/offers");
 		expect(items).toMatchObject([{ job_id: searches[winner].job.id }]);
 	});
+});
+
+test("three searches that all want the same two trucks each get one in a single pass", async () => {
+	const places = [threeKmAway, eightKmAway, fifteenKmAway];
+	const drivers = await Promise.all(places.map(at => service.addDriver({ at })));
+	const searches = [];
+	while (searches.length < places.length) {
+		const quote = await (await service.addCustomer()).quote();
+		searches.push({ job: await service.db.Job.row(quote.id), pastOffers: [] });
+	}
+	const choices = await Promise.all(rivals.choose(service.world, searches).values());
+	expect(choices.map(({ trip }) => trip.truck.id).sort()).toEqual(
+		drivers.map(({ id }) => id).sort(),
+	);
 });
 
 test("a search whose ranking hangs holds up no search elsewhere", async () => {

@@ -1,4 +1,4 @@
-import { metresBetween } from "@towtruck/common";
+import { MINUTE_MS, metresBetween } from "@towtruck/common";
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from "vitest";
 import {
 	makeRequests,
@@ -201,6 +201,22 @@ describe("ranking again", () => {
 		const moved = trucks.map(truck => ({ ...truck, lat: truck.lat + 0.0002 }));
 		expect(await winner("riverPickup", moved)).toBe("sameBank");
 		expect(engineCalls() - calls).toBeLessThanOrEqual(3);
+	});
+
+	test("after a few trucks have driven on routes only the leader", async () => {
+		const trucks = trucksAt("sameBank", "acrossRiver");
+		await winner("riverPickup", trucks);
+		const calls = engineCalls();
+		const moved = trucks.map(truck => ({ ...truck, lat: truck.lat + 0.001 }));
+		expect(await winner("riverPickup", moved)).toBe("sameBank");
+		expect(engineCalls() - calls).toBe(1);
+	});
+
+	test("sees a truck that has had time to come round by the bridge", async () => {
+		const trucks = trucksAt("sameBank", "acrossRiver").map(each => ({ ...each, at: 0 }));
+		await winner("riverPickup", trucks);
+		Object.assign(trucks[1], AT.riverPickup, { at: 10 * MINUTE_MS });
+		expect(await winner("riverPickup", trucks)).toBe("acrossRiver");
 	});
 
 	test("sees a truck that came online, moved or left", async () => {

@@ -5,7 +5,6 @@ import { LRUCache } from "lru-cache";
 import { roadsNear, STREETS_ONLY } from "./nearby.js";
 
 const PINS_KEPT = 20_000;
-const NO_ROAD = "no road";
 
 /** Nearer than this to a road's centre line, a pin is on the road and not beside it. */
 const ON_ROAD_M = 8;
@@ -128,13 +127,27 @@ export const pinKey = ({ lat, lng, heading }) => `${lat} ${lng} ${heading ?? ""}
  */
 export const createRoadsOf = sources => {
 	const known = new LRUCache({ max: PINS_KEPT });
-	return async points => {
-		const roads = points.map(point => known.get(pinKey(point)));
-		const unknown = points.filter((_, index) => !roads[index]);
-		const decided = unknown.length > 0 ? await decideAll(sources, unknown) : [];
-		unknown.forEach((point, index) =>
-			known.set(pinKey(point), decided[index] ?? NO_ROAD),
-		);
-		return roads.map(road => (road === NO_ROAD ? null : (road ?? decided.shift())));
+	// The points that are asked about in one turn go to the engine together.
+	let batch = null;
+
+	const decideSoon = ({ lat, lng, heading }, key) => {
+		if (!batch) {
+			const points = [];
+			const roads = new Promise(resolve => process.nextTick(resolve)).then(() => {
+				batch = null;
+				return decideAll(sources, points);
+			});
+			batch = { points, roads };
+		}
+		const index = batch.points.push({ lat, lng, heading }) - 1;
+		const road = batch.roads.then(roads => roads[index]);
+		known.set(key, road);
+		road.catch(() => known.delete(key));
+		return road;
 	};
+
+	return points =>
+		Promise.all(
+			points.map(point => known.get(pinKey(point)) ?? decideSoon(point, pinKey(point))),
+		);
 };

@@ -19,6 +19,7 @@ const askRoute = async ({ ask, courseOf }, spots, truckType) => {
 		duration_s: Math.round(route.duration),
 		polyline: polylineCodec.encode(course.pairs, 5),
 		course,
+		endsOnFastRoad: spots[1].isFast,
 	};
 };
 

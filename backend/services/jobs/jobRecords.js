@@ -72,7 +72,7 @@ const announce = (tx, job, formerDriverId) =>
 		tell(job.customer_id, viewFor("customer"));
 		if (job.driver_id) tell(job.driver_id, viewFor("driver"));
 		else if (formerDriverId) tell(formerDriverId, lostJobView(job));
-		if (job.confirmed_at && events.mayHaveOperators()) {
+		if (job.confirmed_at) {
 			events.toOperators(EVENTS.jobStatus, viewFor("operator"));
 		}
 	});

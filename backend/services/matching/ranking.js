@@ -1,6 +1,6 @@
 // Finds the trucks that arrive first without routing them all; see docs/matching.md.
 import { Refusal, roundedKm } from "@towtruck/common";
-import { createBounds, crowMetresIn } from "./rankingBounds.js";
+import { createBounds, paceOf } from "./rankingBounds.js";
 import { createRankingMemory } from "./rankingMemory.js";
 import { surveyFleet } from "./rankingSurvey.js";
 
@@ -9,7 +9,7 @@ const TIE_S = 4;
 const ROUTES_AT_ONCE = 3;
 const PLACED_AT_ONCE = 12;
 /** More routes than this take longer than one search outward from the pickup. */
-const MOST_ROUTES = 20;
+const MOST_ROUTES = 40;
 /** A drive usually takes up to this many times the least that it could. */
 const USUAL_DETOUR = 2;
 const CONSIDERED_COUNT = 10;
@@ -73,14 +73,14 @@ const findChallengers = contest => {
 	const { fleet, bounds, tripOf, formerTimeOf, count } = contest;
 	const seen = fleet.seen();
 	const last = leadersOf(contest)[count - 1];
-	const slowdown = last?.sharedSlowdown() ?? 1;
+	const pace = paceOf(last);
 	const toBeatS = last ? last.score - TIE_S : Infinity;
 	const hopesOf = trucks =>
 		trucks
 			.filter(truck => tripOf(truck) === undefined)
 			.map(truck => {
 				const former = formerTimeOf(truck);
-				const driveS = Math.max(bounds.leastSecondsOf(truck, slowdown), former.leastS);
+				const driveS = Math.max(bounds.leastSecondsOf(truck, pace), former.leastS);
 				const leastS = delayOf(truck) + driveS;
 				return { truck, leastS, likelyS: Math.max(leastS, former.likelyS) };
 			})
@@ -90,8 +90,8 @@ const findChallengers = contest => {
 	const known = seen.filter(truck => tripOf(truck) !== undefined).length;
 	const hopeS = last ? null : (hopesOf(fleet.nearest(known + count)).at(-1)?.leastS ?? 0);
 	const near = last
-		? fleet.nearest(0, crowMetresIn(toBeatS / slowdown))
-		: fleet.nearest(known + count + ROUTES_AT_ONCE, crowMetresIn(hopeS));
+		? fleet.nearest(0, pace.crowMetresIn(toBeatS))
+		: fleet.nearest(known + count + ROUTES_AT_ONCE, pace.crowMetresIn(hopeS));
 	// Looking further out may have turned up a truck that is remembered to be faster.
 	if (seen !== fleet.seen()) return findChallengers(contest);
 	const hopes = hopesOf(near);
@@ -104,7 +104,7 @@ const findChallengers = contest => {
 	const challengers = hopes
 		.filter(({ leastS }) => leastS < limitS)
 		.map(({ truck }) => truck);
-	return { challengers, toBeatS, slowdown };
+	return { challengers, toBeatS, pace };
 };
 
 /** Each turn learns the cheapest thing that could settle the likeliest challengers. */
@@ -112,7 +112,7 @@ const settle = async contest => {
 	const { bounds, route, count } = contest;
 	let routesLeft = MOST_ROUTES + count;
 	for (;;) {
-		const { challengers, toBeatS, slowdown } = findChallengers(contest);
+		const { challengers, toBeatS, pace } = findChallengers(contest);
 		if (challengers.length === 0) return;
 		const next = challengers.slice(0, ROUTES_AT_ONCE);
 		const untimed = challengers.filter(truck => !bounds.isTimed(truck));
@@ -122,7 +122,7 @@ const settle = async contest => {
 				challengers.filter(bounds.needsPlacing).slice(0, PLACED_AT_ONCE),
 			);
 		} else if (isCrowded && bounds.canSearchFurther()) {
-			await bounds.searchOutward(toBeatS + TIE_S, slowdown);
+			await bounds.searchOutward(toBeatS + TIE_S, pace);
 		} else {
 			// A truck that is known to be close is not kept waiting by one that only might be.
 			const trucks = bounds.isTimed(next[0]) ? next.filter(bounds.isTimed) : next;

@@ -1,20 +1,34 @@
-// The least time that a truck could take to a pickup, when the leader's drive takes `slowdown`
-// times as long as on empty roads.
+// The least time that a truck could take to a pickup.
 
-/** As the crow flies, a truck gains this much each second in town, and more once out of it. */
-const CROW = { townMps: 17, townS: 120, openMps: 24 };
-const CROW_LOSS_MPS = CROW.openMps - CROW.townMps;
+/**
+ * As the crow flies, a truck gains at most `nearMps` in the last `nearS` seconds, and `openMps`
+ * before them. The last stretch to a street is slower and longer than that to a motorway.
+ */
+const CROW = {
+	toStreet: { nearMps: 14, nearS: 300, openMps: 22 },
+	toFastRoad: { nearMps: 17, nearS: 120, openMps: 24 },
+};
 /** How far a search outward from the pickup goes: first a little way, then as far as it must. */
 const OUTWARD_S = { least: 240, first: 480, most: 3600 };
 
-export const crowMetresIn = seconds =>
-	CROW.openMps * seconds - CROW_LOSS_MPS * Math.min(seconds, CROW.townS);
-
-const crowSecondsFor = metres =>
-	Math.min(metres / CROW.townMps, (metres + CROW_LOSS_MPS * CROW.townS) / CROW.openMps);
-
-/** Fast roads are slowed less than streets, so another truck may lose only half as much. */
-const luckiest = slowdown => Math.min(slowdown, (1 + slowdown) / 2);
+/**
+ * What the `leader` shows of the way to its pickup: how many times as long a drive takes as on
+ * empty roads, and how far a truck can have come in a straight line. Without one, the best case.
+ */
+export const paceOf = leader => {
+	const slowdown = leader?.sharedSlowdown() ?? 1;
+	const isToStreet = leader && !leader.route.endsOnFastRoad;
+	const { nearMps, nearS, openMps } = isToStreet ? CROW.toStreet : CROW.toFastRoad;
+	const lostM = (openMps - nearMps) * nearS;
+	return {
+		// Fast roads are slowed less than streets, so another truck may lose only half as much.
+		luckiestSlowdown: Math.min(slowdown, (1 + slowdown) / 2),
+		crowSecondsFor: metres =>
+			slowdown * Math.min(metres / nearMps, (metres + lostM) / openMps),
+		crowMetresIn: seconds =>
+			Math.max((nearMps * seconds) / slowdown, (openMps * seconds) / slowdown - lostM),
+	};
+};
 
 /**
  * A bound starts as a straight line. Once the pickup's approaches are known, a truck among them
@@ -38,13 +52,10 @@ export const createBounds = (memory, metresTo) => {
 		needsPlacing: truck => isTimed(truck) && !placed.has(truck),
 		canSearchFurther: () => reachS() < OUTWARD_S.most,
 
-		leastSecondsOf: (truck, slowdown = 1) =>
+		leastSecondsOf: (truck, { luckiestSlowdown, crowSecondsFor } = paceOf()) =>
 			isTimed(truck)
-				? secondsByRoad(truck) * luckiest(slowdown)
-				: Math.max(
-						reachS() * luckiest(slowdown),
-						crowSecondsFor(metresTo(truck)) * slowdown,
-					),
+				? secondsByRoad(truck) * luckiestSlowdown
+				: Math.max(reachS() * luckiestSlowdown, crowSecondsFor(metresTo(truck))),
 
 		async place(trucks) {
 			const seconds = await approaches.secondsFrom(trucks);
@@ -54,8 +65,8 @@ export const createBounds = (memory, metresTo) => {
 			});
 		},
 
-		async searchOutward(seconds, slowdown) {
-			const wantedS = seconds / luckiest(slowdown);
+		async searchOutward(seconds, { luckiestSlowdown }) {
+			const wantedS = seconds / luckiestSlowdown;
 			const most = Math.min(Math.max(OUTWARD_S.first, 3 * reachS()), OUTWARD_S.most);
 			await memory.learnApproaches(
 				Math.ceil(Math.min(Math.max(wantedS, OUTWARD_S.least), most)),

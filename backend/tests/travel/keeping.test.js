@@ -26,6 +26,9 @@ const slowDrives = route =>
 		driveAlong(route, { at: Date.parse(depart_at) + minute * 60_000, seconds: SLOW_S }),
 	);
 
+const eastward = (from, to, step) =>
+	Array.from({ length: (to - from) / step + 1 }, (_, index) => [from + index * step, 0]);
+
 describeOnPostgres("what one process has learnt", () => {
 	const service = useService({ engine: "postgres", nodes: 2 });
 
@@ -63,11 +66,11 @@ describeOnPostgres("what one process has learnt", () => {
 			const world = { ...service.world, region: { roads } };
 			return { world, ends: { from: at(50, 0), to: at(2950, 0) } };
 		};
-		const old = await openWith(({ way }) => way(street, [0, 0], [3000, 0]));
+		const old = await openWith(({ way }) => way(street, ...eastward(0, 3000, 50)));
 		const { world, ends } = await openWith(({ way }) => {
 			way(street, [1200, 500], [1200, 0]);
-			way(street, [3000, 0], [1200, 0]);
-			way(street, [0, 0], [1200, 0]);
+			way(street, ...eastward(1200, 3000, 60).reverse());
+			way(street, ...eastward(0, 1200, 40));
 		});
 
 		const guessed = await routeIn(old.world, ends);

@@ -13,9 +13,9 @@ import * as upkeep from "./operations/upkeep.js";
 import * as fleetFeed from "./operator/fleetFeed.js";
 import * as holds from "./payments/holds.js";
 import * as paymentCalls from "./payments/paymentCalls.js";
+import * as receipts from "./payments/receipts.js";
 import * as learning from "./travel/learning.js";
 import * as ownJobs from "./travel/ownJobs.js";
-import * as receipts from "./payments/receipts.js";
 
 /** The work that no request starts, and how often to look for it. */
 export const CHORES = [

@@ -139,7 +139,7 @@ const assess = (world, job, given) => {
 
 const save = async (tx, job, { wanted, changed }, trip) => {
 	const { plate, ...details } = pick(wanted, Object.values(PARTS).flat());
-	const saved = await jobRecords.change(tx, job, {
+	const saved = jobRecords.change(tx, job, {
 		...details,
 		...trip,
 		vehicle: { ...job.vehicle, plate },

@@ -87,9 +87,9 @@ export const askOnward = async (world, customer, jobId, place) => {
 	const drop_address =
 		place.drop_address || (await labelOf(world, { lat: drop_lat, lng: drop_lng }));
 
-	return jobRecords.withLock(world, customer, jobId, async (tx, job) => {
+	return jobRecords.withLock(world, customer, jobId, (tx, job) => {
 		const onward = { drop_lat, drop_lng, drop_address };
-		const changed = await jobRecords.change(tx, assertClosed(job), { onward });
+		const changed = jobRecords.change(tx, assertClosed(job), { onward });
 		return jobRecords.view(tx, changed, customer);
 	});
 };

@@ -54,7 +54,7 @@ export const attach = (world, user, jobId, photo) =>
 			throw new Refusal("too_many_photos", message, { field: "url" });
 		}
 		await photos.assertOwned(tx, user, [url], "url");
-		const changed = await jobRecords.change(tx, job, {
+		const changed = jobRecords.change(tx, job, {
 			[field]: [...job[field], url],
 			photo_stamps: { [url]: stampOf(tx, job, photo), ...job.photo_stamps },
 		});
@@ -66,7 +66,7 @@ export const remove = (world, driver, jobId, url) =>
 	jobRecords.withLock(world, driver, jobId, async (tx, job) => {
 		if (!hasDriver(job)) throw jobRecords.wrongStatus(job);
 		const without = urls => urls.filter(other => other !== url);
-		const changed = await jobRecords.change(tx, job, {
+		const changed = jobRecords.change(tx, job, {
 			pickup_photo_urls: without(job.pickup_photo_urls),
 			drop_photo_urls: without(job.drop_photo_urls),
 			photo_stamps: omit(job.photo_stamps, [url]),

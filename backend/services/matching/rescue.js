@@ -111,12 +111,12 @@ const checkSlip = async (world, job) => {
 
 /** The answer buys five more minutes. The customer may still ask for another until it moves. */
 export const confirmComing = (world, driver, jobId) =>
-	jobRecords.withLock(world, driver, jobId, async (tx, job) => {
+	jobRecords.withLock(world, driver, jobId, (tx, job) => {
 		const answer = {
 			stall_asked_at: null,
 			last_move: { ...job.last_move, at: tx.clock.now() },
 		};
-		const answered = job.stall_asked_at ? await jobRecords.change(tx, job, answer) : job;
+		const answered = job.stall_asked_at ? jobRecords.change(tx, job, answer) : job;
 		return jobRecords.view(tx, answered, driver);
 	});
 

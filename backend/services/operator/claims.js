@@ -55,7 +55,7 @@ export const resolveDispute = (world, operator, id, { resolution, refund }) =>
 			refunds.assertRefundable(job, refund, "refund");
 			await refunds.give(tx, job, { id: refund_id, amount: refund, dispute_id: id });
 		} else {
-			await jobRecords.change(tx, job, {});
+			jobRecords.change(tx, job, {});
 		}
 		await audit.record(
 			tx,

@@ -49,7 +49,7 @@ export const dismiss = (world, operator, jobId, { reason }) =>
 		if (job.dismissed_search === dismissed_search)
 			return jobRecords.view(tx, job, operator);
 		await audit.record(tx, operator, "dismiss", jobId, {}, reason);
-		const dismissed = await jobRecords.changeQuietly(tx, job, { dismissed_search });
+		const dismissed = jobRecords.changeQuietly(tx, job, { dismissed_search });
 		const view = jobRecords.view(tx, dismissed, operator);
 		tx.db.afterCommit(() => tx.events.toOperators(EVENTS.jobStatus, view));
 		return view;

@@ -20,7 +20,7 @@ const closeHold = async (tx, job, kind, amount) => {
 export const recordPaid = async (tx, job, amount) => {
 	const earned = payoutOf(ownAmountOf(job), job.commission_pct);
 	const cash_held = job.payment_method === "cash" ? amount : 0;
-	await insertLedgerEntry(tx.db, {
+	insertLedgerEntry(tx.db, {
 		driver_id: job.driver_id,
 		job_id: job.id,
 		service: job.service,

@@ -14,7 +14,7 @@ const restate = async ({ db }, ids, from, to) =>
 	ids.length > 0 ? db.Debt.patchAll({ id: ids, status: from }, { status: to }) : [];
 
 const recordLatePayment = async (tx, debt, paid_late_with) => {
-	const job = await jobRecords.change(tx, await lockJob(tx.db, debt.job_id), {
+	const job = jobRecords.change(tx, await lockJob(tx.db, debt.job_id), {
 		...CLOSED,
 		amount_paid_late: debt.amount,
 		paid_late_with,
@@ -44,7 +44,7 @@ export const close = async (tx, job, debtId, status) => {
 	const [debt] = await restate(tx, [debtId], "open", status);
 	if (!debt) return false;
 	if (status === "paid") await recordLatePayment(tx, debt, { payment_method: null });
-	else await jobRecords.change(tx, job, CLOSED);
+	else jobRecords.change(tx, job, CLOSED);
 	return true;
 };
 

@@ -64,7 +64,7 @@ const OUTCOMES = {
 		);
 		const held = { job_id: job.id, is_claimed: true, status: "authorised" };
 		if (job.amount_held > 0 && !(await Payment.row(held))) {
-			await jobRecords.change(tx, job, { amount_held: 0 });
+			jobRecords.change(tx, job, { amount_held: 0 });
 		}
 	},
 

@@ -22,6 +22,7 @@ export const Row = ({
 	icon,
 	tone,
 	title,
+	warning,
 	detail,
 	value,
 	trailing,
@@ -34,6 +35,11 @@ export const Row = ({
 			{icon && <IconTile name={icon} tone={tone} />}
 			<View style={styles.words}>
 				<Text variant="row">{title}</Text>
+				{Boolean(warning) && (
+					<Text variant="strong" colour="amber">
+						{warning}
+					</Text>
+				)}
 				{Boolean(detail) && <Text variant="caption">{detail}</Text>}
 			</View>
 			{value != null && (
@@ -47,7 +53,7 @@ export const Row = ({
 	if (!onPress) return <View style={[styles.row, style]}>{content}</View>;
 	return (
 		<Touchable
-			label={[title, detail, value].filter(Boolean).join(", ")}
+			label={[title, warning, detail, value].filter(Boolean).join(", ")}
 			onPress={onPress}
 			pressedScale={0.99}
 			style={[styles.row, style]}

@@ -14,6 +14,7 @@ import { isClosedAt } from "./openingHours.js";
 
 const SHOPS_ROUTED = 16;
 const SHOPS_LISTED = 10;
+const NEAR_TYRE_SHOP_M = 5000;
 const KINDS = ["repair", "tyres", "charger"];
 
 // Stands in for the truck's ETA until a quote has one.
@@ -27,12 +28,16 @@ const arrivalOf = (world, tow) => {
 	return after(world.clock.now(), seconds * SECOND_MS);
 };
 
-/** Many regions map no tyre shop, and a garage can change a tyre too. */
+/** Tyre shops are few, so where none is near, the garages that are nearer stand in. */
 const shopsNear = (places, from, kind) => {
 	const shops = places.nearby(from, kind, SHOPS_ROUTED);
-	return shops.length === 0 && kind === "tyres"
-		? shopsNear(places, from, "repair")
-		: shops;
+	const nearestM = Math.min(...shops.map(shop => metresBetween(from, shop)));
+	if (kind !== "tyres" || nearestM <= NEAR_TYRE_SHOP_M) return shops;
+	const garages = places
+		.nearby(from, "repair", SHOPS_LISTED / 2)
+		.filter(garage => metresBetween(from, garage) < nearestM)
+		.map(garage => ({ ...garage, is_stand_in: true }));
+	return [...garages, ...shops].slice(0, SHOPS_ROUTED);
 };
 
 /** Nearest by road first. With `is_loaded` the truck sets off now. */
@@ -51,6 +56,7 @@ export const list = async (world, { kind, is_loaded, ...from }) => {
 				duration_s: travel.driveSeconds(world, found),
 			};
 			return {
+				is_stand_in: false,
 				...shop,
 				distance_km: roundedKm(found.distance_m),
 				is_closed_on_arrival: await isClosedAt(shop, arrivalOf(world, tow)),

@@ -51,4 +51,18 @@ describe("a drop-off", () => {
 		});
 		expect((await list({ kind: "charger" }))[0].label).toMatch(/Charger/);
 	});
+
+	test.each([
+		["in a town with a tyre shop", SAMPLE_PLACES.pickup, /^Aldermouth Tyre/, false],
+		["in a village without one", SAMPLE_PLACES.tenKmTo, /^Marram Cross Motors/, true],
+	])("for a flat tyre %s is near", async (_name, from, name, is_stand_in) => {
+		const customer = await service.addCustomer();
+		const query = new URLSearchParams({ ...from, kind: "tyres" });
+		const { items } = await customer.get(`/geo/service-centres?${query}`);
+		expect(items[0]).toMatchObject({ label: expect.stringMatching(name), is_stand_in });
+		expect(items.filter(({ label }) => label.includes("Tyre Depot"))).toMatchObject([
+			{ is_stand_in: false },
+			{ is_stand_in: false },
+		]);
+	});
 });

@@ -6,6 +6,7 @@ import {
 	Chips,
 	EmptyState,
 	Input,
+	Notice,
 	QueryView,
 	Row,
 	RowGroup,
@@ -48,29 +49,20 @@ const distanceOf = (place, near) => {
 	return near && formatKm(metresBetween(near, place) / 1000);
 };
 
-const hoursOf = ({ is_closed_on_arrival, opening_hours }) => [
-	is_closed_on_arrival && "Closed when you get there",
-	opening_hours,
-];
-
-const toneOf = place => {
-	if (place.kind) return "blue";
-	return place.is_closed_on_arrival ? "amber" : "green";
-};
-
-const PlaceRows = ({ places, near, icon, onChoose }) => (
+const PlaceRows = ({ places, near, onChoose }) => (
 	<RowGroup>
 		{places.map(place => {
 			const [name, ...rest] = place.label.split(", ");
 			return (
 				<Row
 					key={`${place.label} ${place.lat} ${place.lng}`}
-					icon={icon ?? ICONS[place.kind] ?? "location-outline"}
-					tone={toneOf(place)}
+					icon={place.kind && (ICONS[place.kind] ?? "location-outline")}
+					tone="blue"
 					title={place.kind === "coordinates" ? place.label : name}
+					warning={place.is_closed_on_arrival && "Closed when you get there"}
 					detail={
 						place.kind !== "coordinates" &&
-						[rest.join(", "), ...hoursOf(place)].filter(Boolean).join("\n")
+						[rest.join(", "), place.opening_hours].filter(Boolean).join("\n")
 					}
 					value={distanceOf(place, near)}
 					onPress={() => onChoose(place)}
@@ -82,13 +74,23 @@ const PlaceRows = ({ places, near, icon, onChoose }) => (
 
 const SUGGESTIONS = [
 	{ value: "repair", label: "Service centres", icon: "construct-outline" },
-	{ value: "tyres", label: "Tyre repairs", icon: "disc-outline" },
+	{ value: "tyres", label: "Tyre shops", icon: "disc-outline" },
 	{ value: "charger", label: "Chargers", icon: "flash-outline" },
 ];
 
+const Suggested = ({ kind, places, onChoose }) => {
+	const { label } = SUGGESTIONS.find(({ value }) => value === kind);
+	return (
+		places.length > 0 && (
+			<Section title={`${label}, nearest by road`}>
+				<PlaceRows places={places} onChoose={onChoose} />
+			</Section>
+		)
+	);
+};
+
 const ServiceCentres = ({ near, work, onChoose }) => {
 	const [kind, setKind] = useState(dropOffKindFor(work));
-	const { label, icon } = SUGGESTIONS.find(({ value }) => value === kind);
 	const is_loaded = work.status === "in_progress";
 	return (
 		<>
@@ -100,11 +102,19 @@ const ServiceCentres = ({ near, work, onChoose }) => {
 				onChange={setKind}
 			/>
 			<QueryView query={useServiceCentres(near, { kind, is_loaded })} empty={PROMPT}>
-				{places => (
-					<Section title={`${label}, nearest by road`}>
-						<PlaceRows places={places} icon={icon} onChoose={onChoose} />
-					</Section>
-				)}
+				{places => {
+					const garages = places.filter(place => place.is_stand_in);
+					const rest = places.filter(place => !place.is_stand_in);
+					return (
+						<>
+							{garages.length > 0 && (
+								<Notice message="No tyre shop is mapped nearby. A service centre can usually mend a tyre." />
+							)}
+							<Suggested kind="repair" places={garages} onChoose={onChoose} />
+							<Suggested kind={kind} places={rest} onChoose={onChoose} />
+						</>
+					);
+				}}
 			</QueryView>
 		</>
 	);

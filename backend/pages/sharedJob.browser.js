@@ -9,17 +9,19 @@ const openMap = async bounds => {
 	document.head.prepend(Object.assign(document.createElement("link"), style));
 	const maplibre = await import("/app/maplibre-gl.mjs");
 	maplibre.setWorkerUrl("/app/maplibre-gl-worker.mjs");
-	const isDark = matchMedia("(prefers-color-scheme: dark)").matches;
+	const dark = matchMedia("(prefers-color-scheme: dark)");
+	const styleUrl = () => `/map/style.json?theme=${dark.matches ? "dark" : "light"}`;
 	const fit = { padding: 56, maxZoom: 16 };
 	element("map").hidden = false;
 	const map = new maplibre.Map({
 		container: "map",
-		style: `/map/style.json?theme=${isDark ? "dark" : "light"}`,
+		style: styleUrl(),
 		transformRequest: url => ({ url: url.startsWith("/") ? location.origin + url : url }),
 		bounds,
 		fitBoundsOptions: fit,
 		attributionControl: { compact: false },
 	});
+	dark.addEventListener("change", () => map.setStyle(styleUrl()));
 
 	// The camera follows the truck until the visitor takes it.
 	let isFollowing = true;

@@ -12,7 +12,8 @@ const STYLE = `${THEME_CSS}
 	p:empty { display: none; }
 	h1 { font-size: 20px; font-weight: 800; }
 	#eta { font-size: 32px; font-weight: 800; color: var(--blue); }
-	#truck, #remark { color: var(--quiet); }
+	#due { margin-bottom: -8px; }
+	#due, #truck, #remark { color: var(--quiet); }
 	#plate { justify-self: start; padding: 2px 8px; border: 1.5px solid var(--quiet); border-radius: 8px; font-size: 16px; font-weight: 700; }
 	.goal, .truck { box-sizing: border-box; border: 3px solid var(--onAction); border-radius: 99px; }
 	.goal { width: 24px; height: 24px; background: var(--action); }
@@ -30,7 +31,7 @@ const OVER = {
 const KEEP_FRESH = `<script type="module" src="/track.js"></script>
 <noscript><meta http-equiv="refresh" content="30"></noscript>`;
 
-const LINES = ["eta", "truck", "plate", "remark"];
+const LINES = ["due", "eta", "truck", "plate", "remark"];
 
 const pageOf = (words, script) => `<!doctype html>
 <html lang="en">

@@ -19,11 +19,12 @@ const byMark = valueOf => [
 
 /** Bottom first. Each layer draws the GeoJSON source of its own name, unless it names another. */
 export const layersIn = palette => {
+	const inkOfMark = byMark(({ tone }) => palette.tones[tone].ink);
 	const dots = (id, ring) => ({
 		id,
 		type: "circle",
 		paint: {
-			"circle-color": byMark(({ tone }) => palette.tones[tone].ink),
+			"circle-color": inkOfMark,
 			"circle-radius": byMark(({ size }) => size),
 			"circle-stroke-color": palette.card,
 			"circle-stroke-width": ring,
@@ -47,7 +48,8 @@ export const layersIn = palette => {
 			"text-radial-offset": 0.8,
 		},
 		paint: {
-			"text-color": palette.text,
+			// In the dot's colour, so that a driver's name is not read as a town's.
+			"text-color": inkOfMark,
 			"text-halo-color": palette.card,
 			"text-halo-width": 2,
 		},

@@ -6,7 +6,7 @@ export const SheetFrame = ({ Ground, Handle, maxHeight, style, children }) => (
 		<View style={[styles.frame, { maxHeight }, style]}>
 			<Ground style={StyleSheet.absoluteFill} />
 			<Handle />
-			<ScrollView>{children}</ScrollView>
+			<ScrollView tabIndex={0}>{children}</ScrollView>
 		</View>
 	</View>
 );

@@ -44,6 +44,11 @@ const headlineOf = job =>
 		in_progress: isTow(job) ? "On the way to the drop-off" : "The driver is at work",
 	})[job.status];
 
+const remarkOf = (job, isDelayed) => {
+	if (job.driver_is_finishing) return "The truck shows on the map once it sets off.";
+	return isDelayed ? "Location delayed" : null;
+};
+
 /** All that a link shows. One that is unknown, withdrawn or over gets the same answer. */
 export const readStatus = async (world, token) => {
 	const job = await world.db.Job.row({ share_token: token });
@@ -62,10 +67,11 @@ export const readStatus = async (world, token) => {
 		status: job.status,
 		words: {
 			headline: headlineOf(job),
+			due: eta_s == null ? null : "Arrives in",
 			eta: eta_s == null ? null : formatEta(eta_s),
 			truck: driver && `${TRUCKS[driver.truck_type].label} · ${driver.truck_model}`,
 			plate: driver && driver.truck_plate,
-			remark: isDelayed ? "Location delayed" : null,
+			remark: remarkOf(job, isDelayed),
 		},
 		truck: leg?.lat == null ? null : pick(leg, ["lat", "lng"]),
 		goal: pick(destinationOf(job) ?? pickupOf(job), ["lat", "lng"]),

@@ -46,7 +46,7 @@ const OnwardOffer = ({ job, drop, refusal, onAsked }) => {
 
 const CorrectionForm = ({ job, navigation }) => {
 	const pins = useMovedPins();
-	const corrected = useCorrectedPickup(job, pins.pickup);
+	const corrected = useCorrectedPickup(job, pins);
 	const [sentPins, setSentPins] = useState(null);
 	const form = useSavedForm(`correction ${job.id}`, {
 		schema: correctionSchema,

@@ -11,7 +11,7 @@ import { GetPrice } from "./request/GetPrice";
 import { MoreDetails } from "./request/MoreDetails";
 import { Places } from "./request/Places";
 import { Questions, TowChoice } from "./request/Questions";
-import { InjuryCheck, UnsafePlace } from "./request/Safety";
+import { InjuryAdvice, UnsafePlace } from "./request/Safety";
 import { useGetPrice } from "./request/useGetPrice";
 import { VehicleChoice } from "./request/VehicleChoice";
 
@@ -70,9 +70,10 @@ const RequestForm = ({ navigation }) => {
 
 	return (
 		<Screen title={label} subtitle={blurb} footer={footer} scrollRef={scrollRef}>
-			{request.questions.includes("anyone_hurt") && (
-				<InjuryCheck isHurt={draft.answers.anyone_hurt} />
+			{request.questions.includes("anyone_hurt") && draft.answers.anyone_hurt && (
+				<InjuryAdvice />
 			)}
+			<Questions part="safety" request={request} errors={shownErrors} />
 			{isFirstVehicle && vehicleChoice}
 			<Questions part="trouble" request={request} errors={shownErrors} />
 			<TowChoice request={request} />

@@ -4,18 +4,27 @@ import {
 	useAlertAccess,
 	useAlertsAreOn,
 } from "../../../stores/alertAccess";
-import { setPreferences } from "../../../stores/preferences";
+import { setPreferences, usePreferences } from "../../../stores/preferences";
+import { useProfile } from "../../../stores/session";
 import { SETTINGS_NAME } from "../../../stores/settingsPage";
 
 export const NotificationsRow = () => {
 	const isBlocked = useAlertAccess(({ isAllowed, canAsk }) => !isAllowed && !canAsk);
+	const areAlertsOn = useAlertsAreOn();
+	const wantsNotifications = usePreferences(state => state.wantsNotifications);
+	// A customer is texted whatever the system allows, and must be able to stop that.
+	const isTexted = useProfile()?.role === "customer";
+	const detail = [
+		isTexted && "By text or e-mail while the app is closed",
+		isBlocked && `${isTexted ? "Alerts are blocked" : "Blocked"} in ${SETTINGS_NAME}`,
+	];
 	return (
 		<ToggleRow
 			icon="notifications-outline"
 			tone="red"
 			title="Notifications"
-			detail={isBlocked ? `Blocked in ${SETTINGS_NAME}` : undefined}
-			value={useAlertsAreOn()}
+			detail={detail.filter(Boolean).join(". ") || undefined}
+			value={isTexted ? wantsNotifications : areAlertsOn}
 			onChange={isWanted =>
 				isWanted ? turnAlertsOn() : setPreferences({ wantsNotifications: false })
 			}

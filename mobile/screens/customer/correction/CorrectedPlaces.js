@@ -7,7 +7,7 @@ import {
 	isTow,
 } from "@towtruck/common";
 import { Field, Row, RowGroup, Stack } from "../../../components";
-import { movePins, useMovedPins } from "../../../stores/correction";
+import { chooseSide, movePins, useMovedPins } from "../../../stores/correction";
 import { usePlace } from "../../../stores/geo";
 import { PinMap } from "../request/PinMap";
 import { Carriageways } from "../request/Places";
@@ -43,7 +43,7 @@ export const CorrectedPlaces = ({ job, pins, corrected: { pickup, sides, side } 
 		<Stack gap="sm">
 			<PinMap
 				pins={MOVED_PINS}
-				pickup={pickup}
+				pickup={side ?? pickup}
 				drop={pins.drop ?? dropOffOf(job)}
 				isTowing={isTowing}
 				isPickupFixed={!isPickupFree}
@@ -52,7 +52,7 @@ export const CorrectedPlaces = ({ job, pins, corrected: { pickup, sides, side } 
 				<Carriageways
 					sides={sides}
 					side={side}
-					onChange={({ heading }) => movePins({ pickup: { ...pickup, heading } })}
+					onChange={({ heading }) => chooseSide(pickup, heading)}
 				/>
 			)}
 			<Field hint={limits.filter(Boolean).join(" ")}>
@@ -62,7 +62,12 @@ export const CorrectedPlaces = ({ job, pins, corrected: { pickup, sides, side } 
 							icon="location-outline"
 							tone="blue"
 							title="Pickup"
-							pin={pins.pickup}
+							pin={
+								pins.pickup && {
+									...pins.pickup,
+									address: pins.pickup.address ?? side?.address,
+								}
+							}
 							address={job.pickup_address}
 							onPress={() => search("pickup")}
 						/>

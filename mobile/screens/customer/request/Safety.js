@@ -1,8 +1,7 @@
-import { QUESTIONS } from "@towtruck/common";
-import { Button, Chips, Notice, RowGroup, Stack, ToggleRow } from "../../../components";
+import { Button, Notice, RowGroup, Stack, ToggleRow } from "../../../components";
 import { useConfig } from "../../../stores/config";
 import { dial } from "../../../stores/dial";
-import { answerQuestion, changeDraft } from "../../../stores/draft";
+import { changeDraft } from "../../../stores/draft";
 
 const EmergencyNotice = props => {
 	const number = useConfig()?.emergency_number;
@@ -20,25 +19,12 @@ const EmergencyNotice = props => {
 	);
 };
 
-export const InjuryCheck = ({ isHurt }) => {
-	const { prompt, options, fallback } = QUESTIONS.anyone_hurt;
-	return (
-		<Stack>
-			{isHurt && (
-				<EmergencyNotice
-					title="Call for help first"
-					message="Move an injured person only if they are in danger. The tow can wait."
-				/>
-			)}
-			<Chips
-				label={prompt}
-				options={options}
-				value={isHurt ?? fallback}
-				onChange={value => answerQuestion("anyone_hurt", value)}
-			/>
-		</Stack>
-	);
-};
+export const InjuryAdvice = () => (
+	<EmergencyNotice
+		title="Call for help first"
+		message="Move an injured person only if they are in danger. The tow can wait."
+	/>
+);
 
 export const UnsafePlace = ({ isUnsafe }) => (
 	<Stack gap="sm">

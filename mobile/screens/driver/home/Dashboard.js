@@ -55,7 +55,7 @@ const JobBanner = ({ job, onPress }) => (
 			icon={SERVICES[job.service].icon}
 			tone={SERVICES[job.service].tone}
 			title={isWorking(job) ? "Active job" : "Last job"}
-			detail={job.pickup_address}
+			detail={job.pickup_address ?? job.pickup_town}
 			value={job.driver_id ? STATUS_BADGES[job.status].label : "Reassigned"}
 			onPress={onPress}
 		/>
@@ -82,7 +82,7 @@ export const Dashboard = ({ account, navigation }) => {
 					message={`${MISSED_OFFERS_LIMIT} offers in a row went unanswered. Go online again when you are ready.`}
 				/>
 			)}
-			<OnlineCard account={account} isBusyOnJob={isWorking(job)} />
+			<OnlineCard account={account} job={job} />
 			{account?.online && <DutyNotices />}
 			{account?.online && <AlertNotice />}
 			{account?.verification === "approved" && <OwnMap isOnline={account.online} />}

@@ -1,10 +1,12 @@
 import { NOT_APPROVED_REASONS } from "@towtruck/common";
 import { StyleSheet } from "react-native";
 import { Card, ErrorNotice, ToggleRow, useAction } from "../../../components";
+import { useCountdown } from "../../../stores/clock";
 import { useConfig } from "../../../stores/config";
 import { useIsCutOff } from "../../../stores/connection";
 import { setOnline } from "../../../stores/duty";
 import { useLocationAccess } from "../../../stores/locationAccess";
+import { isWorking } from "../../../stores/reporting";
 import { SPACE } from "../../../theme";
 import { LocationNotice } from "../LocationNotice";
 
@@ -17,16 +19,22 @@ const lookOf = (isOnline, isCutOff) => {
 		: ["radio-outline", "green", "Online"];
 };
 
-const describe = ({ isOnline, isCutOff, isBusyOnJob }) => {
-	if (!isOnline) return "You are offline. Switch on to get offers.";
+const describe = (account, { isCutOff, isBusyOnJob, isWaitingForTow }) => {
+	if (!account?.online) return "You are offline. Switch on to get offers.";
 	if (isCutOff) return "No offer can reach you just now.";
-	return isBusyOnJob ? "Offers resume when this job ends." : "Waiting for offers.";
+	if (isWaitingForTow) return "Waiting for your customer's tow.";
+	if (!isBusyOnJob) return "Waiting for offers.";
+	return account.takes_next_jobs
+		? "You may be offered a next job once you have arrived."
+		: "Offers resume when this job ends.";
 };
 
-export const OnlineCard = ({ account, isBusyOnJob }) => {
+export const OnlineCard = ({ account, job }) => {
 	const switching = useAction(setOnline);
 	const isOnline = Boolean(account?.online);
 	const isCutOff = useIsCutOff();
+	const isWaitingForTow = useCountdown(job?.truck_waits_until) > 0;
+	const situation = { isCutOff, isBusyOnJob: isWorking(job), isWaitingForTow };
 	const [icon, tone, title] = lookOf(isOnline, isCutOff);
 	const access = useLocationAccess(({ state }) => state);
 	// The demo simulates a position for a driver who gives none.
@@ -44,7 +52,7 @@ export const OnlineCard = ({ account, isBusyOnJob }) => {
 					icon={icon}
 					tone={tone}
 					title={title}
-					detail={obstacle || progress || describe({ isOnline, isCutOff, isBusyOnJob })}
+					detail={obstacle || progress || describe(account, situation)}
 					value={isOnline}
 					isDisabled={Boolean(obstacle) || switching.isBusy}
 					onChange={switching.run}

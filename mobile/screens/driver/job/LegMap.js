@@ -1,6 +1,6 @@
 import { destinationOf, dropOffOf, isTow, pickupOf } from "@towtruck/common";
 import { StyleSheet, View } from "react-native";
-import { Button, Card, Inline, Text, formatEta } from "../../../components";
+import { Button, Card, Inline, Stack, Text, formatEta } from "../../../components";
 import {
 	DropOffMarker,
 	MapCamera,
@@ -35,22 +35,22 @@ export const LegMap = ({ job }) => {
 				{position && <TruckMarker point={position} />}
 			</RegionMap>
 			{destination && (
-				<Inline style={styles.guide}>
-					<View style={styles.words}>
-						<Text variant="label">To the {place}</Text>
-						<Text variant="price">{eta_s == null ? "–" : formatEta(eta_s)}</Text>
-						<Text variant="caption">
-							{isLoaded ? job.drop_address : job.pickup_address}
-						</Text>
-					</View>
-					<Button
-						label="Navigate"
-						spokenLabel={`Navigate to the ${place}`}
-						icon="navigate-outline"
-						kind="secondary"
-						onPress={() => navigateFor(job).catch(showError)}
-					/>
-				</Inline>
+				<Stack gap="sm" style={styles.guide}>
+					<Inline>
+						<View style={styles.words}>
+							<Text variant="label">To the {place}</Text>
+							<Text variant="price">{eta_s == null ? "–" : formatEta(eta_s)}</Text>
+						</View>
+						<Button
+							label="Navigate"
+							spokenLabel={`Navigate to the ${place}`}
+							icon="navigate-outline"
+							kind="secondary"
+							onPress={() => navigateFor(job).catch(showError)}
+						/>
+					</Inline>
+					<Text>{isLoaded ? job.drop_address : job.pickup_address}</Text>
+				</Stack>
 			)}
 		</Card>
 	);

@@ -1,14 +1,20 @@
 import { NO_SHOW_WAIT_MS } from "@towtruck/common";
 import { expect, test } from "vitest";
+import { DEMO_PHONE } from "../backend/demo/cast.js";
 import { SAMPLE_PLACES } from "../backend/demo/sampleRegion/index.js";
-import { describeInBrowser, openPhone, review } from "./support/browser.js";
+import {
+	SMALL_PHONE,
+	describeInBrowser,
+	openPhone,
+	review,
+	see,
+} from "./support/browser.js";
 import { openConsole } from "./support/console.js";
 import {
 	choosePlace,
 	confirm,
 	getPrice,
 	heading,
-	openCustomerAt,
 	radio,
 	tile,
 } from "./support/customer.js";
@@ -17,40 +23,29 @@ import {
 	button,
 	finishWith,
 	offerSheet,
-	openDriverAt,
 	takePhoto,
 	takeStep,
 } from "./support/driver.js";
+import { openBoth } from "./support/pair.js";
 import { useProduct } from "./support/product.js";
 
-const { pickup, threeKmAway, tenKmTo, farTown } = SAMPLE_PLACES;
-const SMALL = { width: 320, height: 640 };
-
-const see = async (page, text) => {
-	const words = page.getByText(text).locator("visible=true").first();
-	await words.waitFor();
-	await words.scrollIntoViewIfNeeded();
-};
+const {
+	pickup,
+	threeKmAway,
+	tenKmTo,
+	farTown,
+	motorwayPickup,
+	pastOnMotorway,
+	behindOnMotorway,
+} = SAMPLE_PLACES;
 
 describeInBrowser(
 	"jobs that leave the ordinary path, with both people on small phones",
 	() => {
 		const product = useProduct();
 
-		const openBoth = async truckAt => {
-			const [{ customer, page }, { page: cab }] = await Promise.all([
-				openCustomerAt(product),
-				openDriverAt(product, truckAt, {
-					viewport: SMALL,
-					hasMap: Boolean(process.env.SCREENSHOTS),
-				}),
-			]);
-			await page.setViewportSize(SMALL);
-			return { customer, page, cab };
-		};
-
 		test("an unusual request for someone else is shown, shared, corrected and handed over", async () => {
-			const { page, cab } = await openBoth(threeKmAway);
+			const { page, cab } = await openBoth(product, { truckAt: threeKmAway });
 			await tile(page, "Breakdown").click();
 			await radio(page, "Electric battery empty").click();
 			await see(page, "needs a tow to a charger");
@@ -88,7 +83,7 @@ describeInBrowser(
 			const url = await page.getByText(/\/track\//).textContent();
 			await review(page, "hitch-share");
 			await button(page, "Close").click();
-			const visitor = await openPhone(url, { viewport: SMALL });
+			const visitor = await openPhone(url, { viewport: SMALL_PHONE });
 			await visitor.getByText("TOW 1").waitFor();
 			await visitor.getByRole("img", { name: "Truck" }).waitFor();
 			await review(visitor, "hitch-shared-page");
@@ -126,7 +121,7 @@ describeInBrowser(
 		});
 
 		test("a failed tyre change becomes a tow by the same truck, which goes on from a closed garage", async () => {
-			const { customer, page, cab } = await openBoth(pickup);
+			const { customer, page, cab } = await openBoth(product);
 			await customer.request({ roadside_kind: "tyre" });
 			await acceptOffer(cab);
 			await finishWith(
@@ -141,6 +136,17 @@ describeInBrowser(
 			await review(cab, "hitch-driver-waits");
 			await see(page, /^This truck is waiting/);
 			await review(page, "hitch-truck-waits");
+
+			const rival = await product.addCustomer();
+			const passedOver = await rival.request();
+			await product.settle();
+			await button(cab, "Back to home").click();
+			await button(cab, /^Last job/).waitFor();
+			await see(cab, /^Stay by the vehicle/);
+			await see(cab, "Waiting for your customer's tow");
+			await review(cab, "hitch-driver-waits-at-home");
+			expect(await offerSheet(cab).count()).toBe(0);
+			await rival.post(`/jobs/${passedOver.id}/cancel`);
 
 			const askAndAccept = async () => {
 				const quote = await getPrice(page);
@@ -186,7 +192,7 @@ describeInBrowser(
 		});
 
 		test("nobody there warns the customer, and ends after the wait", async () => {
-			const { customer, page, cab } = await openBoth(pickup);
+			const { customer, page, cab } = await openBoth(product);
 			await customer.request();
 			await acceptOffer(cab);
 			await takeStep(cab, "Arrived");
@@ -204,6 +210,79 @@ describeInBrowser(
 			await heading(cab, "Nobody came").waitFor();
 			await see(page, "nobody came");
 			await see(page, "€15.00");
+		});
+
+		test("a customer on the wrong side of a motorway says so, and the driver's route follows", async () => {
+			const { customer, page, cab } = await openBoth(product, {
+				customerAt: motorwayPickup,
+				truckAt: behindOnMotorway,
+			});
+			const job = await customer.request({ from: motorwayPickup });
+			await acceptOffer(cab);
+			const before = await customer.get(`/jobs/${job.id}/tracking`);
+
+			await button(page, "Change details").click();
+			const side = name => page.getByRole("radio", { name });
+			expect(await side(/^Eastbound/).isChecked()).toBe(true);
+			await side(/^Westbound/).click();
+			await choosePlace(page, "Pickup", pastOnMotorway);
+			await expect.poll(() => side(/^Westbound/).isChecked()).toBe(true);
+			await button(page, /^Pickup, .*westbound/).waitFor();
+			await review(page, "hitch-correction-side");
+			const rerouted = cab.waitForResponse("**/tracking");
+			await button(page, "Save changes").click();
+			await see(cab, "The customer changed the pickup");
+			await see(cab, /westbound/i);
+			await review(cab, "hitch-corrected-side");
+			expect((await (await rerouted).json()).eta_s).toBeGreaterThan(before.eta_s + 60);
+		});
+
+		test("a closed app is texted a link, which its customer can withdraw, and then no more texts", async () => {
+			const { customer, page, cab } = await openBoth(product);
+			const textsSoFar = async () => {
+				await product.settle();
+				return product.sent
+					.filter(({ to, subject }) => to === customer.contact && !/code/.test(subject))
+					.map(({ text }) => text);
+			};
+			const app = page.url();
+			const closeApp = async () => {
+				await page.goto("about:blank");
+				await expect
+					.poll(() => product.world.events.isConnected(customer.id))
+					.toBe(false);
+			};
+			customer.socket.close();
+			await closeApp();
+			const job = await customer.request();
+			await acceptOffer(cab);
+			const [text] = await textsSoFar();
+			const visitor = await openPhone(text.match(/http\S+$/)[0], { hasMap: false });
+			await see(visitor, "TOW 1");
+
+			await page.goto(app);
+			const dialled = page.waitForRequest(/^tel:/);
+			await button(page, "Call").click();
+			expect((await dialled).url()).toBe(`tel:${DEMO_PHONE}`);
+			await button(page, "Share").click();
+			await button(page, "Stop sharing").click();
+			await heading(visitor, "There is nothing to follow").waitFor();
+
+			// This browser allows no notifications of its own.
+			await button(page, "Back").click();
+			await button(page, "Settings").click();
+			const notifications = page.getByRole("switch", { name: /^Notifications/ });
+			await notifications.scrollIntoViewIfNeeded();
+			await review(page, "hitch-notifications");
+			const saved = page.waitForResponse("**/me/notifications");
+			await notifications.click();
+			await saved;
+			await closeApp();
+			await takeStep(cab, "Arrived");
+			await expect
+				.poll(async () => (await customer.get(`/jobs/${job.id}`)).status)
+				.toBe("arrived");
+			expect(await textsSoFar()).toEqual([text]);
 		});
 	},
 );

@@ -1,7 +1,13 @@
 import { EVENTS, MINUTE_MS } from "@towtruck/common";
 import { expect, test } from "vitest";
 import { SAMPLE_PLACES } from "../backend/demo/sampleRegion/index.js";
-import { describeInBrowser, review } from "./support/browser.js";
+import {
+	SMALL_PHONE,
+	describeInBrowser,
+	openPhone,
+	review,
+	see,
+} from "./support/browser.js";
 import { act, inspect, openConsole } from "./support/console.js";
 import { heading, openCustomerAt } from "./support/customer.js";
 import {
@@ -42,10 +48,21 @@ describeInBrowser("a small, busy fleet", () => {
 		expect(await phone.getByRole("img", { name: "Truck", exact: true }).count()).toBe(0);
 		await review(phone, "tracking-driver-finishing");
 
+		const { url } = await customer.post(`/jobs/${next.id}/share`);
+		const visitor = await openPhone(url, { viewport: SMALL_PHONE });
+		const sharedTruck = visitor.getByRole("img", { name: "Truck" });
+		await heading(visitor, "The driver is finishing another job").waitFor();
+		await see(visitor, /^\d+ min$/);
+		await visitor.getByRole("img", { name: "Destination" }).waitFor();
+		expect(await sharedTruck.count()).toBe(0);
+		await review(visitor, "shared-page-next-job");
+
 		await button(cab, "Done").click();
 		await button(cab, "Cash collected").click();
 		await button(cab, "Arrived").waitFor();
 		await phone.getByRole("img", { name: "Truck", exact: true }).waitFor();
+		await sharedTruck.waitFor();
+		await visitor.close();
 
 		await product.advance(5 * MINUTE_MS);
 		await button(cab, "Yes, I am coming").waitFor();
@@ -103,4 +120,18 @@ describeInBrowser("a small, busy fleet", () => {
 		await far.hears(EVENTS.offer, { job_id: job.id });
 		await expect.poll(() => desk.title()).not.toMatch(/Needs you/);
 	}, 240_000);
+
+	test("a truck on the live map says who it is, and opens its driver", async () => {
+		const [west, south, east, north] = product.region.places.bounds;
+		const centre = { lat: (south + north) / 2, lng: (west + east) / 2 };
+		await product.addDriver({ at: centre, name: "Cy Middleton" });
+		const desk = await openConsole(product);
+		const map = desk.locator("canvas");
+		await expect
+			.poll(() => map.hover().then(() => map.getAttribute("title")))
+			.toBe("Cy Middleton · Flatbed · TOW 1");
+		await inspect(desk, "live-names");
+		await map.click();
+		await heading(desk, "Cy Middleton").waitFor();
+	});
 });

@@ -8,6 +8,7 @@ import { REST_MS } from "../../mobile/components/rest.js";
 
 const SCREENSHOT_DIR = path.resolve(import.meta.dirname, "../screenshots");
 const PHONE = { width: 390, height: 844 };
+export const SMALL_PHONE = { width: 320, height: 640 };
 const REDRAW_MS = 700;
 
 // The headless shell comes first, as the whole browser also draws a window for each page.
@@ -88,6 +89,13 @@ export const openPhone = (url, { position, ...options } = {}) =>
 		}),
 		...options,
 	});
+
+/** Waits for the words to show, and scrolls to them. */
+export const see = async (page, text) => {
+	const words = page.getByText(text).locator("visible=true").first();
+	await words.waitFor();
+	await words.scrollIntoViewIfNeeded();
+};
 
 export const expectAccessible = async page => {
 	await page.evaluate(axe.source);

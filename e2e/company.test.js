@@ -1,6 +1,5 @@
 import { expect, test } from "vitest";
-import { describeInBrowser, openPhone, review } from "./support/browser.js";
-import { see } from "./support/console.js";
+import { describeInBrowser, openPhone, review, see } from "./support/browser.js";
 import { SMALL_PHONE } from "./support/customer.js";
 import { button, openAs } from "./support/driver.js";
 import { useProduct } from "./support/product.js";

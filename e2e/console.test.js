@@ -2,14 +2,13 @@ import { EVENTS, MINUTE_MS } from "@towtruck/common";
 import { expect, test } from "vitest";
 import { SAMPLE_PLACES } from "../backend/demo/sampleRegion/index.js";
 import { seedDemo } from "../backend/demo/seed.js";
-import { describeInBrowser } from "./support/browser.js";
+import { describeInBrowser, see } from "./support/browser.js";
 import {
 	act,
 	goTo,
 	inspect,
 	openConsole,
 	openSignIn,
-	see,
 	signInAs,
 } from "./support/console.js";
 import { useProduct } from "./support/product.js";

@@ -3,8 +3,8 @@ import { readFile } from "node:fs/promises";
 import { HOUR_MS, MINUTE_MS } from "@towtruck/common";
 import { expect, test } from "vitest";
 import { useTill } from "../backend/tests/payments/till.js";
-import { describeInBrowser } from "./support/browser.js";
-import { act, goTo, inspect, openConsole, see } from "./support/console.js";
+import { describeInBrowser, see } from "./support/browser.js";
+import { act, goTo, inspect, openConsole } from "./support/console.js";
 import { useProduct } from "./support/product.js";
 
 const LONG = `https://example.com/${"x".repeat(60)}`;

@@ -1,9 +1,9 @@
 import { SHARED_JOB_SCRIPT, sharedJobPage } from "../pages/sharedJob.js";
-import { orIfRefused } from "../services/geo/geo.js";
 import * as corrections from "../services/jobs/corrections.js";
 import * as followUps from "../services/jobs/followUps.js";
 import * as hitches from "../services/jobs/hitches.js";
 import * as sharing from "../services/jobs/sharing.js";
+import { orIfRefused } from "../services/support/refusals.js";
 import { originOf } from "./origin.js";
 
 const onJob =

@@ -90,12 +90,8 @@ export const openPhone = (url, { position, ...options } = {}) =>
 		...options,
 	});
 
-/** Waits for the words to show, and scrolls to them. */
-export const see = async (page, text) => {
-	const words = page.getByText(text).locator("visible=true").first();
-	await words.waitFor();
-	await words.scrollIntoViewIfNeeded();
-};
+export const see = (scope, text) =>
+	scope.getByText(text).filter({ visible: true }).first().waitFor();
 
 export const expectAccessible = async page => {
 	await page.evaluate(axe.source);

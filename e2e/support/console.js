@@ -3,9 +3,6 @@ import { capture, expectAccessible, openPage } from "./browser.js";
 
 const DESK = { width: 1280, height: 900 };
 
-export const see = (scope, text) =>
-	scope.getByText(text).filter({ visible: true }).first().waitFor();
-
 /** Signs in by keyboard alone. */
 export const signInAs = async (page, contact) => {
 	await page.getByLabel("Your e-mail").fill(contact);

@@ -1,5 +1,6 @@
 import { Refusal, roundedKm } from "@towtruck/common";
 import { wholeList } from "../support/pick.js";
+import { orIfRefused } from "../support/refusals.js";
 import * as travel from "../travel/travel.js";
 
 const COMPASS = ["Northbound", "Eastbound", "Southbound", "Westbound"];
@@ -9,13 +10,6 @@ const LEVELS = {
 	motorway: "On the motorway",
 	tunnel: "In the tunnel",
 };
-
-/** Turns "the roads say no" into `fallback`, and lets real failures through. */
-export const orIfRefused = (promise, fallback) =>
-	promise.catch(error => {
-		if (error instanceof Refusal) return fallback;
-		throw error;
-	});
 
 const pointOn = ({ lat, lng, heading }) => ({ lat, lng, heading });
 

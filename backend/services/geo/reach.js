@@ -1,5 +1,5 @@
 import { Refusal, SERVICES, dropOffOf, pickupOf } from "@towtruck/common";
-import { orIfRefused } from "./geo.js";
+import { orIfRefused } from "../support/refusals.js";
 
 const NEAREST_TRUCKS = `
 	SELECT last_lat AS lat, last_lng AS lng FROM driver_accounts

@@ -7,9 +7,10 @@ import {
 	roundedKm,
 } from "@towtruck/common";
 import { wholeList } from "../support/pick.js";
+import { orIfRefused } from "../support/refusals.js";
 import { after } from "../support/time.js";
 import * as travel from "../travel/travel.js";
-import { assertCovered, orIfRefused } from "./geo.js";
+import { assertCovered } from "./geo.js";
 import { isClosedAt } from "./openingHours.js";
 
 const SHOPS_ROUTED = 16;

@@ -15,10 +15,11 @@ import {
 } from "@towtruck/common";
 import { tidyContact } from "../accounts/contactPerson.js";
 import * as driverRecords from "../drivers/driverRecords.js";
-import { labelOf, orIfRefused } from "../geo/geo.js";
+import { labelOf } from "../geo/geo.js";
 import { hoursAtDropOff } from "../geo/serviceCentres.js";
 import * as offers from "../matching/offers.js";
 import { pick } from "../support/pick.js";
+import { orIfRefused } from "../support/refusals.js";
 import * as jobRecords from "./jobRecords.js";
 import * as pricing from "./pricing.js";
 import * as tariffs from "./tariffs.js";

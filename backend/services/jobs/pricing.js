@@ -10,8 +10,8 @@ import {
 	priceFor,
 	roundedKm,
 } from "@towtruck/common";
-import { orIfRefused } from "../geo/geo.js";
 import { timeZoneAt } from "../geo/timeZones.js";
+import { orIfRefused } from "../support/refusals.js";
 import * as travel from "../travel/travel.js";
 
 const ON_THE_SPOT = { distance_km: 0, duration_s: 0, polyline: null };

@@ -12,8 +12,8 @@ import {
 	notFound,
 	pickupOf,
 } from "@towtruck/common";
-import { orIfRefused } from "../geo/geo.js";
 import { pick } from "../support/pick.js";
+import { orIfRefused } from "../support/refusals.js";
 import * as jobRecords from "./jobRecords.js";
 import * as tracking from "./tracking.js";
 
@@ -21,16 +21,16 @@ const TOKEN_BYTES = 16;
 
 /** The same link each time, until it is withdrawn. */
 export const share = (world, user, jobId, origin) =>
-	jobRecords.withLock(world, user, jobId, async (tx, job) => {
+	jobRecords.withLock(world, user, jobId, (tx, job) => {
 		if (!isActive(job)) throw jobRecords.wrongStatus(job);
 		const share_token = job.share_token ?? randomBytes(TOKEN_BYTES).toString("base64url");
-		if (!job.share_token) await jobRecords.changeQuietly(tx, job, { share_token });
+		if (!job.share_token) jobRecords.changeQuietly(tx, job, { share_token });
 		return { url: `${tx.settings.publicUrl ?? origin}/track/${share_token}` };
 	});
 
 export const withdraw = (world, customer, jobId) =>
-	jobRecords.withLock(world, customer, jobId, async (tx, job) => {
-		await jobRecords.changeQuietly(tx, job, { share_token: null });
+	jobRecords.withLock(world, customer, jobId, (tx, job) => {
+		jobRecords.changeQuietly(tx, job, { share_token: null });
 	});
 
 const headlineOf = job =>

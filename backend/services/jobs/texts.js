@@ -9,7 +9,7 @@ import {
 import { Op } from "sequelize";
 import { deliver } from "../accounts/messages.js";
 import * as company from "../company/company.js";
-import { orIfRefused } from "../geo/geo.js";
+import { orIfRefused } from "../support/refusals.js";
 import { after } from "../support/time.js";
 import * as sharing from "./sharing.js";
 

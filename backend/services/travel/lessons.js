@@ -1,6 +1,6 @@
 // Turns a drive into lessons: one `[key, sample]` for each place and hour that it passed through.
 import { SECOND_MS } from "@towtruck/common";
-import { orIfRefused } from "../geo/geo.js";
+import { orIfRefused } from "../support/refusals.js";
 import { metresDriven } from "./drives.js";
 import { busynessAt, guessSeconds } from "./firstGuess.js";
 import { LATENESS_KEY, areaKey, areaPeriodKey, cellKey, hourKey } from "./keys.js";

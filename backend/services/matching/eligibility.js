@@ -22,7 +22,9 @@ export const startOf = (world, truck) =>
 	truck.job_id ? finishing.forNextJob(world, truck) : truck;
 
 export const isWaitingForAnother = ({ clock }, truck, job) =>
-	truck.held_until > clock.now() && truck.held_for !== job.customer_id;
+	truck.held_until !== null &&
+	truck.held_until > clock.now() &&
+	truck.held_for !== job.customer_id;
 
 /** Gives a function that says why a truck is not to be asked, or null if it is. */
 export const objectionsFor = (world, { job, pastOffers = [], mostAsks = 0 }) => {

@@ -7,6 +7,7 @@ export const surveyFleet = ({ pickup, limitM, trucksWithin }) => {
 	const metresTo = measureFrom(pickup);
 	let rangeM = 0;
 	let seen = [];
+	let distances = [];
 
 	return {
 		metresTo,
@@ -16,9 +17,13 @@ export const surveyFleet = ({ pickup, limitM, trucksWithin }) => {
 		nearest(count, radiusM = 0) {
 			while (rangeM < limitM && (seen.length < count || rangeM < radiusM)) {
 				rangeM = Math.min(Math.max(FIRST_RANGE_M, rangeM * 2, radiusM), limitM);
-				seen = trucksWithin(rangeM).toSorted((a, b) => metresTo(a) - metresTo(b));
+				const outward = trucksWithin(rangeM)
+					.map(truck => ({ truck, metres: metresTo(truck) }))
+					.sort((a, b) => a.metres - b.metres);
+				seen = outward.map(({ truck }) => truck);
+				distances = outward.map(({ metres }) => metres);
 			}
-			return seen.filter((truck, place) => place < count || metresTo(truck) <= radiusM);
+			return seen.filter((_, place) => place < count || distances[place] <= radiusM);
 		},
 	};
 };

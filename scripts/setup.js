@@ -38,7 +38,10 @@ await keepFresh({
 	what: "Installing the libraries",
 	output: "node_modules",
 	sources: ["package-lock.json"],
-	make: () => isInstalled || run("npm", "ci", "--include=dev", "--ignore-scripts"),
+	// A library of the map, which runs in the browser, would have npm warn that Node 20 is too old.
+	make: () =>
+		isInstalled ||
+		run("npm", "ci", "--include=dev", "--ignore-scripts", "--loglevel=error"),
 });
 
 const shared = ["package-lock.json", ...filesIn("common"), ...filesIn("client")];

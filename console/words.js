@@ -1,4 +1,10 @@
-import { CONFIRMED_STATUSES, SERVICES, STATUS_BADGES } from "@towtruck/common";
+import {
+	CONFIRMED_STATUSES,
+	SERVICES,
+	STATUS_BADGES,
+	formatCountdown,
+	formatEta,
+} from "@towtruck/common";
 
 const badge = (label, tone, icon) => ({ label, tone, icon: `${icon}-outline` });
 
@@ -47,6 +53,14 @@ const timeOfDay = new Intl.DateTimeFormat(undefined, { timeStyle: "medium" });
 export const formatMoment = at =>
 	dateAndTime.format(new Date(at)).replace(/(?<!,) /g, "\u00a0");
 export const formatTime = at => timeOfDay.format(new Date(at));
+
+/** To the second, for times that are compared: "6:42 min". */
+export const formatDuration = seconds => {
+	if (seconds === null) return "–";
+	return seconds < 3600
+		? `${formatCountdown(Math.round(seconds))} min`
+		: formatEta(seconds);
+};
 
 export const describeRating = ({ rating_avg, rating_count }) =>
 	rating_avg === null ? "New" : `${rating_avg.toFixed(1)} from ${rating_count}`;

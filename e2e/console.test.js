@@ -181,6 +181,8 @@ describeInBrowser("the operator's console", () => {
 		await driver.hears(EVENTS.jobStatus, { status: "searching", driver_id: null });
 		await next.accept(job);
 		await see(page, "Offered to Second driver: accepted");
+		await see(page.getByRole("row", { name: "Fastest by road" }), /^\d+:\d\d min$/);
+		await see(page.getByRole("list", { name: "Map key" }), "Way to the pickup");
 		await inspect(page, "job");
 
 		await product.advance(3 * MINUTE_MS);

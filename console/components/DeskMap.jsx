@@ -115,6 +115,7 @@ export const DeskMap = ({
 								style={{
 									background: `var(--${MARKS[name].tone})`,
 									width: MARKS[name].size * 1.6,
+									height: MARKS[name].isLine && 4,
 								}}
 							/>
 							{MARKS[name].label}

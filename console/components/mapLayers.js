@@ -1,6 +1,6 @@
 import { TRUCKS, isPositionDelayed } from "@towtruck/common";
 
-/** What a dot on the map can be. `size` is its radius in pixels. */
+/** What a dot or a line on the map can be. `size` is a dot's radius in pixels. */
 export const MARKS = {
 	free: { label: "Free truck", tone: "green", size: 5 },
 	busy: { label: "Truck on a job", tone: "violet", size: 6 },
@@ -8,6 +8,8 @@ export const MARKS = {
 	pickup: { label: "Pickup", tone: "blue", size: 9 },
 	urgent: { label: "Needs a person", tone: "red", size: 10 },
 	drop: { label: "Drop-off", tone: "green", size: 9 },
+	approach: { label: "Way to the pickup", tone: "violet", size: 9, isLine: true },
+	tow: { label: "Tow", tone: "blue", size: 9, isLine: true },
 };
 
 const byMark = valueOf => [
@@ -34,7 +36,7 @@ export const layersIn = palette => {
 		id: "routes",
 		type: "line",
 		layout: { "line-cap": "round", "line-join": "round" },
-		paint: { "line-color": palette.action, "line-width": 4 },
+		paint: { "line-color": inkOfMark, "line-width": 4 },
 	};
 	const names = {
 		id: "names",
@@ -54,7 +56,8 @@ export const layersIn = palette => {
 			"text-halo-width": 2,
 		},
 	};
-	return [routes, dots("trucks", 1.5), dots("places", 3), names];
+	// A name may be hidden, but never someone who is waiting.
+	return [routes, names, dots("trucks", 1.5), dots("places", 3)];
 };
 
 /** A click on the dot opens the console's page at `path`. */

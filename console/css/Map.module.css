@@ -51,6 +51,6 @@
 	}
 	i {
 		aspect-ratio: 1;
-		border-radius: 50%;
+		border-radius: 8px;
 	}
 }

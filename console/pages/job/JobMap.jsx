@@ -6,8 +6,9 @@ import { dotAt, truckDot } from "../../components/mapLayers";
 import { useNow } from "../../hooks/useNow";
 import { useBoard } from "../../services/live";
 
-const lineOf = polyline => ({
+const lineOf = (polyline, mark) => ({
 	type: "Feature",
+	properties: { mark },
 	geometry: {
 		type: "LineString",
 		coordinates: decode(polyline).map(([lat, lng]) => [lng, lat]),
@@ -30,7 +31,10 @@ export const JobMap = ({ job }) => {
 	const { places, routes, bounds } = useMemo(() => {
 		const approach =
 			job.assigned_at && job.offers.findLast(offer => offer.response === "accepted");
-		const lines = [approach?.polyline, job.polyline].filter(Boolean).map(lineOf);
+		const lines = [
+			approach?.polyline && lineOf(approach.polyline, "approach"),
+			job.polyline && lineOf(job.polyline, "tow"),
+		].filter(Boolean);
 		const dots = [
 			dotAt(pickupOf(job), "pickup"),
 			dropOffOf(job) && dotAt(dropOffOf(job), "drop"),
@@ -41,7 +45,7 @@ export const JobMap = ({ job }) => {
 		() => (truck?.job_id === job.id ? [truckDot(truck, now)] : []),
 		[truck, job.id, now],
 	);
-	const legend = [...places, ...trucks].map(dot => dot.properties.mark);
+	const legend = [...places, ...trucks, ...routes].map(each => each.properties.mark);
 	return (
 		<DeskMap
 			bounds={bounds}

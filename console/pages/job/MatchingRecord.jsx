@@ -1,9 +1,9 @@
-import { formatEta, formatKm } from "@towtruck/common";
+import { formatKm } from "@towtruck/common";
 import { DriverLink } from "../../components/Links";
 import { Card } from "../../components/Page";
 import { Empty } from "../../components/States";
 import { Table } from "../../components/Table";
-import { formatTime, nameOf } from "../../words";
+import { formatDuration, formatTime, nameOf } from "../../words";
 import { OUTCOMES } from "./outcomes";
 
 const RESPONSES = {
@@ -18,8 +18,14 @@ const COLUMNS = {
 	Outcome: ({ outcome, is_next }) =>
 		`${OUTCOMES[outcome]}${is_next ? ", counting the job in hand" : ""}`,
 	"Straight line": ({ straight_km }) => formatKm(straight_km),
-	"By road": ({ eta_s }) => (eta_s === null ? "–" : formatEta(eta_s)),
+	"By road": ({ eta_s }) => formatDuration(eta_s),
 };
+
+/** Those that were not timed come last, in the order that they had. */
+const soonestFirst = trucks =>
+	trucks.toSorted(
+		(a, b) => (a.eta_s ?? Number.MAX_VALUE) - (b.eta_s ?? Number.MAX_VALUE),
+	);
 
 const roundsOf = ({ offers, timeline }) =>
 	[
@@ -54,7 +60,7 @@ export const MatchingRecord = ({ job }) => {
 						{summary} <small>{formatTime(at)}</small>
 					</summary>
 					<Table
-						rows={considered}
+						rows={soonestFirst(considered)}
 						columns={COLUMNS}
 						figures={["Straight line", "By road"]}
 						empty={empty}

@@ -1,7 +1,8 @@
-import { SERVICES, formatCountdown, formatEta } from "@towtruck/common";
+import { SERVICES } from "@towtruck/common";
 import { Card } from "../../components/Page";
 import { Table } from "../../components/Table";
 import { useMoney } from "../../hooks/queries";
+import { formatDuration } from "../../words";
 
 const OUTCOMES = {
 	Completed: "completed",
@@ -34,11 +35,6 @@ export const Outcomes = ({ services, jobs }) => (
 
 const WAITS = { accepted: "A driver accepted", arrived: "The truck arrived" };
 
-const formatWait = seconds => {
-	if (seconds === null) return "–";
-	return seconds < 3600 ? `${formatCountdown(seconds)} min` : formatEta(seconds);
-};
-
 export const Waits = ({ waits }) => (
 	<Card title="Waits">
 		<Table
@@ -47,8 +43,8 @@ export const Waits = ({ waits }) => (
 			columns={{
 				"From Confirm until": ({ id }) => WAITS[id],
 				Jobs: ({ count }) => count.toLocaleString(),
-				Median: ({ median_s }) => formatWait(median_s),
-				"90th percentile": ({ p90_s }) => formatWait(p90_s),
+				Median: ({ median_s }) => formatDuration(median_s),
+				"90th percentile": ({ p90_s }) => formatDuration(p90_s),
 			}}
 		/>
 	</Card>

@@ -31,7 +31,10 @@ export const choosePlace = async (page, end, place) => {
 	const answered = page.waitForResponse("**/geo/search*");
 	await page.getByLabel("Search for a place").fill(text);
 	const [{ label }] = (await (await answered).json()).items;
-	await page.getByRole("button", { name: label }).first().click();
+	await page
+		.getByRole("button", { name: label.split(", ")[0] })
+		.first()
+		.click();
 };
 
 /** Gives the quote that the server made. */

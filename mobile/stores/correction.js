@@ -1,7 +1,7 @@
 import { pickupOf } from "@towtruck/common";
 import { createUserStore } from "./createStore";
 import { usePlace } from "./geo";
-import { sideOf } from "./request";
+import { addressOf, sideOf } from "./request";
 
 const UNMOVED = { pickup: null, drop: null, heading: null };
 
@@ -26,7 +26,13 @@ export const useCorrectedPickup = (job, { pickup: moved, heading }) => {
 		pickup,
 		sides,
 		side,
-		toSave: moved && { ...moved, lat, lng, heading: side?.heading ?? null },
+		toSave: moved && {
+			...moved,
+			lat,
+			lng,
+			heading: side?.heading ?? null,
+			address: moved.address && addressOf(moved, side),
+		},
 	};
 };
 

@@ -11,6 +11,21 @@ export const sideOf = (pickup, sides) =>
 		side => pickup.heading != null && degreesBetween(side.heading, pickup.heading) < 90,
 	);
 
+const boundIn = words =>
+	words.toLowerCase().match(/\b(north|east|south|west)bound\b/)?.[0];
+
+// An address holds 200 characters.
+const ROOM_BEFORE_BOUND = 200 - ", northbound".length;
+
+/** A place that was searched for keeps its name, and gains the side that the driver must come on. */
+export const addressOf = (pin, side) => {
+	const bound = side && boundIn(side.label);
+	if (!pin?.address || !bound) return pin?.address ?? side?.address;
+	const said = boundIn(pin.address);
+	if (!said) return `${pin.address.slice(0, ROOM_BEFORE_BOUND)}, ${bound}`;
+	return said === bound ? pin.address : side.address;
+};
+
 /** The draft with its gaps filled in: the phone's position, and the last vehicle. */
 export const useRequest = () => {
 	const draft = useDraft();
@@ -48,7 +63,7 @@ export const useRequest = () => {
 			// On an ordinary street the direction says nothing.
 			pickup_heading: place.data ? spot?.heading : pickup?.heading,
 			// The spot is on the road, where it would be named without its house.
-			pickup_address: pickup?.address ?? (spot && (side?.address ?? place.data.label)),
+			pickup_address: addressOf(pickup, side) ?? (spot && place.data.label),
 			drop_lat: drop?.lat,
 			drop_lng: drop?.lng,
 			drop_address: drop?.address,

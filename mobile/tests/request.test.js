@@ -83,6 +83,31 @@ test("on a divided road, the GPS heading picks the carriageway", async () => {
 });
 
 test.each([
+	["Heath Cross (M1 junction 14)", "Heath Cross (M1 junction 14), westbound"],
+	["M1 westbound, by the bridge", "M1 westbound, by the bridge"],
+	["M1 eastbound, by the bridge", "M1 Westbound"],
+])("a pickup found as %s tells the driver its side", async (label, pickup_address) => {
+	await openRequest();
+	const carriageways = Object.entries({ Eastbound: 90, Westbound: 270 }).map(
+		([bound, heading]) => ({
+			...place(`${bound}, towards Ashby`),
+			heading,
+			address: `M1 ${bound}`,
+		}),
+	);
+	server.on("GET /geo/reverse", { label: "M1", carriageways });
+	server.on("GET /geo/search", listOf(place(label)));
+	await tap(/^Pickup, /);
+	await type("Search for a place", "M1");
+	await passTime(500);
+	await tap(/M1/);
+	await tap(/^Westbound/, "radio");
+	await screen.findByText(pickup_address);
+	await tap("Get price");
+	expect(quotesAsked()).toMatchObject([{ pickup_address, pickup_heading: 270 }]);
+});
+
+test.each([
 	[false, 0],
 	[null, 1],
 ])("when the network state is %s, %i requests go out", async (state, count) => {
@@ -166,6 +191,18 @@ test("streets that share a name are told apart by their distance", async () => {
 	await tap("Church Street, 21.1 km");
 	await tap("Get price");
 	expect(quotesAsked()).toMatchObject([{ pickup_lat: 62.2 }]);
+});
+
+test("what a search could not find stands out, and stays in the address", async () => {
+	await openRequest();
+	const label = "Ring Road (A12), Ashby (marker 61.5 not found)";
+	server.on("GET /geo/search", listOf(place(label)));
+	await tap(/^Pickup, /);
+	await type("Search for a place", "A12 km 61.5");
+	await passTime(500);
+	await tap("Ring Road (A12), Marker 61.5 not found, Ashby, 1.2 km");
+	await tap("Get price");
+	expect(quotesAsked()).toMatchObject([{ pickup_address: label }]);
 });
 
 test("a flat tyre with no spare suggests a tow", async () => {

@@ -49,17 +49,26 @@ const distanceOf = (place, near) => {
 	return near && formatKm(metresBetween(near, place) / 1000);
 };
 
+/** A label ends with what the search could not find, which must not pass for small print. */
+const partsOf = ({ label }) => {
+	const [, found = label, caution] =
+		label.match(/^(.*) \((.+ not (?:found|understood))\)$/) ?? [];
+	const [name, ...rest] = found.split(", ");
+	const warning = caution && caution[0].toUpperCase() + caution.slice(1);
+	return { name, rest, warning };
+};
+
 const PlaceRows = ({ places, near, onChoose }) => (
 	<RowGroup>
 		{places.map(place => {
-			const [name, ...rest] = place.label.split(", ");
+			const { name, rest, warning } = partsOf(place);
 			return (
 				<Row
 					key={`${place.label} ${place.lat} ${place.lng}`}
 					icon={place.kind && (ICONS[place.kind] ?? "location-outline")}
 					tone="blue"
 					title={place.kind === "coordinates" ? place.label : name}
-					warning={place.is_closed_on_arrival && "Closed when you get there"}
+					warning={place.is_closed_on_arrival ? "Closed when you get there" : warning}
 					detail={
 						place.kind !== "coordinates" &&
 						[rest.join(", "), place.opening_hours].filter(Boolean).join("\n")

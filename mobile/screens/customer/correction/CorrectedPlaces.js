@@ -9,6 +9,7 @@ import {
 import { Field, Row, RowGroup, Stack } from "../../../components";
 import { chooseSide, movePins, useMovedPins } from "../../../stores/correction";
 import { usePlace } from "../../../stores/geo";
+import { addressOf } from "../../../stores/request";
 import { PinMap } from "../request/PinMap";
 import { Carriageways } from "../request/Places";
 
@@ -65,7 +66,7 @@ export const CorrectedPlaces = ({ job, pins, corrected: { pickup, sides, side } 
 							pin={
 								pins.pickup && {
 									...pins.pickup,
-									address: pins.pickup.address ?? side?.address,
+									address: addressOf(pins.pickup, side),
 								}
 							}
 							address={job.pickup_address}

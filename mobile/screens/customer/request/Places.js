@@ -3,12 +3,13 @@ import { Button, Chips, Field, Notice, Row, RowGroup, Stack } from "../../../com
 import { changeDraft } from "../../../stores/draft";
 import { roadHeadingOf, usePlace } from "../../../stores/geo";
 import { locateMe } from "../../../stores/here";
+import { addressOf } from "../../../stores/request";
 import { FarPickupNotice } from "../FarPickupNotice";
 import { HereNotice } from "../HereNotice";
 import { PinMap } from "./PinMap";
 
 const labelOf = (point, place, side) =>
-	point && (point.address ?? side?.address ?? place.data?.label ?? "The pin on the map");
+	point && (addressOf(point, side) ?? place.data?.label ?? "The pin on the map");
 
 export const Carriageways = ({ sides, side, error, onChange }) => (
 	<Chips

@@ -183,6 +183,8 @@ describeInBrowser("the operator's console", () => {
 		await see(page, "Offered to Second driver: accepted");
 		await see(page.getByRole("row", { name: "Fastest by road" }), /^\d+:\d\d min$/);
 		await see(page.getByRole("list", { name: "Map key" }), "Way to the pickup");
+		await page.locator("[aria-busy=false] canvas").waitFor();
+		expect(await page.getByText("Part of the map did not load").count()).toBe(0);
 		await inspect(page, "job");
 
 		await product.advance(3 * MINUTE_MS);

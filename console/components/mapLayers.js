@@ -57,7 +57,7 @@ export const layersIn = palette => {
 		},
 	};
 	// A name may be hidden, but never someone who is waiting.
-	return [routes, names, dots("trucks", 1.5), dots("places", 3)];
+	return [routes, dots("trucks", 1.5), names, dots("places", 3)];
 };
 
 /** A click on the dot opens the console's page at `path`. */

@@ -89,6 +89,39 @@ describe("the region", () => {
 	});
 });
 
+describe("a street that every town in a country has", () => {
+	const TOWN_GAP_M = 30_000;
+	const nameOf = number => `${"ABCDEFGHIJKLMNOPQRSTUVWXY"[number].repeat(3)}ford`;
+	let country;
+	beforeAll(async () => {
+		const imported = await importExtract(
+			drawExtract(({ node, way }) => {
+				for (let number = 0; number < 25; number += 1) {
+					const east = number * TOWN_GAP_M;
+					node([east, 50], { place: "town", name: nameOf(number) });
+					way(
+						{ highway: "residential", name: "High Street" },
+						[east, 0],
+						[east + 200, 0],
+					);
+				}
+			}),
+		);
+		country = imported.places;
+		return imported.remove;
+	});
+
+	test.each([
+		["beside the searcher", "high street", at(12 * TOWN_GAP_M, 0), 12],
+		["200 km away", "high street", at(12 * TOWN_GAP_M, 200_000), 12],
+		["1,000 km away", "high street", at(24 * TOWN_GAP_M + 1e6, 0), 24],
+		["in the town that is named", `high street ${nameOf(20)}`, at(0, 0), 20],
+	])("is found %s", async (_, text, near, number) => {
+		const [first] = await country.search(text, near);
+		expect(first.label).toBe(`High Street, ${nameOf(number)}`);
+	});
+});
+
 describe("importing", () => {
 	test("works with one road and no towns", async () => {
 		const { places: bare, remove } = await importExtract(

@@ -1,5 +1,6 @@
 import { measureFrom } from "@towtruck/common";
 import { addTo } from "../shapes.js";
+import { isFiller, maskWhere } from "../words.js";
 import { sumOver, UNTYPED_NAME_COST } from "./fit.js";
 import { qualityOf } from "./query.js";
 import { AREA_QUALITY } from "./surroundings.js";
@@ -13,6 +14,7 @@ const MOST_FOCUSES = 4;
 const COMMON_POSTINGS = 40;
 const VAGUE_COST = 0.6;
 const WHOLE_NAME = 0.95;
+const EXACT_QUALITY = 0.95;
 const LEAST_TOWN_SHARE = 0.3;
 const LEAST_FOCUS_PROMISE = 0.45;
 
@@ -64,7 +66,7 @@ const contendersOf = (places, tokenCount) => {
  * The numbers of the entries that are worth reading for a query, as `places`, `towns` and
  * `areas`. It looks around `near`, and then around the `hints` and any town that is named.
  */
-export const findCandidates = (index, { runs, weights }, near, hints) => {
+export const findCandidates = (index, { runs, words, weights }, near, hints) => {
 	const findsById = new Map();
 
 	const collect = (focus, termsOf) => {
@@ -97,7 +99,8 @@ export const findCandidates = (index, { runs, weights }, near, hints) => {
 		];
 	};
 	const guessesAround = (run, focus) => [
-		...run.prefixes.flatMap(prefix => index.completionsOf(prefix, focus)),
+		...(run.farCompletions ??= run.prefixes.flatMap(index.farCompletionsOf)),
+		...run.prefixes.flatMap(prefix => index.completionsAround(prefix, focus)),
 		...likeWordsOf(run),
 		// Where both words are common, as in "Duoglas Street", only the pair finds the name.
 		...(run.slips > 0 && run.size === 2 ? likePairsOf(run) : []),
@@ -109,7 +112,8 @@ export const findCandidates = (index, { runs, weights }, near, hints) => {
 			.map(finds => {
 				const { id, town, lat, lng } = finds[0].posting;
 				const metres = metresFromNear(finds[0].posting);
-				return { id, town, lat, lng, metres, ...promiseOf(finds, weights) };
+				const { typed, telling, share, promise } = promiseOf(finds, weights);
+				return { id, town, lat, lng, metres, typed, telling, share, promise };
 			});
 
 	// Exact terms come first, since a word that exists is less likely to hold two slips.
@@ -125,9 +129,20 @@ export const findCandidates = (index, { runs, weights }, near, hints) => {
 	const settings = towns.filter(
 		town => town.promise > LEAST_FOCUS_PROMISE && !isAllTyped(town),
 	);
+	// In a country, nearly any word is part of some hamlet's name. There is no need to look
+	// there once a place explains every word, by itself or with a town that fits better.
+	const nameWords = maskWhere(words, word => !isFiller(word) && !/\d/.test(word));
+	const isOutdone = setting =>
+		judged(kind => kind !== "area").some(({ typed, share, promise, town }) => {
+			if (share < WHOLE_NAME || promise < EXACT_QUALITY * sumOver(typed, weights))
+				return false;
+			const own = towns.find(each => each.id === town && each.promise > setting.promise);
+			return ((typed | (own?.typed ?? 0)) & nameWords) === nameWords;
+		});
 	for (const focus of [...hints, ...settings]) {
 		const area = String(areaOf(focus));
 		if (seen.has(area) || seen.size > MOST_FOCUSES) continue;
+		if (settings.includes(focus) && isOutdone(focus)) break;
 		seen.add(area);
 		collect(focus, run =>
 			run.mask & focus.typed ? [] : [...run.spellings, ...guessesAround(run, focus)],
@@ -139,14 +154,16 @@ export const findCandidates = (index, { runs, weights }, near, hints) => {
 		judged(kind => kind === "area"),
 		SHORTLIST.areas,
 	);
-	const around = [...hints, ...towns].map(each => ({
-		...each,
-		metresTo: measureFrom(each),
+	const around = [...hints, ...towns].map(({ id, typed, promise, lat, lng }) => ({
+		id,
+		typed,
+		promise,
+		metresTo: measureFrom({ lat, lng }),
 	}));
 	for (const place of places) {
 		let settingPromise = 0;
 		for (const { id, typed, promise, metresTo } of around) {
-			if (typed & place.typed) continue;
+			if (typed & place.typed || promise <= settingPromise) continue;
 			const closeness =
 				id === place.town
 					? 1

@@ -10,7 +10,7 @@ const NEXT_TOWN = { quality: 0.5, metres: 2500 };
 const NEXT_POSTCODE = { quality: 0.8, metres: 1500 };
 export const AREA_QUALITY = 0.7;
 const LEAST_COVER = { ownTown: 0.3, otherTown: 0.5, area: 0.6 };
-const POSTCODE = /^(?=.*\d)[a-z\d]{3,8}$/;
+const POSTCODE = /^(?=.*\d)[a-z\d]{3,10}$/;
 const MOST_POSTCODE_TOKENS = 4;
 
 export const NOTHING = { typed: 0, gain: 0 };

@@ -1,8 +1,9 @@
 import { accessSync } from "node:fs";
 import Database from "libsql";
 
-// Mapped pages belong to the system's file cache, so every process shares them.
-const READING = "PRAGMA query_only = on; PRAGMA mmap_size = 1099511627776";
+// Every process shares the system's file cache. Mapping the file instead is slower for a
+// country, since each scattered read then faults in the pages around it.
+const READING = "PRAGMA query_only = on; PRAGMA cache_size = -8192";
 // A build that fails is thrown away whole, so it needs no journal.
 const WRITING = `
 	PRAGMA page_size = 8192; PRAGMA journal_mode = off; PRAGMA synchronous = off;

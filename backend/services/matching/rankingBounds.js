@@ -5,7 +5,7 @@
  * before them. The last stretch to a street is slower and longer than that to a motorway.
  */
 const CROW = {
-	toStreet: { nearMps: 14, nearS: 300, openMps: 22 },
+	toStreet: { nearMps: 15, nearS: 200, openMps: 22 },
 	toFastRoad: { nearMps: 17, nearS: 120, openMps: 24 },
 };
 /** How far a search outward from the pickup goes: first a little way, then as far as it must. */

@@ -1,5 +1,7 @@
-import { EVENTS, MINUTE_MS } from "@towtruck/common";
+import { randomUUID } from "node:crypto";
+import { EVENTS, HOUR_MS, MINUTE_MS } from "@towtruck/common";
 import { SAMPLE_PLACES } from "../../demo/sampleRegion/index.js";
+import { driveAlong, gpxOf, uploadTracks } from "../travel/tracks.js";
 
 /** Uses the service until every kept table has a row, and leaves one job under way. */
 export const makeEveryKindOfRecord = async service => {
@@ -14,6 +16,15 @@ export const makeEveryKindOfRecord = async service => {
 	await driver.finish(job);
 	await customer.post(`/jobs/${job.id}/rating`, { stars: 4, comment: "Good" });
 	await customer.post(`/jobs/${job.id}/disputes`, { reason: "A scratch" });
+
+	const { operator } = service;
+	await operator.put("/operator/company", { name: "Sample Towing", tax_rate_pct: 20 });
+	await service.settle();
+	await customer.get(`/jobs/${job.id}/receipt`);
+	const refund = { id: randomUUID(), amount: 500, reason: "The scratch" };
+	await operator.post(`/operator/jobs/${job.id}/refunds`, refund);
+	const drive = driveAlong(job, { at: service.clock.now() - HOUR_MS, seconds: 900 });
+	await uploadTracks(operator, gpxOf([drive]));
 
 	const cancelled = await customer.request();
 	await driver.accept(cancelled);

@@ -51,6 +51,6 @@ export const describeRoutes = routes => {
 	}
 	return new OpenApiGeneratorV31(registry.definitions).generateDocument({
 		openapi: "3.1.0",
-		info: { title: "Tow Truck", version: "0.1.0" },
+		info: { title: "Tow Truck", version: "0.2.0" },
 	});
 };

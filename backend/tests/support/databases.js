@@ -37,6 +37,8 @@ const ENGINES = {
 		return {
 			connect: options => connectEmbedded({ pglite }, options),
 			async drop() {
+				// An open one would keep a script from ending.
+				if (!process.env.VITEST) return pglite.close();
 				await pglite.exec(WIPE);
 				spares.push(pglite);
 			},

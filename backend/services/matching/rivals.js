@@ -1,8 +1,8 @@
 // Chooses a driver for each search that needs one, minding the others that want the same trucks.
-import { SECOND_MS, WIDEN_AFTER_MS } from "@towtruck/common";
+import { SECOND_MS } from "@towtruck/common";
 import { waitAtMost } from "../support/time.js";
 import * as candidates from "./candidates.js";
-import { groupByKeys, pair } from "./pairing.js";
+import { groupByKeys, shareOut } from "./rivalGroups.js";
 
 /** Searches are rivals if any truck is among so many of the nearest to both. */
 const SHORTLIST = { usual: 3, unsafe: 50 };
@@ -17,55 +17,48 @@ const shortlistOf = (world, search) =>
 		search.job.unsafe_location ? SHORTLIST.unsafe : SHORTLIST.usual,
 	);
 
-const bidOf = ({ clock }, job, { trips, isFirstDriver }) => ({
-	id: job.id,
-	trips,
-	goesFirst: job.unsafe_location || isFirstDriver,
-	// From here on no newer job goes ahead of it, so it is not passed over until its search ends.
-	isOverdue: clock.now() - job.search_started_at >= WIDEN_AFTER_MS,
-});
-
-/** A search needs a further choice only while its rivals want every one that it has. */
-const needsMoreChoices = (entry, entries) => {
-	const isWantedBy = (other, { truck }) =>
-		other !== entry && other.ranked?.trips.some(trip => trip.truck.id === truck.id);
-	return (
-		entry.count < MOST_CHOICES &&
-		entry.ranked?.trips.length === entry.count &&
-		entry.ranked.trips.every(trip => entries.some(other => isWantedBy(other, trip)))
-	);
+/** A search's bid: its `count` best trucks. */
+const bidOf = async (world, search, count) => {
+	const ranked = await candidates.rank(world, search, { count });
+	return {
+		...ranked,
+		count,
+		goesFirst: search.job.unsafe_location || ranked.isFirstDriver,
+	};
 };
 
 const chooseTogether = (world, rivals) => {
-	const entries = rivals.map(search => ({ search, count: 0, ranked: null }));
-	const rankFurther = async entry => {
-		entry.count += 1;
-		entry.ranked = await candidates.rank(world, entry.search, { count: entry.count });
-		return entry.ranked;
-	};
-	const firstRankings = entries.map(rankFurther);
-	const rankEnough = async rankings => {
-		await Promise.allSettled(rankings);
-		const short = entries.filter(entry => needsMoreChoices(entry, entries));
-		if (short.length > 0) await rankEnough(short.map(rankFurther));
-	};
-	const pairing = waitAtMost(RIVAL_WAIT_MS, rankEnough(firstRankings)).then(() => {
-		const inTime = new Map(
-			entries
-				.filter(({ ranked }) => ranked)
-				.map(({ search, ranked }) => [search, ranked]),
-		);
-		const bids = [...inTime].map(([{ job }, ranked]) => bidOf(world, job, ranked));
-		return { inTime, trips: pair(bids) };
-	});
+	const bids = [];
+	const placeBid = async (place, count) =>
+		(bids[place] = await bidOf(world, rivals[place], count));
 
-	const choiceOf = async (search, place) => {
-		const [first, paired] = await Promise.all([firstRankings[place], pairing]);
-		const { trips, record } = paired.inTime.get(search) ?? first;
-		const trip = paired.inTime.has(search) ? paired.trips.get(search.job.id) : trips[0];
-		return { trip, isOutbid: !trip && trips.length > 0, record };
+	// Only a search whose every choice is taken needs another.
+	const bidFurther = async () => {
+		const again = [...shareOut(bids.filter(Boolean))]
+			.filter(
+				([{ trips, count }, trip]) =>
+					!trip && trips.length === count && count < MOST_CHOICES,
+			)
+			.map(([bid]) => placeBid(bids.indexOf(bid), bid.count + 1));
+		if (again.length > 0) await Promise.all(again).then(bidFurther);
 	};
-	return rivals.map((search, place) => [search, choiceOf(search, place)]);
+
+	const firstBids = rivals.map((_, place) => placeBid(place, 1));
+	const bidding = Promise.allSettled(firstBids)
+		.then(bidFurther)
+		.catch(err => world.log.error({ err }, "a search could not rank a further truck"));
+	const sharing = waitAtMost(RIVAL_WAIT_MS, bidding).then(() => ({
+		inTime: [...bids],
+		trips: shareOut(bids.filter(Boolean)),
+	}));
+
+	const choiceOf = async place => {
+		const [first, { inTime, trips }] = await Promise.all([firstBids[place], sharing]);
+		const bid = inTime[place] ?? first;
+		const trip = trips.has(bid) ? trips.get(bid) : bid.trips[0];
+		return { trip, isOutbid: !trip && bid.trips.length > 0, record: bid.record };
+	};
+	return rivals.map((search, place) => [search, choiceOf(place)]);
 };
 
 /**

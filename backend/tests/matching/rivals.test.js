@@ -1,4 +1,4 @@
-import { EVENTS, MINUTE_MS, WIDEN_AFTER_MS } from "@towtruck/common";
+import { EVENTS, MINUTE_MS } from "@towtruck/common";
 import { describe, expect, test, vi } from "vitest";
 import { SAMPLE_PLACES } from "../../demo/sampleRegion/index.js";
 import * as rivals from "../../services/matching/rivals.js";
@@ -15,19 +15,13 @@ const startSearch = async request => {
 	return { customer, job };
 };
 
-describe("of two waiting jobs, a truck that comes free goes", () => {
-	test.each([
-		["to the nearer", WIDEN_AFTER_MS - 1, 1],
-		["to the older once that has searched for 2 minutes", WIDEN_AFTER_MS, 0],
-	])("%s", async (_, ageMs, winner) => {
-		const searches = [await startSearch({ from: fifteenKmAway })];
-		await service.advance(ageMs);
-		searches.push(await startSearch());
-		const driver = await service.addDriver({ at: pickup });
-		await service.settle();
-		const { items } = await driver.get("/driver/offers");
-		expect(items).toMatchObject([{ job_id: searches[winner].job.id }]);
-	});
+test("of two waiting jobs, a truck that comes free goes to the older", async () => {
+	const { job } = await startSearch({ from: fifteenKmAway });
+	await service.advance(MINUTE_MS);
+	await startSearch();
+	const driver = await service.addDriver({ at: pickup });
+	await service.settle();
+	expect((await driver.get("/driver/offers")).items).toMatchObject([{ job_id: job.id }]);
 });
 
 test("three searches that all want the same two trucks each get one in a single pass", async () => {

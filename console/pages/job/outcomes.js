@@ -1,7 +1,7 @@
 /** What became of a truck that matching looked at. */
 export const OUTCOMES = {
 	fastest: "Fastest by road",
-	best_on_balance: "Chosen, since a sooner truck suits another waiting job better",
+	best_on_balance: "Chosen, since a sooner truck went to a more urgent job",
 	slower: "Slower by road",
 	too_far: "Too far to be faster",
 	no_route: "No road for this truck",

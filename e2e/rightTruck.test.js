@@ -107,7 +107,7 @@ describeInBrowser("the right truck, and a driver who knows", () => {
 		await button(page, /^Drop-off, /).click();
 		await see(page, "No tyre shop is mapped nearby");
 		await capture(page, "drop-off-no-tyre-shop");
-		await see(page, "Wrenfield Tyre Depot");
+		await page.getByText("Wrenfield Tyre Depot").scrollIntoViewIfNeeded();
 		await review(page, "drop-off-far-tyre-shops");
 		await button(page, /^Marram Cross Motors.*Closed when you get there/s).click();
 		expect(await getPrice(page)).toMatchObject({ service: "breakdown" });

@@ -9,6 +9,9 @@ const ACCOUNT_FIELDS = [
 ];
 const CUSTOMER_FIELDS = [...ACCOUNT_FIELDS, "card", "paid_late_with", "amount_held"];
 
+/** Every column that a job's money is worked out from. */
+export const MONEY_COLUMNS = [...CUSTOMER_FIELDS, "commission_pct"];
+
 /** A job's money. Its driver does not learn the card, nor its customer the driver's share. */
 export const moneyView = (job, role) => {
 	const view = pick(job, role === "driver" ? ACCOUNT_FIELDS : CUSTOMER_FIELDS);

@@ -2,10 +2,17 @@
 import { accountOf, taxIncludedIn } from "@towtruck/common";
 import { Op } from "sequelize";
 import { timeZoneAt } from "../geo/timeZones.js";
-import { moneyView } from "../payments/moneyView.js";
+import { MONEY_COLUMNS, moneyView } from "../payments/moneyView.js";
 import * as receipts from "../payments/receipts.js";
 
 const ROWS_AT_ONCE = 200;
+
+// Reading a job's other columns would take most of a report's time.
+const JOB_COLUMNS = [
+	...MONEY_COLUMNS,
+	...["id", "seq", "service", "currency", "confirmed_at", "timeline", "distance_km"],
+	...["customer", "vehicle", "driver", "pickup_address", "drop_address"],
+];
 
 /** The days `from` and `to`, both included, in the region's time zone. */
 export const periodOf = async ({ db, region }, { from, to }) => {
@@ -18,11 +25,11 @@ export const periodOf = async ({ db, region }, { from, to }) => {
 	return { timeZone, within: { [Op.gte]: first, [Op.lt]: beyond } };
 };
 
-export async function* readBatches(table, where) {
+export async function* readBatches(table, where, attributes) {
 	for (let seq = 0; ;) {
 		const rows = await table.rows(
 			{ ...where, seq: { [Op.gt]: seq } },
-			{ order: ["seq"], limit: ROWS_AT_ONCE },
+			{ attributes, order: ["seq"], limit: ROWS_AT_ONCE },
 		);
 		if (rows.length === 0) return;
 		yield rows;
@@ -55,7 +62,11 @@ const secondsUntil = (job, status) => {
 /** Each job that was confirmed in the period, with its `receipt`, `amounts` and `waits`. */
 export async function* readJobs(world, { within }) {
 	const present = await receipts.issueNew(world);
-	for await (const jobs of readBatches(world.db.Job, { confirmed_at: within })) {
+	for await (const jobs of readBatches(
+		world.db.Job,
+		{ confirmed_at: within },
+		JOB_COLUMNS,
+	)) {
 		const issued = await world.db.Receipt.rows({ job_id: jobs.map(job => job.id) });
 		const receiptOf = new Map(issued.map(receipt => [receipt.job_id, receipt]));
 		for (const job of jobs) {

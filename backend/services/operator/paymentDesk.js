@@ -22,7 +22,10 @@ export const refundView = refund =>
 /** Each names the `person` whom it is for, so that an operator can ring them. */
 export const listRefunds = async ({ db }, { cursor, limit, ...filters }) => {
 	const page = await db.Refund.page(filters, { cursor, limit });
-	const jobs = await db.Job.rows({ id: page.items.map(refund => refund.job_id) });
+	const jobs = await db.Job.rows(
+		{ id: page.items.map(refund => refund.job_id) },
+		{ attributes: ["id", "customer_id"] },
+	);
 	const withCustomers = mapPage(page, refund => ({
 		...refundView(refund),
 		customer_id: jobs.find(job => job.id === refund.job_id).customer_id,

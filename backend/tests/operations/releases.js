@@ -1,4 +1,14 @@
 import { expect } from "vitest";
+import { omit, pick } from "../../services/support/pick.js";
+
+const ANSWER_COLUMNS = [
+	"roadside_kind",
+	"fuel_kind",
+	"has_spare",
+	"problem",
+	"anyone_hurt",
+	"wheels_roll",
+];
 
 const UPGRADES_OF_0_1 = {
 	sign_in_codes: ({ tries_left, ...row }) => row,
@@ -7,32 +17,14 @@ const UPGRADES_OF_0_1 = {
 		row.account_id.startsWith("61d37521")
 			? { ...row, expires_at: "2027-01-13T11:00:00+00:00" }
 			: row,
-	jobs: row => {
-		const {
-			roadside_kind,
-			fuel_kind,
-			has_spare,
-			problem,
-			anyone_hurt,
-			wheels_roll,
-			...rest
-		} = row;
-		const said = {
-			roadside_kind,
-			fuel_kind,
-			has_spare,
-			problem,
-			anyone_hurt,
-			wheels_roll,
-		};
-		return {
-			...rest,
-			answers: Object.fromEntries(
-				Object.entries(said).filter(([, value]) => value !== null),
-			),
-			driver: row.driver && expect.objectContaining(row.driver),
-		};
-	},
+	jobs: row => ({
+		...omit(row, ANSWER_COLUMNS),
+		answers: pick(
+			row,
+			ANSWER_COLUMNS.filter(name => row[name] !== null),
+		),
+		driver: row.driver && expect.objectContaining(row.driver),
+	}),
 };
 
 /**

@@ -1,146 +1,92 @@
-// One search outward from a pickup, against the traffic. It times every road that leads there,
-// so it serves any number of trucks, wherever they move.
-import { MAX_ROAD_GAP_M, measurePath, projectOnPath } from "@towtruck/common";
-import Flatbush from "flatbush";
-import pLimit from "p-limit";
-import { PbfReader } from "pbf";
-import { costingFor, toLocation } from "./engine.js";
+// One search outward from a pickup, against the traffic, which times the first trucks that it meets.
+import { MAX_ROAD_GAP_M, metresBetween } from "@towtruck/common";
+import { TOP_SPEED_MPS, costingFor, orNoWay, toLocation } from "./engine.js";
+import { admits } from "./nearby.js";
 
 // It may go wherever a larger truck may, and no slower, so its times are the least possible.
 const NIMBLEST = "service_van";
-const SHAPE_ERROR_M = 4;
-const ON_ROAD_M = SHAPE_ERROR_M + 2;
-/** A truck's road is seldom further from it than this. */
-const USUAL_GAP_M = 60;
-const MICRODEGREES = 1e6;
-const MICRODEGREES_PER_METRE = 9;
+// A penalty takes no time, but would hold the search back from a truck that is close.
+const COSTING = costingFor(NIMBLEST, {
+	destination_only_penalty: 0,
+	private_access_penalty: 0,
+	gate_penalty: 0,
+});
+const FURTHEST_M = 60_000;
+/** The search goes by cost, so a road that it has yet to reach may be a little quicker. */
+const LEAST_SHARE_BEYOND = 0.85;
+/** From a road that leads to fewer junctions than this, a truck also starts on one beside it. */
+const LEADS_SOMEWHERE = 10;
 
-// A search takes as long as dozens of routes, which must not have to queue behind several.
-const oneAtATime = pLimit(1);
+const MOSTLY_FAST_MPS = 16;
 
-// Field numbers, from the engine's api.proto and expansion.proto.
-const EXPANSION_FIELD = 7;
-const GEOMETRY_FIELD = 7;
-const LIST_FIELDS = { 2: "farSeconds", 5: "ids", 6: "nextIds" };
+const NO_WAY = { leastS: Infinity, isTimed: false };
+const UNKNOWN = { leastS: 0, isTimed: false };
 
-const readCoordinates = (_field, coordinates, pbf) => pbf.readPackedSVarint(coordinates);
+const toSource = spot => ({
+	...toLocation(spot),
+	search_cutoff: MAX_ROAD_GAP_M,
+	minimum_reachability: LEADS_SOMEWHERE,
+});
 
-const readEdgeField = (field, edges, pbf) => {
-	if (LIST_FIELDS[field]) pbf.readPackedVarint(edges[LIST_FIELDS[field]]);
-	if (field !== GEOMETRY_FIELD) return;
-	edges.shapeStarts.push(pbf.readMessage(readCoordinates, edges.coordinates).length);
-};
-
-/** Each edge's line runs away from the pickup, from `nearSeconds` to `farSeconds` before it. */
-const readEdges = bytes => {
-	const edges = {
-		farSeconds: [],
-		ids: [],
-		nextIds: [],
-		coordinates: [],
-		shapeStarts: [0],
+/** Gives the time from each spot that it `met`, and the least from any other, `beyondS`. */
+const search = async (ask, { spots, target, count, metres }) => {
+	const near = spots.filter(spot => metresBetween(spot, target) <= metres);
+	const request = {
+		...COSTING,
+		sources: near.map(toSource),
+		targets: [toLocation(target)],
+		matrix_locations: count,
+		expansion_max_distance: Math.ceil(metres),
+		verbose: false,
 	};
-	new PbfReader(bytes).readFields((field, _, pbf) => {
-		if (field === EXPANSION_FIELD) pbf.readMessage(readEdgeField, edges);
+	const answer = near.length > 0 ? await ask("matrix", request).catch(orNoWay) : null;
+	const { durations = [], distances } = answer?.sources_to_targets ?? {};
+	const met = new Map();
+	// A spot that was met from only one side when the search stopped has a time but no distance.
+	const settled = [];
+	durations.forEach(([seconds], index) => {
+		if (seconds !== null) met.set(near[index], { seconds, km: distances[index][0] });
+		if (seconds === 0 || distances[index][0] > 0) settled.push(seconds);
 	});
-	const secondsById = new Map();
-	edges.ids.forEach((id, edge) => secondsById.set(id, edges.farSeconds[edge]));
-	return {
-		farSeconds: new Uint16Array(edges.farSeconds),
-		nearSeconds: new Uint16Array(edges.nextIds.map(id => secondsById.get(id) ?? 0)),
-		coordinates: new Int32Array(edges.coordinates),
-		shapeStarts: new Uint32Array(edges.shapeStarts),
-	};
+	const stoppedS = settled.length >= count ? Math.max(...settled) : Infinity;
+	const beyondS = Math.min(LEAST_SHARE_BEYOND * stoppedS, metres / TOP_SPEED_MPS);
+	return { met, stoppedS, beyondS };
 };
 
-const indexEdges = ({ coordinates, shapeStarts, farSeconds }) => {
-	if (farSeconds.length === 0) return null;
-	const index = new Flatbush(farSeconds.length, undefined, Int32Array);
-	for (let edge = 0; edge < farSeconds.length; edge += 1) {
-		let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
-		for (let at = shapeStarts[edge]; at < shapeStarts[edge + 1]; at += 2) {
-			west = Math.min(west, coordinates[at]);
-			east = Math.max(east, coordinates[at]);
-			south = Math.min(south, coordinates[at + 1]);
-			north = Math.max(north, coordinates[at + 1]);
-		}
-		index.add(west, south, east, north);
-	}
-	index.finish();
-	return index;
-};
-
-const pathOf = ({ coordinates, shapeStarts }, edge) => {
-	const pairs = [];
-	for (let at = shapeStarts[edge]; at < shapeStarts[edge + 1]; at += 2) {
-		pairs.push([coordinates[at + 1] / MICRODEGREES, coordinates[at] / MICRODEGREES]);
-	}
-	return measurePath(pairs);
-};
-
-const searchOutward = async ({ ask, standFor }, to, seconds) => {
-	const stand = await standFor(to, NIMBLEST, "enter");
-	if (!stand) return new Uint8Array();
-	return oneAtATime(() =>
-		ask("expansion", {
-			...costingFor(NIMBLEST),
-			action: "isochrone",
-			reverse: true,
-			locations: [toLocation(stand)],
-			contours: [{ time: seconds / 60 }],
-			generalize: SHAPE_ERROR_M,
-			expansion_properties: ["duration", "edge_id", "pred_edge_id"],
-			format: "pbf",
-		}),
-	);
+/** Where a pickup's own road leads from nowhere, routes end at the nearest spot that does. */
+const searchFromPickup = async ({ ask, standFor }, to, request) => {
+	const found = await search(ask, request);
+	if (found.met.size > 0) return found;
+	const target = await standFor(to, NIMBLEST, "enter");
+	if (!target) return { ...found, beyondS: Infinity };
+	return target === request.target ? found : search(ask, { ...request, target });
 };
 
 /**
- * The roads from which `to` can be reached within `seconds`, on empty roads. A place that is
- * further off is given as `reachS`, which is Infinity once every road that leads there is in.
+ * For each point in `from`, the `leastS` that a drive to `to` takes on empty roads. The search
+ * stops at the first `count`, or well past `seconds`. A point that it met `isTimed`, and its
+ * way there may be `isMostlyFast` roads.
  */
-export const findApproaches = async (engine, { to, seconds }) => {
-	const edges = readEdges(await searchOutward(engine, to, seconds));
-	const { nearSeconds, farSeconds } = edges;
-	const index = indexEdges(edges);
-	const reachS = farSeconds.some(far => far >= Math.floor(seconds)) ? seconds : Infinity;
+export const findApproaches = async (engine, { from, to, count, seconds }) => {
+	const [target, ...roads] = await engine.roadsOf([to, ...from]);
+	if (!target) return roads.map(() => NO_WAY);
+	const spots = roads.filter(Boolean);
+	// The search meets a truck only at the far end of its stretch of road.
+	const longestS = Math.max(0, ...spots.map(spot => spot.stretchSeconds));
+	const metres = Math.min((seconds + longestS) * TOP_SPEED_MPS, FURTHEST_M);
+	const request = { spots, target, count, metres };
+	const { met, stoppedS, beyondS } = await searchFromPickup(engine, to, request);
 
-	const edgesNear = ({ lat, lng }, metres) => {
-		const tall = metres * MICRODEGREES_PER_METRE;
-		const wide = tall / Math.cos((lat * Math.PI) / 180);
-		const [x, y] = [lng * MICRODEGREES, lat * MICRODEGREES];
-		return index?.search(x - wide, y - tall, x + wide, y + tall) ?? [];
-	};
-
-	const secondsAlong = (edge, spot) => {
-		const path = pathOf(edges, edge);
-		const { along, gap } = projectOnPath(path, spot);
-		if (gap > ON_ROAD_M) return reachS;
-		const share = along / path.length || 0;
-		return nearSeconds[edge] + share * (farSeconds[edge] - nearSeconds[edge]);
-	};
-
-	return {
-		reachS,
-		edgeCount: farSeconds.length,
-
-		/** At once, the time from the best of the roads around a point. */
-		leastSecondsFrom(point) {
-			const beside = edgesNear(point, USUAL_GAP_M);
-			const around = beside.length > 0 ? beside : edgesNear(point, MAX_ROAD_GAP_M);
-			return Math.min(reachS, ...around.map(edge => nearSeconds[edge]));
-		},
-
-		/** The time from the one road that each point belongs to. */
-		async secondsFrom(points) {
-			return (await engine.roadsOf(points)).map(spot =>
-				spot
-					? Math.min(
-							reachS,
-							...edgesNear(spot, ON_ROAD_M).map(e => secondsAlong(e, spot)),
-						)
-					: Infinity,
-			);
-		},
-	};
+	return roads.map((road, index) => {
+		if (!road) return NO_WAY;
+		// A truck that is too large for either road takes another nearby, which may be quicker.
+		const fits = each => admits(each, from[index].truck_type);
+		// The engine overlooks a truck behind the pickup on the same stretch of a one-way road.
+		const isInLine = road.isOneWay && road.wayId === target.wayId;
+		if (isInLine || !fits(road) || !fits(target)) return UNKNOWN;
+		if (!met.has(road)) return { leastS: beyondS - road.stretchSeconds, isTimed: false };
+		const { seconds: leastS, km } = met.get(road);
+		const isMostlyFast = km * 1000 > leastS * MOSTLY_FAST_MPS;
+		return { leastS: Math.min(leastS, stoppedS), isTimed: true, isMostlyFast };
+	});
 };

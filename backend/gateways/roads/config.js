@@ -8,17 +8,27 @@ const BASE = JSON.parse(readFileSync(new URL("valhalla.json", import.meta.url), 
 /** Raise this when `writeRoadExtract` gives the engine different roads. */
 const ROAD_RULES_VERSION = 1;
 
-/** What shapes a built graph: a change to it means building again. */
-export const GRAPH_FORMAT = [BASE.mjolnir, ROAD_RULES_VERSION];
+/**
+ * A long route needs the engine's levels of roads. A search outward from a pickup needs them all
+ * on one level: where it changes level, the engine prices the turn from an unrelated road.
+ */
+export const GRAPHS = {
+	layered: { file: "graph.tar", hierarchy: true },
+	flat: { file: "flat-graph.tar", hierarchy: false },
+};
+
+/** What shapes the built graphs: a change to it means building again. */
+export const GRAPH_FORMAT = [BASE.mjolnir, GRAPHS, ROAD_RULES_VERSION];
 
 /** One archive of every tile, which the engine maps into memory and so shares between threads. */
-export const graphPath = dir => path.join(dir, "graph.tar");
+export const graphPath = (dir, { file }) => path.join(dir, file);
 
 const withGraph = graph => ({ ...BASE, mjolnir: { ...BASE.mjolnir, ...graph } });
 
-export const builderConfig = tileDir => ({
-	...withGraph({ tile_dir: tileDir }),
+export const builderConfig = (tileDir, { hierarchy }) => ({
+	...withGraph({ tile_dir: tileDir, hierarchy }),
 	logging: { type: "std_out" },
 });
 
-export const engineConfig = dir => withGraph({ tile_extract: graphPath(dir) });
+export const engineConfig = (dir, graph) =>
+	withGraph({ tile_extract: graphPath(dir, graph) });

@@ -1,14 +1,24 @@
 import { TRUCKS } from "@towtruck/common";
 import pLimit from "p-limit";
-import { engineConfig } from "./config.js";
+import { GRAPHS, engineConfig } from "./config.js";
 import { checkPlatform } from "./platform.js";
 
 const NO_ROAD_NEARBY = 171;
 const NO_ROUTE = 442;
 
-export const TOP_SPEED_KPH = 100;
+const TOP_SPEED_KPH = 100;
+export const TOP_SPEED_MPS = TOP_SPEED_KPH / 3.6;
 const HEAVIEST_CAR_T = 3.5;
 const ON_ITS_ROAD_M = 10;
+
+// After each call an Actor sweeps the queues of every search that it has ever made, which takes
+// longer than a short call does. So each action has an Actor of its own.
+const GRAPH_FOR = {
+	locate: GRAPHS.layered,
+	route: GRAPHS.layered,
+	traceRoute: GRAPHS.layered,
+	matrix: GRAPHS.flat,
+};
 
 // The addon keys its per-thread graphs on an Actor's address. If one were collected, the
 // next Actor at that address would answer from the old graph, so they are all kept.
@@ -42,11 +52,12 @@ const QUICKEST = {
 	country_crossing_cost: 0,
 };
 
-export const costingFor = truckType => {
+export const costingFor = (truckType, options) => {
 	const { height_m, width_m, length_m, weight_t } = TRUCKS[truckType];
 	const size = { height: height_m, width: width_m, length: length_m, weight: weight_t };
 	if (!isLorry(truckType)) {
-		return { costing: "auto", costing_options: { auto: { ...size, ...QUICKEST } } };
+		const auto = { ...size, ...QUICKEST, ...options };
+		return { costing: "auto", costing_options: { auto } };
 	}
 	const truck = {
 		...size,
@@ -57,6 +68,7 @@ export const costingFor = truckType => {
 		low_class_factor: 1,
 		low_class_penalty: 0,
 		...QUICKEST,
+		...options,
 	};
 	return { costing: "truck", costing_options: { truck } };
 };
@@ -67,10 +79,13 @@ export const orNoWay = error => {
 	throw error;
 };
 
-/** Resolves to `ask(action, request)` over the graph that was built in `dir`. */
+/** Resolves to `ask(action, request)` over the graphs that were built in `dir`. */
 export const openEngine = async dir => {
 	if (actors.size === 0) checkPlatform();
 	const { Actor } = await import("@valhallajs/valhallajs");
-	if (!actors.has(dir)) actors.set(dir, new Actor(engineConfig(dir)));
-	return (action, request) => limit(() => actors.get(dir)[action](request));
+	if (!actors.has(dir)) {
+		const actorFor = ([action, graph]) => [action, new Actor(engineConfig(dir, graph))];
+		actors.set(dir, new Map(Object.entries(GRAPH_FOR).map(actorFor)));
+	}
+	return (action, request) => limit(() => actors.get(dir).get(action)[action](request));
 };

@@ -2,7 +2,7 @@ import { MAX_ROAD_GAP_M, Refusal } from "@towtruck/common";
 import { findApproaches } from "./approaches.js";
 import { carriagewaysOf, levelsAt } from "./choices.js";
 import { createCourseOf } from "./course.js";
-import { openEngine, TOP_SPEED_KPH } from "./engine.js";
+import { openEngine, TOP_SPEED_MPS } from "./engine.js";
 import { createRoadsOf } from "./pinRoad.js";
 import { retrace } from "./retrace.js";
 import { findRoute } from "./route.js";
@@ -67,6 +67,6 @@ export const openRoads = async ({ dir, covers, start, anchorAt = () => null }) =
 		locate,
 		retrace: fixes => retrace(engine, fixes),
 		approaches: request => findApproaches(engine, request),
-		topSpeedMps: TOP_SPEED_KPH / 3.6,
+		topSpeedMps: TOP_SPEED_MPS,
 	};
 };

@@ -38,6 +38,9 @@ const toRoad = (found, _, all) => {
 		isTunnel: edge.tunnel,
 		isGarage: edge.tunnel && roadClass === "service_other",
 		isBridge: edge.bridge,
+		wayId: edge_info.way_id,
+		/** From the junction before this spot to the one after it. */
+		stretchSeconds: (3.6 * edge.geo_attributes.length) / edge.speeds.default,
 		isAtItsEnd: found.percent_along === 0 || found.percent_along === 1,
 		reach: Math.min(found.inbound_reach, found.outbound_reach),
 		takesLorries: edge.access.truck,

@@ -1,5 +1,5 @@
 // Finds the trucks that arrive first without routing them all; see docs/matching.md.
-import { Refusal, roundedKm } from "@towtruck/common";
+import { roundedKm } from "@towtruck/common";
 import { createBounds, paceOf } from "./rankingBounds.js";
 import { createRankingMemory } from "./rankingMemory.js";
 import { surveyFleet } from "./rankingSurvey.js";
@@ -7,25 +7,15 @@ import { surveyFleet } from "./rankingSurvey.js";
 /** A gain too small to be worth looking for. */
 const TIE_S = 4;
 const ROUTES_AT_ONCE = 3;
-const PLACED_AT_ONCE = 12;
-/** More routes than this take longer than one search outward from the pickup. */
-const MOST_ROUTES = 40;
+/** A search outward takes about as long as a route, so it pays from this many trucks on. */
+const WORTH_A_SEARCH = 2;
+/** The first search looks for 12 trucks, and stops at the third. Each later one goes further. */
+const SEARCH = { sought: 12, stopAt: 3, growth: 3, mostSought: 200 };
 /** A drive usually takes up to this many times the least that it could. */
-const USUAL_DETOUR = 2;
+const USUAL_DETOUR = 3;
 const CONSIDERED_COUNT = 10;
 
-const NEVER_ROUTED = { leastS: 0, likelyS: Infinity };
-
 const delayOf = ({ wait_s = 0, handicap_s = 0 }) => wait_s + handicap_s;
-
-const routeTo = (roads, to) => async from => {
-	try {
-		return await roads.route({ from, to, truckType: from.truck_type });
-	} catch (error) {
-		if (error instanceof Refusal) return null;
-		throw error;
-	}
-};
 
 /** Gives a truck's `route`, `eta_s` and `score`: null if it has no route, undefined until asked. */
 const createTrips = (memory, { secondsFor, usualSecondsFor = secondsFor }) => {
@@ -49,17 +39,6 @@ const createTrips = (memory, { secondsFor, usualSecondsFor = secondsFor }) => {
 	};
 };
 
-/** Gives the `leastS` and the `likelyS` of a truck that was routed before it drove on. */
-const createFormerTimes = (memory, secondsFor) => {
-	const times = new Map();
-	const timeOf = truck => {
-		const former = memory.formerOf(truck);
-		const likelyS = former && secondsFor(former.route);
-		return former ? { leastS: likelyS - former.gainS, likelyS } : NEVER_ROUTED;
-	};
-	return truck => times.get(truck) ?? times.set(truck, timeOf(truck)).get(truck);
-};
-
 const leadersOf = ({ fleet, tripOf, count }) =>
 	fleet
 		.seen()
@@ -70,19 +49,19 @@ const leadersOf = ({ fleet, tripOf, count }) =>
 
 /** The trucks not yet routed that could still be among the leaders, likeliest first. */
 const findChallengers = contest => {
-	const { fleet, bounds, tripOf, formerTimeOf, count } = contest;
+	const { fleet, boundsOf, tripOf, count } = contest;
 	const seen = fleet.seen();
-	const last = leadersOf(contest)[count - 1];
+	const leaders = leadersOf(contest);
+	const last = leaders[count - 1];
 	const pace = paceOf(last);
 	const toBeatS = last ? last.score - TIE_S : Infinity;
 	const hopesOf = trucks =>
 		trucks
 			.filter(truck => tripOf(truck) === undefined)
 			.map(truck => {
-				const former = formerTimeOf(truck);
-				const driveS = Math.max(bounds.leastSecondsOf(truck, pace), former.leastS);
-				const leastS = delayOf(truck) + driveS;
-				return { truck, leastS, likelyS: Math.max(leastS, former.likelyS) };
+				const drive = boundsOf(truck, pace);
+				const leastS = delayOf(truck) + drive.leastS;
+				return { ...drive, truck, leastS, likelyS: Math.max(leastS, drive.likelyS) };
 			})
 			.sort((a, b) => a.leastS - b.leastS);
 
@@ -91,54 +70,81 @@ const findChallengers = contest => {
 	const hopeS = last ? null : (hopesOf(fleet.nearest(known + count)).at(-1)?.leastS ?? 0);
 	const near = last
 		? fleet.nearest(0, pace.crowMetresIn(toBeatS))
-		: fleet.nearest(known + count + ROUTES_AT_ONCE, pace.crowMetresIn(hopeS));
+		: fleet.nearest(
+				known + count + ROUTES_AT_ONCE,
+				pace.crowMetresIn(USUAL_DETOUR * hopeS),
+			);
 	// Looking further out may have turned up a truck that is remembered to be faster.
 	if (seen !== fleet.seen()) return findChallengers(contest);
-	const hopes = hopesOf(near);
+	// A search may have shown that a truck further out is quicker than a straight line allows.
+	const hopes = hopesOf(last ? seen : near);
 	const limitS = last
 		? toBeatS
 		: hopes.reduce(
 				(least, { likelyS }) => Math.min(least, likelyS),
 				USUAL_DETOUR * hopeS,
 			) + TIE_S;
-	const challengers = hopes
-		.filter(({ leastS }) => leastS < limitS)
-		.map(({ truck }) => truck);
-	return { challengers, toBeatS, pace };
+	return {
+		challengers: hopes.filter(({ leastS }) => leastS < limitS),
+		vacancies: count - leaders.length,
+		/** The time to beat, as on empty roads. */
+		emptyRoadS: toBeatS / pace.luckiestSlowdown,
+	};
 };
 
-/** Each turn learns the cheapest thing that could settle the likeliest challengers. */
+const trucksOf = challengers => challengers.map(({ truck }) => truck);
+
+/** The `earlier` searches of this ranking decide how far this one goes. Gives whom it sought. */
+const searchOutward = async (memory, unsure, { vacancies, emptyRoadS, earlier }) => {
+	const growth = SEARCH.growth ** earlier;
+	const batch = unsure.slice(0, Math.min(SEARCH.sought * growth, SEARCH.mostSought));
+	const count = Math.min(SEARCH.stopAt * growth, Math.ceil(batch.length / 2) + vacancies);
+	const usualS = earlier === 0 ? USUAL_DETOUR * batch.at(-1).leastS : Infinity;
+	const seconds = Math.min(emptyRoadS, usualS);
+	await memory.learnApproaches(trucksOf(batch), { count, seconds });
+	return trucksOf(batch);
+};
+
+/**
+ * Each turn learns the cheapest thing that could settle the likeliest challengers: a few routes,
+ * or one search outward for many.
+ */
 const settle = async contest => {
-	const { bounds, route, count } = contest;
-	let routesLeft = MOST_ROUTES + count;
-	for (;;) {
-		const { challengers, toBeatS, pace } = findChallengers(contest);
+	const { memory, boundsOf } = contest;
+	const route = challengers => Promise.all(trucksOf(challengers).map(memory.learnRoute));
+	const soughtInVain = new Set();
+
+	for (let earlier = 0; ;) {
+		const { challengers, ...race } = findChallengers(contest);
 		if (challengers.length === 0) return;
 		const next = challengers.slice(0, ROUTES_AT_ONCE);
-		const untimed = challengers.filter(truck => !bounds.isTimed(truck));
-		const isCrowded = untimed[0] === next[0] && untimed.length > routesLeft;
-		if (next.some(bounds.needsPlacing)) {
-			await bounds.place(
-				challengers.filter(bounds.needsPlacing).slice(0, PLACED_AT_ONCE),
-			);
-		} else if (isCrowded && bounds.canSearchFurther()) {
-			await bounds.searchOutward(toBeatS + TIE_S, pace);
+		const unsure = challengers.filter(
+			({ truck, isTimed }) => !isTimed && !soughtInVain.has(truck),
+		);
+		if (unsure.length < WORTH_A_SEARCH + race.vacancies) {
+			await route(next);
+		} else if (next[0].isTimed) {
+			await route(next.filter(({ isTimed }) => isTimed));
 		} else {
-			// A truck that is known to be close is not kept waiting by one that only might be.
-			const trucks = bounds.isTimed(next[0]) ? next.filter(bounds.isTimed) : next;
-			routesLeft -= trucks.length;
-			await Promise.all(trucks.map(route));
+			const isFirst = earlier === 0;
+			const [sought] = await Promise.all([
+				searchOutward(memory, unsure, { ...race, earlier: earlier++ }),
+				// The likeliest usually wins, so it is routed meanwhile.
+				isFirst && race.vacancies > 0 && route([next[0]]),
+			]);
+			if (isFirst || sought.some(truck => boundsOf(truck).isTimed)) continue;
+			for (const truck of sought) soughtInVain.add(truck);
 		}
 	}
 };
 
 /** The chosen truck, the fastest, then the nearest of the others, for the operator to read. */
-const explain = ({ fleet, bounds, tripOf }, chosen, fastest) => {
+const explain = ({ fleet, boundsOf, tripOf }, chosen, fastest) => {
 	const outcomeOf = truck => {
 		if (truck === fastest) return "fastest";
 		if (truck === chosen) return "best_on_balance";
 		if (tripOf(truck)) return "slower";
-		const isCutOff = tripOf(truck) === null || bounds.leastSecondsOf(truck) === Infinity;
+		const isCutOff = tripOf(truck) === null || boundsOf(truck).leastS === Infinity;
 		return isCutOff ? "no_route" : "too_far";
 	};
 	return [...new Set([chosen, fastest, ...fleet.nearest(CONSIDERED_COUNT)])]
@@ -175,10 +181,9 @@ export const createRanking = ({ roads }) => {
 		const contest = {
 			fleet,
 			count,
-			bounds: createBounds(memory, fleet.metresTo),
+			memory,
+			boundsOf: createBounds(memory, { metresTo: fleet.metresTo, secondsFor }),
 			tripOf: createTrips(memory, { secondsFor, usualSecondsFor }),
-			formerTimeOf: createFormerTimes(memory, secondsFor),
-			route: truck => memory.learnRoute(truck, routeTo(roads, pickup)),
 		};
 		await settle(contest);
 		const trips = leadersOf(contest);

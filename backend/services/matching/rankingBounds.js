@@ -8,8 +8,6 @@ const CROW = {
 	toStreet: { nearMps: 15, nearS: 200, openMps: 22 },
 	toFastRoad: { nearMps: 17, nearS: 120, openMps: 24 },
 };
-/** How far a search outward from the pickup goes: first a little way, then as far as it must. */
-const OUTWARD_S = { least: 240, first: 480, most: 3600 };
 
 /**
  * What the `leader` shows of the way to its pickup: how many times as long a drive takes as on
@@ -30,50 +28,40 @@ export const paceOf = leader => {
 	};
 };
 
+const NEVER_ROUTED = { leastS: 0, likelyS: Infinity };
+
 /**
- * A bound starts as a straight line. Once the pickup's approaches are known, a truck among them
- * is `timed` by the best road near it, and then `placed` on the one road that it is really on.
+ * Gives `boundsOf(truck, pace)` for a truck with no route from where it stands: the `leastS` of
+ * its drive and, if it was routed before it drove on, the `likelyS`. It `isTimed` if a search
+ * outward from the pickup has met it where it stands.
  */
-export const createBounds = (memory, metresTo) => {
-	let approaches = memory.approaches();
-	const byRoad = new Map();
-	const placed = new Set();
-	const reachS = () => approaches?.reachS ?? 0;
-
-	const secondsByRoad = truck => {
-		if (!approaches) return 0;
-		if (!byRoad.has(truck)) byRoad.set(truck, approaches.leastSecondsFrom(truck));
-		return byRoad.get(truck);
+export const createBounds = (memory, { metresTo, secondsFor }) => {
+	const formerTimes = new Map();
+	const timeFormerRoute = truck => {
+		const former = memory.formerRouteOf(truck);
+		const likelyS = former && secondsFor(former.answer);
+		return former ? { leastS: likelyS - former.gainS, likelyS } : NEVER_ROUTED;
 	};
-	const isTimed = truck => secondsByRoad(truck) < reachS();
 
-	return {
-		isTimed,
-		needsPlacing: truck => isTimed(truck) && !placed.has(truck),
-		canSearchFurther: () => reachS() < OUTWARD_S.most,
+	const approachOf = truck => {
+		const approach = memory.approachOf(truck);
+		if (approach) return { ...approach, gainS: 0 };
+		const former = memory.formerApproachOf(truck);
+		// A truck that was off the roads may be on one now.
+		const leastS = former?.answer.leastS < Infinity ? former.answer.leastS : 0;
+		return { ...former?.answer, leastS, gainS: former?.gainS ?? 0, isTimed: false };
+	};
 
-		leastSecondsOf: (truck, { luckiestSlowdown, crowSecondsFor } = paceOf()) =>
-			isTimed(truck)
-				? secondsByRoad(truck) * luckiestSlowdown
-				: Math.max(reachS() * luckiestSlowdown, crowSecondsFor(metresTo(truck))),
-
-		async place(trucks) {
-			const seconds = await approaches.secondsFrom(trucks);
-			trucks.forEach((truck, index) => {
-				byRoad.set(truck, seconds[index]);
-				placed.add(truck);
-			});
-		},
-
-		async searchOutward(seconds, { luckiestSlowdown }) {
-			const wantedS = seconds / luckiestSlowdown;
-			const most = Math.min(Math.max(OUTWARD_S.first, 3 * reachS()), OUTWARD_S.most);
-			await memory.learnApproaches(
-				Math.ceil(Math.min(Math.max(wantedS, OUTWARD_S.least), most)),
-			);
-			approaches = memory.approaches();
-			byRoad.clear();
-			placed.clear();
-		},
+	return (truck, { luckiestSlowdown, crowSecondsFor } = paceOf()) => {
+		if (!formerTimes.has(truck)) formerTimes.set(truck, timeFormerRoute(truck));
+		const former = formerTimes.get(truck);
+		const { leastS, gainS, isTimed, isMostlyFast } = approachOf(truck);
+		const slowdown = isMostlyFast ? Math.min(1, luckiestSlowdown) : luckiestSlowdown;
+		const crowS = isTimed ? 0 : crowSecondsFor(metresTo(truck));
+		return {
+			leastS: Math.max(crowS, leastS * slowdown - gainS, former.leastS),
+			likelyS: former.likelyS,
+			isTimed,
+		};
 	};
 };

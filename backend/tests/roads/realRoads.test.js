@@ -86,10 +86,10 @@ describeOnRealRoads("on real roads", () => {
 		const to = { lat: 45.546238, lng: 9.189817 };
 		const truck = { lat: 45.5425, lng: 9.1895, heading: null, truck_type: "flatbed" };
 		const trip = await route({ region: "milan", from: truck, to });
-		const approaches = await regions.milan.roads.approaches({ to, seconds: 240 });
-		const [seconds] = await approaches.secondsFrom([truck]);
+		const request = { from: [truck, truck], to, count: 2, seconds: 240 };
+		const [{ leastS }] = await regions.milan.roads.approaches(request);
 		expect(trip.distance_m).toBeLessThan(1000);
-		expect(Math.abs(trip.duration_s - seconds)).toBeLessThanOrEqual(5);
+		expect(Math.abs(trip.duration_s - leastS)).toBeLessThanOrEqual(5);
 	});
 
 	test.each(readCases("nearest"))(

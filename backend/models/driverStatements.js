@@ -1,24 +1,4 @@
-// The statements that every offer, move and batch of pings runs.
-
-const RESERVE = `
-	UPDATE driver_accounts SET job_id = $2, held_for = NULL, held_until = NULL
-	WHERE profile_id = $1 AND online AND job_id IS NULL RETURNING profile_id`;
-
-/** Whether the driver was free, and is now held by the job. */
-export const reserveDriver = async (db, driverId, jobId) =>
-	Boolean(await db.queryOne(RESERVE, [driverId, jobId]));
-
-// Holding the job in hand keeps it from ending unaware of the one behind it.
-const RESERVE_NEXT = `
-	UPDATE driver_accounts SET next_job_id = $2
-	WHERE profile_id = $1 AND online AND takes_next_jobs AND next_job_id IS NULL AND job_id = (
-		SELECT id FROM jobs WHERE driver_id = $1 AND status IN ('arrived', 'in_progress') FOR SHARE
-	)
-	RETURNING profile_id`;
-
-/** Whether the driver was at work with nothing to follow, and now has the job as their next. */
-export const reserveDriverNext = async (db, driverId, jobId) =>
-	Boolean(await db.queryOne(RESERVE_NEXT, [driverId, jobId]));
+// The statements that every answer, move and batch of pings runs.
 
 const FREE = `
 	UPDATE driver_accounts SET job_id = nullif(job_id, $2), next_job_id = NULL
@@ -50,7 +30,7 @@ export const noteDriverAnswered = (db, driverId) => db.queryOne(NOTE_ANSWER, [dr
 const lastMovedTo = status =>
 	`jsonb_path_query_array(j.timeline, '$[*] ? (@.status == "${status}").at') -> -1`;
 
-// The upper bound lets PostgreSQL keep one plan, which uses the index.
+// With two bounds that it cannot see, PostgreSQL keeps one plan, which uses the index.
 const CHANGED_TRUCKS = `
 	SELECT snapshot::text, d.profile_id AS id, d.online, d.truck_type, d.services_offered, d.job_id,
 		d.payload_kg, d.has_winch, d.held_for, d.held_until, d.next_job_id, d.takes_next_jobs,
@@ -68,7 +48,7 @@ const CHANGED_TRUCKS = `
 		) AS job
 	FROM pg_current_snapshot() AS snapshot
 	LEFT JOIN driver_accounts d ON d.changed_xid
-		BETWEEN pg_snapshot_xmin($1::pg_snapshot) AND pg_snapshot_xmax(pg_current_snapshot())
+		BETWEEN (SELECT pg_snapshot_xmin($1::pg_snapshot)) AND pg_snapshot_xmax(pg_current_snapshot())
 		AND NOT pg_visible_in_snapshot(d.changed_xid, $1::pg_snapshot)`;
 
 /** The drivers that the snapshot `since` could not see, so nothing slips between two reads. */

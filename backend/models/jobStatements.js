@@ -1,10 +1,9 @@
 // The statements that every job runs. Sequelize takes longer to write one than to run it.
 import { ACTIVE_STATUSES } from "@towtruck/common";
-import { Job, Offer } from "./jobs.js";
-import { inserterFor, rowsAsJson, valuesAsJson, writerFor } from "./wideRows.js";
+import { Job } from "./jobs.js";
+import { inserterFor, rowsAsJson, valuesAsJson } from "./wideRows.js";
 
 const JOB = rowsAsJson(Job);
-const OFFER = rowsAsJson(Offer);
 
 export const insertJob = inserterFor(Job);
 
@@ -33,7 +32,8 @@ export const saveJob = (db, job, changes) => {
 	return { ...job, ...values };
 };
 
-// With only one bound, a plan made while the table is small would scan it all.
+// With only one bound, a plan made while the table is small would scan it all. With the bound
+// in sight, PostgreSQL would plan this anew each time.
 const DUE_SEARCHES = `
 	SELECT ${JOB.json}, (
 		SELECT coalesce(json_agg(json_build_object(
@@ -42,7 +42,7 @@ const DUE_SEARCHES = `
 		)), '[]')
 		FROM offers WHERE job_id = j.id AND search_number = j.search_number
 	) AS offers
-	FROM jobs j WHERE due_at BETWEEN '-infinity' AND $1
+	FROM jobs j WHERE due_at BETWEEN '-infinity' AND (SELECT $1::timestamptz)
 	ORDER BY unsafe_location DESC, confirmed_at, seq`;
 
 /** Each search that needs a step, with the offers that it has made; most urgent first. */
@@ -54,21 +54,3 @@ export const listDueSearches = async (db, now) =>
 			expires_at: new Date(offer.expires_at),
 		})),
 	}));
-
-export const insertOffer = writerFor(Offer);
-
-const OFFERED_JOB = "SELECT job_id FROM offers WHERE id = $1 AND driver_id = $2";
-
-export const findOfferedJobId = async (db, id, driverId) =>
-	(await db.readOne(OFFERED_JOB, [id, driverId]))?.job_id;
-
-const CLOSE_OFFER = `
-	UPDATE offers SET response = $2, is_withdrawn = $3, answered_at = $4
-	WHERE job_id = $1 AND response = 'pending' AND id = coalesce($5, id) RETURNING ${OFFER.json}`;
-
-/** Gives the offer that was pending, or null. With an `id`, only that offer. */
-export const closePendingOffer = (
-	db,
-	jobId,
-	{ response, isWithdrawn = false, at, id = null },
-) => db.queryOne(CLOSE_OFFER, [jobId, response, isWithdrawn, at, id]).then(OFFER.read);

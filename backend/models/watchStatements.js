@@ -2,8 +2,8 @@
 import { columnsOf } from "./columns.js";
 import { Job } from "./jobs.js";
 
-// With only one bound, a plan made while the table is small would scan it all.
-const WATCHED_JOBS = `SELECT ${columnsOf(Job)} FROM jobs WHERE watch_at BETWEEN '-infinity' AND $1`;
+// The bounds are written as those of the due searches are, so that one plan lasts.
+const WATCHED_JOBS = `SELECT ${columnsOf(Job)} FROM jobs WHERE watch_at BETWEEN '-infinity' AND (SELECT $1::timestamptz)`;
 
 export const listWatchedJobs = (db, now) => db.read(WATCHED_JOBS, [now]);
 

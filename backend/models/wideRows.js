@@ -17,15 +17,15 @@ export const rowsAsJson = model => {
 	};
 };
 
-/** The values that are given, their `names`, and SQL to `select` them from the JSON in $1. */
-export const valuesAsJson = (model, record) => {
+/** The values that are given, their `names`, and SQL to `select` them from the JSON in `parameter`. */
+export const valuesAsJson = (model, record, parameter = "$1") => {
 	assertColumns(model, record);
 	const given = Object.entries(record).filter(([, value]) => value !== undefined);
 	const names = given.map(([name]) => name).sort();
 	return {
 		values: Object.fromEntries(given),
 		names,
-		select: `SELECT ${names} FROM json_populate_record(NULL::${model.tableName}, $1)`,
+		select: `SELECT ${names} FROM json_populate_record(NULL::${model.tableName}, ${parameter})`,
 	};
 };
 

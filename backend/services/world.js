@@ -17,6 +17,7 @@ import { createPaces } from "./travel/paces.js";
 /** A signal lets a service set off one that imports it. */
 const SIGNALS = {
 	match: dispatch.runDue,
+	searchStarting: dispatch.admit,
 	pay: paymentCalls.runDue,
 	jobChanged: (world, change) =>
 		Promise.all([

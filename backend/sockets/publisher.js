@@ -45,6 +45,8 @@ export const createPublisher = (io, cluster) => {
 			emitHere(OPERATORS, event, payload);
 		},
 
+		mayHaveOperators: () => !isAlone() || isHere(OPERATORS),
+
 		hasOperatorsHere: () => isHere(OPERATORS),
 
 		toOperatorsHere: (event, payload) => emitHere(OPERATORS, event, payload),

@@ -126,6 +126,7 @@ export const createHandle = (sequelize, { isShared, close }) => {
 				followUps: [],
 				failure: null,
 				isOver: false,
+				ending: null,
 			};
 			const run = async transaction => {
 				scope.transaction = transaction;
@@ -137,14 +138,24 @@ export const createHandle = (sequelize, { isShared, close }) => {
 					scope.isOver = true;
 				}
 			};
-			const result = await sequelize.transaction(run).finally(async () => {
+			scope.ending = sequelize.transaction(run).finally(async () => {
 				await Promise.all(scope.writes);
 				// After a failed query, PostgreSQL refuses the rest, and answers COMMIT by rolling back.
 				if (scope.failure) throw scope.failure;
 			});
+			const result = await scope.ending;
 			// Sequelize's own afterCommit also fires when the commit has failed.
 			for (const followUp of scope.followUps) followUp();
 			return result;
+		},
+
+		/** Resolves, once this transaction has ended, to whether it was committed. */
+		willCommit() {
+			this.assertInTransaction();
+			return this.scope.ending.then(
+				() => true,
+				() => false,
+			);
 		},
 
 		/** Runs `followUp` once what has been written so far is committed, and never otherwise. */

@@ -13,7 +13,7 @@ const COSTING = costingFor(NIMBLEST, {
 });
 const FURTHEST_M = 60_000;
 /** The search goes by cost, so a road that it has yet to reach may be a little quicker. */
-const LEAST_SHARE_BEYOND = 0.85;
+const LEAST_SHARE_BEYOND = 0.9;
 /** From a road that leads to fewer junctions than this, a truck also starts on one beside it. */
 const LEADS_SOMEWHERE = 10;
 

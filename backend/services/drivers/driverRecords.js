@@ -1,12 +1,10 @@
-// All writes to a driver's row, so that the fleet and the driver's app always hear.
+// All writes to a driver's row but an offer's, so that the fleet and the driver's app always hear.
 import { EVENTS, notFound } from "@towtruck/common";
 import { literal } from "sequelize";
 import {
 	freeDriver,
 	noteDriverAnswered,
 	promoteNextJob,
-	reserveDriver,
-	reserveDriverNext,
 	touchDriver,
 } from "../../models/driverStatements.js";
 import { lockJob } from "../../models/jobStatements.js";
@@ -72,12 +70,6 @@ export const change = async (world, driverId, changes) => {
 	const account = await changeQuietly(world, driverId, { ...changes, version });
 	announce(world, account);
 	return account;
-};
-
-/** Holds a driver for a job's offer. Gives false if they are no longer free. */
-export const reserve = (tx, driverId, jobId, { is_next }) => {
-	fleet.noteChange(tx);
-	return (is_next ? reserveDriverNext : reserveDriver)(tx.db, driverId, jobId);
 };
 
 /** Touches the driver's row, which is how each process's fleet learns that their job moved. */

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { canMove, conflict, meansName } from "@towtruck/common";
 import { violates } from "../../gateways/database/index.js";
 import * as searches from "../matching/searches.js";
@@ -53,10 +54,12 @@ const choose = async (world, customer, jobId, { payment_method, card_id }) => {
 	return jobRecords.withLock(world, customer, jobId, async (tx, job) => {
 		const isNew = isNewChoice(tx, job, card);
 		if (isNew && card) return { hold: await holds.open(tx, job, card) };
-		await holds.dropWaiting(tx, job);
-		if (!isNew) return { job };
-		if (job.payment_method === "card") await holds.dropClaimed(tx, job);
-		return { job: await applyChoice(tx, job, customer, { payment_method, card }) };
+		const [chosen] = await Promise.all([
+			isNew ? applyChoice(tx, job, customer, { payment_method, card }) : job,
+			holds.dropWaiting(tx, job),
+			isNew && job.payment_method === "card" && holds.dropClaimed(tx, job),
+		]);
+		return { job: chosen };
 	});
 };
 
@@ -81,6 +84,8 @@ export const confirm = async (world, customer, jobId, choice) => {
 			() => choose(world, customer, jobId, choice),
 		);
 		const confirmed = job ?? (await payWithHold(world, customer, hold));
+		// The first offer leaves for the database before this reply is written.
+		await nextTurn();
 		return jobRecords.view(world, confirmed, customer);
 	} catch (error) {
 		throw violates(error, "one_active_job_per_customer") ? jobActive() : error;

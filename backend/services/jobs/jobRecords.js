@@ -49,41 +49,47 @@ export const view = (world, job, { role }) => {
 export const read = async ({ db }, user, id) => seenBy(user, await db.Job.row(id));
 
 /**
- * Runs `work(tx, job)` in a new transaction that holds the job's lock. Callers queue here and
- * not in the database, so a job that is stuck can tie up one connection and no more.
+ * Callers queue for a job here and not in the database, so one that is stuck can tie up one
+ * connection and no more.
  */
-export const withLock = (world, user, id, work) => {
+export const inTurn = (world, id, work) => {
 	const askedAt = performance.now();
 	return world.background.inTurn(`job ${id}`, () => {
 		if (performance.now() - askedAt > LONGEST_QUEUE_MS) {
 			throw new Error(`Job ${id} stayed locked for too long.`);
 		}
-		return inTransaction(world, async tx =>
-			work(tx, seenBy(user, await lockJob(tx.db, id))),
-		);
+		return work();
 	});
 };
 
-const announce = (tx, job, formerDriverId) =>
-	tx.db.afterCommit(() => {
-		const { events } = tx;
-		const viewFor = role => view(tx, job, { role });
+/** Runs `work(tx, job)` in a new transaction that holds the job's lock. */
+export const withLock = (world, user, id, work) =>
+	inTurn(world, id, () =>
+		inTransaction(world, async tx => work(tx, seenBy(user, await lockJob(tx.db, id)))),
+	);
+
+/** Tells everyone who may see a job that it has changed from how it was `before`. */
+export const announce = (world, before, job) => {
+	world.db.afterCommit(() => {
+		const { events } = world;
+		const viewFor = role => view(world, job, { role });
 		const tell = (id, payload) => events.toUser(id, EVENTS.jobStatus, payload);
 		tell(job.customer_id, viewFor("customer"));
 		if (job.driver_id) tell(job.driver_id, viewFor("driver"));
-		else if (formerDriverId) tell(formerDriverId, lostJobView(job));
-		if (job.confirmed_at) {
+		else if (before.driver_id) tell(before.driver_id, lostJobView(job));
+		if (job.confirmed_at && events.mayHaveOperators()) {
 			events.toOperators(EVENTS.jobStatus, viewFor("operator"));
 		}
 	});
+	signalJobChanged(world, before, job);
+};
 
 /** For what only matching cares about. */
 export const changeQuietly = (tx, job, changes) => saveJob(tx.db, job, changes);
 
 export const change = (tx, job, changes) => {
 	const changed = changeQuietly(tx, job, changes);
-	announce(tx, changed, job.driver_id);
-	signalJobChanged(tx, job, changed);
+	announce(tx, job, changed);
 	return changed;
 };
 

@@ -63,9 +63,10 @@ const prepare = async (world, customer, request) => {
 		debt_ids: owed.map(debt => debt.id),
 		amount_owed: debts.totalOf(owed),
 	};
-	const [terms, [drive_s]] = await Promise.all([
+	const [terms, [drive_s], addresses] = await Promise.all([
 		pricing.termsFor(world, request, tariff),
 		candidates.etasFor(world, [job]),
+		addressesOf(world, request),
 	]);
 	if (drive_s === null) await assertReachable(world, request);
 	const wait = travel.waitFor(world, drive_s);
@@ -73,7 +74,7 @@ const prepare = async (world, customer, request) => {
 	const priced = {
 		...job,
 		...terms,
-		...(await addressesOf(world, request)),
+		...addresses,
 		...wait,
 		...promise,
 	};

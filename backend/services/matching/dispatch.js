@@ -1,5 +1,6 @@
 // Every automatic offer goes out from here. A pass looks at each search that is due, decides its
 // next step without holding a lock, and then takes that step if the job has not changed meanwhile.
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { SECOND_MS } from "@towtruck/common";
 import { listDueSearches } from "../../models/jobStatements.js";
 import * as fleet from "../drivers/fleet.js";
@@ -14,7 +15,11 @@ import * as searches from "./searches.js";
 const BROKEN_AFTER_MS = 15 * SECOND_MS;
 
 /** `overtaken` holds the searches that a pass found still busy with an earlier step. */
-export const createDispatch = () => ({ failingSince: null, overtaken: new Set() });
+export const createDispatch = () => ({
+	failingSince: null,
+	overtaken: new Set(),
+	isAnyWaiting: true,
+});
 
 export const isWorking = ({ clock, memory: { dispatch } }) =>
 	!dispatch.failingSince || clock.now() - dispatch.failingSince < BROKEN_AFTER_MS;
@@ -32,17 +37,33 @@ const readDue = async world => {
 		fleet.refresh(world),
 	]);
 	memory.dispatch.failingSince = null;
+	memory.dispatch.isAnyWaiting = !due.map(keyOf).every(world.background.isRunning);
 	return due;
+};
+
+const noteOvertaken = ({ background, memory }, due) => {
+	for (const key of due.map(keyOf).filter(background.isRunning)) {
+		memory.dispatch.overtaken.add(key);
+	}
 };
 
 /** A pass starts each step and waits for none, so a slow search holds up only its rivals. */
 export const runDue = world =>
 	world.background.afresh("dispatch", async () => {
 		const due = await readDue(world);
-		for (const key of due.map(keyOf).filter(world.background.isRunning)) {
-			world.memory.dispatch.overtaken.add(key);
-		}
+		noteOvertaken(world, due);
 		advanceAll(world, due);
+	});
+
+/** A new search needs no pass to find it, unless the last one found others that may come first. */
+export const admit = (world, search) =>
+	world.background.inTurn(`admit ${search.job.id}`, async () => {
+		if (world.memory.dispatch.isAnyWaiting)
+			return (await search.isStored) && runDue(world);
+		// Its own writes leave for the database first.
+		await Promise.all([nextTurn(), fleet.refresh(world)]);
+		noteOvertaken(world, [search]);
+		return advanceAll(world, [search]);
 	});
 
 /** Marks nothing as overtaken, or two slow searches would set each other off for ever. */
@@ -61,8 +82,13 @@ const advanceAll = (world, due) => {
 		background.isolate(keyOf(search), async () => {
 			let isOffered = false;
 			try {
-				if (!choices.has(search)) await keepTime(world, search);
-				else isOffered = await ask(world, search.job, await choices.get(search));
+				const [choice, isStored = true] = await Promise.all([
+					choices.get(search),
+					search.isStored,
+				]);
+				if (!isStored) return;
+				if (choice) isOffered = await ask(world, search.job, choice);
+				else await keepTime(world, search);
 			} finally {
 				if (memory.dispatch.overtaken.delete(keyOf(search)) && !isOffered) catchUp(world);
 			}
@@ -80,10 +106,10 @@ const take = (world, { id, version }, step) =>
 const ask = async (world, job, { trip, isOutbid, record }) => {
 	if (trip) {
 		const considered = record(trip);
-		return take(world, job, async (tx, locked) => {
-			if (tx.clock.now() > searches.lastOfferAt(locked)) return false;
-			const isOffered = Boolean(await searches.offer(tx, locked, trip, { considered }));
-			if (!isOffered) wakeMatching(tx);
+		return jobRecords.inTurn(world, job.id, async () => {
+			if (world.clock.now() > searches.lastOfferAt(job)) return false;
+			const isOffered = Boolean(await searches.offer(world, job, trip, { considered }));
+			if (!isOffered) wakeMatching(world);
 			return isOffered;
 		});
 	}

@@ -1,4 +1,4 @@
-// Opens and closes offers. Each function takes a job that the caller has locked.
+// Opens and closes offers. A function of `tx` takes a job that the caller has locked.
 import {
 	EVENTS,
 	MISSED_OFFERS_LIMIT,
@@ -7,8 +7,9 @@ import {
 	roundedKm,
 } from "@towtruck/common";
 import { literal } from "sequelize";
-import { closePendingOffer, insertOffer } from "../../models/jobStatements.js";
+import { closePendingOffer, openOffer } from "../../models/offerStatements.js";
 import * as driverRecords from "../drivers/driverRecords.js";
+import * as fleet from "../drivers/fleet.js";
 import { workOf } from "../jobs/jobView.js";
 import { pick } from "../support/pick.js";
 import { after } from "../support/time.js";
@@ -27,17 +28,18 @@ export const view = ({ clock }, offer, job) => ({
 	server_time: clock.now(),
 });
 
-const announce = (tx, offer, job) =>
-	tx.db.afterCommit(() =>
-		tx.events.toUser(offer.driver_id, EVENTS.offer, view(tx, offer, job)),
+const announce = (world, offer, job) =>
+	world.db.afterCommit(() =>
+		world.events.toUser(offer.driver_id, EVENTS.offer, view(world, offer, job)),
 	);
 
-/** Gives null if the driver turns out to be no longer free. */
-export const open = async (tx, job, { truck, route, eta_s }, details) => {
-	const is_next = Boolean(truck.is_next);
-	if (!(await driverRecords.reserve(tx, truck.id, job.id, { is_next }))) return null;
-	const now = tx.clock.now();
-	const offer = insertOffer(tx.db, {
+/**
+ * Gives the job with `changesFor(offer)` made to it, or null if it has changed since it was read,
+ * or the driver is no longer free.
+ */
+export const open = async (world, job, { truck, route, eta_s }, details, changesFor) => {
+	const now = world.clock.now();
+	const offer = {
 		job_id: job.id,
 		driver_id: truck.id,
 		search_number: job.search_number,
@@ -45,14 +47,16 @@ export const open = async (tx, job, { truck, route, eta_s }, details) => {
 		eta_s,
 		pickup_distance_km: roundedKm(route.distance_m),
 		polyline: route.polyline,
-		is_next,
+		is_next: Boolean(truck.is_next),
 		considered: [],
 		...details,
 		sent_at: now,
 		expires_at: after(now, OFFER_LIFE_MS),
-	});
-	announce(tx, offer, job);
-	return offer;
+	};
+	const opened = await openOffer(world.db, job, changesFor(offer), offer);
+	fleet.noteChange(world);
+	if (opened) announce(world, opened.offer, job);
+	return opened && opened.job;
 };
 
 /** Closes the job's pending offer, and gives it; null if there is none. */

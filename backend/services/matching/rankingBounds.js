@@ -28,39 +28,31 @@ export const paceOf = leader => {
 	};
 };
 
-const NEVER_ROUTED = { leastS: 0, likelyS: Infinity };
-
 /**
  * Gives `boundsOf(truck, pace)` for a truck with no route from where it stands: the `leastS` of
- * its drive and, if it was routed before it drove on, the `likelyS`. It `isTimed` if a search
- * outward from the pickup has met it where it stands.
+ * its drive. It `isTimed` if a search outward from the pickup has met it where it stands.
  */
-export const createBounds = (memory, { metresTo, secondsFor }) => {
-	const formerTimes = new Map();
-	const timeFormerRoute = truck => {
-		const former = memory.formerRouteOf(truck);
-		const likelyS = former && secondsFor(former.answer);
-		return former ? { leastS: likelyS - former.gainS, likelyS } : NEVER_ROUTED;
-	};
-
+export const createBounds = (memory, { metresTo, formerTripOf }) => {
 	const approachOf = truck => {
 		const approach = memory.approachOf(truck);
 		if (approach) return { ...approach, gainS: 0 };
 		const former = memory.formerApproachOf(truck);
 		// A truck that was off the roads may be on one now.
-		const leastS = former?.answer.leastS < Infinity ? former.answer.leastS : 0;
-		return { ...former?.answer, leastS, gainS: former?.gainS ?? 0, isTimed: false };
+		return former?.answer.leastS < Infinity
+			? { ...former.answer, gainS: former.gainS, isTimed: false }
+			: { leastS: 0, gainS: 0, isTimed: false };
 	};
 
 	return (truck, { luckiestSlowdown, crowSecondsFor } = paceOf()) => {
-		if (!formerTimes.has(truck)) formerTimes.set(truck, timeFormerRoute(truck));
-		const former = formerTimes.get(truck);
 		const { leastS, gainS, isTimed, isMostlyFast } = approachOf(truck);
 		const slowdown = isMostlyFast ? Math.min(1, luckiestSlowdown) : luckiestSlowdown;
-		const crowS = isTimed ? 0 : crowSecondsFor(metresTo(truck));
+		const former = memory.formerRouteOf(truck);
 		return {
-			leastS: Math.max(crowS, leastS * slowdown - gainS, former.leastS),
-			likelyS: former.likelyS,
+			leastS: Math.max(
+				isTimed ? 0 : crowSecondsFor(metresTo(truck)),
+				leastS * slowdown - gainS,
+				former ? formerTripOf(truck).drive_s - former.gainS : 0,
+			),
 			isTimed,
 		};
 	};

@@ -1,6 +1,6 @@
 // The driver's side of an offer.
 import { conflict, notFound } from "@towtruck/common";
-import { findOfferedJobId } from "../../models/jobStatements.js";
+import { findOfferedJobId } from "../../models/offerStatements.js";
 import * as driverRecords from "../drivers/driverRecords.js";
 import * as fleet from "../drivers/fleet.js";
 import * as jobRecords from "../jobs/jobRecords.js";

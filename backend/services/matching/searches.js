@@ -1,4 +1,4 @@
-// Starts, carries on and ends searches. Each function takes a job that the caller has locked.
+// Starts, carries on and ends searches. A function of `tx` takes a job that the caller has locked.
 import {
 	NEAR_RADIUS_KM,
 	OFFER_LIFE_MS,
@@ -10,7 +10,7 @@ import {
 import * as jobRecords from "../jobs/jobRecords.js";
 import { searchEndOf } from "../jobs/jobView.js";
 import * as billing from "../payments/billing.js";
-import { wakeMatching } from "../support/signals.js";
+import { signalSearchStarting, wakeMatching } from "../support/signals.js";
 import { after } from "../support/time.js";
 import * as offers from "./offers.js";
 
@@ -19,9 +19,8 @@ const widensAt = job => after(job.search_started_at, WIDEN_AFTER_MS);
 /** A later offer would not get its 30 seconds. */
 export const lastOfferAt = job => after(searchEndOf(job), -OFFER_LIFE_MS);
 
-export const start = (tx, job, actor, changes, remarks) => {
-	wakeMatching(tx);
-	return jobRecords.move(
+export const start = async (tx, job, actor, changes, remarks) => {
+	const started = await jobRecords.move(
 		tx,
 		job,
 		"searching",
@@ -35,6 +34,8 @@ export const start = (tx, job, actor, changes, remarks) => {
 		},
 		remarks,
 	);
+	signalSearchStarting(tx, started);
+	return started;
 };
 
 /** A fresh five minutes, without the driver who had the job. */
@@ -58,24 +59,38 @@ export const restart = (tx, job, actor, remarks, changes) =>
 		remarks,
 	);
 
-/** Sets `due_at` to when the open offer runs out, or the search widens if that comes first. */
-export const awaitAnswer = (tx, job, { expires_at }, { isFar = false } = {}) => {
-	const isWide = isFar || tx.clock.now() >= widensAt(job);
+/** The search is next due when its open offer runs out, or it widens if that comes first. */
+const awaiting = ({ clock }, job, { expires_at }, { isFar = false } = {}) => {
+	const isWide = isFar || clock.now() >= widensAt(job);
 	const radiusKm = isWide ? WIDE_RADIUS_KM : job.search_radius_km;
 	const widensFirst = radiusKm < WIDE_RADIUS_KM && widensAt(job) < expires_at;
-	const isNews = radiusKm !== job.search_radius_km || job.has_nobody_to_ask;
-	return (isNews ? jobRecords.change : jobRecords.changeQuietly)(tx, job, {
+	return {
 		search_radius_km: radiusKm,
 		has_nobody_to_ask: false,
 		due_at: widensFirst ? widensAt(job) : expires_at,
-	});
+	};
 };
 
-/** Offers the job to the truck of a ranked `trip`. Gives null if that truck is taken after all. */
-export const offer = async (tx, job, trip, details) => {
-	const opened = await offers.open(tx, job, trip, details);
+const announceIfNews = (world, before, job) => {
+	const isNews =
+		job.search_radius_km !== before.search_radius_km || before.has_nobody_to_ask;
+	if (isNews) jobRecords.announce(world, before, job);
+};
+
+export const awaitAnswer = (tx, job, pending) =>
+	announceIfNews(tx, job, jobRecords.changeQuietly(tx, job, awaiting(tx, job, pending)));
+
+/**
+ * Offers the job to the truck of a ranked `trip`, and needs no lock. Gives the job as it now is,
+ * or null if it has changed since it was read, or that truck is taken after all.
+ */
+export const offer = async (world, job, trip, details) => {
 	const isFar = metresBetween(trip.truck, pickupOf(job)) > NEAR_RADIUS_KM * 1000;
-	return opened && awaitAnswer(tx, job, opened, { isFar });
+	const offered = await offers.open(world, job, trip, details, opened =>
+		awaiting(world, job, opened, { isFar }),
+	);
+	if (offered) announceIfNews(world, job, offered);
+	return offered;
 };
 
 export const noteNobody = (tx, job) =>

@@ -3,6 +3,10 @@
 export const wakeMatching = ({ db, signals }) =>
 	db.afterCommit(() => signals.emit("match"));
 
+/** It goes out at once, so that the trucks are ranked while the database commits. */
+export const signalSearchStarting = ({ db, signals }, job) =>
+	signals.emit("searchStarting", { job, pastOffers: [], isStored: db.willCommit() });
+
 export const wakePayments = ({ db, signals }) =>
 	db.afterCommit(() => signals.emit("pay"));
 

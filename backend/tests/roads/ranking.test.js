@@ -219,6 +219,27 @@ describe("ranking again", () => {
 		expect(await winner("riverPickup", trucks)).toBe("acrossRiver");
 	});
 
+	test("finds what routing every truck finds, however far they have all moved", async () => {
+		const { places } = region;
+		const [pickup, ...points] = places.roadPoints({ count: 200, seed: "moves" });
+		for (let turn = 0; points.length >= 8; turn += 1) {
+			const trucks = points.splice(0, 8).map(({ lat, lng }, id) => ({
+				...{ id, lat, lng, heading: null, truck_type: "flatbed" },
+				at: turn * (turn % 2) * MINUTE_MS,
+			}));
+			const request = requestAmong(trucks, pickup);
+			const { best_s } = await routeEveryTruck(region.roads, request);
+			const { trips } = await ranking.findFastest(request);
+			expect(trips[0].eta_s).toBeLessThanOrEqual(best_s + 5);
+		}
+	});
+
+	test("keeps a lone truck that has driven away", async () => {
+		const truck = truckAt("threeKmAway");
+		await winner("pickup", [truck]);
+		expect(await winner("pickup", [{ ...truck, ...AT.fifteenKmAway }])).toBe(truck.id);
+	});
+
 	test("sees a truck that came online, moved or left", async () => {
 		const [far, near] = trucksAt("eightKmAway", "threeKmAway");
 		expect(await winner("pickup", [far])).toBe(far.id);

@@ -55,6 +55,7 @@ export const createStage = async ({ db, region, pick }) => {
 			toUser: (id, name, payload) => stage.onEvent(id, name, payload),
 			isAlone: () => !db.isShared,
 			toOperators: unheard,
+			mayHaveOperators: () => true,
 			toWatchersHere: unheard,
 			isConnected: async () => pick([true, true, false]),
 		},

@@ -16,7 +16,7 @@ const FURTHEST_M = 60_000;
 const LEAST_SHARE_BEYOND = 0.9;
 /** From a road that leads to fewer junctions than this, a truck also starts on one beside it. */
 const LEADS_SOMEWHERE = 10;
-
+/** No drive through streets averages this. */
 const MOSTLY_FAST_MPS = 16;
 
 const NO_WAY = { leastS: Infinity, isTimed: false };
@@ -28,7 +28,10 @@ const toSource = spot => ({
 	minimum_reachability: LEADS_SOMEWHERE,
 });
 
-/** Gives the time from each spot that it `met`, and the least from any other, `beyondS`. */
+/**
+ * Gives the drive from each spot that it `met`, the time at which it `stoppedS`, and the least
+ * time from anywhere else, `beyondS`.
+ */
 const search = async (ask, { spots, target, count, metres }) => {
 	const near = spots.filter(spot => metresBetween(spot, target) <= metres);
 	const request = {

@@ -19,14 +19,13 @@ const OFFER_FIELDS = [
 	...["pickup_distance_km", "eta_s", "polyline", "is_next"],
 ];
 
-export const view = ({ clock }, offer, job) => ({
-	...pick(offer, OFFER_FIELDS),
-	...workOf(job),
-	vehicle: { ...job.vehicle, plate: undefined },
-	tow_polyline: job.polyline,
-	payout: payoutOf(job.price, job.commission_pct),
-	server_time: clock.now(),
-});
+export const view = ({ clock }, offer, job) =>
+	Object.assign(pick(offer, OFFER_FIELDS), workOf(job), {
+		vehicle: { ...job.vehicle, plate: undefined },
+		tow_polyline: job.polyline,
+		payout: payoutOf(job.price, job.commission_pct),
+		server_time: clock.now(),
+	});
 
 const announce = (world, offer, job) =>
 	world.db.afterCommit(() =>

@@ -13,7 +13,7 @@ const CONSIDERED_COUNT = 10;
 
 const delayOf = ({ wait_s = 0, handicap_s = 0 }) => wait_s + handicap_s;
 
-/** Gives the trip of a truck by `routeOf` it, or else what that gives. */
+/** Gives a truck's `route`, `eta_s` and `score`: null if it has no route, undefined until asked. */
 const createTrips = (routeOf, { secondsFor, usualSecondsFor = secondsFor }) => {
 	const trips = new Map();
 	return truck => {

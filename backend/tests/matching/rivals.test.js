@@ -2,6 +2,7 @@ import { EVENTS, MINUTE_MS } from "@towtruck/common";
 import { describe, expect, test, vi } from "vitest";
 import { SAMPLE_PLACES } from "../../demo/sampleRegion/index.js";
 import * as rivals from "../../services/matching/rivals.js";
+import * as searches from "../../services/matching/searches.js";
 import { useService } from "../support/service.js";
 
 const { pickup, threeKmAway, eightKmAway, fifteenKmAway, farTown, island } =
@@ -24,15 +25,41 @@ test("of two waiting jobs, a truck that comes free goes to the older", async () 
 	expect((await driver.get("/driver/offers")).items).toMatchObject([{ job_id: job.id }]);
 });
 
+test("a truck that drives into range goes to the job that waits, not to a new one", async () => {
+	const driver = await service.addDriver({ at: farTown });
+	const { job } = await startSearch();
+	await service.settle();
+	const latecomer = await service.addCustomer();
+	const quote = await latecomer.quote();
+	await driver.ping(threeKmAway);
+	await latecomer.confirm(quote);
+	await service.settle();
+	expect((await driver.get("/driver/offers")).items).toMatchObject([{ job_id: job.id }]);
+});
+
+test("a Confirm that is refused at its commit offers nothing", async () => {
+	const customer = await service.addCustomer();
+	const [first, second] = [await customer.quote(), await customer.quote()];
+	await (await service.addDriver()).accept(await customer.confirm(first));
+	const driver = await service.addDriver();
+	await service.settle();
+	const offer = vi.spyOn(searches, "offer");
+	await expect(customer.confirm(second)).rejects.toMatchObject({ code: "job_active" });
+	await service.settle();
+	expect(offer).not.toHaveBeenCalled();
+	offer.mockRestore();
+	expect((await driver.get("/driver/offers")).items).toEqual([]);
+});
+
 test("three searches that all want the same two trucks each get one in a single pass", async () => {
 	const places = [threeKmAway, eightKmAway, fifteenKmAway];
 	const drivers = await Promise.all(places.map(at => service.addDriver({ at })));
-	const searches = [];
-	while (searches.length < places.length) {
+	const due = [];
+	while (due.length < places.length) {
 		const quote = await (await service.addCustomer()).quote();
-		searches.push({ job: await service.db.Job.row(quote.id), pastOffers: [] });
+		due.push({ job: await service.db.Job.row(quote.id), pastOffers: [] });
 	}
-	const choices = await Promise.all(rivals.choose(service.world, searches).values());
+	const choices = await Promise.all(rivals.choose(service.world, due).values());
 	expect(choices.map(({ trip }) => trip.truck.id).sort()).toEqual(
 		drivers.map(({ id }) => id).sort(),
 	);

@@ -28,10 +28,7 @@ const toSource = spot => ({
 	minimum_reachability: LEADS_SOMEWHERE,
 });
 
-/**
- * Gives the drive from each spot that it `met`, the time at which it `stoppedS`, and the least
- * time from anywhere else, `beyondS`.
- */
+/** Gives the drive from each spot that it `met`, and the least time from anywhere else. */
 const search = async (ask, { spots, target, count, metres }) => {
 	const near = spots.filter(spot => metresBetween(spot, target) <= metres);
 	const request = {
@@ -45,15 +42,19 @@ const search = async (ask, { spots, target, count, metres }) => {
 	const answer = near.length > 0 ? await ask("matrix", request).catch(orNoWay) : null;
 	const { durations = [], distances } = answer?.sources_to_targets ?? {};
 	const met = new Map();
-	// A spot that was met from only one side when the search stopped has a time but no distance.
-	const settled = [];
 	durations.forEach(([seconds], index) => {
-		if (seconds !== null) met.set(near[index], { seconds, km: distances[index][0] });
-		if (seconds === 0 || distances[index][0] > 0) settled.push(seconds);
+		const [km] = distances[index];
+		// A spot that was met from only one side when the search stopped has no distance.
+		const isSettled = seconds === 0 || km > 0;
+		if (seconds !== null) met.set(near[index], { seconds, km, isSettled });
 	});
-	const stoppedS = settled.length >= count ? Math.max(...settled) : Infinity;
+	const drives = [...met.values()];
+	const isStopped = drives.filter(({ isSettled }) => isSettled).length >= count;
+	const stoppedS = isStopped
+		? Math.max(...drives.map(({ seconds }) => seconds))
+		: Infinity;
 	const beyondS = Math.min(LEAST_SHARE_BEYOND * stoppedS, metres / TOP_SPEED_MPS);
-	return { met, stoppedS, beyondS };
+	return { met, beyondS };
 };
 
 /** Where a pickup's own road leads from nowhere, routes end at the nearest spot that does. */
@@ -78,7 +79,7 @@ export const findApproaches = async (engine, { from, to, count, seconds }) => {
 	const longestS = Math.max(0, ...spots.map(spot => spot.stretchSeconds));
 	const metres = Math.min((seconds + longestS) * TOP_SPEED_MPS, FURTHEST_M);
 	const request = { spots, target, count, metres };
-	const { met, stoppedS, beyondS } = await searchFromPickup(engine, to, request);
+	const { met, beyondS } = await searchFromPickup(engine, to, request);
 
 	return roads.map((road, index) => {
 		if (!road) return NO_WAY;
@@ -87,9 +88,11 @@ export const findApproaches = async (engine, { from, to, count, seconds }) => {
 		// The engine overlooks a truck behind the pickup on the same stretch of a one-way road.
 		const isInLine = road.isOneWay && road.wayId === target.wayId;
 		if (isInLine || !fits(road) || !fits(target)) return UNKNOWN;
-		if (!met.has(road)) return { leastS: beyondS - road.stretchSeconds, isTimed: false };
-		const { seconds: leastS, km } = met.get(road);
-		const isMostlyFast = km * 1000 > leastS * MOSTLY_FAST_MPS;
-		return { leastS: Math.min(leastS, stoppedS), isTimed: true, isMostlyFast };
+		const { seconds = Infinity, km, isSettled } = met.get(road) ?? {};
+		return {
+			leastS: isSettled ? seconds : Math.min(seconds, beyondS - road.stretchSeconds),
+			isTimed: met.has(road),
+			isMostlyFast: km * 1000 > seconds * MOSTLY_FAST_MPS,
+		};
 	});
 };

@@ -77,7 +77,7 @@ describe("a search that meets further trucks first does not rule out one", () =>
 		["that need not drive all the way", [300, 40], [200, 0], "flatbed"],
 	])("%s", async (_, pickup, place, truck_type = VAN) => {
 		const { roads, at } = made;
-		const further = [850, 950, 1050].map(x => at(x, 0));
+		const further = [850, 950, 1050, 1150, 1250].map(x => at(x, 0));
 		const from = [{ ...at(...place), truck_type }, ...further];
 		const [truck, ...others] = await searchBeside(roads, {
 			from,

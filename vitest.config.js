@@ -1,4 +1,15 @@
 import { defineConfig } from "vitest/config";
+import { BaseSequencer } from "vitest/node";
+
+// These take a minute or more, so one that started last would hold up the whole run.
+const LONGEST = /resilience|simulation|serve\.test|real|e2e\/(request|shakyJob)/;
+
+class LongestFirst extends BaseSequencer {
+	async sort(files) {
+		const isLong = ({ moduleId }) => LONGEST.test(moduleId);
+		return (await super.sort(files)).sort((a, b) => isLong(b) - isLong(a));
+	}
+}
 
 export default defineConfig({
 	test: {
@@ -6,6 +17,7 @@ export default defineConfig({
 		pool: "forks",
 		// A worker keeps its imports, its compiled code and its PGlite from one file to the next.
 		isolate: false,
+		sequence: { sequencer: LongestFirst },
 		testTimeout: 60_000,
 		hookTimeout: 180_000,
 		projects: [

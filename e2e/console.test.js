@@ -2,7 +2,7 @@ import { EVENTS, MINUTE_MS } from "@towtruck/common";
 import { expect, test } from "vitest";
 import { SAMPLE_PLACES } from "../backend/demo/sampleRegion/index.js";
 import { seedDemo } from "../backend/demo/seed.js";
-import { describeInBrowser, see } from "./support/browser.js";
+import { describeInBrowser, see, showMaps } from "./support/browser.js";
 import {
 	act,
 	goTo,
@@ -137,6 +137,7 @@ describeInBrowser("the operator's console", () => {
 	});
 
 	test("live jobs that need a person come first, and can be moved on or cancelled", async () => {
+		showMaps();
 		const page = await openConsole(product);
 		await see(page, "No open jobs");
 		const { customer, driver, job } = await product.assignJob({

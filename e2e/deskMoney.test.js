@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 import { HOUR_MS, MINUTE_MS } from "@towtruck/common";
 import { expect, test } from "vitest";
 import { useTill } from "../backend/tests/payments/till.js";
-import { describeInBrowser, see } from "./support/browser.js";
+import { describeInBrowser, see, showMaps } from "./support/browser.js";
 import { act, goTo, inspect, openConsole } from "./support/console.js";
 import { useProduct } from "./support/product.js";
 
@@ -224,6 +224,7 @@ describeInBrowser("money at the operator's desk", () => {
 	});
 
 	test("Live lists what is missing, reloads its map after an outage, and keeps no stale job or ETA", async () => {
+		showMaps();
 		await product.operator.put("/operator/company", { name: "No phone yet" });
 		const customer = await product.addCustomer({ name: "Stranded" });
 		const served = await product.addCustomer({ name: "Asks again" });

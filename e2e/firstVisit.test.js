@@ -59,7 +59,6 @@ describeInBrowser("a first request on a weak signal", () => {
 		const page = await openAs(product, customer.contact, {
 			position: SAMPLE_PLACES.pickup,
 			viewport: { width: 320, height: 568 },
-			hasMap: false,
 		});
 		await tile(page, "Transport").click();
 		for (const [label, text] of Object.entries({

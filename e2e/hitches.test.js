@@ -257,7 +257,7 @@ describeInBrowser(
 			const job = await customer.request();
 			await acceptOffer(cab);
 			const [text] = await textsSoFar();
-			const visitor = await openPhone(text.match(/http\S+$/)[0], { hasMap: false });
+			const visitor = await openPhone(text.match(/http\S+$/)[0]);
 			await see(visitor, "TOW 1");
 
 			await page.goto(app);

@@ -7,6 +7,7 @@ import {
 	openPhone,
 	review,
 	see,
+	showMaps,
 } from "./support/browser.js";
 import { act, inspect, openConsole } from "./support/console.js";
 import { heading, openCustomerAt } from "./support/customer.js";
@@ -25,7 +26,8 @@ describeInBrowser("a small, busy fleet", () => {
 	const product = useProduct();
 
 	test("a driver takes a next job beside the one in hand, and is asked when they stall", async () => {
-		const { page: cab } = await openDriverAt(product, pickup, { hasMap: false });
+		showMaps();
+		const { page: cab } = await openDriverAt(product, pickup);
 		await (await product.addCustomer()).request();
 		await acceptOffer(cab);
 		await takeStep(cab, "Arrived");
@@ -122,6 +124,7 @@ describeInBrowser("a small, busy fleet", () => {
 	}, 240_000);
 
 	test("a truck on the live map says who it is, and opens its driver", async () => {
+		showMaps();
 		const [west, south, east, north] = product.region.places.bounds;
 		const centre = { lat: (south + north) / 2, lng: (west + east) / 2 };
 		await product.addDriver({ at: centre, name: "Cy Middleton" });

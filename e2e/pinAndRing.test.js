@@ -1,7 +1,7 @@
 import { metresBetween, pickupOf } from "@towtruck/common";
 import { expect, test } from "vitest";
 import { SAMPLE_PLACES } from "../backend/demo/sampleRegion/index.js";
-import { describeInBrowser, review } from "./support/browser.js";
+import { describeInBrowser, review, showMaps } from "./support/browser.js";
 import { getPrice, openCustomerAt, tile } from "./support/customer.js";
 import { button, offerSheet, openDriverAt } from "./support/driver.js";
 import { useProduct } from "./support/product.js";
@@ -12,6 +12,7 @@ describeInBrowser("the pin and the offer's sound", () => {
 	const product = useProduct();
 
 	test("a map that loads again comes back under the pin that was moved", async () => {
+		showMaps();
 		const { page } = await openCustomerAt(product);
 		await tile(page, "Breakdown").click();
 		const pin = page.getByRole("img", { name: "Pickup pin" });
@@ -40,6 +41,7 @@ describeInBrowser("the pin and the offer's sound", () => {
 	});
 
 	test("an offer sounds and vibrates until it is answered", async () => {
+		showMaps();
 		const { page } = await openDriverAt(product, threeKmAway);
 		await page.getByRole("img", { name: "Your truck" }).waitFor();
 		await page.evaluate(() => {

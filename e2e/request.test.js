@@ -3,7 +3,13 @@ import { expect, test } from "vitest";
 import { drawPortrait } from "../backend/demo/pictures.js";
 import { SAMPLE_PLACES } from "../backend/demo/sampleRegion/index.js";
 import { submitTestCard } from "../backend/tests/support/cards.js";
-import { describeInBrowser, openPhone, review, scaleText } from "./support/browser.js";
+import {
+	describeInBrowser,
+	openPhone,
+	review,
+	scaleText,
+	showMaps,
+} from "./support/browser.js";
 import {
 	choosePlace,
 	confirm,
@@ -23,6 +29,7 @@ describeInBrowser("asking for help", () => {
 	const jobsOf = async customer => (await customer.get("/jobs")).items;
 
 	test("a returning customer is three taps from a job, with last time's payment method", async () => {
+		showMaps();
 		const customer = await product.addCustomer();
 		const earlier = await customer.request({ payment_method: "card" });
 		await customer.post(`/jobs/${earlier.id}/cancel`);
@@ -161,6 +168,7 @@ describeInBrowser("asking for help", () => {
 	});
 
 	test("a dragged pin, the note and the answers survive a restart and a lost connection", async () => {
+		showMaps();
 		const { page } = await openCustomerAt(product);
 		await tile(page, "Roadside").click();
 		await radio(page, "Jump start").click();
@@ -232,6 +240,7 @@ describeInBrowser("asking for help", () => {
 	])(
 		"a demo visitor whose GPS is %s starts in town, even with no map",
 		async (_name, position, cause) => {
+			showMaps();
 			const page = await openPhone(`${product.origin}/app/`, { position });
 			await page.route("**/map/**", route => route.abort());
 			await button(page, /Demo customer/).click();

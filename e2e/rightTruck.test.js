@@ -44,7 +44,6 @@ describeInBrowser("the right truck, and a driver who knows", () => {
 		const equip = async (driver, edit) => {
 			const form = await openAs(product, driver.contact, {
 				viewport: SMALL_PHONE,
-				hasMap: false,
 			});
 			await button(form, /^Truck and documents/).click();
 			await edit(form);

@@ -67,7 +67,6 @@ describeInBrowser("a whole job with shaky thumbs and a poor signal", () => {
 		openAs(product, contact, {
 			position: SAMPLE_PLACES.pickup,
 			hasRests: true,
-			hasMap: false,
 		});
 
 	test.for(SEEDS)("seed %i", { timeout: 300_000 }, async seed => {

@@ -1,7 +1,7 @@
 import { EVENTS, MINUTE_MS } from "@towtruck/common";
 import { expect, test } from "vitest";
 import { SAMPLE_PLACES } from "../backend/demo/sampleRegion/index.js";
-import { describeInBrowser, review } from "./support/browser.js";
+import { describeInBrowser, review, showMaps } from "./support/browser.js";
 import { heading, openCustomerAt, radio } from "./support/customer.js";
 import { button } from "./support/driver.js";
 import { useProduct } from "./support/product.js";
@@ -22,6 +22,7 @@ describeInBrowser("a customer with a job", () => {
 	};
 
 	test("acceptance check 8: the marker follows the truck, and keeps its place offline", async () => {
+		showMaps();
 		const { page, driver, job } = await openTracking();
 		const truckLng = async () =>
 			Number(

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { describeOnRealRoads } from "../backend/tests/support/needs.js";
-import { capture, describeInBrowser } from "./support/browser.js";
+import { capture, describeInBrowser, showMaps } from "./support/browser.js";
 import {
 	choosePlace,
 	confirm,
@@ -27,6 +27,7 @@ describeOnRealRoads("on the Faroese roads", () => {
 		const product = useProduct({ region: "faroe-islands" });
 
 		test("a new customer and a driver see a tow through", async () => {
+			showMaps();
 			const page = await openAs(product, "Newcomer@Example.com ", { position: TORSHAVN });
 			await page.getByLabel("Name", { exact: true }).fill("New customer");
 			await page.getByLabel("Phone number", { exact: true }).fill("+1 (202) 555-0123");

@@ -1,4 +1,5 @@
-import { spawnSync } from "node:child_process";
+import { spawn, spawnSync } from "node:child_process";
+import { once } from "node:events";
 import path from "node:path";
 
 export const ROOT = path.resolve(import.meta.dirname, "..");
@@ -19,3 +20,15 @@ export const run = (command, ...options) =>
 		env: ownEnvironment(),
 		stdio: ["ignore", 2, 2],
 	}).status === 0;
+
+/** The same beside other work. Its output waits until it ends, so that it stays in one piece. */
+export const runAside = async (command, ...options) => {
+	const child = spawn(command, options, { cwd: ROOT, env: ownEnvironment() });
+	const output = [];
+	for (const stream of [child.stdout, child.stderr]) {
+		stream.on("data", bytes => output.push(bytes));
+	}
+	const [status] = await once(child, "close");
+	process.stderr.write(Buffer.concat(output));
+	return status === 0;
+};

@@ -2,7 +2,7 @@
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { availableParallelism, tmpdir } from "node:os";
 import path from "node:path";
-import { run } from "./run.js";
+import { runAside } from "./run.js";
 import { startThrowawayPostgres } from "./throwawayPostgres.js";
 
 const cores = availableParallelism();
@@ -18,10 +18,22 @@ const CHECKS = {
 		"--project=unit",
 		workers(cores * 0.75),
 	],
-	"phone app": ["npm", "test", "--workspace=mobile", "--", workers(cores * 0.75)],
-	// Chromium draws the maps in software, which keeps about two cores busy.
-	browser: ["npx", "vitest", "run", "--project=browser", workers(cores / 2)],
+	// Each further worker would compile React Native again for its platform.
+	"phone app": [
+		"npm",
+		"test",
+		"--workspace=mobile",
+		"--",
+		workers(Math.min(2, cores / 2)),
+	],
+	browser: ["npx", "vitest", "run", "--project=browser", workers(cores * 0.75)],
 };
+
+// The backend's tests often wait, so others run beside them. The browser's need the machine.
+const STAGES = [
+	[["shared rules and backend"], ["phone app", "ESLint", "Prettier"]],
+	[["browser"]],
+];
 
 process.env.TEST_DATABASE_URL ??=
 	(await startThrowawayPostgres({ isDurable: false })) ?? "";
@@ -30,7 +42,14 @@ const scratch = mkdtempSync(path.join(tmpdir(), "towtruck-checks-"));
 process.env.SKIPPED_LIST = path.join(scratch, "skipped");
 writeFileSync(process.env.SKIPPED_LIST, "");
 
-const failed = Object.keys(CHECKS).filter(name => !run(...CHECKS[name]));
+const failed = [];
+const runInTurn = async names => {
+	for (const name of names) {
+		console.error(`Running: ${name}`);
+		if (!(await runAside(...CHECKS[name]))) failed.push(name);
+	}
+};
+for (const lanes of STAGES) await Promise.all(lanes.map(runInTurn));
 process.stderr.write(readFileSync(process.env.SKIPPED_LIST));
 rmSync(scratch, { recursive: true });
 if (failed.length > 0) console.error(`Failed: ${failed.join("; ")}`);

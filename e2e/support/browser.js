@@ -32,7 +32,13 @@ const ARGUMENTS = [
 ];
 
 let launching = null;
+let hasMaps = false;
 const pageErrors = [];
+
+/** Drawing a map in software is most of a test's work, so only a test that calls this has them. */
+export const showMaps = () => {
+	hasMaps = true;
+};
 
 /** A suite that needs Chromium. Pages close after each test, which an uncaught error fails. */
 export const describeInBrowser = (name, suite) =>
@@ -40,6 +46,7 @@ export const describeInBrowser = (name, suite) =>
 		name,
 		() => {
 			afterEach(async () => {
+				hasMaps = false;
 				const errors = pageErrors.splice(0);
 				const contexts = (await launching)?.contexts() ?? [];
 				await Promise.all(contexts.map(context => context.close()));
@@ -61,12 +68,13 @@ const skipRests = restMs => {
 };
 
 /** Opens `url` with storage of its own. `options` are those of a Playwright context. */
-export const openPage = async (url, { hasRests, hasMap = true, ...options } = {}) => {
+export const openPage = async (url, { hasRests, ...options } = {}) => {
 	launching ??= chromium.launch({ executablePath, args: ARGUMENTS });
 	const context = await (await launching).newContext({ locale: "en-GB", ...options });
 	if (!hasRests) await context.addInitScript(skipRests, REST_MS);
-	// Drawing a map in software is most of a test's work.
-	if (!hasMap) await context.route("**/maplibre-gl-*.js", route => route.abort());
+	if (!hasMaps && !process.env.SCREENSHOTS) {
+		await context.route("**/maplibre-gl-*.js", route => route.abort());
+	}
 	const page = await context.newPage();
 	page.on("pageerror", error => pageErrors.push(error.stack ?? error.message));
 	await page.goto(url);

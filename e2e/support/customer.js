@@ -1,11 +1,10 @@
 import { SAMPLE_PLACES } from "../../backend/demo/sampleRegion/index.js";
 import { button, openAs } from "./driver.js";
 
-/** The narrowest phone, at the sample pickup, for tests that need no map. */
+/** The narrowest phone, at the sample pickup. */
 export const SMALL_PHONE = {
 	viewport: { width: 320, height: 640 },
 	position: SAMPLE_PLACES.pickup,
-	hasMap: false,
 };
 
 export const radio = (page, name) => page.getByRole("radio", { name, exact: true });

@@ -13,7 +13,6 @@ export const openBoth = async (
 		openDriverAt(product, truckAt, {
 			truckType,
 			viewport: SMALL_PHONE,
-			hasMap: Boolean(process.env.SCREENSHOTS),
 		}),
 	]);
 	await page.setViewportSize(SMALL_PHONE);

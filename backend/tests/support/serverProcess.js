@@ -5,6 +5,8 @@ import { createServer } from "node:net";
 import os from "node:os";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
+import { embeddedDir } from "../../commands/storage.js";
+import { copyBlankDatabase } from "./blankDatabase.js";
 import { REGION_CACHE_DIR } from "./regionCache.js";
 import { createScratchPostgres } from "./scratchPostgres.js";
 
@@ -76,6 +78,7 @@ export const createDeployment = async ({
 	await mkdir(REGION_CACHE_DIR, { recursive: true });
 	await symlink(REGION_CACHE_DIR, path.join(dataDir, "regions"));
 	const database = serverUrl && (await createScratchPostgres(serverUrl));
+	if (!database) await copyBlankDatabase(embeddedDir({ dataDir }));
 	const settings = {
 		DATA_DIR: dataDir,
 		DATABASE_URL: database?.url ?? "",

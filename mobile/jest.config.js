@@ -30,5 +30,5 @@ export default {
 	projects: ["ios", "android"].map(projectFor),
 	testTimeout: 60_000,
 	// A worker grows with each file, until it cannot exit in the half second that Jest allows.
-	workerIdleMemoryLimit: "512MB",
+	workerIdleMemoryLimit: "1GB",
 };

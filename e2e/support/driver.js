@@ -69,6 +69,8 @@ export const finishWith = async (page, ...names) => {
 export const takePhoto = async (page, label) => {
 	await button(page, `${label}: Camera`).click();
 	await button(page, "Take photo").click();
+	// The picture below may be an earlier one.
+	await button(page, "Take photo").waitFor({ state: "detached" });
 	await page
 		.getByRole("img", { name: `${label} 1` })
 		.first()

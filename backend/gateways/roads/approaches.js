@@ -88,11 +88,11 @@ export const findApproaches = async (engine, { from, to, count, seconds }) => {
 		// The engine overlooks a truck behind the pickup on the same stretch of a one-way road.
 		const isInLine = road.isOneWay && road.wayId === target.wayId;
 		if (isInLine || !fits(road) || !fits(target)) return UNKNOWN;
-		const { seconds = Infinity, km, isSettled } = met.get(road) ?? {};
+		const { seconds: metS = Infinity, km, isSettled } = met.get(road) ?? {};
 		return {
-			leastS: isSettled ? seconds : Math.min(seconds, beyondS - road.stretchSeconds),
+			leastS: isSettled ? metS : Math.min(metS, beyondS - road.stretchSeconds),
 			isTimed: met.has(road),
-			isMostlyFast: km * 1000 > seconds * MOSTLY_FAST_MPS,
+			isMostlyFast: km * 1000 > metS * MOSTLY_FAST_MPS,
 		};
 	});
 };

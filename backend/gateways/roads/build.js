@@ -23,6 +23,7 @@ const STAGES = [
 	["Enhancing local graph", 0.65],
 	["GraphFilter", 0.75],
 	["HierarchyBuilder", 0.9],
+	["Validating, finishing", 0.97],
 ];
 
 /** The builder's working files that its last stages do not read. They can take gigabytes. */

@@ -29,7 +29,10 @@ const createTrips = (routeOf, { secondsFor, usualSecondsFor = secondsFor }) => {
 				score: delayOf(truck) + drive_s,
 				// The town and the hour slow its rivals too, but a jam learnt on its own road does not.
 				sharedSlowdown: () =>
-					Math.min(drive_s, (usual_s ??= usualSecondsFor(route))) / route.duration_s || 1,
+					route.duration_s > 0
+						? Math.min(drive_s, (usual_s ??= usualSecondsFor(route))) /
+								route.duration_s || 1
+						: 1,
 			});
 		}
 		return route && trips.get(truck);

@@ -240,6 +240,17 @@ describe("ranking again", () => {
 		expect(await winner("pickup", [{ ...truck, ...AT.fifteenKmAway }])).toBe(truck.id);
 	});
 
+	test("finds a truck after the one that stood at the pickup has driven off", async () => {
+		// Even a route of no length takes a moment in traffic.
+		const secondsFor = route => route.duration_s + 1;
+		const rank = trucks =>
+			ranking.findFastest({ ...requestAmong(trucks, AT.pickup), secondsFor });
+		const [leaving, other] = trucksAt("pickup", "threeKmAway");
+		expect((await rank([leaving, other])).trips[0].route.duration_s).toBe(0);
+		const { trips } = await rank([{ ...leaving, ...AT.eightKmAway }, other]);
+		expect(trips[0].truck.id).toBe(other.id);
+	});
+
 	test("sees a truck that came online, moved or left", async () => {
 		const [far, near] = trucksAt("eightKmAway", "threeKmAway");
 		expect(await winner("pickup", [far])).toBe(far.id);

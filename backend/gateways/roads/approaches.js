@@ -1,5 +1,6 @@
 // One search outward from a pickup, against the traffic, which times the first trucks that it meets.
 import { MAX_ROAD_GAP_M, metresBetween } from "@towtruck/common";
+import pLimit from "p-limit";
 import { TOP_SPEED_MPS, costingFor, orNoWay, toLocation } from "./engine.js";
 import { admits } from "./nearby.js";
 
@@ -18,6 +19,12 @@ const LEAST_SHARE_BEYOND = 0.9;
 const LEADS_SOMEWHERE = 10;
 /** No drive through streets averages this. */
 const MOSTLY_FAST_MPS = 16;
+
+/** A search that must go further than this takes as long as many routes. */
+const LONG_SEARCH_M = 4000;
+
+// Long searches leave the engine's other threads to everybody else.
+const oneAtATime = pLimit(1);
 
 const NO_WAY = { leastS: Infinity, isTimed: false };
 const UNKNOWN = { leastS: 0, isTimed: false };
@@ -39,7 +46,9 @@ const search = async (ask, { spots, target, count, metres }) => {
 		expansion_max_distance: Math.ceil(metres),
 		verbose: false,
 	};
-	const answer = near.length > 0 ? await ask("matrix", request).catch(orNoWay) : null;
+	const send = () => ask("matrix", request).catch(orNoWay);
+	const isLong = near.every(spot => metresBetween(spot, target) > LONG_SEARCH_M);
+	const answer = near.length > 0 ? await (isLong ? oneAtATime(send) : send()) : null;
 	const { durations = [], distances } = answer?.sources_to_targets ?? {};
 	const met = new Map();
 	durations.forEach(([seconds], index) => {

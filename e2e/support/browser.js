@@ -87,6 +87,8 @@ export const openPhone = (url, { position, ...options } = {}) =>
 		viewport: PHONE,
 		// Endless pulses are costly to draw without a graphics card.
 		reducedMotion: "reduce",
+		// Left to ask, a browser with no window refuses only after a moment.
+		permissions: [],
 		...(position && {
 			permissions: ["geolocation"],
 			geolocation: {

@@ -1,7 +1,7 @@
 import { defineConfig } from "vitest/config";
 import { BaseSequencer } from "vitest/node";
 
-// These take a minute or more, so one that started last would hold up the whole run.
+// These are the slowest, so one that started last would hold up the whole run.
 const LONGEST = /resilience|simulation|serve\.test|real|e2e\/(request|shakyJob)/;
 
 class LongestFirst extends BaseSequencer {

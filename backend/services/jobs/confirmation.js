@@ -54,6 +54,7 @@ const choose = async (world, customer, jobId, { payment_method, card_id }) => {
 	return jobRecords.withLock(world, customer, jobId, async (tx, job) => {
 		const isNew = isNewChoice(tx, job, card);
 		if (isNew && card) return { hold: await holds.open(tx, job, card) };
+		// Together, so that they share a round trip.
 		const [chosen] = await Promise.all([
 			isNew ? applyChoice(tx, job, customer, { payment_method, card }) : job,
 			holds.dropWaiting(tx, job),
@@ -84,7 +85,7 @@ export const confirm = async (world, customer, jobId, choice) => {
 			() => choose(world, customer, jobId, choice),
 		);
 		const confirmed = job ?? (await payWithHold(world, customer, hold));
-		// The first offer leaves for the database before this reply is written.
+		// A first offer that is ready leaves for the database before this reply is written.
 		await nextTurn();
 		return jobRecords.view(world, confirmed, customer);
 	} catch (error) {

@@ -15,7 +15,7 @@ const makeBlank = async () => {
 	await rm(scratch, { recursive: true });
 };
 
-/** An embedded database with no tables. Copying one takes a tenth as long as making it. */
+/** An embedded database with no tables. Making one takes seconds, so it is copied. */
 export const copyBlankDatabase = async dir => {
 	if (!existsSync(BLANK)) await makeBlank();
 	await cp(BLANK, dir, { recursive: true });

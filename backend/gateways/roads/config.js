@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
-// Valhalla's own generator needs Python, so its output is kept here, trimmed to what is used.
+// Valhalla's own generator needs Python, so its output is kept here, less what may be left out.
 // Asking for a costing that has no entry in `service_limits` crashes the process.
 const BASE = JSON.parse(readFileSync(new URL("valhalla.json", import.meta.url), "utf8"));
 

@@ -65,6 +65,8 @@ export const openRoads = async ({ dir, covers, start, anchorAt = () => null }) =
 		route,
 		roadOf,
 		locate,
+		/** Starts finding the roads of points. A failure is left for whoever then asks about them. */
+		anticipate: points => void roadsOf(points.filter(covers)).catch(() => {}),
 		retrace: fixes => retrace(engine, fixes),
 		approaches: request => findApproaches(engine, request),
 		topSpeedMps: TOP_SPEED_MPS,

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import {
 	DAY_MS,
 	QUESTIONS,
@@ -48,6 +49,8 @@ const prepare = async (world, customer, request) => {
 		followUps.readEarlier(world, customer, request),
 		photos.assertOwned(world, customer, request.photo_urls, "photo_urls"),
 		fleet.refresh(world),
+		// After the queries have left.
+		nextTurn().then(() => candidates.anticipate(world, request)),
 	]);
 	if (isBusy) throw jobActive();
 

@@ -3,6 +3,7 @@ import { WIDE_RADIUS_KM, pickupOf, roundedKm } from "@towtruck/common";
 import * as fleet from "../drivers/fleet.js";
 import * as travel from "../travel/travel.js";
 import * as eligibility from "./eligibility.js";
+import { SEARCH } from "./rankingSteps.js";
 import { surveyFleet } from "./rankingSurvey.js";
 
 const LIMIT_M = WIDE_RADIUS_KM * 1000;
@@ -74,14 +75,20 @@ export const rank = async (world, { job, pastOffers = [] }, { count, isWanted } 
 	return ranked;
 };
 
-/** The ids of the trucks that a search might well want, found without the road engine. */
+/** The trucks that a search might well want, found without the road engine. */
 export const shortlist = (world, search, count) => {
 	const survey = eligibility.surveyFor(world, { ...search, mostAsks: 1 });
 	const trucksWithin = rangeM => survey(rangeM).trucks;
-	return surveyFleet({ pickup: pickupOf(search.job), limitM: LIMIT_M, trucksWithin })
-		.nearest(count)
-		.map(truck => truck.id);
+	const pickup = pickupOf(search.job);
+	return surveyFleet({ pickup, limitM: LIMIT_M, trucksWithin }).nearest(count);
 };
+
+/** Lets the road engine start on a job that cannot be ranked until the database has answered. */
+export const anticipate = (world, job) =>
+	world.region.roads.anticipate([
+		pickupOf(job),
+		...shortlist(world, { job }, SEARCH.sought),
+	]);
 
 /** How soon a truck of the refreshed fleet could come to each job. A failure gives nulls. */
 export const etasFor = async (world, jobs) => {

@@ -1,10 +1,11 @@
 // Decides what a ranking asks the road engine next: a few routes, or one search outward for many.
 
 const ROUTES_AT_ONCE = 3;
+const ROUTES_BESIDE_SEARCH = ROUTES_AT_ONCE - 1;
 /** A search takes as long as a route or two, so it pays if it may spare this many. */
 const WORTH_A_SEARCH = 2;
 /** The first search looks for 12 trucks, and stops at the third. Each later one goes further. */
-const SEARCH = { sought: 12, stopAt: 3, growth: 3, mostSought: 200 };
+export const SEARCH = { sought: 12, stopAt: 3, growth: 3, mostSought: 200 };
 /** With no time to beat, the first search goes this many times as far as a straight line. */
 const FIRST_REACH = 3;
 
@@ -40,9 +41,9 @@ export const settle = async ({ memory, boundsOf, count }, findRace) => {
 		} else if (searches === 0) {
 			firstSearch = searchOutward(memory, unsure, race, searches++);
 			firstSearch.catch(() => {});
-			// The likeliest truck usually wins. Its route may leave so few in doubt that nobody waits
-			// for the search, which is then kept for the next ranking.
-			if (race.vacancies > 0) await route([next[0]]);
+			// One of the likeliest usually wins. Their routes may leave so few in doubt that nobody
+			// waits for the search, which is then kept for the next ranking.
+			if (race.vacancies > 0) await route(next.slice(0, ROUTES_BESIDE_SEARCH));
 		} else if (firstSearch) {
 			await firstSearch;
 			firstSearch = null;

@@ -10,12 +10,10 @@ const MOST_CHOICES = 4;
 /** Rivals wait this long for a slow ranking, and then leave it what is left. */
 const RIVAL_WAIT_MS = SECOND_MS;
 
-const shortlistOf = (world, search) =>
-	candidates.shortlist(
-		world,
-		search,
-		search.job.unsafe_location ? SHORTLIST.unsafe : SHORTLIST.usual,
-	);
+const shortlistOf = (world, search) => {
+	const count = search.job.unsafe_location ? SHORTLIST.unsafe : SHORTLIST.usual;
+	return candidates.shortlist(world, search, count).map(truck => truck.id);
+};
 
 /** A search's bid: its `count` best trucks. */
 const bidOf = async (world, search, count) => {

@@ -1,6 +1,9 @@
 // Safari says "prompt" even after the user has answered, so the answer is remembered here.
 let answer = "undetermined";
 
+// It starts once the user has answered. No position is wanted yet, but a refusal takes a moment.
+const ANSWER_LIMIT_MS = 300;
+
 export const readAccess = async () => {
 	// A page without HTTPS may have no permissions to ask about.
 	const status = await navigator.permissions?.query({ name: "geolocation" });
@@ -13,8 +16,7 @@ export const askForAccess = async () => {
 		navigator.geolocation.getCurrentPosition(
 			() => resolve("granted"),
 			error => resolve(error.code === error.PERMISSION_DENIED ? "denied" : "granted"),
-			// The limit starts once the user has answered, and no position is wanted yet.
-			{ timeout: 1, maximumAge: Infinity },
+			{ timeout: ANSWER_LIMIT_MS, maximumAge: Infinity },
 		),
 	);
 };

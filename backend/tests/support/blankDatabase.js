@@ -1,23 +1,31 @@
+// An embedded database with no tables. Making one takes seconds, so one archive of it is kept.
 import { existsSync } from "node:fs";
-import { chmod, cp, mkdtemp, rename, rm } from "node:fs/promises";
+import { mkdir, readFile, rename, writeFile } from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
-import { openEmbedded } from "../../gateways/database/embedded.js";
+import * as tar from "tar";
+import { createPglite } from "../../gateways/database/embedded.js";
 
-const BLANK = path.join(os.tmpdir(), `towtruck-test-blank-${os.userInfo().uid}`);
+const ARCHIVE = path.join(os.tmpdir(), `towtruck-test-blank-${os.userInfo().uid}.tar`);
 
-const makeBlank = async () => {
-	const scratch = await mkdtemp(`${BLANK}-`);
-	const dir = path.join(scratch, "database");
-	await (await openEmbedded(dir)).close();
-	// Another process may have made it meanwhile.
-	await rename(dir, BLANK).catch(() => {});
-	await rm(scratch, { recursive: true });
+const keepArchive = async () => {
+	if (existsSync(ARCHIVE)) return;
+	const pglite = await createPglite();
+	const dump = await pglite.dumpDataDir("none");
+	await pglite.close();
+	await writeFile(`${ARCHIVE}.${process.pid}`, dump.stream());
+	await rename(`${ARCHIVE}.${process.pid}`, ARCHIVE);
 };
 
-/** An embedded database with no tables. Making one takes seconds, so it is copied. */
+/** A PGlite in memory. */
+export const openBlankDatabase = async () => {
+	await keepArchive();
+	return createPglite({ loadDataDir: new Blob([await readFile(ARCHIVE)]) });
+};
+
+/** A folder for a server to open. */
 export const copyBlankDatabase = async dir => {
-	if (!existsSync(BLANK)) await makeBlank();
-	await cp(BLANK, dir, { recursive: true });
-	await chmod(dir, 0o700);
+	await keepArchive();
+	await mkdir(dir, { mode: 0o700 });
+	await tar.extract({ file: ARCHIVE, cwd: dir, preserveOwner: false });
 };

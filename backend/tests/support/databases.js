@@ -1,39 +1,20 @@
-import { existsSync } from "node:fs";
-import { readFile, rename, writeFile } from "node:fs/promises";
-import os from "node:os";
-import path from "node:path";
 import { describe } from "vitest";
-import { createPglite } from "../../gateways/database/embedded.js";
 import { connectEmbedded, connectPostgres } from "../../gateways/database/index.js";
+import { openBlankDatabase } from "./blankDatabase.js";
 import { describeOnPostgres } from "./needs.js";
 import { createScratchPostgres } from "./scratchPostgres.js";
-
-const SNAPSHOT = path.join(os.tmpdir(), `towtruck-test-blank-${os.userInfo().uid}.tar`);
 
 const WIPE = `
 	ROLLBACK;
 	DROP SCHEMA IF EXISTS public, sandbox CASCADE;
 	CREATE SCHEMA public`;
 
-/** Making a database takes longer than loading one, so one blank copy is kept. */
-const loadSnapshot = async () => {
-	if (!existsSync(SNAPSHOT)) {
-		const pglite = await createPglite();
-		const dump = await pglite.dumpDataDir("none");
-		await pglite.close();
-		await writeFile(`${SNAPSHOT}.${process.pid}`, dump.stream());
-		await rename(`${SNAPSHOT}.${process.pid}`, SNAPSHOT);
-	}
-	return new Blob([await readFile(SNAPSHOT)]);
-};
-
 // Starting PGlite takes seconds, so a suite wipes its own and leaves it for the next.
 const spares = [];
 
 const ENGINES = {
 	async embedded() {
-		const pglite =
-			spares.pop() ?? (await createPglite({ loadDataDir: await loadSnapshot() }));
+		const pglite = spares.pop() ?? (await openBlankDatabase());
 		return {
 			connect: options => connectEmbedded({ pglite }, options),
 			async drop() {

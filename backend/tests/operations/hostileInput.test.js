@@ -158,6 +158,7 @@ test("a body, a page or a photo past its limit is refused by name", async () => 
 	const customer = await service.addCustomer();
 	const blank = (width, height) =>
 		sharp({ create: { width, height, channels: 3, background: "white" } });
+	const jpeg = await blank(600, 600).jpeg().toBuffer();
 	const refusals = await Promise.all(
 		[
 			customer.quote({ note: "x".repeat(100_000) }),
@@ -168,7 +169,7 @@ test("a body, a page or a photo past its limit is refused by name", async () => 
 				Buffer.from("<svg xmlns='http://www.w3.org/2000/svg' width='9' height='9'/>"),
 			),
 			customer.upload(Buffer.alloc(0)),
-			customer.upload((await blank(600, 600).jpeg().toBuffer()).subarray(0, 900)),
+			customer.upload(jpeg.subarray(0, 900)),
 		].map(call => call.catch(refusal => refusal.code)),
 	);
 	expect(refusals).toEqual([
